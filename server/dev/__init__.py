@@ -1,0 +1,1 @@
+"""Development entry point, fake gateways and demo data. Not part of the built package."""

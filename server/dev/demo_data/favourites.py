@@ -1,0 +1,5 @@
+from dev.demo_data.people import DemoPeople
+
+
+def seed_rows(people: DemoPeople) -> None:
+    pass

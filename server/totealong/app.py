@@ -1,0 +1,45 @@
+"""Application factory."""
+
+from apiflask import APIFlask
+from flask_babel import Babel
+from flask_compress import Compress
+
+from totealong.auth.hooks import authenticate_request
+from totealong.blueprints import BLUEPRINTS
+from totealong.core.database import init_database
+from totealong.core.errors import init_error_handling
+from totealong.core.events import init_socketio
+from totealong.core.idempotency import claim_idempotency_key
+from totealong.core.openapi import init_openapi
+from totealong.core.rate_limits import init_rate_limits
+from totealong.core.settings import Settings
+from totealong.core.tasks import init_celery
+from totealong.core.transactions import finish_request_transaction
+from totealong.gateways import Gateways
+
+MAX_JSON_BODY_BYTES = 256 * 1024
+
+
+def create_app(settings: Settings, gateways: Gateways) -> APIFlask:
+    """Build the API. All external services are reached through `gateways`."""
+    app = APIFlask("totealong", title="Totealong", version="1.0.0", docs_path=None)
+    app.config["MAX_CONTENT_LENGTH"] = MAX_JSON_BODY_BYTES
+    app.extensions["settings"] = settings
+    app.extensions["gateways"] = gateways
+
+    Babel(app)
+    Compress(app)
+    init_database(app, settings)
+    init_socketio(app, settings)
+    init_celery(app, settings)
+    init_error_handling(app)
+    init_openapi(app)
+
+    app.before_request(authenticate_request)
+    app.before_request(claim_idempotency_key)
+    app.after_request(finish_request_transaction)
+    init_rate_limits(app, settings)
+
+    for blueprint in BLUEPRINTS:
+        app.register_blueprint(blueprint)
+    return app

@@ -1,0 +1,1 @@
+"""Sign-in codes, sessions, and authentication of requests and sockets."""

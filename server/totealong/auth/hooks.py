@@ -1,0 +1,41 @@
+"""Authentication of HTTP requests and the Socket.IO handshake."""
+
+from uuid import UUID
+
+from flask import current_app, request, session
+from flask_socketio import ConnectionRefusedError, join_room
+
+from totealong.auth.sessions import UnauthorizedError, authenticate_session, decode_session_id
+from totealong.core.anonymous_access import is_anonymous_allowed
+from totealong.core.events import get_user_room, socketio
+
+
+def get_session_room(session_id: UUID) -> str:
+    return f"session:{session_id}"
+
+
+def authenticate_request() -> None:
+    if request.endpoint is None or request.method == "OPTIONS":
+        return
+    if is_anonymous_allowed(current_app.view_functions[request.endpoint]):
+        return
+    authorization = request.authorization
+    if authorization is None or authorization.type != "bearer" or not authorization.token:
+        raise UnauthorizedError
+    authenticate_session(decode_session_id(authorization.token))
+
+
+def authenticate_socket(auth: object = None) -> None:
+    token = auth.get("token") if isinstance(auth, dict) else None
+    try:
+        session_id = decode_session_id(str(token))
+        user = authenticate_session(session_id)
+    except UnauthorizedError as error:
+        raise ConnectionRefusedError("unauthorized") from error
+    # Flask-SocketIO keeps this session per socket, in memory; event handlers authenticate with it.
+    session["session_id"] = session_id
+    join_room(get_user_room(user.id))
+    join_room(get_session_room(session_id))
+
+
+socketio.on_event("connect", authenticate_socket)

@@ -1,0 +1,1 @@
+"""Needs pinned to a circle's board."""

@@ -1,0 +1,3 @@
+from totealong.core.blueprint import Blueprint
+
+blueprint = Blueprint("board", __name__)

@@ -1,0 +1,1 @@
+"""Circle, run and direct messages."""

@@ -1,0 +1,1 @@
+"""Circles, memberships, invites and the friendships that follow from them."""

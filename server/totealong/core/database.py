@@ -1,0 +1,70 @@
+"""SQLAlchemy setup and the base classes of all models."""
+
+from datetime import datetime
+from pathlib import Path
+from uuid import UUID, uuid4
+
+from flask import Flask
+from flask_migrate import Migrate
+from flask_sqlalchemy import SQLAlchemy
+from sqlalchemy import URL, DateTime, MetaData, Text, literal_column, make_url
+from sqlalchemy.orm import DeclarativeBase, Mapped, declared_attr, mapped_column, registry
+
+from totealong.core.clock import get_current_time
+from totealong.core.settings import Settings
+
+MIGRATIONS_DIRECTORY = Path(__file__).parents[2] / "migrations"
+
+
+class Base(DeclarativeBase):
+    registry = registry(
+        metadata=MetaData(
+            naming_convention={
+                "pk": "pk_%(table_name)s",
+                "fk": "fk_%(table_name)s_%(column_0_name)s",
+                "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+                "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+                "ck": "ck_%(table_name)s_%(constraint_name)s",
+            }
+        ),
+        type_annotation_map={datetime: DateTime(timezone=True), str: Text},
+    )
+
+
+class Entity(Base):
+    """A row that the app caches. Every UPDATE increments `version`."""
+
+    __abstract__ = True
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4, sort_order=-1)
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+    @declared_attr
+    @classmethod
+    def version(cls) -> Mapped[int]:
+        return mapped_column(default=1, onupdate=literal_column(f"{cls.__tablename__}.version + 1"))
+
+    @declared_attr.directive
+    @classmethod
+    def __mapper_args__(cls) -> dict[str, bool]:
+        # Reads the new version with RETURNING instead of a second SELECT.
+        return {"eager_defaults": True}
+
+
+db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
+
+
+def build_engine_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def init_database(app: Flask, settings: Settings) -> None:
+    app.config["SQLALCHEMY_DATABASE_URI"] = build_engine_url(settings.database_url)
+    app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
+        "pool_size": 10,
+        "max_overflow": 0,
+        "hide_parameters": True,
+        "connect_args": {"connect_timeout": 5, "options": "-c timezone=UTC -c jit=off"},
+    }
+    db.init_app(app)
+    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))

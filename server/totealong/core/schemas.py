@@ -1,0 +1,53 @@
+"""Base classes and field types of request and response bodies."""
+
+from typing import Annotated, Any
+from uuid import UUID
+
+from pydantic import BaseModel, ConfigDict, Field, StringConstraints
+from pydantic.alias_generators import to_camel
+
+MAX_AMOUNT_CENTS = 1_000_000
+MAX_ITEM_TEXT_LENGTH = 120
+
+
+def constrain_text(max_length: int) -> StringConstraints:
+    """Return constraints for trimmed, non-empty text without NUL, which PostgreSQL rejects."""
+    return StringConstraints(
+        strip_whitespace=True, min_length=1, max_length=max_length, pattern=r"^[^\x00]*$"
+    )
+
+
+AmountCents = Annotated[int, Field(strict=True, ge=0, le=MAX_AMOUNT_CENTS)]
+ItemText = Annotated[str, constrain_text(MAX_ITEM_TEXT_LENGTH)]
+StoreName = Annotated[str, constrain_text(80)]
+
+
+def declare_optional_field() -> Any:
+    """Declare an input field that may be omitted but may not be null."""
+    return Field(default_factory=lambda: None)
+
+
+class InputSchema(BaseModel):
+    model_config = ConfigDict(alias_generator=to_camel, extra="forbid")
+
+    def get_changes(self) -> dict[str, Any]:
+        """Return only the fields that the client sent, keyed by attribute name."""
+        return self.model_dump(exclude_unset=True)
+
+
+class ResponseSchema(BaseModel):
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        validate_by_name=True,
+        validate_by_alias=False,
+        serialize_by_alias=True,
+        from_attributes=True,
+    )
+
+
+class EntityReference(ResponseSchema):
+    id: UUID
+
+
+class EntityResponse(EntityReference):
+    version: int

@@ -1,0 +1,72 @@
+"""Celery setup. A task is a plain function that runs in an app context and one transaction."""
+
+from collections.abc import Callable
+from typing import Any, TypeVar
+
+from celery import Celery
+from flask import Flask, current_app
+
+from totealong.core.settings import Settings
+from totealong.core.transactions import call_after_commit, commit_transaction
+
+TaskFunction = TypeVar("TaskFunction", bound=Callable[..., None])
+
+# Packages whose `tasks` module is imported at start-up.
+TASK_PACKAGES = ["auth", "chat", "circles", "media", "notifications", "runs", "workflows"]
+
+_interval_seconds_by_task: dict[Callable[..., None], float | None] = {}
+
+
+def register_task(interval_seconds: float | None = None) -> Callable[[TaskFunction], TaskFunction]:
+    """Register a function as a task. With `interval_seconds`, the scheduler also runs it."""
+
+    def register_function(function: TaskFunction) -> TaskFunction:
+        _interval_seconds_by_task[function] = interval_seconds
+        return function
+
+    return register_function
+
+
+def enqueue_after_commit(function: Callable[..., None], *arguments: object) -> None:
+    """Run a registered task in the worker once the transaction commits."""
+    task = current_app.extensions["celery"].tasks[_get_task_name(function)]
+    # `argsrepr` keeps arguments such as sign-in codes out of the worker's log.
+    call_after_commit(lambda: task.apply_async(arguments, retry=False, argsrepr="(hidden)"))
+
+
+def _get_task_name(function: Callable[..., None]) -> str:
+    return f"{function.__module__}.{function.__name__}"
+
+
+def _wrap_in_transaction(app: Flask, function: Callable[..., None]) -> Callable[..., None]:
+    def run_task(*arguments: Any) -> None:
+        with app.app_context():
+            function(*arguments)
+            commit_transaction()
+
+    return run_task
+
+
+def init_celery(app: Flask, settings: Settings) -> None:
+    celery = Celery(app.name, broker=settings.redis_url, set_as_current=False)
+    celery.conf.update(
+        task_ignore_result=True,
+        broker_connection_max_retries=None,
+        broker_transport_options={"global_keyprefix": f"{settings.redis_key_prefix}:"},
+        worker_enable_remote_control=False,
+        worker_hijack_root_logger=False,
+    )
+    celery.autodiscover_tasks([f"totealong.{name}" for name in TASK_PACKAGES], force=True)
+    for function, interval_seconds in _interval_seconds_by_task.items():
+        name = _get_task_name(function)
+        celery.task(_wrap_in_transaction(app, function), name=name, shared=False)
+        if interval_seconds:
+            celery.conf.beat_schedule = {
+                **celery.conf.beat_schedule,
+                name: {
+                    "task": name,
+                    "schedule": interval_seconds,
+                    "options": {"expires": interval_seconds},
+                },
+            }
+    app.extensions["celery"] = celery

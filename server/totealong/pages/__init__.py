@@ -1,0 +1,1 @@
+"""Web pages for people without the app."""

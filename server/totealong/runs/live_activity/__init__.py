@@ -1,0 +1,1 @@
+"""Lock Screen updates for a run."""

@@ -1,0 +1,1 @@
+"""One person's list on a run."""

@@ -1,0 +1,1 @@
+"""What a requester owes a runner."""

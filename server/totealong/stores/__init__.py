@@ -1,0 +1,1 @@
+"""The chain catalogue and store branches."""

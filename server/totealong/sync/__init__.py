@@ -1,0 +1,1 @@
+"""`GET /sync`: the caller's whole working set in one response."""

@@ -1,0 +1,58 @@
+from flask import Response, request
+
+from totealong.board import snapshot as board
+from totealong.chat import snapshot as chat
+from totealong.circles import snapshot as circles
+from totealong.core.blueprint import Blueprint
+from totealong.favourites import snapshot as favourites
+from totealong.notifications import snapshot as notifications
+from totealong.runs import snapshot as runs
+from totealong.shopping_list import snapshot as shopping_list
+from totealong.sync import store_snapshot as stores
+from totealong.sync import user_snapshot as users
+from totealong.users.current_user import get_current_user
+
+blueprint = Blueprint("sync", __name__)
+
+SNAPSHOT_MODULES = [
+    users,
+    circles,
+    runs,
+    stores,
+    shopping_list,
+    board,
+    favourites,
+    chat,
+    notifications,
+]
+
+
+class SyncResponse(
+    users.Snapshot,
+    circles.Snapshot,
+    runs.Snapshot,
+    stores.Snapshot,
+    shopping_list.Snapshot,
+    board.Snapshot,
+    favourites.Snapshot,
+    chat.Snapshot,
+    notifications.Snapshot,
+):
+    pass
+
+
+@blueprint.get("/sync")
+@blueprint.output(SyncResponse)
+@blueprint.doc(responses={304: "Unchanged since `If-None-Match`."})
+def get_snapshot() -> Response:
+    """Return everything that the caller's app shows offline."""
+    user = get_current_user()
+    fields: dict[str, object] = {}
+    for module in SNAPSHOT_MODULES:
+        fields |= module.load_snapshot(user)
+    body = SyncResponse.model_validate(fields).model_dump_json()
+    response = Response(body, mimetype="application/json", headers={"Cache-Control": "no-store"})
+    # A weak ETag stays valid whichever compression is applied to the body.
+    response.add_etag(weak=True)
+    response.make_conditional(request)
+    return response

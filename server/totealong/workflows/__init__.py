@@ -1,0 +1,1 @@
+"""Operations that span many packages."""
