@@ -1,0 +1,52 @@
+import { create as createAxios } from "axios";
+
+const REQUEST_TIMEOUT_MS = 10_000;
+
+/** A failed request. `status` is 0 and `code` is "networkError" when no response arrived. */
+export class ApiError extends Error {
+  constructor(status, body) {
+    super(body?.message ?? `request failed with status ${status}`);
+    this.status = status;
+    this.code = body?.code ?? (status === 0 ? "networkError" : "serverError");
+    this.details = body?.details ?? {};
+  }
+}
+
+/** A store's captive Wi-Fi portal answers any URL with its own page. */
+function isCaptivePortalResponse({ status, headers }) {
+  return status < 500 && Boolean(headers["content-type"]?.startsWith("text/html"));
+}
+
+/**
+ * Creates the HTTP client. `sendRequest` takes the axios config that an endpoint function returns,
+ * and resolves with a 2xx or 304 response or rejects with an ApiError.
+ */
+export function createApiClient({ transport, getToken, onResponse }) {
+  const http = createAxios({
+    baseURL: transport.apiUrl,
+    adapter: transport.sendHttpRequest,
+    timeout: REQUEST_TIMEOUT_MS,
+    validateStatus: null,
+  });
+
+  async function sendRequest(request) {
+    const token = await getToken();
+    const headers = { ...(token && { Authorization: `Bearer ${token}` }), ...request.headers };
+    const sentAt = Date.now();
+    const response = await http.request({ ...request, headers }).catch((error) => {
+      throw new ApiError(0, { message: error.message });
+    });
+    if (isCaptivePortalResponse(response)) {
+      throw new ApiError(0, { message: "expected a JSON response, got text/html" });
+    }
+    if (token === (await getToken())) {
+      onResponse(response, sentAt);
+    }
+    if (response.status >= 400) {
+      throw new ApiError(response.status, response.data);
+    }
+    return response;
+  }
+
+  return { sendRequest };
+}

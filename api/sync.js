@@ -1,0 +1,5 @@
+/** @typedef {import("./schema").components["schemas"]["SyncResponse"]} Snapshot */
+
+export function getSnapshot(etag) {
+  return { method: "GET", url: "/sync", headers: etag ? { "If-None-Match": etag } : {} };
+}

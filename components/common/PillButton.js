@@ -1,0 +1,69 @@
+import { ActivityIndicator, StyleSheet } from "react-native";
+
+import Icon from "./Icon";
+import ThemedText from "./ThemedText";
+import Touchable from "./Touchable";
+import { MIN_TARGET_SIZE, RADIUS, SPACING } from "../../config/theme";
+import { useTheme } from "../../contexts/ThemeContext";
+
+const VARIANT_COLORS = {
+  primary: { fill: "primary", border: "primary", label: "onPrimary" },
+  secondary: { fill: "surface", border: "outline", label: "text" },
+  danger: { fill: "surface", border: "danger", label: "danger" },
+  plain: { label: "accent" },
+};
+
+export default function PillButton({
+  label,
+  icon,
+  variant = "primary",
+  isCompact = false,
+  isLoading = false,
+  disabled,
+  style,
+  ...touchableProps
+}) {
+  const { colors } = useTheme();
+  const colorNames = VARIANT_COLORS[variant];
+  const colorStyle = {
+    backgroundColor: colors[colorNames.fill],
+    borderColor: colors[colorNames.border] ?? "transparent",
+  };
+
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isLoading}
+      {...touchableProps}
+      disabled={disabled || isLoading}
+      style={[styles.button, isCompact && styles.compact, colorStyle, style]}
+    >
+      {isLoading && <ActivityIndicator color={colors[colorNames.label]} />}
+      {icon && !isLoading && <Icon name={icon} color={colorNames.label} />}
+      <ThemedText
+        variant={isCompact ? "labelBold" : "heading"}
+        color={colorNames.label}
+        align="center"
+        style={styles.label}
+      >
+        {label}
+      </ThemedText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: 54,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.xl,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.pill,
+    borderWidth: 1,
+  },
+  compact: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: SPACING.lg },
+  label: { flexShrink: 1 },
+});

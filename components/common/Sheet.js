@@ -1,0 +1,96 @@
+import { ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { ReactNativeModal } from "react-native-modal";
+import { useReducedMotion } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import IconButton from "./IconButton";
+import ThemedText from "./ThemedText";
+import Tile from "./Tile";
+import { RADIUS, SPACING } from "../../config/theme";
+import { useSheetTurn } from "../../contexts/SheetQueueContext";
+import { useTheme } from "../../contexts/ThemeContext";
+import useTranslation from "../../hooks/useTranslation";
+
+/**
+ * A bottom sheet, and the app's only use of react-native-modal. `onClose` reports that the user
+ * dismissed it. `onHidden` fires once it has left the screen: present a system picker only then.
+ */
+export default function Sheet({ isVisible, title, message, emoji, onClose, onHidden, children }) {
+  const { colors } = useTheme();
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  const { hasTurn, releaseTurn } = useSheetTurn(isVisible);
+
+  function handleHide() {
+    releaseTurn();
+    onHidden?.();
+  }
+
+  if (!hasTurn) {
+    return null;
+  }
+  return (
+    <ReactNativeModal
+      isVisible={isVisible}
+      animationIn={isMotionReduced ? "fadeIn" : "slideInUp"}
+      animationOut={isMotionReduced ? "fadeOut" : "slideOutDown"}
+      animationInTiming={240}
+      animationOutTiming={180}
+      backdropOpacity={0.5}
+      backdropTransitionOutTiming={1}
+      onBackdropPress={onClose}
+      onBackButtonPress={onClose}
+      onModalHide={handleHide}
+      style={styles.modal}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.container, { paddingTop: insets.top + SPACING.lg }]}
+      >
+        <View
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, { backgroundColor: colors.background }]}
+        >
+          <View style={styles.titleRow}>
+            {emoji && <Tile emoji={emoji} tone="amber" size={48} />}
+            <ThemedText
+              role="heading"
+              variant="title"
+              maxFontSizeMultiplier={1.5}
+              style={styles.title}
+            >
+              {title}
+            </ThemedText>
+            <IconButton icon="close" label={t("common.close")} onPress={onClose} />
+          </View>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.body, { paddingBottom: insets.bottom + SPACING.lg }]}
+          >
+            {Boolean(message) && <ThemedText color="secondaryText">{message}</ThemedText>}
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </ReactNativeModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { margin: 0 },
+  container: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
+  sheet: { flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
+  titleRow: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.md,
+    padding: SPACING.lg,
+    paddingRight: SPACING.sm,
+    paddingBottom: SPACING.md,
+  },
+  title: { flex: 1 },
+  body: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
+});

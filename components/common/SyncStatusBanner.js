@@ -1,0 +1,50 @@
+import { StyleSheet } from "react-native";
+import { useDispatch, useSelector } from "react-redux";
+
+import Banner from "./Banner";
+import ErrorBanner from "./ErrorBanner";
+import { SPACING } from "../../config/theme";
+import useTranslation from "../../hooks/useTranslation";
+import { selectIsSignedIn } from "../../state/session";
+import { selectIsOffline } from "../../state/sync/connection";
+import { failedMutationsRetried } from "../../state/sync/queue";
+import { selectFailedMutationCount, selectQueuedMutations } from "../../state/sync/selectors";
+
+const selectHasOfflineChanges = (state) =>
+  selectIsOffline(state) && selectQueuedMutations(state).length > 0;
+
+/** Sits below the content, so that no row moves under the finger when the signal drops. */
+export default function SyncStatusBanner() {
+  const dispatch = useDispatch();
+  const { t } = useTranslation();
+  const isSignedIn = useSelector(selectIsSignedIn);
+  const isOffline = useSelector(selectIsOffline);
+  const hasOfflineChanges = useSelector(selectHasOfflineChanges);
+  const failedCount = useSelector(selectFailedMutationCount);
+
+  if (isSignedIn && failedCount > 0) {
+    return (
+      <ErrorBanner
+        message={t("common.sync.failed", { count: failedCount })}
+        actionLabel={t("common.retry")}
+        onAction={() => dispatch(failedMutationsRetried())}
+        style={styles.banner}
+      />
+    );
+  }
+  if (isSignedIn && isOffline) {
+    return (
+      <Banner
+        tone="neutral"
+        icon="cloud-offline-outline"
+        message={t(hasOfflineChanges ? "common.sync.offlinePending" : "common.sync.offline")}
+        style={styles.banner}
+      />
+    );
+  }
+  return null;
+}
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm },
+});

@@ -1,0 +1,24 @@
+import { Text } from "react-native";
+
+import { TEXT_VARIANTS } from "../../config/theme";
+import { useTheme } from "../../contexts/ThemeContext";
+
+/** `color` names a theme colour; `tone` names a tone and takes precedence. */
+export default function ThemedText({
+  variant = "body",
+  color = "text",
+  tone,
+  align,
+  style,
+  ...textProps
+}) {
+  const { colors, tones } = useTheme();
+  const textColor = tone ? tones[tone].text : colors[color];
+
+  return (
+    <Text
+      {...textProps}
+      style={[TEXT_VARIANTS[variant], { color: textColor, textAlign: align }, style]}
+    />
+  );
+}

@@ -1,0 +1,16 @@
+export const MAX_NAME_LENGTH = 40;
+export const MAX_ADDRESS_LENGTH = 200;
+export const MAX_STORE_NAME_LENGTH = 80;
+export const MAX_ITEM_TEXT_LENGTH = 120;
+export const MAX_NOTE_LENGTH = 200;
+export const MAX_MESSAGE_LENGTH = 1000;
+export const MAX_PASTED_ITEMS = 50;
+export const MAX_REQUEST_ITEMS = 300;
+export const MAX_OPEN_LIST_ENTRIES = 2000;
+export const MAX_OPEN_BOARD_PINS = 500;
+export const MAX_CIRCLES_PER_USER = 50;
+export const MAX_SMS_RECIPIENTS = 20;
+export const MAX_AMOUNT_CENTS = 1_000_000;
+export const MIN_ETA_MINUTES = 5;
+export const MAX_ETA_MINUTES = 180;
+export const MAX_SCHEDULE_DAYS = 7;

@@ -1,0 +1,53 @@
+/* Browser decorations that a phone does not draw. */
+input,
+textarea {
+  outline: none;
+}
+
+* {
+  scrollbar-width: none;
+}
+
+.preview {
+  display: flex;
+  flex: 1;
+  justify-content: center;
+  gap: 32px;
+  padding: 24px;
+  overflow: auto;
+  background: #d9d6cd;
+  color: #1d2621;
+  font:
+    14px/1.4 system-ui,
+    sans-serif;
+}
+
+.preview iframe {
+  flex: none;
+  width: 390px;
+  height: 844px;
+  border: 8px solid #111;
+  border-radius: 48px;
+}
+
+.preview aside {
+  width: 400px;
+  overflow: auto;
+}
+
+.preview section {
+  margin-bottom: 12px;
+  padding: 12px 16px;
+  border-radius: 12px;
+  background: #fff;
+}
+
+.preview h2 {
+  margin: 0 0 8px;
+  font-size: 14px;
+}
+
+.preview button,
+.preview select {
+  margin: 0 6px 6px 0;
+}

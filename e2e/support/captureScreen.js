@@ -1,0 +1,29 @@
+const OUTPUT_DIRECTORY = "build/screenshots";
+const ANIMATION_DURATION_MS = 400;
+const LAYOUT_DURATION_MS = 150;
+const HEIGHT_BY_WIDTH = { 320: 640, 390: 844 };
+
+const ALL_VARIANTS = ["light", "dark"].flatMap((colorScheme) =>
+  ["en", "es"].flatMap((language) =>
+    [390, 320].map((width) => `${colorScheme}-${language}-${width}`),
+  ),
+);
+const VARIANTS = process.env.SCREENSHOT_VARIANTS?.split(",") ?? ALL_VARIANTS;
+
+async function applyVariant(page, variant) {
+  const [colorScheme, language, width] = variant.split("-");
+  await page.emulateMedia({ colorScheme });
+  await page.setViewportSize({ width: Number(width), height: HEIGHT_BY_WIDTH[width] });
+  await page.evaluate((code) => window.totealong.previewLanguage(code), language);
+  await page.waitForTimeout(LAYOUT_DURATION_MS);
+}
+
+/** Saves the current screen as `<variant>/<name>.png` in each theme, language and width. */
+module.exports = async function captureScreen({ page }, name) {
+  await page.waitForTimeout(ANIMATION_DURATION_MS);
+  for (const variant of VARIANTS) {
+    await applyVariant(page, variant);
+    await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${variant}/${name}.png` });
+  }
+  await applyVariant(page, ALL_VARIANTS[0]);
+};

@@ -1,0 +1,54 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useMemo, useState } from "react";
+import { useSelector } from "react-redux";
+
+import MainTabs from "./MainTabs";
+import navigationRef from "./navigationRef";
+import stackRoutes from "./routes";
+import IncomingMessageBanner from "../components/chat/IncomingMessageBanner";
+import JoinPrompt from "../components/circles/JoinPrompt";
+import RejectionSheet from "../components/common/RejectionSheet";
+import LocationPrompts from "../components/location/LocationPrompts";
+import NotificationHost from "../components/notifications/NotificationHost";
+import TagPrompt from "../components/shoppingList/TagPrompt";
+import { useTheme } from "../contexts/ThemeContext";
+import { selectOnboardingRoutes } from "./routes/onboardingRoutes";
+
+const RootStack = createNativeStackNavigator();
+const MAIN_ROUTES = { MainTabs: { component: MainTabs }, ...stackRoutes };
+
+export default function RootNavigator() {
+  const { colors, isDark } = useTheme();
+  const onboardingRoutes = useSelector(selectOnboardingRoutes);
+  const [isReady, setIsReady] = useState(false);
+
+  const navigationTheme = useMemo(() => {
+    const baseTheme = isDark ? DarkTheme : DefaultTheme;
+    return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+  }, [colors.background, isDark]);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      onReady={() => setIsReady(true)}
+    >
+      <RootStack.Navigator screenOptions={{ headerShown: false }}>
+        {Object.entries(onboardingRoutes ?? MAIN_ROUTES).map(([name, route]) => (
+          <RootStack.Screen key={name} name={name} {...route} />
+        ))}
+      </RootStack.Navigator>
+      {isReady && !onboardingRoutes && (
+        <>
+          <JoinPrompt />
+          <TagPrompt />
+          <LocationPrompts />
+          <RejectionSheet />
+          <IncomingMessageBanner />
+          <NotificationHost />
+        </>
+      )}
+    </NavigationContainer>
+  );
+}

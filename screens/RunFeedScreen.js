@@ -1,0 +1,7 @@
+import Screen from "../components/common/Screen";
+import useTranslation from "../hooks/useTranslation";
+
+export default function RunFeedScreen() {
+  const { t } = useTranslation();
+  return <Screen section="home" title={t("common.tabs.home")} />;
+}

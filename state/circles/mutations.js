@@ -1,0 +1,32 @@
+import { patchCircle, postCircle } from "../../api/circles";
+import { defineMutation } from "../sync/defineMutation";
+
+// No getResponseEntities: the sync that follows also brings the owner's membership.
+export const createCircle = defineMutation({
+  type: "circles/create",
+  buildRequest: postCircle,
+  applyOptimistically(overlay, { id, name }, { userId, editedAt }) {
+    if (overlay.getEntity("circles", id)) {
+      return;
+    }
+    overlay.createEntity("circles", { id, name, ownerId: userId, createdAt: editedAt });
+    overlay.createEntity("memberships", {
+      id,
+      circleId: id,
+      userId,
+      role: "owner",
+      joinedAt: editedAt,
+    });
+  },
+  getScopeIds: ({ id }) => [id],
+  getTypedText: ({ name }) => name,
+});
+
+export const renameCircle = defineMutation({
+  type: "circles/rename",
+  buildRequest: ({ id, name }) => patchCircle(id, { name }),
+  applyOptimistically: (overlay, { id, name }) => overlay.updateEntity("circles", id, { name }),
+  getResponseEntities: (circle) => ({ circles: [circle] }),
+  getScopeIds: ({ id }) => [id],
+  getTypedText: ({ name }) => name,
+});

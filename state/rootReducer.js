@@ -1,0 +1,64 @@
+import { combineReducers, isAnyOf } from "@reduxjs/toolkit";
+import { createMigrate, persistReducer } from "redux-persist";
+
+import FEATURES from "./features";
+import preferencesReducer from "./preferences";
+import sessionReducer, { sessionEnded, sessionReplaced } from "./session";
+import { COLLECTIONS } from "../config/collections";
+import clockReducer from "./sync/clock";
+import { cacheStatusReducer, createCollectionReducer } from "./sync/confirmedEntities";
+import connectionReducer from "./sync/connection";
+import queueReducer from "./sync/queue";
+
+const STORAGE_VERSION = 1;
+
+/** redux-persist migrations, keyed by storage key and then by the STORAGE_VERSION they produce. */
+const STORAGE_MIGRATIONS = {};
+
+const isAccountRemoved = isAnyOf(sessionEnded, sessionReplaced);
+
+function scopeToAccount(reducer) {
+  return (state, action) => reducer(isAccountRemoved(action) ? undefined : state, action);
+}
+
+function collectFeatureReducers(groupName) {
+  return Object.assign({}, ...FEATURES.map((feature) => feature[groupName]));
+}
+
+function mapReducers(reducers, wrapReducer) {
+  return Object.fromEntries(
+    Object.entries(reducers).map(([key, reducer]) => [key, wrapReducer(reducer, key)]),
+  );
+}
+
+export function createRootReducer(storage) {
+  function persistSlice(reducer, key) {
+    const migrate = createMigrate(STORAGE_MIGRATIONS[key] ?? {});
+    // With the default timeout, a slow read would be treated as empty storage and overwritten.
+    return persistReducer({ key, storage, migrate, version: STORAGE_VERSION, timeout: 0 }, reducer);
+  }
+
+  function persistAccountSlice(reducer, key) {
+    return persistSlice(scopeToAccount(reducer), key);
+  }
+
+  const collectionReducers = Object.fromEntries(
+    COLLECTIONS.map((name) => [
+      name,
+      persistAccountSlice(createCollectionReducer(name), `confirmed.${name}`),
+    ]),
+  );
+
+  return combineReducers({
+    session: persistSlice(sessionReducer, "session"),
+    preferences: persistSlice(preferencesReducer, "preferences"),
+    clock: persistSlice(clockReducer, "clock"),
+    queue: persistSlice(queueReducer, "queue"),
+    cacheStatus: persistAccountSlice(cacheStatusReducer, "cacheStatus"),
+    confirmed: combineReducers(collectionReducers),
+    connection: connectionReducer,
+    ...mapReducers(collectFeatureReducers("deviceReducers"), persistSlice),
+    ...mapReducers(collectFeatureReducers("accountReducers"), persistAccountSlice),
+    ...mapReducers(collectFeatureReducers("transientReducers"), scopeToAccount),
+  });
+}

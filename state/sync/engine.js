@@ -1,0 +1,168 @@
+import {
+  mutationConfirmed,
+  mutationRejected,
+  snapshotReceived,
+  socketEventReceived,
+  syncCompleted,
+} from "./actions";
+import { connectionChanged, selectIsSocketConnected } from "./connection";
+import { getMutationDefinition } from "./defineMutation";
+import { createOverlay } from "./overlay";
+import { hasMutationFailed, mutationErrored, partitionMutations } from "./queue";
+import { createRetryLoop } from "./retryLoop";
+import { selectQueuedMutations } from "./selectors";
+import { getEventChanges } from "./socketEvents";
+import { ApiError } from "../../api/client";
+import { getSnapshot } from "../../api/sync";
+
+const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
+
+function isRejection({ status }) {
+  return status >= 400 && status < 500 && !RETRYABLE_CLIENT_STATUSES.includes(status);
+}
+
+function buildRequest(mutation) {
+  const request = getMutationDefinition(mutation).buildRequest(mutation.payload);
+  return {
+    ...request,
+    headers: { "Idempotency-Key": mutation.id, "Edited-At": mutation.editedAt },
+  };
+}
+
+/** Sends queued mutations and fetches snapshots, one request at a time. */
+export function createSyncEngine({ dispatch, getState }, { api, socket }) {
+  let isSyncRequested = false;
+  // Held in memory only: after a restart, the stored collections may not all match one snapshot.
+  let etag = null;
+  let changesDuringSync = null;
+
+  const loop = createRetryLoop({ runStep, onError: handleError });
+
+  function findSendableMutation() {
+    const state = getState();
+    const isBlocked = (mutation) =>
+      hasMutationFailed(mutation) ||
+      (!selectIsSocketConnected(state) && Boolean(buildRequest(mutation).socketEvent));
+    return partitionMutations(selectQueuedMutations(state), isBlocked).sendable[0];
+  }
+
+  async function runStep(awaitUnlessStopped) {
+    const mutation = findSendableMutation();
+    if (mutation) {
+      await sendMutation(mutation, awaitUnlessStopped);
+    } else if (isSyncRequested) {
+      await fetchSnapshot(awaitUnlessStopped);
+    } else {
+      return false;
+    }
+    dispatch(connectionChanged({ errorCode: null }));
+    return true;
+  }
+
+  function handleError(error) {
+    if (!(error instanceof ApiError)) {
+      console.error(error);
+    }
+    dispatch(connectionChanged({ errorCode: error.code ?? "serverError" }));
+  }
+
+  async function fetchSnapshot(awaitUnlessStopped) {
+    const changes = [];
+    changesDuringSync = changes;
+    isSyncRequested = false;
+    try {
+      const response = await awaitUnlessStopped(api.sendRequest(getSnapshot(etag)));
+      if (response.status === 200) {
+        etag = changes.length === 0 ? response.headers.etag : null;
+        dispatch(snapshotReceived({ snapshot: response.data, changes }));
+      }
+      dispatch(syncCompleted());
+    } catch (error) {
+      isSyncRequested = true;
+      throw error;
+    } finally {
+      changesDuringSync = null;
+    }
+  }
+
+  async function sendMutation(mutation, awaitUnlessStopped) {
+    const request = buildRequest(mutation);
+    const client = request.socketEvent ? socket : api;
+    let response;
+    try {
+      response = await awaitUnlessStopped(client.sendRequest(request));
+    } catch (error) {
+      if (isRejection(error)) {
+        rejectMutation(mutation, error);
+        return;
+      }
+      if (error.status === 500) {
+        dispatch(mutationErrored(mutation.id));
+      }
+      throw error;
+    }
+
+    const isReplay = Boolean(response.headers["idempotent-replayed"]);
+    if (isReplay || !getMutationDefinition(mutation).getResponseEntities) {
+      await fetchSnapshot(awaitUnlessStopped);
+      dispatch(mutationConfirmed({ mutation, body: response.data || undefined, changes: {} }));
+    } else {
+      confirmMutation(mutation, response.data);
+    }
+  }
+
+  function confirmMutation(mutation, body) {
+    const { applyOptimistically, getResponseEntities } = getMutationDefinition(mutation);
+    const overlay = createOverlay(getState().confirmed);
+    applyOptimistically(overlay, mutation.payload, mutation);
+    const updated = getResponseEntities(body, mutation.payload);
+    etag = null;
+    dispatch(
+      mutationConfirmed({ mutation, body, changes: { updated, deleted: overlay.deletedIds } }),
+    );
+  }
+
+  function rejectMutation(mutation, { status, code, details }) {
+    const { getTypedText, silentErrorCodes = [] } = getMutationDefinition(mutation);
+    isSyncRequested = true;
+    dispatch(
+      mutationRejected({
+        mutation,
+        error: { status, code, details },
+        typedText: getTypedText?.(mutation.payload),
+        isSilent: silentErrorCodes.includes(code),
+      }),
+    );
+  }
+
+  function receiveSocketEvent(event, data) {
+    if (event === "sync:required") {
+      requestSync();
+      return;
+    }
+    const changes = getEventChanges(event, data);
+    changesDuringSync?.push(changes);
+    etag = null;
+    dispatch(socketEventReceived({ event, data, changes }));
+  }
+
+  function requestSync() {
+    isSyncRequested = true;
+    return loop.runNow();
+  }
+
+  function stopEngine() {
+    loop.stopLoop();
+    etag = null;
+    changesDuringSync = null;
+  }
+
+  return {
+    startEngine: loop.startLoop,
+    stopEngine,
+    flushQueue: loop.runNow,
+    flushQueueAfterBackoff: loop.runAfterBackoff,
+    requestSync,
+    receiveSocketEvent,
+  };
+}

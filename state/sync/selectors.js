@@ -1,0 +1,59 @@
+import { createSelector, lruMemoize } from "@reduxjs/toolkit";
+import { shallowEqual } from "react-redux";
+
+import { getMutationDefinition } from "./defineMutation";
+import { createOverlay } from "./overlay";
+import { hasMutationFailed, partitionMutations } from "./queue";
+
+export const selectQueuedMutations = (state) => state.queue.mutations;
+export const selectRejections = (state) => state.queue.rejections;
+export const selectHasSnapshot = (state) => state.cacheStatus.hasSnapshot;
+
+export const selectFailedMutationCount = createSelector(
+  [selectQueuedMutations],
+  (mutations) => partitionMutations(mutations, hasMutationFailed).blocked.length,
+);
+
+const previousCollections = {};
+
+/** Reuses equal objects of the previous overlay, so one change renders only its own row. */
+function reuseEqualEntities(name, collection) {
+  const previousCollection = previousCollections[name] ?? {};
+  for (const id of Object.keys(collection)) {
+    if (collection[id].pendingSync && shallowEqual(collection[id], previousCollection[id])) {
+      collection[id] = previousCollection[id];
+    }
+  }
+  previousCollections[name] = shallowEqual(collection, previousCollection)
+    ? previousCollection
+    : collection;
+  return previousCollections[name];
+}
+
+const applyPendingMutations = lruMemoize((confirmed, mutations) => {
+  const overlay = createOverlay(confirmed);
+  for (const mutation of mutations) {
+    getMutationDefinition(mutation).applyOptimistically(overlay, mutation.payload, mutation);
+  }
+  return Object.fromEntries(
+    Object.entries(overlay.changedCollections).map(([name, collection]) => [
+      name,
+      reuseEqualEntities(name, collection),
+    ]),
+  );
+});
+
+/** Selects the collection `name` keyed by id, with pending mutations applied. */
+export function selectCollection(state, name) {
+  const changedCollections = applyPendingMutations(state.confirmed, state.queue.mutations);
+  return changedCollections[name] ?? state.confirmed[name].byId;
+}
+
+export function selectEntity(state, name, id) {
+  return selectCollection(state, name)[id];
+}
+
+/** Selects the entities of the collection `name` as an array with a stable identity. */
+export const selectEntities = createSelector([selectCollection], (collection) =>
+  Object.values(collection),
+);

@@ -1,0 +1,16 @@
+import "react-native-gesture-handler/jestSetup";
+
+import { setUpTests } from "react-native-reanimated";
+
+jest.mock("react-native-keyboard-controller", () =>
+  require("react-native-keyboard-controller/jest"),
+);
+jest.mock("expo-font", () => ({ useFonts: () => [true, null], isLoaded: () => true }));
+
+setUpTests();
+jest.useFakeTimers();
+
+// react-native-modal reads InteractionManager, whose getter logs a deprecation warning once.
+const warningSpy = jest.spyOn(console, "warn").mockImplementation();
+require("react-native").InteractionManager.createInteractionHandle();
+warningSpy.mockRestore();

@@ -1,0 +1,3 @@
+module.exports = async function tearDownServer() {
+  await globalThis.temporaryServer.stopServer();
+};

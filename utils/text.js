@@ -1,0 +1,20 @@
+/** Counts code points, as the server does for its length limits. */
+export function countCharacters(text) {
+  return [...text].length;
+}
+
+/** Returns a comparison key that ignores case, accents, apostrophes and extra whitespace. */
+export function normalizeForMatching(text) {
+  return text
+    .normalize("NFD")
+    .replace(/[\u0300-\u036f'‘’ʼ`´]/g, "")
+    .toLowerCase()
+    .replace(/\s+/g, " ")
+    .trim();
+}
+
+/** Returns the upper-case first characters of the first two words of `displayName`. */
+export function abbreviateName(displayName) {
+  const words = displayName.split(/\s+/).filter(Boolean).slice(0, 2);
+  return words.map((word) => [...word][0].toUpperCase()).join("");
+}
