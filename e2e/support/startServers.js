@@ -9,7 +9,7 @@ const { startTemporaryServer } = require("../../scripts/temporaryServer");
 module.exports = async function startServers() {
   const { apiUrl, stopServer } = await startTemporaryServer();
   const previewServer = http
-    .createServer((request, response) => serveFiles(request, response, { public: "build/preview" }))
+    .createServer((request, response) => serveFiles(request, response, { public: "dev/build" }))
     .listen(0, "127.0.0.1");
   await once(previewServer, "listening");
   process.env.TEST_API_URL = apiUrl;
