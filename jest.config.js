@@ -44,6 +44,7 @@ module.exports = {
   testTimeout: 60_000,
   projects: [
     createNodeProject("unit"),
+    createNodeProject("build"),
     createNativeProject("ios"),
     createNativeProject("android"),
     {
