@@ -1,7 +1,58 @@
 """Outgoing mail."""
 
+import smtplib
+import ssl
+from email.message import EmailMessage
+from email.utils import formatdate, make_msgid, parseaddr
 from typing import Protocol
+from urllib.parse import unquote, urlsplit
+
+SMTP_TIMEOUT_SECONDS = 10
+DEFAULT_PORT_BY_SCHEME = {"smtp": 25, "smtp+starttls": 587, "smtps": 465}
 
 
 class MailGateway(Protocol):
     def send(self, recipient: str, subject: str, body: str) -> None: ...
+
+
+class SmtpMailGateway:
+    """Sends through `smtp_url`, which is `<scheme>://[username:password@]host[:port]`."""
+
+    def __init__(self, smtp_url: str, sender: str) -> None:
+        self._url = urlsplit(smtp_url)
+        if self._url.scheme not in DEFAULT_PORT_BY_SCHEME or not self._url.hostname:
+            schemes = ", ".join(DEFAULT_PORT_BY_SCHEME)
+            raise ValueError(f"SMTP_URL must have a host and one of the schemes {schemes}")
+        if self._url.username and self._url.scheme == "smtp":
+            raise ValueError("SMTP_URL with credentials must use smtp+starttls or smtps")
+        self._address = (
+            self._url.hostname,
+            self._url.port or DEFAULT_PORT_BY_SCHEME[self._url.scheme],
+        )
+        self._sender = sender
+
+    def send(self, recipient: str, subject: str, body: str) -> None:
+        message = self._build_message(recipient, subject, body)
+        with self._open_connection() as connection:
+            if self._url.scheme == "smtp+starttls":
+                connection.starttls(context=ssl.create_default_context())
+            if self._url.username:
+                connection.login(unquote(self._url.username), unquote(self._url.password or ""))
+            connection.send_message(message, to_addrs=[recipient])
+
+    def _open_connection(self) -> smtplib.SMTP:
+        if self._url.scheme == "smtps":
+            context = ssl.create_default_context()
+            return smtplib.SMTP_SSL(*self._address, timeout=SMTP_TIMEOUT_SECONDS, context=context)
+        return smtplib.SMTP(*self._address, timeout=SMTP_TIMEOUT_SECONDS)
+
+    def _build_message(self, recipient: str, subject: str, body: str) -> EmailMessage:
+        message = EmailMessage()
+        message["From"] = self._sender
+        message["To"] = recipient
+        # A header cannot hold the line breaks that user text in `subject` may contain.
+        message["Subject"] = " ".join(subject.split())
+        message["Date"] = formatdate()
+        message["Message-ID"] = make_msgid(domain=parseaddr(self._sender)[1].rpartition("@")[2])
+        message.set_content(body, cte="quoted-printable")
+        return message
