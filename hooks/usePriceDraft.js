@@ -1,0 +1,77 @@
+import { useEffect, useEffectEvent, useRef, useState } from "react";
+
+import useTranslation from "./useTranslation";
+import { MAX_AMOUNT_CENTS } from "../config/limits";
+import { formatCents, parsePriceCents } from "../utils/money";
+
+const draftCommitters = new Set();
+
+/**
+ * Saves the prices that are still being typed, and returns false if one is invalid. A button press
+ * does not blur an input, so call this before an action that depends on the prices.
+ */
+export function commitPriceDrafts() {
+  return [...draftCommitters].map((commitDraft) => commitDraft()).every(Boolean);
+}
+
+function validatePriceText(text) {
+  const cents = parsePriceCents(text);
+  const isBlank = /^[\s$]*$/.test(text);
+  if (cents === null && !isBlank) {
+    return { errorKey: "settlements.price.invalid" };
+  }
+  return cents > MAX_AMOUNT_CENTS ? { errorKey: "settlements.price.tooLarge" } : { cents };
+}
+
+/** Holds a price input's text, and reports it through `onChange(cents | null)` when committed. */
+export default function usePriceDraft(valueCents, onChange) {
+  const { t } = useTranslation();
+  const [draft, setDraft] = useState(null);
+  // Submit and blur can both fire before the next render, and must commit only once.
+  const uncommittedTextRef = useRef(null);
+  const hasDraft = draft !== null;
+
+  function changeText(text) {
+    uncommittedTextRef.current = text;
+    setDraft({ text });
+  }
+
+  function commitDraft() {
+    const text = uncommittedTextRef.current;
+    if (text === null) {
+      return true;
+    }
+    const { cents, errorKey } = validatePriceText(text);
+    if (errorKey) {
+      setDraft({ text, errorKey });
+      return false;
+    }
+    uncommittedTextRef.current = null;
+    setDraft(null);
+    if (cents !== valueCents) {
+      onChange(cents);
+    }
+    return true;
+  }
+
+  const commitLatestDraft = useEffectEvent(commitDraft);
+
+  useEffect(() => {
+    if (!hasDraft) {
+      return undefined;
+    }
+    const committer = () => commitLatestDraft();
+    draftCommitters.add(committer);
+    return () => draftCommitters.delete(committer);
+  }, [hasDraft]);
+
+  // An input that unmounts while focused gets no blur event.
+  useEffect(() => () => commitLatestDraft(), []);
+
+  return {
+    text: draft?.text ?? (valueCents === null ? "" : formatCents(valueCents)),
+    errorMessage: draft?.errorKey && t(draft.errorKey, { limit: formatCents(MAX_AMOUNT_CENTS) }),
+    changeText,
+    commitDraft,
+  };
+}
