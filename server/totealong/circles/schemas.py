@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from totealong.circles.models import MemberRole
+from totealong.circles.models import InviteStatus, MemberRole
 from totealong.core.schemas import EntityResponse, InputSchema, constrain_text
 
 
@@ -25,3 +25,18 @@ class MembershipResponse(EntityResponse):
     user_id: UUID
     role: MemberRole
     joined_at: datetime
+
+
+class InviteCreate(InputSchema):
+    circle_id: UUID
+
+
+class InviteResponse(EntityResponse):
+    circle_id: UUID
+    token: str
+    status: InviteStatus
+    max_uses: int | None
+    use_count: int
+    created_at: datetime
+    expires_at: datetime
+    url: str

@@ -1,16 +1,20 @@
 from uuid import UUID
 
 from totealong.circles import access
+from totealong.circles.limits import check_circle_limit
 from totealong.circles.models import Circle, Membership
 from totealong.circles.schemas import CircleResponse
 from totealong.core.database import db
 from totealong.core.events import emit_after_commit, emit_sync_required
 from totealong.users.models import User
 from totealong.users.schemas import UserResponse
+from totealong.users.service import lock_user
 from totealong.users.signals import profile_updated
 
 
 def create_circle(user: User, circle_id: UUID, name: str) -> Circle:
+    lock_user(user)
+    check_circle_limit(user.id)
     circle = Circle(id=circle_id, name=name, owner_id=user.id)
     db.session.add(circle)
     db.session.flush()

@@ -1,0 +1,47 @@
+import { createSelector } from "@reduxjs/toolkit";
+
+import { selectUserId } from "../session";
+import { selectCollection, selectEntities, selectEntity } from "../sync/selectors";
+
+const NO_IDS = [];
+
+const selectMemberships = (state) => selectEntities(state, "memberships");
+
+/** Selects the user's circles, sorted by name. */
+export const selectCircles = createSelector(
+  [(state) => selectEntities(state, "circles")],
+  (circles) => [...circles].sort((first, second) => first.name.localeCompare(second.name)),
+);
+
+/** @returns {import("../../api/schema").components["schemas"]["CircleResponse"] | undefined} */
+export const selectCircleById = (state, circleId) => selectEntity(state, "circles", circleId);
+
+export const selectIsCircleOwner = (state, circleId) =>
+  selectCircleById(state, circleId)?.ownerId === selectUserId(state);
+
+/** Selects each circle's user ids in order of joining, the signed-in user's included. */
+export const selectMemberIdsByCircleId = createSelector([selectMemberships], (memberships) => {
+  const memberIdsByCircleId = {};
+  for (const { circleId, userId } of memberships) {
+    memberIdsByCircleId[circleId] ??= [];
+    memberIdsByCircleId[circleId].push(userId);
+  }
+  return memberIdsByCircleId;
+});
+
+export const selectMemberIds = (state, circleId) =>
+  selectMemberIdsByCircleId(state)[circleId] ?? NO_IDS;
+
+/** Selects friends, sorted by name. Former friends and blocked users have `isRestricted` set. */
+export const selectFriends = createSelector(
+  [(state) => selectCollection(state, "users")],
+  (users) =>
+    Object.values(users)
+      .filter((user) => !user.isRestricted)
+      .sort((first, second) => first.displayName.localeCompare(second.displayName)),
+);
+
+export function selectIsFriend(state, userId) {
+  const user = selectEntity(state, "users", userId);
+  return Boolean(user) && !user.isRestricted;
+}
