@@ -22,6 +22,7 @@ def app():
         app.testing = True
         app.test_client_class = ApiClient
         app.extensions["celery"].conf.update(task_always_eager=True, task_eager_propagates=True)
+        app.extensions["dispatch_task"] = lambda publish_task: publish_task()
         # Flask-SocketIO's test client does not support the Redis manager.
         socketio.server.manager = Manager()
         socketio.server.manager.set_server(socketio.server)

@@ -3,6 +3,7 @@
 from apiflask import APIFlask
 from flask_babel import Babel
 from flask_compress import Compress
+from werkzeug.middleware.proxy_fix import ProxyFix
 
 from totealong.auth.hooks import authenticate_request
 from totealong.blueprints import BLUEPRINTS
@@ -12,9 +13,10 @@ from totealong.core.events import init_socketio
 from totealong.core.idempotency import claim_idempotency_key
 from totealong.core.openapi import init_openapi
 from totealong.core.rate_limits import init_rate_limits
+from totealong.core.request_logging import init_request_logging
 from totealong.core.settings import Settings
 from totealong.core.tasks import init_celery
-from totealong.core.transactions import finish_request_transaction
+from totealong.core.transactions import finish_request_transaction, read_json_body
 from totealong.gateways import Gateways
 
 MAX_JSON_BODY_BYTES = 256 * 1024
@@ -27,6 +29,10 @@ def create_app(settings: Settings, gateways: Gateways) -> APIFlask:
     app.extensions["settings"] = settings
     app.extensions["gateways"] = gateways
 
+    proxy_count = settings.trusted_proxy_count
+    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
+
+    init_request_logging(app)
     Babel(app)
     Compress(app)
     init_database(app, settings)
@@ -35,6 +41,7 @@ def create_app(settings: Settings, gateways: Gateways) -> APIFlask:
     init_error_handling(app)
     init_openapi(app)
 
+    app.before_request(read_json_body)
     app.before_request(authenticate_request)
     app.before_request(claim_idempotency_key)
     app.after_request(finish_request_transaction)

@@ -1,5 +1,6 @@
 """The one error shape, `{code, message, details}`. The app translates `code`."""
 
+import logging
 from http import HTTPStatus
 from typing import Any
 
@@ -11,6 +12,8 @@ from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from totealong.core.schemas import ResponseSchema
 
 ErrorResult = tuple[dict[str, Any], int]
+
+logger = logging.getLogger(__name__)
 
 
 class ErrorResponse(ResponseSchema):
@@ -63,9 +66,15 @@ def render_http_error(error: HTTPError) -> ErrorResult:
     return render_api_error(ApiError(error.status_code, code, HTTPStatus(error.status_code).phrase))
 
 
+def render_unexpected_error(error: Exception) -> ErrorResult:
+    # Flask's own handler would log the request path, which can hold an invite token.
+    logger.error("unexpected error", exc_info=error)
+    return render_api_error(ApiError(500, "serverError", "unexpected server error"))
+
+
 def render_integrity_error(error: IntegrityError) -> ErrorResult:
     if not isinstance(error.orig, UniqueViolation):
-        raise error
+        return render_unexpected_error(error)
     return render_api_error(ApiError(409, "alreadyExists", "id is already in use"))
 
 
@@ -76,6 +85,7 @@ def render_database_outage(_error: Exception) -> ErrorResult:
 
 def init_error_handling(app: APIFlask) -> None:
     app.error_processor(render_http_error)
+    app.register_error_handler(Exception, render_unexpected_error)
     app.register_error_handler(ApiError, render_api_error)
     app.register_error_handler(IntegrityError, render_integrity_error)
     app.register_error_handler(OperationalError, render_database_outage)

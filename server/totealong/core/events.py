@@ -7,6 +7,7 @@ from flask import Flask
 from flask_socketio import SocketIO
 from pydantic import SerializeAsAny
 
+from totealong.core.event_bus import RedisEventBus
 from totealong.core.schemas import EntityResponse, ResponseSchema
 from totealong.core.settings import Settings
 from totealong.core.transactions import call_after_commit
@@ -45,8 +46,7 @@ def init_socketio(app: Flask, settings: Settings) -> None:
     socketio.init_app(
         app,
         async_mode="gevent",
-        message_queue=settings.redis_url,
-        channel=f"{settings.redis_key_prefix}:socketio",
+        client_manager=RedisEventBus(settings.redis_url, f"{settings.redis_key_prefix}:socketio"),
         transports=["websocket"],
         max_http_buffer_size=MAX_SOCKET_PAYLOAD_BYTES,
         # The handshake is authorized by a token, never a cookie, so Origin grants nothing.

@@ -1,11 +1,13 @@
 """Celery setup. A task is a plain function that runs in an app context and one transaction."""
 
 from collections.abc import Callable
+from functools import partial
 from typing import Any, TypeVar
 
 from celery import Celery
 from flask import Flask, current_app
 
+from totealong.core.dispatcher import BackgroundDispatcher
 from totealong.core.settings import Settings
 from totealong.core.transactions import call_after_commit, commit_transaction
 
@@ -31,7 +33,8 @@ def enqueue_after_commit(function: Callable[..., None], *arguments: object) -> N
     """Run a registered task in the worker once the transaction commits."""
     task = current_app.extensions["celery"].tasks[_get_task_name(function)]
     # `argsrepr` keeps arguments such as sign-in codes out of the worker's log.
-    call_after_commit(lambda: task.apply_async(arguments, retry=False, argsrepr="(hidden)"))
+    publish_task = partial(task.apply_async, arguments, argsrepr="(hidden)")
+    call_after_commit(partial(current_app.extensions["dispatch_task"], publish_task))
 
 
 def _get_task_name(function: Callable[..., None]) -> str:
@@ -52,7 +55,11 @@ def init_celery(app: Flask, settings: Settings) -> None:
     celery.conf.update(
         task_ignore_result=True,
         broker_connection_max_retries=None,
-        broker_transport_options={"global_keyprefix": f"{settings.redis_key_prefix}:"},
+        broker_transport_options={
+            "global_keyprefix": f"{settings.redis_key_prefix}:",
+            "socket_timeout": 5,
+            "socket_connect_timeout": 5,
+        },
         worker_enable_remote_control=False,
         worker_hijack_root_logger=False,
     )
@@ -70,3 +77,4 @@ def init_celery(app: Flask, settings: Settings) -> None:
                 },
             }
     app.extensions["celery"] = celery
+    app.extensions["dispatch_task"] = BackgroundDispatcher().submit_callback

@@ -3,7 +3,7 @@
 import logging
 from collections.abc import Callable
 
-from flask import Response
+from flask import Response, request
 
 from totealong.core.database import db
 
@@ -28,6 +28,12 @@ def commit_transaction() -> None:
 def roll_back_transaction() -> None:
     db.session.info.pop("commit_callbacks", None)
     db.session.rollback()
+
+
+def read_json_body() -> None:
+    """Buffer the body before the transaction starts, so a slow client holds no connection."""
+    if request.is_json:
+        request.get_data()
 
 
 def finish_request_transaction(response: Response) -> Response:

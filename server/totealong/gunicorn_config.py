@@ -1,0 +1,30 @@
+"""`gunicorn --config python:totealong.gunicorn_config`. WEB_CONCURRENCY sets the process count."""
+
+import os
+from typing import Any
+
+from gevent import monkey, sleep, spawn
+
+# Before any import that loads ssl or creates a lock.
+monkey.patch_all()
+
+from totealong.core.events import socketio  # noqa: E402
+from totealong.core.request_logging import LOGGING_CONFIG  # noqa: E402
+
+wsgi_app = "totealong.wsgi:app"
+bind = f"{os.environ.get('HOST', '127.0.0.1')}:{os.environ.get('PORT', '8000')}"
+worker_class = "gevent"
+worker_connections = 10_000
+# Longer than the 60 seconds for which load balancers reuse an idle connection.
+keepalive = 75
+graceful_timeout = 15
+logconfig_dict = LOGGING_CONFIG
+
+
+def post_worker_init(worker: Any) -> None:
+    def close_sockets_on_shutdown() -> None:
+        while worker.alive:
+            sleep(0.5)
+        socketio.server.manager.close_local_sockets()
+
+    spawn(close_sockets_on_shutdown)
