@@ -136,6 +136,45 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_reports_reporter_id"), "reports", ["reporter_id"], unique=False)
     op.create_table(
+        "runs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("runner_id", sa.Uuid(), nullable=False),
+        sa.Column("chain_name", sa.Text(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=True),
+        sa.Column("eta_minutes", sa.Integer(), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("accepts_requests", sa.Boolean(), nullable=False),
+        sa.Column("tax_cents", sa.Integer(), nullable=False),
+        sa.Column("scheduled_for", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("arrived_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("departed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("finished_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("field_timestamps", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["runner_id"], ["users.id"], name=op.f("fk_runs_runner_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_runs")),
+    )
+    op.create_index(
+        "ix_runs_active_runner_id",
+        "runs",
+        ["runner_id"],
+        unique=True,
+        postgresql_where=sa.text("started_at IS NOT NULL AND finished_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_runs_runner_id_finished_at"), "runs", ["runner_id", "finished_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_runs_scheduled_for"),
+        "runs",
+        ["scheduled_for"],
+        unique=False,
+        postgresql_where=sa.text("started_at IS NULL AND finished_at IS NULL"),
+    )
+    op.create_index(op.f("ix_runs_store_id"), "runs", ["store_id"], unique=False)
+    op.create_table(
         "sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -211,6 +250,69 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_memberships_user_id"), "memberships", ["user_id"], unique=False)
     op.create_table(
+        "requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("run_id", sa.Uuid(), nullable=True),
+        sa.Column("runner_id", sa.Uuid(), nullable=False),
+        sa.Column("requester_id", sa.Uuid(), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("surprise", sa.Boolean(), nullable=False),
+        sa.Column("on_me", sa.Boolean(), nullable=False),
+        sa.Column("added_item_count", sa.Integer(), nullable=False),
+        sa.Column("seen_item_count", sa.Integer(), nullable=False),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("delivered_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["requester_id"], ["users.id"], name=op.f("fk_requests_requester_id")
+        ),
+        sa.ForeignKeyConstraint(["run_id"], ["runs.id"], name=op.f("fk_requests_run_id")),
+        sa.ForeignKeyConstraint(["runner_id"], ["users.id"], name=op.f("fk_requests_runner_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_requests")),
+    )
+    op.create_index(
+        op.f("ix_requests_requester_id_completed_at"),
+        "requests",
+        ["requester_id", "completed_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_requests_requester_id_status"),
+        "requests",
+        ["requester_id", "status"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_requests_run_id"), "requests", ["run_id"], unique=False)
+    op.create_index(
+        op.f("ix_requests_runner_id_completed_at"),
+        "requests",
+        ["runner_id", "completed_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_requests_runner_id_status"), "requests", ["runner_id", "status"], unique=False
+    )
+    op.create_table(
+        "run_circles",
+        sa.Column("run_id", sa.Uuid(), nullable=False),
+        sa.Column("circle_id", sa.Uuid(), nullable=False),
+        sa.Column("run_finished", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["circle_id"], ["circles.id"], name=op.f("fk_run_circles_circle_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["run_id"], ["runs.id"], name=op.f("fk_run_circles_run_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("run_id", "circle_id", name=op.f("pk_run_circles")),
+    )
+    op.create_index(
+        op.f("ix_run_circles_circle_id_run_finished"),
+        "run_circles",
+        ["circle_id", "run_finished"],
+        unique=False,
+    )
+    op.create_table(
         "invite_recipients",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("invite_id", sa.Uuid(), nullable=False),
@@ -232,11 +334,84 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_invite_recipients_phone_hash"), "invite_recipients", ["phone_hash"], unique=False
     )
+    op.create_table(
+        "items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("request_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("checked", sa.Boolean(), nullable=False),
+        sa.Column("price_cents", sa.Integer(), nullable=True),
+        sa.Column("surprise", sa.Boolean(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("photo_id", sa.Uuid(), nullable=True),
+        sa.Column("sold_out_preference", sa.Text(), nullable=True),
+        sa.Column("sold_out", sa.Boolean(), nullable=False),
+        sa.Column("substitute_text", sa.Text(), nullable=True),
+        sa.Column("proposal_text", sa.Text(), nullable=True),
+        sa.Column("proposal_status", sa.Text(), nullable=True),
+        sa.Column("list_entry_id", sa.Uuid(), nullable=True),
+        sa.Column("board_pin_id", sa.Uuid(), nullable=True),
+        sa.Column("field_timestamps", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["request_id"], ["requests.id"], name=op.f("fk_items_request_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_items")),
+    )
+    op.create_index(
+        op.f("ix_items_board_pin_id"),
+        "items",
+        ["board_pin_id"],
+        unique=True,
+        postgresql_where=sa.text("board_pin_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_items_list_entry_id"),
+        "items",
+        ["list_entry_id"],
+        unique=True,
+        postgresql_where=sa.text("list_entry_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_items_photo_id"),
+        "items",
+        ["photo_id"],
+        unique=False,
+        postgresql_where=sa.text("photo_id IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_items_request_id"), "items", ["request_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_items_request_id"), table_name="items")
+    op.drop_index(
+        op.f("ix_items_photo_id"),
+        table_name="items",
+        postgresql_where=sa.text("photo_id IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_items_list_entry_id"),
+        table_name="items",
+        postgresql_where=sa.text("list_entry_id IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_items_board_pin_id"),
+        table_name="items",
+        postgresql_where=sa.text("board_pin_id IS NOT NULL"),
+    )
+    op.drop_table("items")
     op.drop_index(op.f("ix_invite_recipients_phone_hash"), table_name="invite_recipients")
     op.drop_table("invite_recipients")
+    op.drop_index(op.f("ix_run_circles_circle_id_run_finished"), table_name="run_circles")
+    op.drop_table("run_circles")
+    op.drop_index(op.f("ix_requests_runner_id_status"), table_name="requests")
+    op.drop_index(op.f("ix_requests_runner_id_completed_at"), table_name="requests")
+    op.drop_index(op.f("ix_requests_run_id"), table_name="requests")
+    op.drop_index(op.f("ix_requests_requester_id_status"), table_name="requests")
+    op.drop_index(op.f("ix_requests_requester_id_completed_at"), table_name="requests")
+    op.drop_table("requests")
     op.drop_index(op.f("ix_memberships_user_id"), table_name="memberships")
     op.drop_table("memberships")
     op.drop_table("member_removals")
@@ -247,6 +422,19 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_sessions_user_id"), table_name="sessions")
     op.drop_index(op.f("ix_sessions_last_used_at"), table_name="sessions")
     op.drop_table("sessions")
+    op.drop_index(op.f("ix_runs_store_id"), table_name="runs")
+    op.drop_index(
+        op.f("ix_runs_scheduled_for"),
+        table_name="runs",
+        postgresql_where=sa.text("started_at IS NULL AND finished_at IS NULL"),
+    )
+    op.drop_index(op.f("ix_runs_runner_id_finished_at"), table_name="runs")
+    op.drop_index(
+        "ix_runs_active_runner_id",
+        table_name="runs",
+        postgresql_where=sa.text("started_at IS NOT NULL AND finished_at IS NULL"),
+    )
+    op.drop_table("runs")
     op.drop_index(op.f("ix_reports_reporter_id"), table_name="reports")
     op.drop_index(op.f("ix_reports_reported_user_id"), table_name="reports")
     op.drop_table("reports")

@@ -1,0 +1,62 @@
+from typing import Annotated, Literal
+from uuid import UUID
+
+from pydantic import StrictBool
+
+from totealong.core.schemas import (
+    AmountCents,
+    EntityResponse,
+    InputSchema,
+    ItemText,
+    constrain_text,
+    declare_optional_field,
+)
+from totealong.runs.items.models import ProposalStatus, SoldOutPreference
+
+ItemNote = Annotated[str, constrain_text(200)]
+
+
+class ItemCreate(InputSchema):
+    id: UUID
+    text: ItemText
+    note: ItemNote | None = None
+    sold_out_preference: SoldOutPreference | None = None
+    list_entry_id: UUID | None = None
+    board_pin_id: UUID | None = None
+
+
+class ItemUpdate(InputSchema):
+    text: ItemText = declare_optional_field()
+    note: ItemNote | None = None
+    photo_id: UUID | None = None
+    sold_out_preference: SoldOutPreference | None = None
+    checked: StrictBool = declare_optional_field()
+    price_cents: AmountCents | None = None
+    sold_out: StrictBool = declare_optional_field()
+    substitute_text: ItemText | None = None
+    proposal_text: ItemText | None = None
+
+
+class ProposalAnswer(InputSchema):
+    """`proposalText` names the proposal that the requester saw, since the runner can replace it."""
+
+    proposal_text: ItemText
+    proposal_status: Literal["accepted", "declined"]
+
+
+class ItemResponse(EntityResponse):
+    request_id: UUID
+    position: int
+    text: str
+    checked: bool
+    price_cents: int | None
+    surprise: bool
+    note: str | None
+    photo_id: UUID | None
+    sold_out_preference: SoldOutPreference | None
+    sold_out: bool
+    substitute_text: str | None
+    proposal_text: str | None
+    proposal_status: ProposalStatus | None
+    list_entry_id: UUID | None
+    board_pin_id: UUID | None
