@@ -1,7 +1,7 @@
 import { normalizeForMatching } from "./text";
 import { PRODUCTS } from "../config/products";
 
-const MAX_NAME_WORDS = 3;
+const MAX_NAME_WORDS = 4;
 const STOP_WORDS = new Set(["and", "of", "the", "de", "del", "el", "la", "las", "los"]);
 const CLAUSE_SEPARATOR = /[,;:()]| - /;
 
