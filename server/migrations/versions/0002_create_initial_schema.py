@@ -69,6 +69,50 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_circles_owner_id"), "circles", ["owner_id"], unique=False)
     op.create_table(
+        "households",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("inviter_id", sa.Uuid(), nullable=False),
+        sa.Column("invitee_id", sa.Uuid(), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["invitee_id"], ["users.id"], name=op.f("fk_households_invitee_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["inviter_id"], ["users.id"], name=op.f("fk_households_inviter_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_households")),
+        sa.UniqueConstraint("inviter_id", name=op.f("uq_households_inviter_id")),
+    )
+    op.create_index(op.f("ix_households_invitee_id"), "households", ["invitee_id"], unique=False)
+    op.create_table(
+        "list_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("shared_with_id", sa.Uuid(), nullable=True),
+        sa.Column("done", sa.Boolean(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("store_tag", sa.Text(), nullable=True),
+        sa.Column("claimed_run_id", sa.Uuid(), nullable=True),
+        sa.Column("claimed_by_id", sa.Uuid(), nullable=True),
+        sa.Column("field_timestamps", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["claimed_by_id"], ["users.id"], name=op.f("fk_list_entries_claimed_by_id")
+        ),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_list_entries_owner_id")),
+        sa.ForeignKeyConstraint(
+            ["shared_with_id"], ["users.id"], name=op.f("fk_list_entries_shared_with_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_list_entries")),
+    )
+    op.create_index(op.f("ix_list_entries_owner_id"), "list_entries", ["owner_id"], unique=False)
+    op.create_index(
+        op.f("ix_list_entries_shared_with_id"), "list_entries", ["shared_with_id"], unique=False
+    )
+    op.create_table(
         "media",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("owner_id", sa.Uuid(), nullable=False),
@@ -184,6 +228,29 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_sessions_last_used_at"), "sessions", ["last_used_at"], unique=False)
     op.create_index(op.f("ix_sessions_user_id"), "sessions", ["user_id"], unique=False)
+    op.create_table(
+        "board_pins",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("circle_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("store_tag", sa.Text(), nullable=True),
+        sa.Column("claimed_run_id", sa.Uuid(), nullable=True),
+        sa.Column("claimed_by_id", sa.Uuid(), nullable=True),
+        sa.Column("field_timestamps", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["circle_id"], ["circles.id"], name=op.f("fk_board_pins_circle_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["claimed_by_id"], ["users.id"], name=op.f("fk_board_pins_claimed_by_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_board_pins_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_board_pins")),
+    )
+    op.create_index(op.f("ix_board_pins_circle_id"), "board_pins", ["circle_id"], unique=False)
+    op.create_index(op.f("ix_board_pins_user_id"), "board_pins", ["user_id"], unique=False)
     op.create_table(
         "devices",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -419,6 +486,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_invites_circle_id"), table_name="invites")
     op.drop_table("invites")
     op.drop_table("devices")
+    op.drop_index(op.f("ix_board_pins_user_id"), table_name="board_pins")
+    op.drop_index(op.f("ix_board_pins_circle_id"), table_name="board_pins")
+    op.drop_table("board_pins")
     op.drop_index(op.f("ix_sessions_user_id"), table_name="sessions")
     op.drop_index(op.f("ix_sessions_last_used_at"), table_name="sessions")
     op.drop_table("sessions")
@@ -448,6 +518,11 @@ def downgrade() -> None:
     op.drop_table("notifications")
     op.drop_index(op.f("ix_media_owner_id"), table_name="media")
     op.drop_table("media")
+    op.drop_index(op.f("ix_list_entries_shared_with_id"), table_name="list_entries")
+    op.drop_index(op.f("ix_list_entries_owner_id"), table_name="list_entries")
+    op.drop_table("list_entries")
+    op.drop_index(op.f("ix_households_invitee_id"), table_name="households")
+    op.drop_table("households")
     op.drop_index(op.f("ix_circles_owner_id"), table_name="circles")
     op.drop_table("circles")
     op.drop_index(op.f("ix_blocks_blocked_id"), table_name="blocks")

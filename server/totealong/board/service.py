@@ -1,0 +1,66 @@
+from collections.abc import Collection, Mapping, Sequence
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, delete, exists, func, select
+
+from totealong.board import access
+from totealong.board.events import emit_deleted_pins, emit_updated_pins
+from totealong.board.models import BoardPin
+from totealong.board.schemas import BoardPinCreate
+from totealong.circles.access import circle_visibility
+from totealong.circles.models import Membership
+from totealong.core.database import db
+from totealong.core.errors import check_limit
+from totealong.users.models import User
+
+MAX_OPEN_PINS = 500
+
+
+def list_pins(user: User, circle_id: UUID | None) -> Sequence[BoardPin]:
+    statement = access.pin_visibility.select_visible(user.id).order_by(BoardPin.created_at)
+    if circle_id:
+        circle = circle_visibility.get_visible(user.id, circle_id)
+        statement = statement.where(BoardPin.circle_id == circle.id)
+    return db.session.scalars(statement).all()
+
+
+def create_pin(user: User, pin_input: BoardPinCreate) -> BoardPin:
+    circle = circle_visibility.get_visible(user.id, pin_input.circle_id, lock=True)
+    count_statement = select(func.count()).where(BoardPin.circle_id == circle.id)
+    open_count = db.session.execute(count_statement).scalar_one()
+    check_limit("tooManyBoardPins", "open pin count", open_count + 1, MAX_OPEN_PINS)
+    pin = BoardPin(user_id=user.id, **pin_input.model_dump())
+    db.session.add(pin)
+    db.session.flush()
+    emit_updated_pins([pin])
+    return pin
+
+
+def update_pin(user: User, pin_id: UUID, changes: Mapping[str, Any]) -> BoardPin:
+    pin = access.get_own_pin(user, pin_id)
+    pin.apply_changes(changes)
+    db.session.flush()
+    emit_updated_pins([pin])
+    return pin
+
+
+def delete_pin(user: User, pin_id: UUID) -> None:
+    delete_matching_pins(BoardPin.id == access.get_own_pin(user, pin_id).id)
+
+
+def delete_pins_of_former_members(user_ids: Collection[UUID]) -> None:
+    """Delete the pins that `user_ids` have in circles of which they are no longer members."""
+    is_member = exists().where(
+        Membership.circle_id == BoardPin.circle_id, Membership.user_id == BoardPin.user_id
+    )
+    delete_matching_pins(BoardPin.user_id.in_(user_ids), ~is_member)
+
+
+def delete_matching_pins(*conditions: ColumnElement[bool]) -> None:
+    pins = db.session.scalars(
+        select(BoardPin).where(*conditions).order_by(BoardPin.id).with_for_update(of=BoardPin)
+    ).all()
+    if pins:
+        emit_deleted_pins(pins)
+        db.session.execute(delete(BoardPin).where(BoardPin.id.in_([pin.id for pin in pins])))
