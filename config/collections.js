@@ -21,7 +21,6 @@ export const COLLECTION_BY_ENTITY_NAME = {
   favourite: "favourites",
   thread: "threads",
   notification: "notifications",
-  notificationSetting: "notificationSettings",
 };
 
 export const COLLECTIONS = Object.values(COLLECTION_BY_ENTITY_NAME);

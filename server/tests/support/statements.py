@@ -1,5 +1,6 @@
 from contextlib import contextmanager
 
+from celery import current_task
 from sqlalchemy import event
 
 from totealong.core.database import db
@@ -11,7 +12,9 @@ def record_statements():
     statements = []
 
     def record_statement(_connection, _cursor, statement, *_arguments):
-        statements.append(statement)
+        # Tasks run inline in tests, but in the worker in production.
+        if not current_task:
+            statements.append(statement)
 
     event.listen(db.engine, "before_cursor_execute", record_statement)
     try:

@@ -43,7 +43,7 @@ class Settings(BaseSettings):
     public_url: Annotated[HttpAddress, AfterValidator(normalize_public_url)]
     trusted_proxy_count: int = Field(default=0, ge=0)
 
-    smtp_url: str = Field(pattern=r"^smtps?://.+")
+    smtp_url: str = Field(pattern=r"^(smtp|smtps|smtp\+starttls)://.+")
     mail_sender: str
     operator_email: str
 
