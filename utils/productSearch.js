@@ -29,6 +29,8 @@ function buildNameIndex() {
     for (const product of PRODUCTS) {
       for (const name of product.names[language]) {
         index.set(splitIntoStems(name).join(" "), { product, language });
+        // Compounds are often typed as one word: "icecream", "porkchops".
+        index.set(splitIntoStems(name.replaceAll(" ", "")).join(" "), { product, language });
       }
     }
   }
