@@ -33,6 +33,12 @@ def upgrade() -> None:
         sa.Column("tour_done", sa.Boolean(), nullable=False),
         sa.Column("phone_hash", sa.Text(), nullable=True),
         sa.Column("phone_last_digits", sa.Text(), nullable=True),
+        sa.Column("push_run_live", sa.Boolean(), nullable=False),
+        sa.Column("push_list_added", sa.Boolean(), nullable=False),
+        sa.Column("push_delivered", sa.Boolean(), nullable=False),
+        sa.Column("push_list_updates", sa.Boolean(), nullable=False),
+        sa.Column("push_chat_messages", sa.Boolean(), nullable=False),
+        sa.Column("push_scheduled_runs", sa.Boolean(), nullable=False),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("field_timestamps", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -40,6 +46,18 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
         sa.UniqueConstraint("phone_hash", name=op.f("uq_users_phone_hash")),
+    )
+    op.create_table(
+        "verification_codes",
+        sa.Column("subject_hash", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("last_failed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("subject_hash", name=op.f("pk_verification_codes")),
+    )
+    op.create_index(
+        op.f("ix_verification_codes_expires_at"), "verification_codes", ["expires_at"], unique=False
     )
     op.create_table(
         "blocks",
@@ -380,6 +398,21 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "session_sockets",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["sessions.id"],
+            name=op.f("fk_session_sockets_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_session_sockets")),
+    )
+    op.create_index(
+        op.f("ix_session_sockets_session_id"), "session_sockets", ["session_id"], unique=False
+    )
+    op.create_table(
         "invite_recipients",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("invite_id", sa.Uuid(), nullable=False),
@@ -471,6 +504,8 @@ def downgrade() -> None:
     op.drop_table("items")
     op.drop_index(op.f("ix_invite_recipients_phone_hash"), table_name="invite_recipients")
     op.drop_table("invite_recipients")
+    op.drop_index(op.f("ix_session_sockets_session_id"), table_name="session_sockets")
+    op.drop_table("session_sockets")
     op.drop_index(op.f("ix_run_circles_circle_id_run_finished"), table_name="run_circles")
     op.drop_table("run_circles")
     op.drop_index(op.f("ix_requests_runner_id_status"), table_name="requests")
@@ -527,6 +562,8 @@ def downgrade() -> None:
     op.drop_table("circles")
     op.drop_index(op.f("ix_blocks_blocked_id"), table_name="blocks")
     op.drop_table("blocks")
+    op.drop_index(op.f("ix_verification_codes_expires_at"), table_name="verification_codes")
+    op.drop_table("verification_codes")
     op.drop_table("users")
     op.drop_index(op.f("ix_idempotency_keys_created_at"), table_name="idempotency_keys")
     op.drop_table("idempotency_keys")

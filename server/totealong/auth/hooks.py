@@ -1,17 +1,16 @@
 """Authentication of HTTP requests and the Socket.IO handshake."""
 
-from uuid import UUID
-
 from flask import current_app, request, session
 from flask_socketio import ConnectionRefusedError, join_room
 
 from totealong.auth.sessions import UnauthorizedError, authenticate_session, decode_session_id
+from totealong.auth.sockets import register_socket, unregister_socket
 from totealong.core.anonymous_access import is_anonymous_allowed
 from totealong.core.events import get_user_room, socketio
 
 
-def get_session_room(session_id: UUID) -> str:
-    return f"session:{session_id}"
+def _get_socket_id() -> str:
+    return str(request.sid)  # type: ignore[attr-defined]
 
 
 def authenticate_request() -> None:
@@ -30,12 +29,17 @@ def authenticate_socket(auth: object = None) -> None:
     try:
         session_id = decode_session_id(str(token))
         user = authenticate_session(session_id)
+        register_socket(_get_socket_id(), session_id)
     except UnauthorizedError as error:
         raise ConnectionRefusedError("unauthorized") from error
     # Flask-SocketIO keeps this session per socket, in memory; event handlers authenticate with it.
     session["session_id"] = session_id
     join_room(get_user_room(user.id))
-    join_room(get_session_room(session_id))
+
+
+def handle_socket_disconnect(_reason: str) -> None:
+    unregister_socket(_get_socket_id())
 
 
 socketio.on_event("connect", authenticate_socket)
+socketio.on_event("disconnect", handle_socket_disconnect)

@@ -24,4 +24,10 @@ class User(EditableEntity):
     tour_done: Mapped[bool] = mapped_column(default=False)
     phone_hash: Mapped[str | None] = mapped_column(unique=True)
     phone_last_digits: Mapped[str | None]
+    push_run_live: Mapped[bool] = mapped_column(default=True)
+    push_list_added: Mapped[bool] = mapped_column(default=True)
+    push_delivered: Mapped[bool] = mapped_column(default=True)
+    push_list_updates: Mapped[bool] = mapped_column(default=True)
+    push_chat_messages: Mapped[bool] = mapped_column(default=False)
+    push_scheduled_runs: Mapped[bool] = mapped_column(default=False)
     deleted_at: Mapped[datetime | None]

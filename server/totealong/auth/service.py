@@ -1,0 +1,59 @@
+"""Sign-in by emailed code, and sign-out."""
+
+from functools import partial
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, delete, select
+
+from totealong.auth.codes import consume_code, issue_code
+from totealong.auth.models import UserSession
+from totealong.auth.sockets import disconnect_sockets, list_socket_ids
+from totealong.auth.tasks import send_mail
+from totealong.core.database import db
+from totealong.core.localization import Language, MessageCatalog
+from totealong.core.tasks import enqueue_after_commit
+from totealong.core.transactions import call_after_commit
+from totealong.users.models import User
+from totealong.users.service import find_user_by_email
+
+catalog = MessageCatalog("auth")
+
+
+def send_sign_in_code(email: str, language: Language) -> None:
+    code = issue_code(f"sign-in:{email}", email)
+    subject = catalog.translate_text(language, "%(code)s is your Totealong code", code=code)
+    body = catalog.translate_text(
+        language,
+        "Enter %(code)s in the app to sign in. It works once, for ten minutes.\n\n"
+        "If you didn't ask for it, you can ignore this email.",
+        code=code,
+    )
+    enqueue_after_commit(send_mail, email, subject, body)
+
+
+def authenticate_code(email: str, code: str, language: Language) -> User:
+    """Return the account of `email`, which is created on its first sign-in."""
+    consume_code(f"sign-in:{email}", code)
+    user = find_user_by_email(email)
+    if user is None:
+        user = User(email=email, language=language)
+        db.session.add(user)
+        db.session.flush()
+    return user
+
+
+def revoke_session(session_id: UUID) -> None:
+    _revoke_sessions(UserSession.id == session_id)
+
+
+def revoke_user_sessions(user: User) -> None:
+    _revoke_sessions(UserSession.user_id == user.id)
+
+
+def _revoke_sessions(condition: ColumnElement[bool]) -> None:
+    # The lock waits for handshakes that are registering a socket, and blocks later ones.
+    session_ids = db.session.scalars(
+        select(UserSession.id).where(condition).with_for_update()
+    ).all()
+    call_after_commit(partial(disconnect_sockets, list_socket_ids(session_ids)))
+    db.session.execute(delete(UserSession).where(condition))
