@@ -1,20 +1,17 @@
-from sqlalchemy import ColumnElement, or_, select, true
+from sqlalchemy import select, true, union_all
 
-from totealong.circles.access import UserIdExpression, select_friend_pairs
+from totealong.circles.access import select_friend_pairs
 from totealong.core.visibility import VisibilityRule
 from totealong.stores.models import Store
 from totealong.users.models import User
 
+_friends = select_friend_pairs().subquery()
+_user_placed_pairs = [
+    select(Store.id, Store.creator_id).where(Store.creator_id.is_not(None)),
+    select(Store.id, _friends.c.friend_id).join(_friends, _friends.c.user_id == Store.creator_id),
+]
+_imported_pairs = select(Store.id, User.id).join(User, true()).where(Store.creator_id.is_(None))
 
-def is_store_visible(viewer_id: UserIdExpression) -> ColumnElement[bool]:
-    """Imported stores are public. A user-placed one is visible to its creator and their friends."""
-    pairs = select_friend_pairs().subquery()
-    friend_ids = select(pairs.c.friend_id).where(pairs.c.user_id == viewer_id)
-    return or_(
-        Store.creator_id.is_(None), Store.creator_id == viewer_id, Store.creator_id.in_(friend_ids)
-    )
-
-
-store_visibility = VisibilityRule(
-    Store, select(Store.id, User.id).join(User, true()).where(is_store_visible(User.id))
-)
+# A user-placed store is visible to its creator and their friends, an imported one to everyone.
+user_store_visibility = VisibilityRule(Store, union_all(*_user_placed_pairs))
+store_visibility = VisibilityRule(Store, union_all(*_user_placed_pairs, _imported_pairs))

@@ -1,7 +1,20 @@
+from typing import Annotated
 from uuid import UUID
 
-from totealong.core.schemas import EntityResponse
+from pydantic import Field
+
+from totealong.core.schemas import EntityResponse, InputSchema, StoreName
 from totealong.stores.models import StoreCategory
+
+Latitude = Annotated[float, Field(ge=-90, le=90)]
+Longitude = Annotated[float, Field(ge=-180, le=180)]
+
+
+class StoreCreate(InputSchema):
+    id: UUID
+    chain_name: StoreName
+    lat: Latitude
+    lon: Longitude
 
 
 class StoreResponse(EntityResponse):
