@@ -1,1 +1,7 @@
-export default {};
+import NotificationListScreen from "../../screens/NotificationListScreen";
+import NotificationSettingsScreen from "../../screens/NotificationSettingsScreen";
+
+export default {
+  NotificationList: { component: NotificationListScreen },
+  NotificationSettings: { component: NotificationSettingsScreen },
+};

@@ -1,0 +1,31 @@
+import { useNavigation } from "@react-navigation/native";
+import { useCallback } from "react";
+import { useDispatch, useStore } from "react-redux";
+
+import { requestSync } from "../state/apiRequests";
+import { markNotificationsRead } from "../state/notifications/mutations";
+import { selectEntity } from "../state/sync/selectors";
+import { getNotificationRoute } from "../utils/notificationRoutes";
+
+/** Returns a function that opens what a notification is about. A local one brings its `route`. */
+export default function useOpenNotification() {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const store = useStore();
+
+  return useCallback(
+    async (notification) => {
+      const { id, route, target } = notification;
+      if (!route && !notification.read) {
+        dispatch(markNotificationsRead({ ids: [id] }));
+      }
+      // A push can announce a run that the cache lacks, which its screen would report as gone.
+      if (target?.runId && !selectEntity(store.getState(), "runs", target.runId)) {
+        await dispatch(requestSync());
+      }
+      const { name, params } = route ?? getNotificationRoute(notification);
+      navigation.navigate(name, params, { pop: name === "MainTabs" });
+    },
+    [dispatch, navigation, store],
+  );
+}
