@@ -1,0 +1,97 @@
+import { applyItemAddition, applyItemRemoval } from "./optimisticRequests";
+import { selectItemById, selectRequestById } from "./selectors";
+import { deleteItem, patchItem, patchProposal, postRequest } from "../../api/runs";
+import { addImpliedChanges } from "../../utils/itemChanges";
+import { selectUserId } from "../session";
+import { defineMutation } from "../sync/defineMutation";
+
+const SHARED_RESTORED_FIELDS = ["photoId"];
+const RUNNER_RESTORED_FIELDS = ["photoId", "checked", "priceCents", "soldOut", "substituteText"];
+
+/** Defines a mutation of the item `payload.id` that stays in order with the rest of its run. */
+function defineItemMutation(definition) {
+  const enqueueMutation = defineMutation({
+    getResponseEntities: (item) => ({ items: [item] }),
+    getScopeIds: ({ id, runId }) => [id, runId],
+    // The other party removed the item, and a delete is final.
+    silentErrorCodes: ["notFound"],
+    ...definition,
+  });
+  return ({ id, ...changes }) =>
+    (dispatch, getState) => {
+      const item = selectItemById(getState(), id);
+      if (item) {
+        const runId = selectRequestById(getState(), item.requestId)?.runId;
+        dispatch(enqueueMutation({ id, runId, changes: addImpliedChanges(item, changes) }));
+      }
+    };
+}
+
+/** Payload: `{runId, requesterId?, items: ItemCreate[]}`. Only the runner sets `requesterId`. */
+export const addItems = defineMutation({
+  type: "items/add",
+  buildRequest: ({ runId, ...data }) => postRequest(runId, data),
+  applyOptimistically: applyItemAddition,
+  getResponseEntities: ({ items, skippedItemIds: _skippedItemIds, ...request }) => ({
+    requests: [request],
+    items,
+  }),
+  getScopeIds: ({ runId, items }) => [
+    runId,
+    ...items.map((item) => item.listEntryId ?? item.boardPinId),
+  ],
+  getTypedText: ({ items }) => items.map((item) => item.text).join("\n"),
+});
+
+/** Payload: `{id, ...ItemUpdate}`. */
+export const updateItem = defineItemMutation({
+  type: "items/update",
+  buildRequest: ({ id, changes }) => patchItem(id, changes),
+  applyOptimistically(overlay, { id, changes }) {
+    overlay.updateEntity("items", id, {
+      ...changes,
+      ...("proposalText" in changes && { proposalStatus: changes.proposalText ? "pending" : null }),
+    });
+  },
+  getTypedText: ({ changes }) => [changes.text, changes.note].filter(Boolean).join("\n"),
+});
+
+/** Payload: `{id, ...ProposalAnswer}`. */
+export const answerProposal = defineItemMutation({
+  type: "items/answerProposal",
+  buildRequest: ({ id, changes }) => patchProposal(id, changes),
+  applyOptimistically(overlay, { id, changes }) {
+    if (overlay.getEntity("items", id)?.proposalText === changes.proposalText) {
+      overlay.updateEntity("items", id, changes);
+    }
+  },
+});
+
+export const removeItem = defineItemMutation({
+  type: "items/remove",
+  buildRequest: ({ id }) => deleteItem(id),
+  applyOptimistically: applyItemRemoval,
+  getResponseEntities: () => ({}),
+});
+
+/** Undoes removeItem. A delete is final, so the copy of `item` gets a new id. */
+export function restoreItem(item) {
+  return (dispatch, getState, { services }) => {
+    const request = selectRequestById(getState(), item.requestId);
+    if (!request) {
+      return;
+    }
+    const id = services.system.createId();
+    const { text, note, soldOutPreference, listEntryId, boardPinId } = item;
+    const items = [{ id, text, note, soldOutPreference, listEntryId, boardPinId }];
+    dispatch(addItems({ runId: request.runId, requesterId: request.requesterId, items }));
+
+    const isRunner = request.runnerId === selectUserId(getState());
+    const changes = (isRunner ? RUNNER_RESTORED_FIELDS : SHARED_RESTORED_FIELDS)
+      .map((name) => [name, item[name]])
+      .filter(([, value]) => value !== null && value !== false);
+    if (changes.length > 0) {
+      dispatch(updateItem({ id, ...Object.fromEntries(changes) }));
+    }
+  };
+}

@@ -1,0 +1,3 @@
+export * from "./itemMutations";
+export * from "./requestMutations";
+export * from "./runMutations";

@@ -1,0 +1,144 @@
+import { getRequestId } from "../../utils/runs";
+
+const NO_CLAIM = { claimedRunId: null, claimedById: null };
+
+const NEW_REQUEST_FIELDS = {
+  status: "open",
+  surprise: false,
+  onMe: false,
+  addedItemCount: 0,
+  seenItemCount: 0,
+  completedAt: null,
+  deliveredAt: null,
+};
+
+const NEW_ITEM_FIELDS = {
+  position: 0,
+  checked: false,
+  priceCents: null,
+  surprise: false,
+  note: null,
+  photoId: null,
+  soldOutPreference: null,
+  soldOut: false,
+  substituteText: null,
+  proposalText: null,
+  proposalStatus: null,
+  listEntryId: null,
+  boardPinId: null,
+};
+
+function updateClaim(overlay, item, claim) {
+  overlay.updateEntity("listEntries", item.listEntryId, claim);
+  overlay.updateEntity("boardPins", item.boardPinId, claim);
+}
+
+function listItems(overlay, requestId) {
+  return overlay.listEntities("items").filter((item) => item.requestId === requestId);
+}
+
+export function listOpenRequests(overlay, runId) {
+  return overlay
+    .listEntities("requests")
+    .filter((request) => request.runId === runId && request.status === "open");
+}
+
+export function applyItemAddition(overlay, payload, { userId, editedAt }) {
+  const { runId, requesterId = userId } = payload;
+  const runnerId = overlay.getEntity("runs", runId)?.runnerId;
+  const newItems = payload.items.filter(({ id }) => !overlay.getEntity("items", id));
+  if (!runnerId || newItems.length === 0) {
+    return;
+  }
+  const requestId = getRequestId(runId, requesterId);
+  const request = { id: requestId, runId, runnerId, requesterId, createdAt: editedAt };
+  overlay.createEntity("requests", { ...NEW_REQUEST_FIELDS, ...request });
+  const { addedItemCount } = overlay.getEntity("requests", requestId);
+  overlay.updateEntity("requests", requestId, {
+    status: "open",
+    addedItemCount: addedItemCount + newItems.length,
+  });
+  newItems.forEach((item, index) => {
+    const position = addedItemCount + index;
+    overlay.createEntity("items", { ...NEW_ITEM_FIELDS, ...item, requestId, position });
+    updateClaim(overlay, item, { claimedRunId: runId, claimedById: runnerId });
+  });
+}
+
+export function applyItemRemoval(overlay, { id }) {
+  const item = overlay.getEntity("items", id);
+  if (item) {
+    updateClaim(overlay, item, NO_CLAIM);
+  }
+  overlay.deleteEntity("items", id);
+}
+
+export function applySurpriseCreation(overlay, payload, { userId, editedAt }) {
+  const { id, recipientId, text, runId = null } = payload;
+  overlay.createEntity("requests", {
+    ...NEW_REQUEST_FIELDS,
+    id,
+    runId,
+    runnerId: userId,
+    requesterId: recipientId,
+    surprise: true,
+    createdAt: editedAt,
+  });
+  overlay.createEntity("items", { ...NEW_ITEM_FIELDS, id, requestId: id, text, surprise: true });
+}
+
+export function applyDecline(overlay, { id }) {
+  listItems(overlay, id).forEach((item) => applyItemRemoval(overlay, item));
+  overlay.updateEntity("requests", id, { status: "declined" });
+}
+
+/** Delivering a list also delivers the run's surprises for the same person. */
+export function applyDelivery(overlay, { id }, { editedAt }) {
+  const request = overlay.getEntity("requests", id);
+  if (request?.status !== "open") {
+    return;
+  }
+  const requests = request.surprise
+    ? [request]
+    : listOpenRequests(overlay, request.runId).filter(
+        ({ requesterId }) => requesterId === request.requesterId,
+      );
+  for (const { id: requestId, surprise, completedAt } of requests) {
+    overlay.updateEntity("requests", requestId, {
+      status: "delivered",
+      deliveredAt: editedAt,
+      completedAt: completedAt ?? editedAt,
+    });
+    if (surprise) {
+      overlay.updateEntity("items", requestId, { checked: true, soldOut: false });
+    }
+  }
+}
+
+/** Applies Done to one open list. The runner's own list needs no delivery. */
+export function applyCompletion(overlay, request, editedAt) {
+  const items = listItems(overlay, request.id);
+  if (items.length === 0) {
+    applyCancellation(overlay, request);
+    return;
+  }
+  const isOwnRequest = request.requesterId === request.runnerId;
+  for (const item of items) {
+    if (!item.checked) {
+      updateClaim(overlay, item, NO_CLAIM);
+    } else if (isOwnRequest) {
+      overlay.updateEntity("listEntries", item.listEntryId, { ...NO_CLAIM, done: true });
+    }
+  }
+  overlay.updateEntity("requests", request.id, {
+    completedAt: editedAt,
+    ...(isOwnRequest && { status: "delivered", deliveredAt: editedAt }),
+  });
+}
+
+/** Applies the run's cancellation to one open request. A surprise stays, without the run. */
+export function applyCancellation(overlay, request) {
+  listItems(overlay, request.id).forEach((item) => updateClaim(overlay, item, NO_CLAIM));
+  const fields = request.surprise ? { runId: null } : { status: "cancelled" };
+  overlay.updateEntity("requests", request.id, fields);
+}
