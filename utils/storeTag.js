@@ -1,0 +1,74 @@
+import { normalizeForMatching } from "./text";
+
+const MAX_CHAIN_SUGGESTIONS = 8;
+const PRICE_OR_TIME =
+  /^~?([$€£]|\.?\d[\d.,:]*\s*([$€£¢%/]|(ea|each|for|per|a|lb|cents?|dollars?|bucks|por|c\/u|cada|d[oó]lar(es)?|[ap]m)\b))/i;
+const EMAIL_ADDRESS_END = /^\S@[\w-]+\.[a-z]{2,}/i;
+
+const indexesByChainNames = new WeakMap();
+
+/** Also ignores punctuation and spaces, so that "heb" finds "H-E-B". */
+function getChainKey(name) {
+  return normalizeForMatching(name).replace(/[\s.,!-]/g, "");
+}
+
+/** Returns the names keyed by getChainKey. Of two names with one key, the first is kept. */
+function getChainIndex(chainNames) {
+  if (!indexesByChainNames.has(chainNames)) {
+    const index = new Map();
+    for (const name of chainNames) {
+      const key = getChainKey(name);
+      index.set(key, index.get(key) ?? name);
+    }
+    indexesByChainNames.set(chainNames, index);
+  }
+  return indexesByChainNames.get(chainNames);
+}
+
+/** Returns the chain that `storeName` names, else `storeName` itself, or null if it is blank. */
+export function resolveStoreTag(storeName, chainNames) {
+  const typedName = storeName.replace(/\s+/g, " ").trim();
+  return typedName ? (getChainIndex(chainNames).get(getChainKey(typedName)) ?? typedName) : null;
+}
+
+/** Splits `text` at its last "@". Without one, `tagText` is null. */
+export function splitAtStoreTag(text) {
+  const index = text.lastIndexOf("@");
+  return index < 0
+    ? { itemText: text.trim(), tagText: null }
+    : { itemText: text.slice(0, index).trim(), tagText: text.slice(index + 1).trim() };
+}
+
+/** Parses "milk @corner market". A price, a time or an email address after "@" is not a tag. */
+export function parseStoreTag(text, chainNames) {
+  const { itemText, tagText } = splitAtStoreTag(text);
+  if (itemText && tagText) {
+    const isChain = getChainIndex(chainNames).has(getChainKey(tagText));
+    const isEmailAddress = EMAIL_ADDRESS_END.test(text.slice(text.lastIndexOf("@") - 1));
+    const isName = /\p{L}/u.test(tagText) && !PRICE_OR_TIME.test(tagText) && !isEmailAddress;
+    if (isChain || isName) {
+      return { text: itemText, storeTag: resolveStoreTag(tagText, chainNames) };
+    }
+  }
+  return { text: text.trim(), storeTag: null };
+}
+
+/** Returns the chains that start with `tagText`, then those that contain it. */
+export function suggestChainNames(tagText, chainNames) {
+  const query = getChainKey(tagText);
+  const matches = [...getChainIndex(chainNames)].filter(([key]) => key.includes(query));
+  return [
+    ...matches.filter(([key]) => key.startsWith(query)),
+    ...matches.filter(([key]) => !key.startsWith(query)),
+  ]
+    .slice(0, MAX_CHAIN_SUGGESTIONS)
+    .map(([, name]) => name);
+}
+
+export function isTaggedFor({ storeTag }, chainName) {
+  return Boolean(storeTag) && normalizeForMatching(storeTag) === normalizeForMatching(chainName);
+}
+
+export function formatTaggedText({ text, storeTag }) {
+  return storeTag ? `${text} @${storeTag}` : text;
+}
