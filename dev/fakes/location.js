@@ -1,3 +1,76 @@
+import createObservableState from "./observableState";
+import { getDistanceMeters } from "../../utils/coordinates";
+
+export const TOWN_CENTER = { lat: 39.78, lon: -89.65 };
+
+const STATUSES_WITH_POSITION = ["approximate", "foregroundOnly", "granted"];
+
 export default function createFakeLocation() {
-  return {};
+  const state = createObservableState({
+    // A LocationPermission status.
+    permission: "undetermined",
+    // The status that the user ends up with after answering the system's prompts.
+    promptAnswer: "granted",
+    position: TOWN_CENTER,
+    regions: [],
+  });
+  const { getState, setState } = state;
+  let handleGeofenceEvent = null;
+
+  function isInsideRegion(region, position) {
+    return getDistanceMeters(region, position) <= region.radiusMeters;
+  }
+
+  async function emitRegionEvents(regions) {
+    for (const region of regions) {
+      const isInside = isInsideRegion(region, getState().position);
+      await handleGeofenceEvent?.({ regionId: region.id, isInside });
+    }
+  }
+
+  return {
+    ...state,
+    maxRegionCount: 20,
+    async getPermission() {
+      const status = getState().permission;
+      return { status, canAskAgain: ["undetermined", "foregroundOnly"].includes(status) };
+    },
+    async requestForegroundPermission() {
+      const { permission, promptAnswer } = getState();
+      if (permission === "undetermined") {
+        setState({ permission: promptAnswer === "granted" ? "foregroundOnly" : promptAnswer });
+      }
+    },
+    async requestBackgroundPermission() {
+      if (getState().promptAnswer === "granted") {
+        setState({ permission: "granted" });
+      }
+    },
+    async getPosition() {
+      const { permission, position } = getState();
+      if (!STATUSES_WITH_POSITION.includes(permission)) {
+        throw new Error(`getPosition needs location permission, got "${permission}"`);
+      }
+      return position;
+    },
+    defineGeofenceTask(handleEvent) {
+      handleGeofenceEvent = handleEvent;
+    },
+    async startGeofencing(regions) {
+      setState({ regions });
+      // Like both platforms, reports Enter or Exit for every region on registration.
+      emitRegionEvents(regions);
+    },
+    stopGeofencing: async () => setState({ regions: [] }),
+
+    /** Moves the device, and resolves once the geofence events of the move are handled. */
+    async moveDevice(position) {
+      const { regions, position: previousPosition } = getState();
+      setState({ position });
+      const crossedRegions = regions.filter(
+        (region) => isInsideRegion(region, position) !== isInsideRegion(region, previousPosition),
+      );
+      await emitRegionEvents(crossedRegions);
+    },
+  };
 }
