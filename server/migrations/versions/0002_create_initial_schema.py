@@ -10,6 +10,13 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.create_table(
+        "chains",
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("category", sa.Text(), nullable=False),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("name", name=op.f("pk_chains")),
+    )
+    op.create_table(
         "idempotency_keys",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("key", sa.Text(), nullable=False),
@@ -246,6 +253,42 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_sessions_last_used_at"), "sessions", ["last_used_at"], unique=False)
     op.create_index(op.f("ix_sessions_user_id"), "sessions", ["user_id"], unique=False)
+    op.create_table(
+        "stores",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("chain_name", sa.Text(), nullable=False),
+        sa.Column("normalized_name", sa.Text(), nullable=False),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("branch_name", sa.Text(), nullable=False),
+        sa.Column("category", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lon", sa.Double(), nullable=False),
+        sa.Column("source_id", sa.Text(), nullable=True),
+        sa.Column("creator_id", sa.Uuid(), nullable=True),
+        sa.Column("closed", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["creator_id"], ["users.id"], name=op.f("fk_stores_creator_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stores")),
+        sa.UniqueConstraint("source_id", name=op.f("uq_stores_source_id")),
+    )
+    op.create_index(op.f("ix_stores_creator_id"), "stores", ["creator_id"], unique=False)
+    op.create_index(op.f("ix_stores_normalized_name"), "stores", ["normalized_name"], unique=False)
+    op.create_index(
+        "ix_stores_position",
+        "stores",
+        [sa.literal_column("point(lon, lat)")],
+        unique=False,
+        postgresql_using="gist",
+    )
+    op.create_index(
+        "ix_stores_search_text",
+        "stores",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
     op.create_table(
         "board_pins",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -524,6 +567,16 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_board_pins_user_id"), table_name="board_pins")
     op.drop_index(op.f("ix_board_pins_circle_id"), table_name="board_pins")
     op.drop_table("board_pins")
+    op.drop_index(
+        "ix_stores_search_text",
+        table_name="stores",
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.drop_index("ix_stores_position", table_name="stores", postgresql_using="gist")
+    op.drop_index(op.f("ix_stores_normalized_name"), table_name="stores")
+    op.drop_index(op.f("ix_stores_creator_id"), table_name="stores")
+    op.drop_table("stores")
     op.drop_index(op.f("ix_sessions_user_id"), table_name="sessions")
     op.drop_index(op.f("ix_sessions_last_used_at"), table_name="sessions")
     op.drop_table("sessions")
@@ -567,3 +620,4 @@ def downgrade() -> None:
     op.drop_table("users")
     op.drop_index(op.f("ix_idempotency_keys_created_at"), table_name="idempotency_keys")
     op.drop_table("idempotency_keys")
+    op.drop_table("chains")

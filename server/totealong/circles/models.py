@@ -3,12 +3,13 @@ from typing import Literal
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Text, UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column, synonym
+from sqlalchemy.orm import Mapped, mapped_column, relationship, synonym
 
 from totealong.core.clock import get_current_time
 from totealong.core.database import Base, Entity
 from totealong.core.last_write_wins import EditableEntity
 from totealong.core.settings import get_settings
+from totealong.users.models import User
 
 MemberRole = Literal["owner", "member"]
 InviteStatus = Literal["pending", "accepted", "expired"]
@@ -60,6 +61,9 @@ class Invite(Entity):
     # The number of recipients of a contacts invite; None for a shared link.
     max_uses: Mapped[int | None]
     use_count: Mapped[int] = mapped_column(default=0)
+
+    circle: Mapped[Circle] = relationship()
+    inviter: Mapped[User] = relationship()
 
     @property
     def url(self) -> str:

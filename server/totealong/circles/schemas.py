@@ -2,8 +2,10 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
+from pydantic import Field
+
 from totealong.circles.models import InviteStatus, MemberRole
-from totealong.core.schemas import EntityResponse, InputSchema, constrain_text
+from totealong.core.schemas import EntityResponse, InputSchema, ResponseSchema, constrain_text
 
 
 class CircleUpdate(InputSchema):
@@ -12,6 +14,14 @@ class CircleUpdate(InputSchema):
 
 class CircleCreate(CircleUpdate):
     id: UUID
+
+
+class OwnerUpdate(InputSchema):
+    user_id: UUID
+
+
+class MembershipUpdate(InputSchema):
+    muted: bool
 
 
 class CircleResponse(EntityResponse):
@@ -25,10 +35,12 @@ class MembershipResponse(EntityResponse):
     user_id: UUID
     role: MemberRole
     joined_at: datetime
+    muted: bool = Field(description="Always false for another user's membership.")
 
 
 class InviteCreate(InputSchema):
     circle_id: UUID
+    phone_numbers: list[Annotated[str, constrain_text(64)]] | None = Field(None, min_length=1)
 
 
 class InviteResponse(EntityResponse):
@@ -40,3 +52,22 @@ class InviteResponse(EntityResponse):
     created_at: datetime
     expires_at: datetime
     url: str
+
+
+class InviteListResponse(ResponseSchema):
+    invites: list[InviteResponse]
+
+
+class InvitePreviewResponse(ResponseSchema):
+    circle_name: str
+    inviter_name: str
+    is_for_contacts: bool
+    circle_id: UUID | None = Field(description="Set only when the caller is already a member.")
+
+
+class PendingInviteResponse(EntityResponse):
+    """An invite that was sent to the caller's verified phone number."""
+
+    token: str
+    circle_name: str
+    inviter_name: str

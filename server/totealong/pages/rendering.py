@@ -1,0 +1,47 @@
+"""Language selection, translation and security headers of every web page."""
+
+from functools import cache, partial
+from typing import get_args
+
+from flask import Response, render_template, request
+
+from totealong.core.localization import Language, MessageCatalog
+from totealong.core.settings import get_settings
+
+LANGUAGES: tuple[str, ...] = get_args(Language)
+PAGE_HEADERS = {
+    "Content-Security-Policy": (
+        "default-src 'none'; style-src 'self'; img-src 'self'; font-src 'self'; "
+        "form-action 'self'; base-uri 'none'; frame-ancestors 'none'"
+    ),
+    # An invite page's URL is a credential.
+    "Referrer-Policy": "no-referrer",
+    "Cache-Control": "no-store",
+    "X-Content-Type-Options": "nosniff",
+}
+
+_get_catalog = cache(MessageCatalog)
+
+
+def get_page_language() -> str:
+    """Return the `lang` query parameter, or else the best match for `Accept-Language`."""
+    requested_language = request.args.get("lang", "")
+    if requested_language in LANGUAGES:
+        return requested_language
+    return request.accept_languages.best_match(LANGUAGES, default="en")
+
+
+def render_page(
+    template_name: str, domain_name: str, status_code: int = 200, **context: object
+) -> Response:
+    """Render a template in which `_()` translates from the gettext domain `domain_name`."""
+    language = get_page_language()
+    html = render_template(
+        template_name,
+        language=language,
+        operator_email=get_settings().operator_email,
+        _=partial(_get_catalog(domain_name).translate_text, language),
+        translate_layout=partial(_get_catalog("pages").translate_text, language),
+        **context,
+    )
+    return Response(html, status_code, PAGE_HEADERS)
