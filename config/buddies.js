@@ -11,3 +11,4 @@ export const BUDDY_EMOJI_BY_ID = {
 };
 
 export const DEFAULT_BUDDY_ID = "fox";
+export const BUDDY_BACKGROUND_COLOR = "#FFF0D4";

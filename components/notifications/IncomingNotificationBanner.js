@@ -1,0 +1,40 @@
+import { useDispatch, useSelector } from "react-redux";
+
+import NotificationAvatar from "./NotificationAvatar";
+import SlideInBanner from "./SlideInBanner";
+import useOpenNotification from "../../hooks/useOpenNotification";
+import useTranslation from "../../hooks/useTranslation";
+import {
+  incomingNotificationDismissed,
+  selectIncomingNotification,
+} from "../../state/notifications/incoming";
+
+export default function IncomingNotificationBanner() {
+  const dispatch = useDispatch();
+  const { language } = useTranslation();
+  const notification = useSelector(selectIncomingNotification);
+  const openNotification = useOpenNotification();
+
+  function handleDismiss() {
+    dispatch(incomingNotificationDismissed());
+  }
+
+  function handlePress() {
+    handleDismiss();
+    openNotification(notification);
+  }
+
+  if (!notification) {
+    return null;
+  }
+
+  return (
+    <SlideInBanner
+      key={notification.id}
+      {...notification.translations[language]}
+      leading={<NotificationAvatar notification={notification} />}
+      onPress={handlePress}
+      onDismiss={handleDismiss}
+    />
+  );
+}
