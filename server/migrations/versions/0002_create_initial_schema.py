@@ -184,6 +184,27 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "on_me_relations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("giver_id", sa.Uuid(), nullable=False),
+        sa.Column("receiver_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["giver_id"], ["users.id"], name=op.f("fk_on_me_relations_giver_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["receiver_id"], ["users.id"], name=op.f("fk_on_me_relations_receiver_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_on_me_relations")),
+        sa.UniqueConstraint(
+            "giver_id", "receiver_id", name=op.f("uq_on_me_relations_giver_id_receiver_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_on_me_relations_receiver_id"), "on_me_relations", ["receiver_id"], unique=False
+    )
+    op.create_table(
         "reports",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("reporter_id", sa.Uuid(), nullable=False),
@@ -325,6 +346,22 @@ def upgrade() -> None:
         sa.UniqueConstraint("session_id", name=op.f("uq_devices_session_id")),
         sa.UniqueConstraint("token", name=op.f("uq_devices_token")),
     )
+    op.create_table(
+        "favourites",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("slot", sa.Text(), nullable=False),
+        sa.Column("item", sa.Text(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("field_timestamps", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_favourites_store_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_favourites_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_favourites")),
+        sa.UniqueConstraint("user_id", "slot", name=op.f("uq_favourites_user_id_slot")),
+    )
+    op.create_index(op.f("ix_favourites_store_id"), "favourites", ["store_id"], unique=False)
     op.create_table(
         "invites",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -525,9 +562,88 @@ def upgrade() -> None:
         postgresql_where=sa.text("photo_id IS NOT NULL"),
     )
     op.create_index(op.f("ix_items_request_id"), "items", ["request_id"], unique=False)
+    op.create_table(
+        "settlements",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("run_id", sa.Uuid(), nullable=False),
+        sa.Column("runner_id", sa.Uuid(), nullable=False),
+        sa.Column("requester_id", sa.Uuid(), nullable=False),
+        sa.Column("total_override_cents", sa.Integer(), nullable=True),
+        sa.Column("entered_tip_cents", sa.Integer(), nullable=False),
+        sa.Column("entered_gift_cents", sa.Integer(), nullable=False),
+        sa.Column("photo_id", sa.Uuid(), nullable=True),
+        sa.Column("photo_released", sa.Boolean(), nullable=False),
+        sa.Column("state", sa.Text(), nullable=False),
+        sa.Column("method", sa.Text(), nullable=True),
+        sa.Column("paid_cents", sa.Integer(), nullable=True),
+        sa.Column("state_changed_by_id", sa.Uuid(), nullable=True),
+        sa.Column("state_changed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("items_cents", sa.Integer(), nullable=False),
+        sa.Column("missing_price_count", sa.Integer(), nullable=False),
+        sa.Column("tax_cents", sa.Integer(), nullable=False),
+        sa.Column("payee_id", sa.Uuid(), nullable=True),
+        sa.Column("field_timestamps", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["id"], ["requests.id"], name=op.f("fk_settlements_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["payee_id"], ["users.id"], name=op.f("fk_settlements_payee_id")),
+        sa.ForeignKeyConstraint(
+            ["photo_id"], ["media.id"], name=op.f("fk_settlements_photo_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["requester_id"], ["users.id"], name=op.f("fk_settlements_requester_id")
+        ),
+        sa.ForeignKeyConstraint(["run_id"], ["runs.id"], name=op.f("fk_settlements_run_id")),
+        sa.ForeignKeyConstraint(["runner_id"], ["users.id"], name=op.f("fk_settlements_runner_id")),
+        sa.ForeignKeyConstraint(
+            ["state_changed_by_id"], ["users.id"], name=op.f("fk_settlements_state_changed_by_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_settlements")),
+    )
+    op.create_index(
+        op.f("ix_settlements_photo_id"),
+        "settlements",
+        ["photo_id"],
+        unique=False,
+        postgresql_where=sa.text("photo_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_settlements_requester_id"),
+        "settlements",
+        ["requester_id"],
+        unique=False,
+        postgresql_where=sa.text("payee_id IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_settlements_run_id"), "settlements", ["run_id"], unique=False)
+    op.create_index(
+        op.f("ix_settlements_runner_id"),
+        "settlements",
+        ["runner_id"],
+        unique=False,
+        postgresql_where=sa.text("payee_id IS NOT NULL"),
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(
+        op.f("ix_settlements_runner_id"),
+        table_name="settlements",
+        postgresql_where=sa.text("payee_id IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_settlements_run_id"), table_name="settlements")
+    op.drop_index(
+        op.f("ix_settlements_requester_id"),
+        table_name="settlements",
+        postgresql_where=sa.text("payee_id IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_settlements_photo_id"),
+        table_name="settlements",
+        postgresql_where=sa.text("photo_id IS NOT NULL"),
+    )
+    op.drop_table("settlements")
     op.drop_index(op.f("ix_items_request_id"), table_name="items")
     op.drop_index(
         op.f("ix_items_photo_id"),
@@ -563,6 +679,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_invites_expires_at"), table_name="invites")
     op.drop_index(op.f("ix_invites_circle_id"), table_name="invites")
     op.drop_table("invites")
+    op.drop_index(op.f("ix_favourites_store_id"), table_name="favourites")
+    op.drop_table("favourites")
     op.drop_table("devices")
     op.drop_index(op.f("ix_board_pins_user_id"), table_name="board_pins")
     op.drop_index(op.f("ix_board_pins_circle_id"), table_name="board_pins")
@@ -596,6 +714,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_reports_reporter_id"), table_name="reports")
     op.drop_index(op.f("ix_reports_reported_user_id"), table_name="reports")
     op.drop_table("reports")
+    op.drop_index(op.f("ix_on_me_relations_receiver_id"), table_name="on_me_relations")
+    op.drop_table("on_me_relations")
     op.drop_index(op.f("ix_notifications_user_id_created_at"), table_name="notifications")
     op.drop_index(
         op.f("ix_notifications_push_due_at"),

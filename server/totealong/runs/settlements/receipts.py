@@ -1,0 +1,52 @@
+"""Completed requests with their runs, items and settlements, beyond those in `GET /sync`."""
+
+from collections.abc import Sequence
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import select, union_all
+
+from totealong.core.database import db
+from totealong.core.errors import NotFoundError
+from totealong.runs.items.queries import load_item_rows
+from totealong.runs.requests.access import IS_VISIBLE_TO_REQUESTER, request_visibility
+from totealong.runs.requests.models import Request
+from totealong.runs.requests.serialization import serialize_request
+from totealong.runs.serialization import load_serialized_runs
+from totealong.runs.settlements.serialization import load_serialized_settlements
+
+PAGE_SIZE = 40
+
+
+def load_receipt_page(viewer_id: UUID, before: datetime | None) -> dict[str, object]:
+    """The requests of one run share `completed_at`, and WITH TIES keeps them on one page."""
+    is_in_range = Request.completed_at < before if before else Request.completed_at.is_not(None)
+    roles = [
+        Request.runner_id == viewer_id,
+        (Request.requester_id == viewer_id) & IS_VISIBLE_TO_REQUESTER,
+    ]
+    page = select(Request).order_by(Request.completed_at.desc()).fetch(PAGE_SIZE, with_ties=True)
+    candidate_ids = union_all(
+        *(page.with_only_columns(Request.id).where(has_role, is_in_range) for has_role in roles)
+    )
+    requests = db.session.scalars(page.where(Request.id.in_(candidate_ids))).all()
+    next_before = requests[-1].completed_at if len(requests) >= PAGE_SIZE else None
+    return _load_entities(viewer_id, requests) | {"next_before": next_before}
+
+
+def load_receipt(viewer_id: UUID, request_id: UUID) -> dict[str, object]:
+    request = request_visibility.get_visible(viewer_id, request_id)
+    if request.completed_at is None:
+        raise NotFoundError("Request")
+    return _load_entities(viewer_id, [request])
+
+
+def _load_entities(viewer_id: UUID, requests: Sequence[Request]) -> dict[str, object]:
+    request_ids = [request.id for request in requests]
+    run_ids = {request.run_id for request in requests if request.run_id}
+    return {
+        "runs": load_serialized_runs(run_ids, viewer_id),
+        "requests": [serialize_request(request, viewer_id) for request in requests],
+        "items": load_item_rows(request_ids),
+        "settlements": load_serialized_settlements(request_ids, viewer_id),
+    }

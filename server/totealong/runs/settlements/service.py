@@ -1,0 +1,111 @@
+from collections.abc import Sequence
+
+from totealong.core.database import db
+from totealong.core.errors import ForbiddenError, NotFoundError
+from totealong.core.events import BatchEvent, emit_after_commit
+from totealong.media.service import reserve_photos
+from totealong.runs import signals
+from totealong.runs.items.models import Item
+from totealong.runs.items.schemas import ItemResponse
+from totealong.runs.settlements import access, amounts, persistence, run_lifecycle, transitions
+from totealong.runs.settlements.models import Settlement
+from totealong.runs.settlements.schemas import PaymentCreate, SettlementResponse, SettlementUpdate
+from totealong.runs.settlements.serialization import SELECT_SETTLEMENTS, serialize_settlement
+from totealong.users.models import User
+
+PRICE_FIELDS = {"item_prices", "total_override_cents"}
+AMOUNT_FIELDS = PRICE_FIELDS | {"gift_cents", "tip_cents"}
+RUNNER_FIELDS = PRICE_FIELDS | {"gift_cents", "photo_id"}
+COLUMN_NAMES_BY_FIELD = {
+    "total_override_cents": "total_override_cents",
+    "tip_cents": "entered_tip_cents",
+    "gift_cents": "entered_gift_cents",
+    "photo_id": "photo_id",
+}
+
+signals.run_done.connect(run_lifecycle.open_settlements)
+signals.run_tax_changed.connect(run_lifecycle.update_tax_shares)
+signals.request_delivered.connect(run_lifecycle.record_delivery)
+
+
+def update_settlement(user: User, update: SettlementUpdate) -> dict[str, object]:
+    """Reopen first and pay or waive last, so that one call can also change the amounts."""
+    (run,) = access.lock_runs_of_settlements(user.id, [update.request_id])
+    settlements = amounts.load_run_settlements(run)
+    items = amounts.load_run_items(run)
+    (settlement,) = (candidate for candidate in settlements if candidate.id == update.request_id)
+    _check_role(user, settlement, update)
+    if update.photo_id != settlement.photo_id:
+        reserve_photos(user.id, [update.photo_id])
+
+    if update.state == "open":
+        transitions.reopen_settlement(settlement, user.id)
+    _apply_fields(settlement, update)
+    priced_items = _apply_item_prices(items, update)
+    if update.state == "open" or update.model_fields_set & PRICE_FIELDS:
+        amounts.recalculate_amounts(run, settlements, items)
+    if update.state == "paid":
+        transitions.record_payment(settlement, user.id, update.method, update.paid_cents)
+    if update.state == "waived":
+        transitions.waive_settlement(settlement)
+
+    modified_items = persistence.prepare_batch_update(priced_items)
+    modified_settlements = persistence.save_settlements(settlements)
+    _emit_items(settlement, modified_items)
+    return dict(
+        serialize_settlement(settlement, user.id),
+        items=priced_items,
+        related_settlements=[
+            serialize_settlement(related, user.id)
+            for related in modified_settlements
+            if related is not settlement and user.id == run.runner_id
+        ],
+    )
+
+
+def create_payment(user: User, payment: PaymentCreate) -> list[SettlementResponse]:
+    """Mark several settlements paid, in either direction. If one is rejected, none changes."""
+    paid_cents_by_id = {part.request_id: part.paid_cents for part in payment.settlements}
+    request_ids = list(paid_cents_by_id)
+    access.lock_runs_of_settlements(user.id, request_ids)
+    settlements = db.session.scalars(SELECT_SETTLEMENTS, {"request_ids": request_ids}).all()
+    for settlement in settlements:
+        paid_cents = paid_cents_by_id[settlement.id]
+        transitions.record_payment(settlement, user.id, payment.method, paid_cents)
+    persistence.save_settlements(settlements)
+    return [serialize_settlement(settlement, user.id) for settlement in settlements]
+
+
+def _check_role(user: User, settlement: Settlement, update: SettlementUpdate) -> None:
+    is_runner = user.id == settlement.runner_id
+    if is_runner and "tip_cents" in update.model_fields_set:
+        raise ForbiddenError("only the requester can set tipCents")
+    if not is_runner and (update.state == "waived" or update.model_fields_set & RUNNER_FIELDS):
+        raise ForbiddenError("only the runner can waive, or set prices, giftCents or photoId")
+
+
+def _apply_fields(settlement: Settlement, update: SettlementUpdate) -> None:
+    if update.model_fields_set & AMOUNT_FIELDS:
+        transitions.check_unpaid(settlement)
+    changes = update.model_dump(include=set(COLUMN_NAMES_BY_FIELD), exclude_unset=True)
+    settlement.apply_changes({COLUMN_NAMES_BY_FIELD[name]: changes[name] for name in changes})
+
+
+def _apply_item_prices(run_items: Sequence[Item], update: SettlementUpdate) -> list[Item]:
+    prices_by_id = {price.id: price.price_cents for price in update.item_prices}
+    items = [
+        item
+        for item in run_items
+        if item.id in prices_by_id and item.request_id == update.request_id
+    ]
+    if len(items) < len(prices_by_id):
+        raise NotFoundError("Item")
+    for item in items:
+        item.apply_changes({"price_cents": prices_by_id[item.id]})
+    return items
+
+
+def _emit_items(settlement: Settlement, items: Sequence[Item]) -> None:
+    if items:
+        event = BatchEvent(entities=[ItemResponse.model_validate(item) for item in items])
+        emit_after_commit("item:batch", event, [settlement.runner_id, settlement.requester_id])

@@ -1,0 +1,81 @@
+/** The money rules, mirrored from server/totealong/runs/settlements so that they work offline. */
+import { sumCents } from "./money";
+import { calculateTaxShares } from "./taxShares";
+
+/** @typedef {import("../api/schema").components["schemas"]["SettlementResponse"]} Settlement */
+
+export function isAwaitingPrices({ state, missingPriceCount }) {
+  return state === "open" && missingPriceCount > 0;
+}
+
+export function getCounterpartyId({ runnerId, requesterId }, userId) {
+  return runnerId === userId ? requesterId : runnerId;
+}
+
+/** Returns what the other party owes `userId`; negative when `userId` is the one who owes. */
+export function getCreditCents(settlement, userId) {
+  return settlement.runnerId === userId ? settlement.balanceCents : -settlement.balanceCents;
+}
+
+export function getCheckedPrices(items) {
+  return items.filter(({ checked }) => checked).map(({ priceCents }) => priceCents);
+}
+
+function getPayeeId(settlement, balanceCents) {
+  if (isAwaitingPrices(settlement) || balanceCents > 0) {
+    return settlement.runnerId;
+  }
+  return balanceCents < 0 ? settlement.requesterId : null;
+}
+
+/**
+ * Returns `settlement` with its total, tip, gift, net, balance and payee up to date.
+ *
+ * @returns {Settlement}
+ */
+export function deriveTotals(settlement) {
+  const isWaived = settlement.state === "waived";
+  const totalCents = settlement.totalOverrideCents ?? settlement.itemsCents + settlement.taxCents;
+  const tipCents = isWaived ? 0 : settlement.enteredTipCents;
+  const giftCents = isWaived ? totalCents : settlement.enteredGiftCents;
+  const netCents = Math.max(totalCents + tipCents - giftCents, 0);
+  const balanceCents = netCents - (settlement.paidCents ?? 0);
+  const payeeId = getPayeeId(settlement, balanceCents);
+  return { ...settlement, totalCents, tipCents, giftCents, netCents, balanceCents, payeeId };
+}
+
+/** A total override stands in for missing prices, so that others do not pay its tax. */
+function buildTaxParticipant({ totalOverrideCents, state, taxCents }, prices) {
+  const usesOverride = prices.includes(null) && totalOverrideCents !== null;
+  return {
+    spentCents: usesOverride ? totalOverrideCents : sumCents(prices),
+    fixedShareCents: state === "paid" ? taxCents : null,
+  };
+}
+
+/**
+ * Returns all `settlements` of one run with subtotals and tax shares derived from `items`.
+ *
+ * @returns {Settlement[]}
+ */
+export function recalculateAmounts({ settlements, items, runnerRequestId, taxCents }) {
+  const getPrices = (id) => getCheckedPrices(items.filter(({ requestId }) => requestId === id));
+  // The server uses the same order, so both give a tied cent to the same person.
+  const entries = [...settlements]
+    .sort((first, second) => (first.id < second.id ? -1 : 1))
+    .map((settlement) => ({ settlement, prices: getPrices(settlement.id) }));
+  const [, ...taxShares] = calculateTaxShares(taxCents, [
+    { spentCents: sumCents(getPrices(runnerRequestId)), fixedShareCents: null },
+    ...entries.map(({ settlement, prices }) => buildTaxParticipant(settlement, prices)),
+  ]);
+
+  return entries.map(({ settlement, prices }, index) => {
+    const hasOverride = settlement.totalOverrideCents !== null;
+    return deriveTotals({
+      ...settlement,
+      itemsCents: sumCents(prices),
+      missingPriceCount: hasOverride ? 0 : prices.filter((price) => price === null).length,
+      taxCents: taxShares[index],
+    });
+  });
+}

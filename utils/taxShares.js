@@ -1,0 +1,33 @@
+import { sumCents } from "./money";
+
+/** Splits `totalCents` in proportion to `weights` by largest remainder; ties go to the lower index. */
+function allocateCents(totalCents, weights) {
+  const weightSum = sumCents(weights);
+  if (weightSum === 0) {
+    return weights;
+  }
+  const shares = weights.map((weight) => Math.floor((totalCents * weight) / weightSum));
+  const getRemainder = (index) => (totalCents * weights[index]) % weightSum;
+  const roundedUpIndexes = [...weights.keys()]
+    .sort((first, second) => getRemainder(second) - getRemainder(first) || first - second)
+    .slice(0, totalCents - sumCents(shares));
+  return shares.map((share, index) => (roundedUpIndexes.includes(index) ? share + 1 : share));
+}
+
+/**
+ * Returns each participant's share of `taxCents`. A participant with a `fixedShareCents` keeps it,
+ * and the others split the rest. Mirrors server/totealong/runs/settlements/tax_shares.py.
+ *
+ * @param {number} taxCents
+ * @param {{spentCents: number, fixedShareCents: number | null}[]} participants
+ */
+export function calculateTaxShares(taxCents, participants) {
+  const fixedShares = participants.map(({ fixedShareCents }) => fixedShareCents);
+  const shares = allocateCents(
+    Math.max(taxCents - sumCents(fixedShares), 0),
+    participants.map(({ spentCents, fixedShareCents }) =>
+      fixedShareCents === null ? spentCents : 0,
+    ),
+  );
+  return shares.map((share, index) => fixedShares[index] ?? share);
+}
