@@ -36,6 +36,7 @@ def select_friend_pairs() -> Select[UUID, UUID]:
 
 circle_visibility = VisibilityRule(Circle, select(Membership.circle_id, Membership.user_id))
 friend_visibility = VisibilityRule(User, select_friend_pairs())
+block_visibility = VisibilityRule(Block, select(Block.id, Block.blocker_id))
 
 
 def get_owned_circle(user: User, circle_id: UUID) -> Circle:

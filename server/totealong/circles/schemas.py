@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from totealong.circles.models import InviteStatus, MemberRole
+from totealong.circles.models import InviteStatus, MemberRole, ReportReason
 from totealong.core.schemas import EntityResponse, InputSchema, ResponseSchema, constrain_text
 
 
@@ -71,3 +71,13 @@ class PendingInviteResponse(EntityResponse):
     token: str
     circle_name: str
     inviter_name: str
+
+
+class BlockResponse(EntityResponse):
+    blocked_id: UUID
+
+
+class ReportCreate(InputSchema):
+    user_id: UUID
+    reason: ReportReason
+    details: Annotated[str, constrain_text(1000)] | None = None

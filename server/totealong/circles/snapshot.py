@@ -4,7 +4,12 @@ from sqlalchemy import and_, bindparam, select
 
 from totealong.circles import access, recipients
 from totealong.circles.models import Membership
-from totealong.circles.schemas import CircleResponse, MembershipResponse, PendingInviteResponse
+from totealong.circles.schemas import (
+    BlockResponse,
+    CircleResponse,
+    MembershipResponse,
+    PendingInviteResponse,
+)
 from totealong.core.database import db
 from totealong.core.schemas import ResponseSchema
 from totealong.users.models import User
@@ -32,6 +37,7 @@ class Snapshot(ResponseSchema):
     circles: list[CircleResponse]
     memberships: list[MembershipResponse]
     pending_invites: list[PendingInviteResponse]
+    blocks: list[BlockResponse]
 
 
 def load_snapshot(user: User) -> dict[str, object]:
@@ -39,4 +45,5 @@ def load_snapshot(user: User) -> dict[str, object]:
         "circles": access.circle_visibility.list_visible(user.id),
         "memberships": db.session.execute(SELECT_MEMBERSHIPS, {"viewer_id": user.id}).all(),
         "pending_invites": recipients.list_pending_invites(user),
+        "blocks": access.block_visibility.list_visible(user.id),
     }

@@ -24,11 +24,10 @@ _get_catalog = cache(MessageCatalog)
 
 
 def get_page_language() -> str:
-    """Return the `lang` query parameter, or else the best match for `Accept-Language`."""
-    requested_language = request.args.get("lang", "")
-    if requested_language in LANGUAGES:
-        return requested_language
-    return request.accept_languages.best_match(LANGUAGES, default="en")
+    """Return the first supported language in the `lang` parameter or `Accept-Language`."""
+    language_tags = [request.args.get("lang", ""), *request.accept_languages.values()]
+    languages = [tag.partition("-")[0] for tag in language_tags]
+    return next((language for language in languages if language in LANGUAGES), "en")
 
 
 def render_page(

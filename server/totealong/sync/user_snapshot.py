@@ -1,15 +1,17 @@
 """The people in `GET /sync`."""
 
-from totealong.circles.access import friend_visibility
+from totealong.core.database import db
 from totealong.core.schemas import ResponseSchema
 from totealong.users.models import User
-from totealong.users.schemas import ProfileResponse, UserResponse
+from totealong.users.schemas import ProfileResponse
+from totealong.workflows.known_users import SELECT_KNOWN_USERS, KnownUserResponse
 
 
 class Snapshot(ResponseSchema):
     me: ProfileResponse
-    users: list[UserResponse]
+    users: list[KnownUserResponse]
 
 
 def load_snapshot(user: User) -> dict[str, object]:
-    return {"me": user, "users": friend_visibility.list_visible(user.id)}
+    known_users = db.session.execute(SELECT_KNOWN_USERS, {"viewer_id": user.id}).all()
+    return {"me": user, "users": known_users}

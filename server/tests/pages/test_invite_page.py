@@ -1,0 +1,73 @@
+import re
+from datetime import timedelta
+
+import pytest
+import time_machine
+
+from tests.support.factories import create_circle
+from tests.support.invites import create_invite
+
+
+@pytest.fixture
+def invite(owner_client, circle):
+    return create_invite(owner_client, circle)
+
+
+def test_page_names_circle_and_inviter_but_no_member(anonymous_client, invite):
+    html = anonymous_client.get(invite["url"]).text
+
+    assert "<h1>Join Maple Street</h1>" in html
+    assert "Ana invited you" in html
+    assert "Rosa" not in html
+
+
+def test_page_links_to_app(anonymous_client, invite):
+    assert (
+        f'href="totealong://invite/{invite["token"]}"' in anonymous_client.get(invite["url"]).text
+    )
+
+
+@pytest.mark.parametrize(
+    ("query", "accept_language", "heading"),
+    [
+        ("", "es-MX", "Únete a Maple Street"),
+        ("", "es-US,es;q=0.9,en;q=0.8", "Únete a Maple Street"),
+        ("", "es-US,en;q=0.8", "Únete a Maple Street"),
+        ("?lang=es", "en-US", "Únete a Maple Street"),
+        ("?lang=fr", "fr", "Join Maple Street"),
+    ],
+)
+def test_page_follows_requested_language(anonymous_client, invite, query, accept_language, heading):
+    response = anonymous_client.get(
+        invite["url"] + query, headers={"Accept-Language": accept_language}
+    )
+
+    assert f"<h1>{heading}</h1>" in response.text
+
+
+def test_circle_name_is_escaped(anonymous_client, owner, owner_client):
+    invite = create_invite(owner_client, create_circle(owner, name='"><b>100%</b> {{ 7 }}'))
+
+    html = anonymous_client.get(invite["url"]).text
+
+    assert "<b>" not in html
+    assert "Join &#34;&gt;&lt;b&gt;100%&lt;/b&gt; {{ 7 }}" in html
+
+
+def test_expired_page_asks_for_new_invite_without_naming_circle(anonymous_client, invite):
+    with time_machine.travel(timedelta(days=31)):
+        response = anonymous_client.get(invite["url"])
+
+    assert response.status_code == 410
+    assert "Ask for a new invite" in response.text
+    assert "Maple Street" not in response.text
+
+
+def test_page_does_not_leak_token_as_referrer(anonymous_client, invite):
+    assert anonymous_client.get(invite["url"]).headers["Referrer-Policy"] == "no-referrer"
+
+
+def test_every_asset_of_page_is_served(anonymous_client, invite):
+    asset_paths = re.findall(r'"(/assets/[^"]+)"', anonymous_client.get(invite["url"]).text)
+
+    assert {anonymous_client.get(path).status_code for path in asset_paths} == {200}

@@ -1,0 +1,12 @@
+def list_circle_names(client):
+    return [circle["name"] for circle in client.get("/sync").json["circles"]]
+
+
+def find_synced_user(client, user):
+    """Return `user` as `client` receives them in `GET /sync`, or None."""
+    users_by_id = {row["id"]: row for row in client.get("/sync").json["users"]}
+    return users_by_id.get(str(user.id))
+
+
+def remove_member(client, circle, user):
+    return client.delete(f"/circles/{circle.id}/members/{user.id}")

@@ -1,0 +1,76 @@
+"""The people whom a user's app can name, and how much of each profile that user may see."""
+
+from enum import IntEnum
+from uuid import UUID
+
+from pydantic import Field
+from sqlalchemy import Select, SelectBase, Uuid, bindparam, case, func, literal, select, union_all
+
+from totealong.circles.access import circle_visibility, friend_visibility
+from totealong.circles.models import Block, Membership
+from totealong.core.database import db
+from totealong.core.errors import NotFoundError
+from totealong.runs.settlements.access import select_payee_ids
+from totealong.runs.working_set import SELECT_COUNTERPARTY_IDS
+from totealong.users.models import User
+from totealong.users.schemas import UserResponse
+
+
+class KnownUserResponse(UserResponse):
+    is_restricted: bool = Field(description="Not a friend: private fields are null.")
+
+
+class ProfileAccess(IntEnum):
+    """Each level includes the fields of the levels below it."""
+
+    NAME = 1
+    PAYMENT_HANDLES = 2
+    FULL = 3
+
+
+def _grant_access(user_ids: SelectBase, level: ProfileAccess) -> Select[UUID, int]:
+    (user_id,) = user_ids.subquery().columns
+    return select(user_id.label("user_id"), literal(level.value).label("level"))
+
+
+_viewer_id = bindparam("viewer_id", type_=Uuid)
+_co_member_ids = select(Membership.user_id).where(
+    Membership.circle_id.in_(circle_visibility.select_visible_ids(_viewer_id))
+)
+_grants = union_all(
+    _grant_access(friend_visibility.select_visible_ids(_viewer_id), ProfileAccess.FULL),
+    _grant_access(select_payee_ids(_viewer_id), ProfileAccess.PAYMENT_HANDLES),
+    _grant_access(SELECT_COUNTERPARTY_IDS, ProfileAccess.NAME),
+    _grant_access(_co_member_ids, ProfileAccess.NAME),
+    _grant_access(select(Block.blocked_id).filter_by(blocker_id=_viewer_id), ProfileAccess.NAME),
+).subquery()
+_access = (
+    select(_grants.c.user_id, func.max(_grants.c.level).label("level"))
+    .where(_grants.c.user_id != _viewer_id)
+    .group_by(_grants.c.user_id)
+    .subquery()
+)
+_has_full_access = _access.c.level >= ProfileAccess.FULL.value
+_has_handle_access = _access.c.level >= ProfileAccess.PAYMENT_HANDLES.value
+
+SELECT_KNOWN_USERS = (
+    select(
+        User.id,
+        User.version,
+        User.display_name,
+        case((_has_full_access, User.address)).label("address"),
+        case((_has_handle_access, User.venmo_handle)).label("venmo_handle"),
+        case((_has_handle_access, User.zelle_handle)).label("zelle_handle"),
+        (~_has_full_access).label("is_restricted"),
+    )
+    .join(_access, _access.c.user_id == User.id)
+    .order_by(User.created_at, User.id)
+)
+
+
+def get_known_user(viewer: User, user_id: UUID) -> KnownUserResponse:
+    statement = SELECT_KNOWN_USERS.where(User.id == user_id)
+    row = db.session.execute(statement, {"viewer_id": viewer.id}).first()
+    if row is None:
+        raise NotFoundError("User")
+    return KnownUserResponse.model_validate(row)

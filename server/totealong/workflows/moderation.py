@@ -1,0 +1,76 @@
+"""Blocking and reporting."""
+
+from textwrap import indent
+from uuid import UUID
+
+from sqlalchemy import delete, select
+
+from totealong.auth.tasks import send_mail
+from totealong.circles.models import Block, Report
+from totealong.circles.schemas import ReportCreate
+from totealong.core.database import db
+from totealong.core.events import emit_sync_required
+from totealong.core.settings import get_settings
+from totealong.core.tasks import enqueue_after_commit
+from totealong.users.models import User
+from totealong.users.service import lock_user
+from totealong.workflows.known_users import get_known_user
+from totealong.workflows.membership import clean_up_ended_friendships
+
+
+def block_user(user: User, blocked_id: UUID) -> Block:
+    get_known_user(user, blocked_id)
+    lock_user(user)
+    block = db.session.scalar(select(Block).filter_by(blocker_id=user.id, blocked_id=blocked_id))
+    if block is None:
+        block = Block(blocker_id=user.id, blocked_id=blocked_id)
+        db.session.add(block)
+        db.session.flush()
+        clean_up_ended_friendships([user.id])
+        emit_sync_required([user.id, blocked_id])
+    return block
+
+
+def unblock_user(user: User, blocked_id: UUID) -> None:
+    block_id = db.session.scalar(
+        delete(Block).filter_by(blocker_id=user.id, blocked_id=blocked_id).returning(Block.id)
+    )
+    if block_id:
+        emit_sync_required([user.id, blocked_id])
+
+
+def create_report(user: User, fields: ReportCreate) -> Report:
+    reported_user = get_known_user(user, fields.user_id)
+    report = Report(
+        reporter_id=user.id,
+        reported_user_id=reported_user.id,
+        reason=fields.reason,
+        details=fields.details,
+    )
+    db.session.add(report)
+    db.session.flush()
+    subject = f"Totealong report {report.id}: {report.reason}"
+    enqueue_after_commit(send_mail, get_settings().operator_email, subject, _format_report(report))
+    return report
+
+
+def _format_report(report: Report) -> str:
+    values_by_label = {
+        "Reporter": _describe_user(report.reporter_id),
+        "Reported user": _describe_user(report.reported_user_id),
+        "Reason": report.reason,
+        "Message id": report.message_id,
+        "Message": report.message_body,
+        "Details": report.details,
+    }
+    # Indentation keeps a line of user text from passing as one of the labels.
+    return "\n\n".join(
+        f"{label}:\n{indent(str(value), '    ')}"
+        for label, value in values_by_label.items()
+        if value
+    )
+
+
+def _describe_user(user_id: UUID) -> str:
+    user = db.session.get_one(User, user_id)
+    return f"{user.display_name} ({user.id})"
