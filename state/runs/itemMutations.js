@@ -5,9 +5,6 @@ import { addImpliedChanges } from "../../utils/itemChanges";
 import { selectUserId } from "../session";
 import { defineMutation } from "../sync/defineMutation";
 
-const SHARED_RESTORED_FIELDS = ["photoId"];
-const RUNNER_RESTORED_FIELDS = ["photoId", "checked", "priceCents", "soldOut", "substituteText"];
-
 /** Defines a mutation of the item `payload.id` that stays in order with the rest of its run. */
 function defineItemMutation(definition) {
   const enqueueMutation = defineMutation({
@@ -81,17 +78,20 @@ export function restoreItem(item) {
     if (!request) {
       return;
     }
+    const { runId, runnerId, requesterId } = request;
+    const { text, note, soldOutPreference, boardPinId, photoId } = item;
+    const { checked, priceCents, soldOut, substituteText } = item;
     const id = services.system.createId();
-    const { text, note, soldOutPreference, listEntryId, boardPinId } = item;
+    const userId = selectUserId(getState());
+    // Only their owner can claim a list entry or attach a photo.
+    const listEntryId = userId === requesterId ? item.listEntryId : null;
     const items = [{ id, text, note, soldOutPreference, listEntryId, boardPinId }];
-    dispatch(addItems({ runId: request.runId, requesterId: request.requesterId, items }));
-
-    const isRunner = request.runnerId === selectUserId(getState());
-    const changes = (isRunner ? RUNNER_RESTORED_FIELDS : SHARED_RESTORED_FIELDS)
-      .map((name) => [name, item[name]])
-      .filter(([, value]) => value !== null && value !== false);
-    if (changes.length > 0) {
-      dispatch(updateItem({ id, ...Object.fromEntries(changes) }));
+    dispatch(addItems({ runId, requesterId, items }));
+    if (userId === requesterId && photoId) {
+      dispatch(updateItem({ id, photoId }));
+    }
+    if (userId === runnerId && (checked || soldOut || priceCents !== null)) {
+      dispatch(updateItem({ id, checked, priceCents, soldOut, substituteText }));
     }
   };
 }

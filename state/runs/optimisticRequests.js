@@ -1,4 +1,5 @@
 import { getRequestId } from "../../utils/runs";
+import { applyOnMe } from "../settlements/optimistic";
 
 const NO_CLAIM = { claimedRunId: null, claimedById: null };
 
@@ -93,7 +94,8 @@ export function applyDecline(overlay, { id }) {
 }
 
 /** Delivering a list also delivers the run's surprises for the same person. */
-export function applyDelivery(overlay, { id }, { editedAt }) {
+export function applyDelivery(overlay, { id }, mutation) {
+  const { editedAt } = mutation;
   const request = overlay.getEntity("requests", id);
   if (request?.status !== "open") {
     return;
@@ -113,6 +115,7 @@ export function applyDelivery(overlay, { id }, { editedAt }) {
       overlay.updateEntity("items", requestId, { checked: true, soldOut: false });
     }
   }
+  applyOnMe(overlay, id, mutation);
 }
 
 /** Applies Done to one open list. The runner's own list needs no delivery. */

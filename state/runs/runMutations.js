@@ -1,6 +1,7 @@
 import { applyCancellation, applyCompletion, listOpenRequests } from "./optimisticRequests";
 import { patchRun, postRun } from "../../api/runs";
 import { canAdvanceStatus } from "../../utils/runs";
+import { openSettlements } from "../settlements/optimistic";
 import { defineMutation } from "../sync/defineMutation";
 
 const getScopeIds = ({ id, storeId }) => [id, storeId];
@@ -60,11 +61,12 @@ export const updateRun = defineMutation({
 export const finishRun = defineMutation({
   type: "runs/finish",
   buildRequest: ({ id }) => patchRun(id, { status: "done" }),
-  applyOptimistically(overlay, { id }, { editedAt }) {
-    overlay.updateEntity("runs", id, { status: "done", doneAt: editedAt });
+  applyOptimistically(overlay, { id }, mutation) {
+    overlay.updateEntity("runs", id, { status: "done", doneAt: mutation.editedAt });
     listOpenRequests(overlay, id)
       .filter((request) => !request.surprise)
-      .forEach((request) => applyCompletion(overlay, request, editedAt));
+      .forEach((request) => applyCompletion(overlay, request, mutation.editedAt));
+    openSettlements(overlay, id, mutation);
   },
   getScopeIds,
 });

@@ -226,45 +226,6 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_reports_reporter_id"), "reports", ["reporter_id"], unique=False)
     op.create_table(
-        "runs",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("runner_id", sa.Uuid(), nullable=False),
-        sa.Column("chain_name", sa.Text(), nullable=False),
-        sa.Column("store_id", sa.Uuid(), nullable=True),
-        sa.Column("eta_minutes", sa.Integer(), nullable=False),
-        sa.Column("status", sa.Text(), nullable=False),
-        sa.Column("accepts_requests", sa.Boolean(), nullable=False),
-        sa.Column("tax_cents", sa.Integer(), nullable=False),
-        sa.Column("scheduled_for", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("started_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("arrived_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("departed_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("finished_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("field_timestamps", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("version", sa.Integer(), nullable=False),
-        sa.ForeignKeyConstraint(["runner_id"], ["users.id"], name=op.f("fk_runs_runner_id")),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_runs")),
-    )
-    op.create_index(
-        "ix_runs_active_runner_id",
-        "runs",
-        ["runner_id"],
-        unique=True,
-        postgresql_where=sa.text("started_at IS NOT NULL AND finished_at IS NULL"),
-    )
-    op.create_index(
-        op.f("ix_runs_runner_id_finished_at"), "runs", ["runner_id", "finished_at"], unique=False
-    )
-    op.create_index(
-        op.f("ix_runs_scheduled_for"),
-        "runs",
-        ["scheduled_for"],
-        unique=False,
-        postgresql_where=sa.text("started_at IS NULL AND finished_at IS NULL"),
-    )
-    op.create_index(op.f("ix_runs_store_id"), "runs", ["store_id"], unique=False)
-    op.create_table(
         "sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -415,6 +376,83 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_memberships_user_id"), "memberships", ["user_id"], unique=False)
     op.create_table(
+        "runs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("runner_id", sa.Uuid(), nullable=False),
+        sa.Column("chain_name", sa.Text(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=True),
+        sa.Column("eta_minutes", sa.Integer(), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("accepts_requests", sa.Boolean(), nullable=False),
+        sa.Column("tax_cents", sa.Integer(), nullable=False),
+        sa.Column("scheduled_for", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("arrived_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("departed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("finished_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("field_timestamps", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["runner_id"], ["users.id"], name=op.f("fk_runs_runner_id")),
+        sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_runs_store_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_runs")),
+    )
+    op.create_index(
+        "ix_runs_active_runner_id",
+        "runs",
+        ["runner_id"],
+        unique=True,
+        postgresql_where=sa.text("started_at IS NOT NULL AND finished_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_runs_runner_id_finished_at"), "runs", ["runner_id", "finished_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_runs_scheduled_for"),
+        "runs",
+        ["scheduled_for"],
+        unique=False,
+        postgresql_where=sa.text("started_at IS NULL AND finished_at IS NULL"),
+    )
+    op.create_index(op.f("ix_runs_store_id"), "runs", ["store_id"], unique=False)
+    op.create_table(
+        "session_sockets",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["sessions.id"],
+            name=op.f("fk_session_sockets_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_session_sockets")),
+    )
+    op.create_index(
+        op.f("ix_session_sockets_session_id"), "session_sockets", ["session_id"], unique=False
+    )
+    op.create_table(
+        "invite_recipients",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("invite_id", sa.Uuid(), nullable=False),
+        sa.Column("phone_hash", sa.Text(), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["invite_id"],
+            ["invites.id"],
+            name=op.f("fk_invite_recipients_invite_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invite_recipients")),
+        sa.UniqueConstraint(
+            "invite_id", "phone_hash", name=op.f("uq_invite_recipients_invite_id_phone_hash")
+        ),
+    )
+    op.create_index(
+        op.f("ix_invite_recipients_phone_hash"), "invite_recipients", ["phone_hash"], unique=False
+    )
+    op.create_table(
         "requests",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("run_id", sa.Uuid(), nullable=True),
@@ -478,43 +516,6 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
-        "session_sockets",
-        sa.Column("id", sa.Text(), nullable=False),
-        sa.Column("session_id", sa.Uuid(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["session_id"],
-            ["sessions.id"],
-            name=op.f("fk_session_sockets_session_id"),
-            ondelete="CASCADE",
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_session_sockets")),
-    )
-    op.create_index(
-        op.f("ix_session_sockets_session_id"), "session_sockets", ["session_id"], unique=False
-    )
-    op.create_table(
-        "invite_recipients",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("invite_id", sa.Uuid(), nullable=False),
-        sa.Column("phone_hash", sa.Text(), nullable=False),
-        sa.Column("status", sa.Text(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("version", sa.Integer(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["invite_id"],
-            ["invites.id"],
-            name=op.f("fk_invite_recipients_invite_id"),
-            ondelete="CASCADE",
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_invite_recipients")),
-        sa.UniqueConstraint(
-            "invite_id", "phone_hash", name=op.f("uq_invite_recipients_invite_id_phone_hash")
-        ),
-    )
-    op.create_index(
-        op.f("ix_invite_recipients_phone_hash"), "invite_recipients", ["phone_hash"], unique=False
-    )
-    op.create_table(
         "items",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("request_id", sa.Uuid(), nullable=False),
@@ -535,6 +536,21 @@ def upgrade() -> None:
         sa.Column("field_timestamps", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["board_pin_id"],
+            ["board_pins.id"],
+            name=op.f("fk_items_board_pin_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["list_entry_id"],
+            ["list_entries.id"],
+            name=op.f("fk_items_list_entry_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["photo_id"], ["media.id"], name=op.f("fk_items_photo_id"), ondelete="SET NULL"
+        ),
         sa.ForeignKeyConstraint(
             ["request_id"], ["requests.id"], name=op.f("fk_items_request_id"), ondelete="CASCADE"
         ),
@@ -661,10 +677,6 @@ def downgrade() -> None:
         postgresql_where=sa.text("board_pin_id IS NOT NULL"),
     )
     op.drop_table("items")
-    op.drop_index(op.f("ix_invite_recipients_phone_hash"), table_name="invite_recipients")
-    op.drop_table("invite_recipients")
-    op.drop_index(op.f("ix_session_sockets_session_id"), table_name="session_sockets")
-    op.drop_table("session_sockets")
     op.drop_index(op.f("ix_run_circles_circle_id_run_finished"), table_name="run_circles")
     op.drop_table("run_circles")
     op.drop_index(op.f("ix_requests_runner_id_status"), table_name="requests")
@@ -673,6 +685,23 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_requests_requester_id_status"), table_name="requests")
     op.drop_index(op.f("ix_requests_requester_id_completed_at"), table_name="requests")
     op.drop_table("requests")
+    op.drop_index(op.f("ix_invite_recipients_phone_hash"), table_name="invite_recipients")
+    op.drop_table("invite_recipients")
+    op.drop_index(op.f("ix_session_sockets_session_id"), table_name="session_sockets")
+    op.drop_table("session_sockets")
+    op.drop_index(op.f("ix_runs_store_id"), table_name="runs")
+    op.drop_index(
+        op.f("ix_runs_scheduled_for"),
+        table_name="runs",
+        postgresql_where=sa.text("started_at IS NULL AND finished_at IS NULL"),
+    )
+    op.drop_index(op.f("ix_runs_runner_id_finished_at"), table_name="runs")
+    op.drop_index(
+        "ix_runs_active_runner_id",
+        table_name="runs",
+        postgresql_where=sa.text("started_at IS NOT NULL AND finished_at IS NULL"),
+    )
+    op.drop_table("runs")
     op.drop_index(op.f("ix_memberships_user_id"), table_name="memberships")
     op.drop_table("memberships")
     op.drop_table("member_removals")
@@ -698,19 +727,6 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_sessions_user_id"), table_name="sessions")
     op.drop_index(op.f("ix_sessions_last_used_at"), table_name="sessions")
     op.drop_table("sessions")
-    op.drop_index(op.f("ix_runs_store_id"), table_name="runs")
-    op.drop_index(
-        op.f("ix_runs_scheduled_for"),
-        table_name="runs",
-        postgresql_where=sa.text("started_at IS NULL AND finished_at IS NULL"),
-    )
-    op.drop_index(op.f("ix_runs_runner_id_finished_at"), table_name="runs")
-    op.drop_index(
-        "ix_runs_active_runner_id",
-        table_name="runs",
-        postgresql_where=sa.text("started_at IS NOT NULL AND finished_at IS NULL"),
-    )
-    op.drop_table("runs")
     op.drop_index(op.f("ix_reports_reporter_id"), table_name="reports")
     op.drop_index(op.f("ix_reports_reported_user_id"), table_name="reports")
     op.drop_table("reports")

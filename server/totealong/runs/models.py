@@ -13,6 +13,8 @@ RunStatus = Literal["scheduled", "live", "arrived", "shopping", "done", "cancell
 # Measured from `started_at`. After it, a run rejects lists from members.
 MAX_RUN_AGE = timedelta(hours=12)
 
+ACTIVE_RUN_INDEX_NAME = "ix_runs_active_runner_id"
+
 
 class Run(EditableEntity):
     """A trip to one store. It is active from `started_at` until `finished_at`."""
@@ -20,7 +22,7 @@ class Run(EditableEntity):
     __tablename__ = "runs"
     __table_args__ = (
         Index(
-            "ix_runs_active_runner_id",
+            ACTIVE_RUN_INDEX_NAME,
             "runner_id",
             unique=True,
             postgresql_where=text("started_at IS NOT NULL AND finished_at IS NULL"),
@@ -35,7 +37,7 @@ class Run(EditableEntity):
 
     runner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     chain_name: Mapped[str]
-    store_id: Mapped[UUID | None] = mapped_column(index=True)
+    store_id: Mapped[UUID | None] = mapped_column(ForeignKey("stores.id"), index=True)
     eta_minutes: Mapped[int]
     status: Mapped[RunStatus] = mapped_column(Text)
     accepts_requests: Mapped[bool] = mapped_column(default=True)

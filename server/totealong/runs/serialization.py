@@ -58,13 +58,17 @@ def load_serialized_runs(run_ids: Iterable[UUID], viewer_id: UUID) -> list[RunRe
     ]
 
 
-def emit_run_update(run: Run) -> None:
-    """Emit one event per distinct payload, however many viewers the run has."""
-    viewer_ids_by_payload = defaultdict(list)
-    for viewer_id, circle_ids in db.session.execute(
-        SELECT_CIRCLE_IDS_BY_VIEWER, {"run_id": run.id}
-    ):
-        viewer_ids_by_payload[tuple(circle_ids), viewer_id == run.runner_id].append(viewer_id)
-    for (circle_ids, is_runner), viewer_ids in viewer_ids_by_payload.items():
-        payload = _serialize_run(run, circle_ids, is_runner=is_runner)
+def emit_run_update(run: Run) -> RunResponse:
+    """Emit one event per distinct payload, and return the runner's payload."""
+    rows = db.session.execute(SELECT_CIRCLE_IDS_BY_VIEWER, {"run_id": run.id})
+    circle_ids_by_viewer_id = {viewer_id: tuple(circle_ids) for viewer_id, circle_ids in rows}
+    runner_payload = _serialize_run(run, circle_ids_by_viewer_id.pop(run.runner_id), is_runner=True)
+    emit_after_commit("run:update", runner_payload, [run.runner_id])
+
+    viewer_ids_by_circle_ids = defaultdict(list)
+    for viewer_id, circle_ids in circle_ids_by_viewer_id.items():
+        viewer_ids_by_circle_ids[circle_ids].append(viewer_id)
+    for circle_ids, viewer_ids in viewer_ids_by_circle_ids.items():
+        payload = _serialize_run(run, circle_ids, is_runner=False)
         emit_after_commit("run:update", payload, viewer_ids)
+    return runner_payload

@@ -8,7 +8,7 @@ run_done = Signal()
 run_cancelled = Signal()
 run_tax_changed = Signal()
 
-# Sent with the Request before it is flushed and emitted, so a receiver may set `on_me`.
+# Sent with the Request just before its delivery is written, so a receiver may set `on_me`.
 request_delivered = Signal()
 
 # Sent with the Run and `actor_id` when an item other than a surprise is added, edited or removed.

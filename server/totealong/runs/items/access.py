@@ -1,14 +1,57 @@
-from sqlalchemy import select, union_all
+from typing import NamedTuple
+from uuid import UUID
 
-from totealong.core.visibility import VisibilityRule
+from sqlalchemy import bindparam, select, union_all
+
+from totealong.core.database import db
+from totealong.core.errors import NotFoundError
+from totealong.media.access import register_media_viewers
+from totealong.runs.access import check_unfinished
 from totealong.runs.items.models import Item
-from totealong.runs.requests.access import IS_VISIBLE_TO_REQUESTER
+from totealong.runs.models import Run
+from totealong.runs.requests.access import (
+    IS_VISIBLE_TO_REQUESTER,
+    IS_VISIBLE_TO_VIEWER,
+    LOCK_RUN_OF_VISIBLE_REQUEST,
+    check_open,
+)
 from totealong.runs.requests.models import Request
 
-item_visibility = VisibilityRule(
-    Item,
+register_media_viewers(
     union_all(
-        select(Item.id, Request.runner_id).join(Request),
-        select(Item.id, Request.requester_id).join(Request).where(IS_VISIBLE_TO_REQUESTER),
-    ),
+        select(Item.photo_id, Request.runner_id).join(Request),
+        select(Item.photo_id, Request.requester_id).join(Request).where(IS_VISIBLE_TO_REQUESTER),
+    )
 )
+
+LOCK_RUN_OF_ITEM = LOCK_RUN_OF_VISIBLE_REQUEST.join(Item).where(Item.id == bindparam("item_id"))
+
+LOCK_ITEM = (
+    select(Request, Item)
+    .join(Item)
+    .where(Item.id == bindparam("item_id"), IS_VISIBLE_TO_VIEWER)
+    .with_for_update(key_share=True)
+)
+
+
+class EditableItem(NamedTuple):
+    item: Item
+    request: Request
+    # None for a surprise, which must not change its run.
+    run: Run | None
+
+
+def get_editable_item(user_id: UUID, item_id: UUID) -> EditableItem:
+    """Lock the item's run, its request and the item, in that order, if it can still change."""
+    parameters = {"viewer_id": user_id, "item_id": item_id}
+    run = db.session.scalar(LOCK_RUN_OF_ITEM, parameters)
+    row = db.session.execute(LOCK_ITEM, parameters).first()
+    if row is None:
+        raise NotFoundError("Item")
+    request, item = row
+    if request.surprise:
+        run = None
+    if run:
+        check_unfinished(run)
+    check_open(request)
+    return EditableItem(item, request, run)

@@ -34,7 +34,7 @@ class Item(EditableEntity):
     price_cents: Mapped[int | None]
     surprise: Mapped[bool] = mapped_column(default=False)
     note: Mapped[str | None]
-    photo_id: Mapped[UUID | None]
+    photo_id: Mapped[UUID | None] = mapped_column(ForeignKey("media.id", ondelete="SET NULL"))
     sold_out_preference: Mapped[SoldOutPreference | None] = mapped_column(Text)
     sold_out: Mapped[bool] = mapped_column(default=False)
     # What the runner bought instead of `text`.
@@ -43,5 +43,9 @@ class Item(EditableEntity):
     proposal_text: Mapped[str | None]
     proposal_status: Mapped[ProposalStatus | None] = mapped_column(Text)
     # Claims. Each is cleared when its item is delivered or turns out not to be bought.
-    list_entry_id: Mapped[UUID | None]
-    board_pin_id: Mapped[UUID | None]
+    list_entry_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("list_entries.id", ondelete="SET NULL")
+    )
+    board_pin_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("board_pins.id", ondelete="SET NULL")
+    )

@@ -1,3 +1,32 @@
+from uuid import UUID
+
 from totealong.core.blueprint import Blueprint
+from totealong.runs.items import service
+from totealong.runs.items.schemas import ItemResponse, ItemUpdate, ProposalAnswer
+from totealong.users.current_user import get_current_user
 
 blueprint = Blueprint("items", __name__)
+
+
+@blueprint.patch("/items/<uuid:item_id>")
+@blueprint.input(ItemUpdate)
+@blueprint.output(ItemResponse)
+def update_item(item_id: UUID, json_data: ItemUpdate) -> ItemResponse:
+    """Edit an item. The first checked item moves its run to `shopping`."""
+    return service.update_item(get_current_user(), item_id, json_data.get_changes())
+
+
+@blueprint.patch("/items/<uuid:item_id>/proposal")
+@blueprint.input(ProposalAnswer)
+@blueprint.output(ItemResponse)
+def answer_proposal(item_id: UUID, json_data: ProposalAnswer) -> ItemResponse:
+    """Accept or decline the replacement that the runner proposed."""
+    return service.answer_proposal(get_current_user(), item_id, json_data)
+
+
+@blueprint.delete("/items/<uuid:item_id>")
+@blueprint.output({}, status_code=204)
+def delete_item(item_id: UUID) -> str:
+    """Remove an item, checked or not, and reopen its list entry or pin."""
+    service.delete_item(get_current_user(), item_id)
+    return ""

@@ -1,7 +1,7 @@
-from typing import Annotated, Literal
+from typing import Annotated, Literal, Self
 from uuid import UUID
 
-from pydantic import StrictBool
+from pydantic import StrictBool, model_validator
 
 from totealong.core.schemas import (
     AmountCents,
@@ -23,6 +23,12 @@ class ItemCreate(InputSchema):
     sold_out_preference: SoldOutPreference | None = None
     list_entry_id: UUID | None = None
     board_pin_id: UUID | None = None
+
+    @model_validator(mode="after")
+    def check_single_source(self) -> Self:
+        if self.list_entry_id and self.board_pin_id:
+            raise ValueError("listEntryId and boardPinId are mutually exclusive")
+        return self
 
 
 class ItemUpdate(InputSchema):

@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import UUID4, Field
 
 from totealong.core.schemas import EntityResponse, InputSchema, ItemText, declare_optional_field
 from totealong.runs.items.schemas import ItemCreate, ItemResponse
@@ -22,7 +22,8 @@ class RequestUpdate(InputSchema):
 
 
 class SurpriseCreate(InputSchema):
-    id: UUID = Field(description="Becomes the id of both the request and its one item.")
+    # Version 4 only, so that it cannot take the version 5 id of a list that is yet to be sent.
+    id: UUID4 = Field(description="Becomes the id of both the request and its one item.")
     recipient_id: UUID
     text: ItemText
     run_id: UUID | None = None

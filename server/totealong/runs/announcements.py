@@ -1,0 +1,45 @@
+"""The notifications that a run sends to its circles."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import bindparam
+
+from totealong.circles.models import Membership
+from totealong.core.database import db
+from totealong.notifications.contents import RunLive, RunScheduled
+from totealong.notifications.service import create_notifications
+from totealong.runs.access import RUN_MEMBER_PAIRS
+from totealong.runs.models import Run
+from totealong.shopping_list.claims import count_tagged_entries
+from totealong.users.models import User
+
+SELECT_UNMUTED_MEMBER_IDS = (
+    RUN_MEMBER_PAIRS.with_only_columns(Membership.user_id, maintain_column_froms=True)
+    .where(Run.id == bindparam("run_id"), ~Membership.muted)
+    .distinct()
+)
+
+
+def _get_recipient_ids(run: Run) -> Sequence[UUID]:
+    return db.session.scalars(SELECT_UNMUTED_MEMBER_IDS, {"run_id": run.id}).all()
+
+
+def announce_live_run(runner: User, run: Run) -> None:
+    recipient_ids = _get_recipient_ids(run)
+    tagged_entry_counts = count_tagged_entries(recipient_ids, run.chain_name)
+    contents = {
+        recipient_id: RunLive(
+            run_id=run.id,
+            store_name=run.chain_name,
+            eta_minutes=run.eta_minutes,
+            tagged_entry_count=tagged_entry_counts[recipient_id],
+        )
+        for recipient_id in recipient_ids
+    }
+    create_notifications(runner, contents)
+
+
+def announce_scheduled_run(runner: User, run: Run) -> None:
+    content = RunScheduled(run_id=run.id, store_name=run.chain_name)
+    create_notifications(runner, dict.fromkeys(_get_recipient_ids(run), content))

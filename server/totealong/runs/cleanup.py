@@ -1,0 +1,74 @@
+"""What happens to runs when a friendship ends or an account is deleted."""
+
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, delete, exists, or_, select
+
+from totealong.circles.access import select_friend_pairs
+from totealong.core.clock import get_current_time
+from totealong.core.database import db
+from totealong.core.events import emit_sync_required
+from totealong.runs.items.claims import return_items
+from totealong.runs.lifecycle import advance_run
+from totealong.runs.models import Run
+from totealong.runs.requests.access import get_request_viewer_ids
+from totealong.runs.requests.models import Request
+from totealong.runs.requests.transitions import mark_delivered
+from totealong.runs.serialization import emit_run_update
+from totealong.users.models import User
+
+
+def end_requests_without_friendship(user_ids: Collection[UUID]) -> None:
+    """Delete the unfinished lists and surprises between `user_ids` and their former friends."""
+    friend_pairs = select_friend_pairs().subquery()
+    _delete_incomplete_requests(
+        user_ids,
+        Request.runner_id != Request.requester_id,
+        ~exists().where(
+            friend_pairs.c.user_id == Request.runner_id,
+            friend_pairs.c.friend_id == Request.requester_id,
+        ),
+    )
+
+
+def erase_runs_of_user(user: User) -> None:
+    """Cancel the user's runs and delete their unfinished requests. Receipts stay."""
+    unfinished_runs = db.session.scalars(
+        select(Run)
+        .filter_by(runner_id=user.id, finished_at=None)
+        .order_by(Run.id)
+        .with_for_update(key_share=True)
+    )
+    for run in unfinished_runs.all():
+        advance_run(user, run, "cancelled")
+        emit_run_update(run)
+    _delete_incomplete_requests([user.id])
+    # Nobody else could close these, and they would hold their claims forever.
+    mark_delivered(get_current_time(), Request.runner_id == user.id)
+
+
+def _delete_incomplete_requests(
+    user_ids: Collection[UUID], *conditions: ColumnElement[bool]
+) -> None:
+    select_requests = select(Request).where(
+        or_(Request.runner_id.in_(user_ids), Request.requester_id.in_(user_ids)),
+        Request.completed_at.is_(None),
+        *conditions,
+    )
+    db.session.execute(
+        select(Run.id)
+        .where(Run.id.in_(select_requests.with_only_columns(Request.run_id)))
+        .order_by(Run.id)
+        .with_for_update(key_share=True)
+    )
+    requests = db.session.scalars(
+        select_requests.order_by(Request.id).with_for_update(of=Request)
+    ).all()
+    return_items(
+        [request for request in requests if request.status == "open" and not request.surprise]
+    )
+    db.session.execute(delete(Request).where(Request.id.in_(request.id for request in requests)))
+    emit_sync_required(
+        viewer_id for request in requests for viewer_id in get_request_viewer_ids(request)
+    )

@@ -1,0 +1,86 @@
+from typing import Any
+from uuid import UUID
+
+from totealong.core.database import db
+from totealong.core.errors import ApiError, ForbiddenError
+from totealong.core.events import emit_after_commit
+from totealong.core.schemas import EntityReference
+from totealong.media.service import reserve_photos
+from totealong.notifications.contents import SoldOutQuestion
+from totealong.notifications.service import create_notifications
+from totealong.runs.items.access import get_editable_item
+from totealong.runs.items.claims import release_sources
+from totealong.runs.items.models import Item
+from totealong.runs.items.schemas import ItemResponse, ProposalAnswer
+from totealong.runs.lifecycle import advance_run
+from totealong.runs.models import Run
+from totealong.runs.requests.access import get_request_viewer_ids
+from totealong.runs.requests.models import Request
+from totealong.runs.requests.surprises import delete_surprise
+from totealong.runs.serialization import emit_run_update
+from totealong.runs.signals import run_items_changed
+from totealong.users.models import User
+
+RUNNER_ONLY_FIELDS = {"checked", "price_cents", "sold_out", "substitute_text", "proposal_text"}
+
+
+def update_item(user: User, item_id: UUID, changes: dict[str, Any]) -> ItemResponse:
+    item, request, run = get_editable_item(user.id, item_id)
+    if user.id != request.runner_id and not RUNNER_ONLY_FIELDS.isdisjoint(changes):
+        raise ForbiddenError("only the runner can check, price or substitute an item")
+    if item.surprise and changes.get("price_cents") is not None:
+        raise ForbiddenError("priceCents cannot be set on a surprise")
+    if changes.get("photo_id") != item.photo_id:
+        reserve_photos(user.id, [changes.get("photo_id")])
+
+    previous_question = _get_sold_out_question(item, run)
+    if "proposal_text" in item.apply_changes(changes):
+        item.proposal_status = "pending" if item.proposal_text else None
+    question = _get_sold_out_question(item, run)
+    if question and question != previous_question:
+        create_notifications(user, {request.requester_id: question})
+    if run and changes.get("checked") and advance_run(user, run, "shopping"):
+        emit_run_update(run)
+    return _emit_item_update(user, item, request, run)
+
+
+def answer_proposal(user: User, item_id: UUID, answer: ProposalAnswer) -> ItemResponse:
+    item, request, run = get_editable_item(user.id, item_id)
+    if user.id != request.requester_id:
+        raise ForbiddenError("only the requester can answer a proposal")
+    if answer.proposal_text != item.proposal_text:
+        raise ApiError(409, "proposalChanged", "proposalText is not the item's current proposal")
+    item.apply_changes({"proposal_status": answer.proposal_status})
+    return _emit_item_update(user, item, request, run)
+
+
+def delete_item(user: User, item_id: UUID) -> None:
+    item, request, run = get_editable_item(user.id, item_id)
+    if request.surprise:
+        delete_surprise(user, request.id)
+        return
+    release_sources([item])
+    db.session.delete(item)
+    db.session.flush()
+    emit_after_commit("item:delete", EntityReference(id=item.id), get_request_viewer_ids(request))
+    run_items_changed.send(run, actor_id=user.id)
+
+
+def _get_sold_out_question(item: Item, run: Run | None) -> SoldOutQuestion | None:
+    if run is None or not item.sold_out or item.sold_out_preference != "ask":
+        return None
+    return SoldOutQuestion(
+        run_id=run.id,
+        store_name=run.chain_name,
+        item_text=item.text,
+        proposed_text=item.proposal_text,
+    )
+
+
+def _emit_item_update(user: User, item: Item, request: Request, run: Run | None) -> ItemResponse:
+    db.session.flush()
+    payload = ItemResponse.model_validate(item)
+    emit_after_commit("item:update", payload, get_request_viewer_ids(request))
+    if run:
+        run_items_changed.send(run, actor_id=user.id)
+    return payload

@@ -1,0 +1,117 @@
+"""Status changes of requests. Callers hold the row lock of the run."""
+
+from collections.abc import Sequence
+from datetime import datetime
+from typing import Any
+
+from sqlalchemy import ColumnElement, delete, exists, func, update
+
+from totealong.core.database import db
+from totealong.core.errors import ApiError
+from totealong.core.events import BatchEvent, emit_after_commit, emit_sync_required
+from totealong.core.last_write_wins import get_edited_at
+from totealong.notifications.contents import (
+    Delivered,
+    ListDeclined,
+    RunCancelled,
+    SurpriseDelivered,
+)
+from totealong.notifications.service import create_notifications
+from totealong.runs.access import check_unfinished
+from totealong.runs.items.claims import complete_sources, return_items
+from totealong.runs.items.models import Item
+from totealong.runs.models import Run
+from totealong.runs.requests.access import get_request_viewer_ids
+from totealong.runs.requests.models import Request
+from totealong.runs.requests.serialization import emit_request_update
+from totealong.runs.signals import request_delivered
+from totealong.users.models import User
+
+
+def complete_requests(run: Run, done_at: datetime) -> None:
+    """Turn the lists of a done run into receipts, and return what was not bought."""
+    is_list = (Request.run_id == run.id) & ~Request.surprise
+    is_empty = ~exists().where(Item.request_id == Request.id)
+    _update_open_requests({"status": "cancelled"}, is_list, is_empty)
+    requests = _update_open_requests({"completed_at": done_at}, is_list)
+    return_items(requests, ~Item.checked)
+    mark_delivered(done_at, is_list, Request.requester_id == run.runner_id)
+
+
+def cancel_requests(runner: User, run: Run) -> None:
+    """Return every list of a cancelled run. Its surprises stay with the giver, without a run."""
+    _update_open_requests({"run_id": None}, Request.run_id == run.id, Request.surprise.is_(True))
+    requests = _update_open_requests({"status": "cancelled"}, Request.run_id == run.id)
+    return_items(requests)
+    content = RunCancelled(run_id=run.id, store_name=run.chain_name)
+    create_notifications(runner, {request.requester_id: content for request in requests})
+
+
+def decline_request(runner: User, request: Request, run: Run) -> None:
+    check_unfinished(run)
+    return_items([request])
+    item_ids = db.session.scalars(delete(Item).filter_by(request_id=request.id).returning(Item.id))
+    event = BatchEvent(deleted_ids=item_ids.all())
+    emit_after_commit("item:batch", event, get_request_viewer_ids(request))
+    _update_open_requests({"status": "declined"}, Request.id == request.id)
+    content = ListDeclined(run_id=run.id, store_name=run.chain_name)
+    create_notifications(runner, {request.requester_id: content})
+
+
+def deliver_request(runner: User, request: Request, run: Run) -> None:
+    """Deliver a list, and with it the run's surprises for the same person."""
+    if run.status != "done":
+        raise ApiError(409, "runNotDone", f"run status must be 'done', got {run.status!r}")
+    request_delivered.send(request)
+    mark_delivered(
+        get_edited_at(), Request.run_id == run.id, Request.requester_id == request.requester_id
+    )
+    content = Delivered(request_id=request.id, store_name=run.chain_name)
+    create_notifications(runner, {request.requester_id: content})
+
+
+def deliver_surprise(giver: User, request: Request) -> None:
+    mark_delivered(get_edited_at(), Request.id == request.id)
+    create_notifications(giver, {request.requester_id: SurpriseDelivered(request_id=request.id)})
+
+
+def mark_delivered(delivered_at: datetime, *conditions: ColumnElement[bool]) -> None:
+    """Deliver the matching open requests without notifying anyone."""
+    values = {
+        "status": "delivered",
+        "delivered_at": delivered_at,
+        "completed_at": func.coalesce(Request.completed_at, delivered_at),
+    }
+    requests = _update_open_requests(values, *conditions)
+    if requests:
+        complete_sources(requests)
+    surprises = [request for request in requests if request.surprise]
+    if surprises:
+        _reveal_surprises(surprises)
+
+
+def _reveal_surprises(surprises: Sequence[Request]) -> None:
+    db.session.execute(
+        update(Item)
+        .where(Item.request_id.in_(surprise.id for surprise in surprises))
+        .values(checked=True, sold_out=False)
+    )
+    # The recipient gains the item, and perhaps a run that they could not see before.
+    emit_sync_required(
+        viewer_id for surprise in surprises for viewer_id in get_request_viewer_ids(surprise)
+    )
+
+
+def _update_open_requests(
+    values: dict[str, Any], *conditions: ColumnElement[bool]
+) -> Sequence[Request]:
+    requests = db.session.scalars(
+        update(Request)
+        .where(Request.status == "open", *conditions)
+        .values(values)
+        .returning(Request),
+        execution_options={"populate_existing": True},
+    ).all()
+    for request in requests:
+        emit_request_update(request)
+    return requests
