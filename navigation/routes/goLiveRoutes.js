@@ -1,1 +1,5 @@
-export default {};
+import GoLiveScreen from "../../screens/GoLiveScreen";
+
+export default {
+  GoLive: { component: GoLiveScreen, options: { animation: "slide_from_bottom" } },
+};

@@ -1,1 +1,4 @@
-export default {};
+import * as mutations from "./mutations";
+import recentChoicesReducer from "./recentChoices";
+
+export default { mutations, accountReducers: { recentChoices: recentChoicesReducer } };

@@ -1,10 +1,35 @@
 from totealong.core.blueprint import Blueprint
-from totealong.stores import service
+from totealong.stores import search, service
 from totealong.stores.models import Store
-from totealong.stores.schemas import StoreCreate, StoreResponse
+from totealong.stores.schemas import (
+    BranchQuery,
+    StoreCreate,
+    StoreListResponse,
+    StoreQuery,
+    StoreResponse,
+    StoreSearchResponse,
+)
 from totealong.users.current_user import get_current_user
 
 blueprint = Blueprint("stores", __name__)
+
+
+@blueprint.get("/stores")
+@blueprint.input(StoreQuery, location="query")
+@blueprint.output(StoreSearchResponse)
+def search_stores(query_data: StoreQuery) -> dict[str, object]:
+    """Search chains and branches by name, nearest first. Without `q`, list nearby stores."""
+    chains = search.search_chains(query_data.q)
+    stores = search.search_stores(get_current_user().id, query_data, chains)
+    return {"chains": chains, "stores": stores}
+
+
+@blueprint.get("/stores/branches")
+@blueprint.input(BranchQuery, location="query")
+@blueprint.output(StoreListResponse)
+def list_nearest_branches(query_data: BranchQuery) -> dict[str, object]:
+    """List the nearest branches of a chain, for the app's geofences."""
+    return {"stores": search.list_nearest_branches(get_current_user().id, query_data)}
 
 
 @blueprint.post("/stores")

@@ -1,20 +1,37 @@
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import BeforeValidator, Field
 
-from totealong.core.schemas import EntityResponse, InputSchema, StoreName
+from totealong.core.schemas import EntityResponse, InputSchema, ResponseSchema, StoreName
 from totealong.stores.models import StoreCategory
+
+MAX_STORE_NAME_LENGTH = 80
 
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]
+EMPTY_AS_NONE = BeforeValidator(lambda value: None if value == "" else value)
 
 
-class StoreCreate(InputSchema):
-    id: UUID
+class StoreQuery(InputSchema):
+    q: str = Field(default="", max_length=MAX_STORE_NAME_LENGTH)
+    lat: Annotated[Latitude | None, EMPTY_AS_NONE] = None
+    lon: Annotated[Longitude | None, EMPTY_AS_NONE] = None
+
+
+class BranchQuery(InputSchema):
     chain_name: StoreName
     lat: Latitude
     lon: Longitude
+
+
+class StoreCreate(BranchQuery):
+    id: UUID
+
+
+class ChainResponse(ResponseSchema):
+    name: str
+    category: StoreCategory
 
 
 class StoreResponse(EntityResponse):
@@ -25,3 +42,11 @@ class StoreResponse(EntityResponse):
     lon: float
     source_id: str | None
     creator_id: UUID | None
+
+
+class StoreListResponse(ResponseSchema):
+    stores: list[StoreResponse]
+
+
+class StoreSearchResponse(StoreListResponse):
+    chains: list[ChainResponse]

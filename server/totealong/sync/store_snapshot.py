@@ -1,12 +1,33 @@
-"""This package's part of `GET /sync`."""
+"""The stores in `GET /sync`: those of the synced runs, and the visible user-placed ones."""
 
+from sqlalchemy import bindparam, select, union
+
+from totealong.core.database import db
 from totealong.core.schemas import ResponseSchema
+from totealong.runs.models import Run
+from totealong.runs.working_set import SELECT_WORKING_SET_RUN_IDS
+from totealong.stores.access import user_store_visibility
+from totealong.stores.models import Store
+from totealong.stores.schemas import StoreResponse
 from totealong.users.models import User
+
+_imported_run_store_ids = (
+    select(Store.id)
+    .join(Run, Run.store_id == Store.id)
+    .where(Store.creator_id.is_(None), Run.id.in_(SELECT_WORKING_SET_RUN_IDS))
+    .correlate(None)
+)
+_user_store_ids = user_store_visibility.select_visible_ids(bindparam("viewer_id"))
+SELECT_STORES = (
+    select(Store)
+    .where(Store.id.in_(union(_imported_run_store_ids, _user_store_ids)))
+    .order_by(Store.id)
+)
 
 
 class Snapshot(ResponseSchema):
-    pass
+    stores: list[StoreResponse]
 
 
 def load_snapshot(user: User) -> dict[str, object]:
-    return {}
+    return {"stores": db.session.scalars(SELECT_STORES, {"viewer_id": user.id}).all()}

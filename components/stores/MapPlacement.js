@@ -1,0 +1,60 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import StorePin from "./StorePin";
+import { RADIUS } from "../../config/theme";
+import { useServices } from "../../contexts/ServicesContext";
+import { useTheme } from "../../contexts/ThemeContext";
+import useTranslation from "../../hooks/useTranslation";
+import { roundPosition } from "../../utils/coordinates";
+import Banner from "../common/Banner";
+import ThemedText from "../common/ThemedText";
+
+const COUNTRY_CAMERA = { center: { lat: 39.82, lon: -98.58 }, zoomLevel: 2 };
+const TOWN_ZOOM_LEVEL = 12.5;
+
+/** Sets a store's position, `value`, by a tap on the map. */
+export default function MapPlacement({ devicePosition, value, onChange }) {
+  const { StoreMap } = useServices();
+  const { isDark } = useTheme();
+  const { t } = useTranslation();
+  const [hasMapFailed, setHasMapFailed] = useState(false);
+
+  if (!StoreMap || hasMapFailed) {
+    return (
+      <Banner
+        tone="neutral"
+        icon="map-outline"
+        message={t("goLive.map.unavailable")}
+        actionLabel={t("common.retry")}
+        onAction={hasMapFailed && (() => setHasMapFailed(false))}
+      />
+    );
+  }
+  // The centre is rounded because tile requests reveal it to Mapbox.
+  const camera = devicePosition
+    ? { center: roundPosition(devicePosition), zoomLevel: TOWN_ZOOM_LEVEL }
+    : COUNTRY_CAMERA;
+  return (
+    <>
+      <View style={styles.map}>
+        <StoreMap
+          {...camera}
+          label={t("goLive.map.placementLabel")}
+          isDark={isDark}
+          markerPosition={value}
+          marker={<StorePin category="other" />}
+          onPress={onChange}
+          onLoadError={() => setHasMapFailed(true)}
+        />
+      </View>
+      <ThemedText variant="caption" color="secondaryText" aria-live="polite">
+        {t(value ? "goLive.map.placedHint" : "goLive.map.placementHint")}
+      </ThemedText>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { height: 240, borderRadius: RADIUS.tile, overflow: "hidden" },
+});

@@ -1,0 +1,108 @@
+import { useState } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
+
+import LocationHint from "./LocationHint";
+import StoreChoiceList from "./StoreChoiceList";
+import UnlistedStoreForm from "./UnlistedStoreForm";
+import { MAX_STORE_NAME_LENGTH } from "../../config/limits";
+import { SPACING } from "../../config/theme";
+import useCurrentPosition from "../../hooks/useCurrentPosition";
+import useStoreSearch from "../../hooks/useStoreSearch";
+import useTranslation from "../../hooks/useTranslation";
+import { isStoreNameTooLong } from "../../utils/storeChoices";
+import Banner from "../common/Banner";
+import IconButton from "../common/IconButton";
+import TextField from "../common/TextField";
+
+/**
+ * Chooses a branch, a chain or an unlisted store.
+ *
+ * @param {object} props
+ * @param {import("../../utils/storeChoices").StoreChoice | null} props.value
+ * @param {Function} props.onChange Receives the choice, or null, and the device's position.
+ * @param {boolean} [props.requiresPosition] Offers only choices that have a `store`.
+ */
+export default function StorePicker({ value, onChange, initialQuery = "", requiresPosition }) {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState(initialQuery);
+  const [isAddingStore, setIsAddingStore] = useState(false);
+  const { position, status, requestPosition } = useCurrentPosition();
+  const { choices, isLoading, hasFailed, retrySearch } = useStoreSearch(query.trim(), position);
+
+  function handleQueryChange(text) {
+    setQuery(text);
+    onChange(null, position);
+  }
+
+  function handleSelect(choice) {
+    Keyboard.dismiss();
+    setIsAddingStore(false);
+    onChange(choice, position);
+  }
+
+  if (isAddingStore) {
+    return (
+      <UnlistedStoreForm
+        name={query}
+        position={position}
+        requiresPosition={requiresPosition}
+        onNameChange={setQuery}
+        onSubmit={handleSelect}
+        onCancel={() => setIsAddingStore(false)}
+      />
+    );
+  }
+  return (
+    <View style={styles.picker}>
+      <TextField
+        isLabelHidden
+        label={t("goLive.search.label")}
+        placeholder={t("goLive.search.label")}
+        icon="search"
+        value={query}
+        onChangeText={handleQueryChange}
+        autoCorrect={false}
+        autoCapitalize="words"
+        enterKeyHint="search"
+        error={isStoreNameTooLong(query) && t("common.tooLong", { limit: MAX_STORE_NAME_LENGTH })}
+        trailing={
+          Boolean(query) && (
+            <IconButton
+              icon="close-circle"
+              size={20}
+              label={t("goLive.search.clear")}
+              onPress={() => setQuery("")}
+            />
+          )
+        }
+      />
+      <StoreChoiceList
+        query={query.trim()}
+        choices={requiresPosition ? choices.filter((choice) => choice.store) : choices}
+        selectedChoice={value}
+        position={position}
+        isLoading={isLoading || (!query && status === "loading")}
+        onSelect={handleSelect}
+        onAddStore={() => {
+          onChange(null, position);
+          setIsAddingStore(true);
+        }}
+      />
+      {hasFailed ? (
+        <Banner
+          tone="neutral"
+          icon="cloud-offline-outline"
+          message={t("goLive.search.failed")}
+          actionLabel={t("common.retry")}
+          onAction={retrySearch}
+        />
+      ) : (
+        <LocationHint status={status} onRequestPosition={requestPosition} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { gap: SPACING.sm },
+});

@@ -1,0 +1,83 @@
+import { useState } from "react";
+import { Keyboard } from "react-native";
+import { useDispatch } from "react-redux";
+
+import MapPlacement from "./MapPlacement";
+import { MAX_STORE_NAME_LENGTH } from "../../config/limits";
+import { useServices } from "../../contexts/ServicesContext";
+import useTranslation from "../../hooks/useTranslation";
+import { buildUserStore, createStore } from "../../state/stores/mutations";
+import { findChain } from "../../utils/chainCatalogue";
+import { buildBranchChoice, buildNameChoice, isStoreNameTooLong } from "../../utils/storeChoices";
+import Card from "../common/Card";
+import PillButton from "../common/PillButton";
+import TextField from "../common/TextField";
+
+/** Takes a store by name. Placing it on the map also saves it for the user and their friends. */
+export default function UnlistedStoreForm({
+  name,
+  position,
+  requiresPosition = false,
+  onNameChange,
+  onSubmit,
+  onCancel,
+}) {
+  const dispatch = useDispatch();
+  const { StoreMap, system } = useServices();
+  const { t } = useTranslation();
+  const [isMapOpen, setIsMapOpen] = useState(requiresPosition);
+  const [storePosition, setStorePosition] = useState(null);
+  const isTooLong = isStoreNameTooLong(name);
+
+  function handleOpenMap() {
+    Keyboard.dismiss();
+    setIsMapOpen(true);
+  }
+
+  function handleSubmit() {
+    const chainName = findChain(name)?.name ?? name.trim();
+    if (storePosition) {
+      const fields = { id: system.createId(), chainName, ...storePosition };
+      dispatch(createStore(fields));
+      onSubmit(buildBranchChoice(buildUserStore(fields)));
+    } else {
+      onSubmit(buildNameChoice(chainName));
+    }
+  }
+
+  return (
+    <Card>
+      <TextField
+        label={t("goLive.unlisted.name")}
+        value={name}
+        onChangeText={onNameChange}
+        autoFocus={!name}
+        autoCorrect={false}
+        autoCapitalize="words"
+        enterKeyHint="done"
+        error={isTooLong && t("common.tooLong", { limit: MAX_STORE_NAME_LENGTH })}
+      />
+      {isMapOpen && (
+        <MapPlacement devicePosition={position} value={storePosition} onChange={setStorePosition} />
+      )}
+      {!isMapOpen && StoreMap && (
+        <PillButton
+          isCompact
+          variant="secondary"
+          icon="map-outline"
+          label={t("goLive.unlisted.openMap")}
+          onPress={handleOpenMap}
+        />
+      )}
+      <PillButton
+        isCompact
+        label={t(
+          storePosition || requiresPosition ? "goLive.unlisted.save" : "goLive.unlisted.useName",
+        )}
+        disabled={!name.trim() || isTooLong || (requiresPosition && !storePosition)}
+        onPress={handleSubmit}
+      />
+      <PillButton isCompact variant="plain" label={t("goLive.unlisted.back")} onPress={onCancel} />
+    </Card>
+  );
+}

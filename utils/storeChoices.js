@@ -1,0 +1,60 @@
+import { buildNameKey } from "./chainCatalogue";
+import { formatDistance, getDistanceMeters, sortByDistance } from "./coordinates";
+import { countCharacters } from "./text";
+import { MAX_STORE_NAME_LENGTH } from "../config/limits";
+
+/**
+ * A branch, or with a null `store` a chain or an unlisted store that is used by name.
+ *
+ * @typedef {object} StoreChoice
+ * @property {string} chainName
+ * @property {import("../api/schema").components["schemas"]["StoreResponse"] | null} store
+ */
+
+const MAX_NEARBY_DISTANCE_METERS = 80_000;
+
+export function buildBranchChoice(store) {
+  return { chainName: store.chainName, store };
+}
+
+export function buildNameChoice(chainName) {
+  return { chainName, store: null };
+}
+
+export function getChoiceKey({ chainName, store }) {
+  return store?.id ?? buildNameKey(chainName);
+}
+
+export function removeDuplicateChoices(choices) {
+  const keys = choices.map(getChoiceKey);
+  return choices.filter((_, index) => keys.indexOf(keys[index]) === index);
+}
+
+export function isStoreNameTooLong(name) {
+  return countCharacters(name.trim()) > MAX_STORE_NAME_LENGTH;
+}
+
+/** Formats "12 Elm St · 0.8 mi", leaving out whichever part is unknown. */
+export function formatStoreDetails(store, position) {
+  const distance = position && formatDistance(getDistanceMeters(position, store));
+  return [store.branchName, distance].filter(Boolean).join(" · ");
+}
+
+export function filterByName(choicesOrStores, query) {
+  const queryKey = buildNameKey(query);
+  return choicesOrStores.filter(({ chainName }) => buildNameKey(chainName).includes(queryKey));
+}
+
+/** Orders choices: recent, nearby branches by true distance, chains, then the other branches. */
+export function rankChoices({ recentChoices, stores, chains, position }) {
+  const sortedStores = position ? sortByDistance(stores, position) : stores;
+  const nearbyStores = sortedStores.filter(
+    (store) => position && getDistanceMeters(position, store) <= MAX_NEARBY_DISTANCE_METERS,
+  );
+  return removeDuplicateChoices([
+    ...recentChoices,
+    ...nearbyStores.map(buildBranchChoice),
+    ...chains.map((chain) => buildNameChoice(chain.name)),
+    ...sortedStores.map(buildBranchChoice),
+  ]);
+}
