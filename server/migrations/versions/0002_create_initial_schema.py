@@ -148,6 +148,13 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_media_owner_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_media")),
     )
+    op.create_index(
+        op.f("ix_media_discarded"),
+        "media",
+        ["discarded"],
+        unique=False,
+        postgresql_where=sa.text("discarded"),
+    )
     op.create_index(op.f("ix_media_owner_id"), "media", ["owner_id"], unique=False)
     op.create_table(
         "notifications",
@@ -741,6 +748,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_notifications_actor_id"), table_name="notifications")
     op.drop_table("notifications")
     op.drop_index(op.f("ix_media_owner_id"), table_name="media")
+    op.drop_index(
+        op.f("ix_media_discarded"), table_name="media", postgresql_where=sa.text("discarded")
+    )
     op.drop_table("media")
     op.drop_index(op.f("ix_list_entries_shared_with_id"), table_name="list_entries")
     op.drop_index(op.f("ix_list_entries_owner_id"), table_name="list_entries")

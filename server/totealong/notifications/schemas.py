@@ -36,3 +36,7 @@ class NotificationResponse(EntityResponse):
     target: dict[str, str]
     read: bool
     created_at: datetime
+
+
+class NotificationListResponse(ResponseSchema):
+    notifications: list[NotificationResponse]
