@@ -1,4 +1,126 @@
-import { selectEntities } from "../sync/selectors";
+import { createSelector } from "@reduxjs/toolkit";
+
+import { EMPTY_HISTORY } from "./histories";
+import { createMessage } from "./mutations";
+import { getThreadKey, mergeMessages, parseThreadKey } from "../../utils/messages";
+import { selectUserId } from "../session";
+import { selectIsForeground } from "../sync/connection";
+import {
+  selectCollection,
+  selectEntities,
+  selectEntity,
+  selectQueuedMutations,
+} from "../sync/selectors";
+
+const NO_MESSAGES = [];
+const SUBJECT_BY_THREAD_TYPE = {
+  circle: { collection: "circles", titleField: "name" },
+  run: { collection: "runs", titleField: "chainName" },
+  direct: { collection: "users", titleField: "displayName" },
+};
+
+const selectThread = (state, threadKey) => selectEntity(state, "threads", threadKey);
+const selectRecentMessages = (state, threadKey) =>
+  state.recentMessages.byThreadKey[threadKey] ?? NO_MESSAGES;
+
+export const selectHistory = (state, threadKey) =>
+  state.messageHistories.byThreadKey[threadKey] ?? EMPTY_HISTORY;
+
+/** Selects the circle, run or person that the thread belongs to, if it is cached. */
+export function selectThreadSubject(state, threadKey) {
+  const { threadType, threadId } = parseThreadKey(threadKey);
+  return selectEntity(state, SUBJECT_BY_THREAD_TYPE[threadType].collection, threadId);
+}
+
+export function selectThreadTitle(state, threadKey) {
+  const { titleField } = SUBJECT_BY_THREAD_TYPE[parseThreadKey(threadKey).threadType];
+  return (
+    selectThreadSubject(state, threadKey)?.[titleField] ?? selectThread(state, threadKey)?.title
+  );
+}
+
+/** Selects the sequence of the newest message that the server has reported for the inbox. */
+export const selectReportedSequence = (state, threadKey) =>
+  selectThread(state, threadKey)?.lastMessage?.sequence ?? 0;
+
+const selectConfirmedMessages = createSelector(
+  [selectHistory, selectRecentMessages, selectThread],
+  (history, recentMessages, thread) => {
+    const messages = history.isLoaded
+      ? history.messages
+      : mergeMessages(recentMessages, history.messages);
+    return thread?.lastMessage ? mergeMessages(messages, [thread.lastMessage]) : messages;
+  },
+);
+
+export const selectLastConfirmedSequence = (state, threadKey) =>
+  selectConfirmedMessages(state, threadKey).at(-1)?.sequence;
+
+const selectPendingMessagesByThreadKey = createSelector([selectQueuedMutations], (mutations) => {
+  const messagesByThreadKey = {};
+  for (const { type, payload, userId, editedAt } of mutations) {
+    if (type === createMessage.mutationType) {
+      const messages = (messagesByThreadKey[getThreadKey(payload)] ??= []);
+      messages.push({ ...payload, senderId: userId, sentAt: editedAt, pendingSync: true });
+    }
+  }
+  return messagesByThreadKey;
+});
+
+/** Selects a thread's messages, oldest first, followed by the user's unsent ones. */
+export const selectThreadMessages = createSelector(
+  [
+    selectConfirmedMessages,
+    (state, threadKey) => selectPendingMessagesByThreadKey(state)[threadKey] ?? NO_MESSAGES,
+  ],
+  (messages, pendingMessages) => [
+    ...messages,
+    ...pendingMessages.filter((pending) => !messages.some(({ id }) => id === pending.id)),
+  ],
+);
+
+/** Selects the server's unread count plus the messages that have arrived since it was computed. */
+export const selectUnreadCount = createSelector(
+  [selectThread, selectReportedSequence, selectConfirmedMessages, selectUserId],
+  (thread, reportedSequence, messages, userId) => {
+    const lastOwnMessage = messages.filter(({ senderId }) => senderId === userId).at(-1);
+    const readSequence = Math.max(thread?.lastReadSequence ?? 0, lastOwnMessage?.sequence ?? 0);
+    const reportedCount = readSequence < reportedSequence ? thread.unreadCount : 0;
+    const countedSequence = Math.max(readSequence, reportedSequence);
+    return reportedCount + messages.filter(({ sequence }) => sequence > countedSequence).length;
+  },
+);
+
+export const selectIsThreadUnread = (state, threadType, threadId) =>
+  selectUnreadCount(state, getThreadKey({ threadType, threadId })) > 0;
+
+const selectKnownThreadKeys = createSelector(
+  [
+    (state) => selectCollection(state, "threads"),
+    (state) => state.recentMessages.byThreadKey,
+    (state) => state.messageHistories.byThreadKey,
+    selectPendingMessagesByThreadKey,
+  ],
+  (...sources) => [...new Set(sources.flatMap(Object.keys))],
+);
 
 export const selectHasUnreadMessages = (state) =>
-  selectEntities(state, "threads").some((thread) => thread.unreadCount > 0);
+  selectKnownThreadKeys(state).some((threadKey) => selectUnreadCount(state, threadKey) > 0);
+
+/** Selects the keys of the threads that have messages, latest first. Compare with shallowEqual. */
+export function selectInboxThreadKeys(state) {
+  return selectKnownThreadKeys(state)
+    .flatMap((threadKey) => selectThreadMessages(state, threadKey).slice(-1))
+    .sort((first, second) => Date.parse(second.sentAt) - Date.parse(first.sentAt))
+    .map(getThreadKey);
+}
+
+export function selectShouldAnnounceMessage(state, { threadType, threadId }) {
+  const circleIds =
+    threadType === "run" ? (selectEntity(state, "runs", threadId)?.circleIds ?? []) : [threadId];
+  const memberships = selectEntities(state, "memberships").filter(
+    ({ userId, circleId }) => userId === selectUserId(state) && circleIds.includes(circleId),
+  );
+  const isMuted = memberships.length > 0 && memberships.every(({ muted }) => muted);
+  return !isMuted && selectIsForeground(state) && selectIsThreadUnread(state, threadType, threadId);
+}

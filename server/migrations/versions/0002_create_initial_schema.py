@@ -438,6 +438,27 @@ def upgrade() -> None:
         op.f("ix_session_sockets_session_id"), "session_sockets", ["session_id"], unique=False
     )
     op.create_table(
+        "conversations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("circle_id", sa.Uuid(), nullable=True),
+        sa.Column("run_id", sa.Uuid(), nullable=True),
+        sa.Column("erasure_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["circle_id"],
+            ["circles.id"],
+            name=op.f("fk_conversations_circle_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["run_id"], ["runs.id"], name=op.f("fk_conversations_run_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_conversations")),
+    )
+    op.create_index(
+        op.f("ix_conversations_circle_id"), "conversations", ["circle_id"], unique=False
+    )
+    op.create_index(op.f("ix_conversations_run_id"), "conversations", ["run_id"], unique=False)
+    op.create_table(
         "invite_recipients",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("invite_id", sa.Uuid(), nullable=False),
@@ -523,6 +544,30 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "inbox_entries",
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("thread_type", sa.Text(), nullable=False),
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("last_sequence", sa.BigInteger(), nullable=False),
+        sa.Column("last_read_sequence", sa.BigInteger(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_inbox_entries_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_inbox_entries_user_id")),
+        sa.PrimaryKeyConstraint("conversation_id", "user_id", name=op.f("pk_inbox_entries")),
+    )
+    op.create_index(
+        op.f("ix_inbox_entries_user_id_last_sequence"),
+        "inbox_entries",
+        ["user_id", "last_sequence"],
+        unique=False,
+    )
+    op.create_table(
         "items",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("request_id", sa.Uuid(), nullable=False),
@@ -585,6 +630,37 @@ def upgrade() -> None:
         postgresql_where=sa.text("photo_id IS NOT NULL"),
     )
     op.create_index(op.f("ix_items_request_id"), "items", ["request_id"], unique=False)
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("audience_circle_ids", postgresql.ARRAY(sa.Uuid()), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_messages_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_messages_sender_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+    )
+    op.create_index(
+        op.f("ix_messages_conversation_id_sequence"),
+        "messages",
+        ["conversation_id", "sequence"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_messages_sender_id_created_at"),
+        "messages",
+        ["sender_id", "created_at"],
+        unique=False,
+    )
     op.create_table(
         "settlements",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -667,6 +743,9 @@ def downgrade() -> None:
         postgresql_where=sa.text("photo_id IS NOT NULL"),
     )
     op.drop_table("settlements")
+    op.drop_index(op.f("ix_messages_sender_id_created_at"), table_name="messages")
+    op.drop_index(op.f("ix_messages_conversation_id_sequence"), table_name="messages")
+    op.drop_table("messages")
     op.drop_index(op.f("ix_items_request_id"), table_name="items")
     op.drop_index(
         op.f("ix_items_photo_id"),
@@ -684,6 +763,8 @@ def downgrade() -> None:
         postgresql_where=sa.text("board_pin_id IS NOT NULL"),
     )
     op.drop_table("items")
+    op.drop_index(op.f("ix_inbox_entries_user_id_last_sequence"), table_name="inbox_entries")
+    op.drop_table("inbox_entries")
     op.drop_index(op.f("ix_run_circles_circle_id_run_finished"), table_name="run_circles")
     op.drop_table("run_circles")
     op.drop_index(op.f("ix_requests_runner_id_status"), table_name="requests")
@@ -694,6 +775,9 @@ def downgrade() -> None:
     op.drop_table("requests")
     op.drop_index(op.f("ix_invite_recipients_phone_hash"), table_name="invite_recipients")
     op.drop_table("invite_recipients")
+    op.drop_index(op.f("ix_conversations_run_id"), table_name="conversations")
+    op.drop_index(op.f("ix_conversations_circle_id"), table_name="conversations")
+    op.drop_table("conversations")
     op.drop_index(op.f("ix_session_sockets_session_id"), table_name="session_sockets")
     op.drop_table("session_sockets")
     op.drop_index(op.f("ix_runs_store_id"), table_name="runs")

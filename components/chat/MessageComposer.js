@@ -1,0 +1,80 @@
+import { StyleSheet, View } from "react-native";
+import { useDispatch, useSelector } from "react-redux";
+
+import { MAX_MESSAGE_LENGTH } from "../../config/limits";
+import { RADIUS, SPACING } from "../../config/theme";
+import { useTheme } from "../../contexts/ThemeContext";
+import useTranslation from "../../hooks/useTranslation";
+import { draftChanged, selectDraft, sendDraft } from "../../state/chat/drafts";
+import { countCharacters } from "../../utils/text";
+import Icon from "../common/Icon";
+import TextField from "../common/TextField";
+import ThemedText from "../common/ThemedText";
+import Touchable from "../common/Touchable";
+
+const COUNTER_THRESHOLD = 100;
+const SEND_BUTTON_SIZE = 52;
+
+export default function MessageComposer({ threadKey, onSend }) {
+  const dispatch = useDispatch();
+  const { colors } = useTheme();
+  const { t } = useTranslation();
+  const draft = useSelector((state) => selectDraft(state, threadKey));
+  const remainingCount = MAX_MESSAGE_LENGTH - countCharacters(draft.trim());
+  const isTooLong = remainingCount < 0;
+
+  function handleSend() {
+    dispatch(sendDraft(threadKey));
+    onSend();
+  }
+
+  return (
+    <>
+      {remainingCount <= COUNTER_THRESHOLD && (
+        <ThemedText
+          role={isTooLong ? "alert" : undefined}
+          variant="caption"
+          color={isTooLong ? "danger" : "secondaryText"}
+        >
+          {isTooLong
+            ? t("chat.composer.tooLong", { count: -remainingCount, limit: MAX_MESSAGE_LENGTH })
+            : t("chat.composer.remaining", { count: remainingCount })}
+        </ThemedText>
+      )}
+      <View style={styles.row}>
+        <TextField
+          multiline
+          isLabelHidden
+          label={t("chat.composer.label")}
+          placeholder={t("chat.composer.placeholder")}
+          value={draft}
+          onChangeText={(text) => dispatch(draftChanged({ threadKey, text }))}
+          style={styles.field}
+          inputStyle={draft ? styles.growingInput : styles.emptyInput}
+        />
+        <Touchable
+          aria-label={t("chat.composer.send")}
+          disabled={!draft.trim() || isTooLong}
+          onPress={handleSend}
+          style={[styles.sendButton, { backgroundColor: colors.primary }]}
+        >
+          <Icon name="arrow-up" size={24} color="onPrimary" />
+        </Touchable>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "flex-end", gap: SPACING.sm },
+  field: { flex: 1 },
+  growingInput: { maxHeight: 140 },
+  emptyInput: { maxHeight: SEND_BUTTON_SIZE - 2, paddingBottom: 0 },
+  sendButton: {
+    width: SEND_BUTTON_SIZE,
+    height: SEND_BUTTON_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADIUS.pill,
+  },
+});

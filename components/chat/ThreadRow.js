@@ -1,0 +1,93 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSelector } from "react-redux";
+
+import { SPACING } from "../../config/theme";
+import useThreadTitle from "../../hooks/useThreadTitle";
+import useTranslation from "../../hooks/useTranslation";
+import useUserName from "../../hooks/useUserName";
+import { selectThreadMessages, selectUnreadCount } from "../../state/chat/selectors";
+import { selectUserId } from "../../state/session";
+import { formatCalendarDay, formatClockTime, getDayOffset } from "../../utils/dates";
+import { parseThreadKey } from "../../utils/messages";
+import Avatar from "../common/Avatar";
+import Badge from "../common/Badge";
+import PendingSyncIcon from "../common/PendingSyncIcon";
+import ThemedText from "../common/ThemedText";
+import Tile from "../common/Tile";
+import Touchable from "../common/Touchable";
+
+const ICON_SIZE = 48;
+const MAX_DISPLAYED_COUNT = 99;
+const TILE_BY_THREAD_TYPE = {
+  circle: { emoji: ":houses:", tone: "purple" },
+  run: { emoji: ":shopping-cart:", tone: "green" },
+};
+
+function ThreadRow({ threadKey, currentTime }) {
+  const navigation = useNavigation();
+  const { t, language } = useTranslation();
+  const title = useThreadTitle(threadKey);
+  const userId = useSelector(selectUserId);
+  const message = useSelector((state) => selectThreadMessages(state, threadKey).at(-1));
+  const unreadCount = useSelector((state) => selectUnreadCount(state, threadKey));
+  const { firstName } = useUserName(message.senderId);
+
+  const thread = parseThreadKey(threadKey);
+  const tile = TILE_BY_THREAD_TYPE[thread.threadType];
+  const isOwn = message.senderId === userId;
+  const senderName = isOwn ? t("common.you") : firstName;
+  const preview = tile || isOwn ? `${senderName}: ${message.body}` : message.body;
+  const time =
+    getDayOffset(message.sentAt, currentTime) === 0
+      ? formatClockTime(message.sentAt, language)
+      : formatCalendarDay(message.sentAt, language, currentTime);
+  const isUnread = unreadCount > 0;
+  const name = isUnread ? t("chat.inbox.unread", { title, count: unreadCount }) : title;
+  const countLabel = unreadCount > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : unreadCount;
+
+  return (
+    <Touchable
+      aria-label={`${name}. ${time}. ${preview}`}
+      onPress={() => navigation.navigate("MessageThread", thread)}
+      style={styles.row}
+    >
+      {tile ? <Tile {...tile} size={ICON_SIZE} /> : <Avatar name={title} size={ICON_SIZE} />}
+      <View style={styles.fill}>
+        <View style={styles.line}>
+          <ThemedText variant="bodyBold" numberOfLines={1} style={styles.fill}>
+            {title}
+          </ThemedText>
+          <ThemedText
+            variant="caption"
+            color={isUnread ? "accent" : "secondaryText"}
+            maxFontSizeMultiplier={1.3}
+          >
+            {time}
+          </ThemedText>
+        </View>
+        <View style={styles.line}>
+          <ThemedText
+            variant="label"
+            color={isUnread ? "text" : "secondaryText"}
+            numberOfLines={2}
+            style={styles.fill}
+          >
+            {preview}
+          </ThemedText>
+          {message.pendingSync && <PendingSyncIcon />}
+          {isUnread && <Badge label={countLabel} />}
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+export default memo(ThreadRow);
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: SPACING.md, padding: SPACING.md },
+  line: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+  fill: { flex: 1 },
+});

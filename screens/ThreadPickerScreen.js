@@ -1,0 +1,86 @@
+import { useState } from "react";
+import { useSelector } from "react-redux";
+
+import Avatar from "../components/common/Avatar";
+import CardSegment from "../components/common/CardSegment";
+import EmptyView from "../components/common/EmptyView";
+import ListRow from "../components/common/ListRow";
+import PillButton from "../components/common/PillButton";
+import Screen from "../components/common/Screen";
+import ScreenList from "../components/common/ScreenList";
+import TextField from "../components/common/TextField";
+import Tile from "../components/common/Tile";
+import useTranslation from "../hooks/useTranslation";
+import { selectCircles, selectFriends } from "../state/circles/selectors";
+import { getThreadKey } from "../utils/messages";
+import { normalizeForMatching } from "../utils/text";
+
+export default function ThreadPickerScreen({ navigation }) {
+  const { t } = useTranslation();
+  const circles = useSelector(selectCircles);
+  const friends = useSelector(selectFriends);
+  const [query, setQuery] = useState("");
+  const hasCircles = circles.length > 0;
+
+  const options = [
+    ...circles.map(({ id, name }) => ({ threadType: "circle", threadId: id, name })),
+    ...friends.map((user) => ({ threadType: "direct", threadId: user.id, name: user.displayName })),
+  ].filter(({ name }) => normalizeForMatching(name).includes(normalizeForMatching(query)));
+
+  function renderOption({ item: { name, ...thread }, index }) {
+    return (
+      <CardSegment isFirst={index === 0} isLast={index === options.length - 1}>
+        <ListRow
+          leading={
+            thread.threadType === "circle" ? <Tile emoji=":houses:" /> : <Avatar name={name} />
+          }
+          title={name}
+          onPress={() => navigation.replace("MessageThread", thread)}
+        />
+      </CardSegment>
+    );
+  }
+
+  return (
+    <Screen
+      section="circles"
+      title={t("chat.picker.title")}
+      isScrollable={false}
+      toolbar={
+        hasCircles && (
+          <TextField
+            isLabelHidden
+            icon="search"
+            label={t("chat.picker.search")}
+            placeholder={t("chat.picker.search")}
+            autoCorrect={false}
+            value={query}
+            onChangeText={setQuery}
+          />
+        )
+      }
+    >
+      <ScreenList
+        data={options}
+        keyExtractor={getThreadKey}
+        renderItem={renderOption}
+        ListEmptyComponent={
+          <EmptyView
+            emoji=":busts-in-silhouette:"
+            illustrationSize={168}
+            title={t(hasCircles ? "chat.picker.noMatchTitle" : "chat.picker.emptyTitle")}
+            message={t("chat.picker.emptyMessage")}
+          >
+            {!hasCircles && (
+              <PillButton
+                icon="people"
+                label={t("chat.picker.startCircle")}
+                onPress={() => navigation.replace("CircleCreation")}
+              />
+            )}
+          </EmptyView>
+        }
+      />
+    </Screen>
+  );
+}

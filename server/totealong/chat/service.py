@@ -1,0 +1,137 @@
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import bindparam, delete, func, select, update
+
+from totealong.chat import access, storage
+from totealong.chat.inbox import load_inbox_thread
+from totealong.chat.models import Conversation, InboxEntry, Message
+from totealong.chat.schemas import (
+    MessageCreate,
+    MessagePage,
+    MessageQuery,
+    MessageResponse,
+    ReadPositionUpdate,
+    ThreadResponse,
+)
+from totealong.chat.serialization import serialize_message
+from totealong.circles.models import Membership
+from totealong.core.clock import get_current_time
+from totealong.core.database import db
+from totealong.core.errors import ApiError, NotFoundError
+from totealong.core.events import emit_after_commit
+from totealong.notifications.contents import ChatMessage
+from totealong.notifications.service import create_notifications
+from totealong.users.models import User
+from totealong.users.service import lock_user
+
+PAGE_SIZE = 50
+# The window is short because a rate-limited message delays the rest of the app's queue.
+RATE_LIMIT_WINDOW = timedelta(seconds=10)
+MAX_MESSAGES_PER_WINDOW = 20
+
+SELECT_MESSAGES = (
+    select(Message)
+    .where(
+        Message.conversation_id == bindparam("conversation_id"),
+        Message.sequence > bindparam("after"),
+        Message.sequence < bindparam("before"),
+        access.build_audience_condition(Message),
+    )
+    .order_by(Message.sequence.desc())
+    .limit(bindparam("limit"))
+)
+COUNT_SENT_MESSAGES = select(func.count()).where(
+    Message.sender_id == bindparam("sender_id"), Message.created_at > bindparam("start_time")
+)
+
+
+def send_message(user: User, data: MessageCreate) -> MessageResponse:
+    """Store and deliver a message. Sending its id again returns the stored message."""
+    lock_user(user)
+    thread = access.get_thread(user, data.thread_type, data.thread_id)
+    message = db.session.get(Message, data.id)
+    if message is None:
+        message = Message(id=data.id, body=data.body)
+        _deliver_message(user, thread, message)
+    elif (message.sender_id, message.conversation_id) != (user.id, thread.conversation_id):
+        raise ApiError(409, "alreadyExists", "id is already in use")
+    return serialize_message(message, thread.type, thread.id)
+
+
+def _deliver_message(sender: User, thread: access.Thread, message: Message) -> None:
+    if thread.is_read_only:
+        raise ApiError(403, "threadReadOnly", "thread is read-only")
+    _check_rate_limit(sender)
+    recipient_ids = access.get_recipient_ids(thread)
+    storage.store_message(thread, message, recipient_ids)
+
+    sent = serialize_message(message, thread.type, thread.id)
+    received = serialize_message(message, thread.type, thread.recipient_thread_id)
+    emit_after_commit("message:new", sent, [sender.id])
+    emit_after_commit("message:new", received, recipient_ids)
+    content = ChatMessage(thread_type=thread.type, thread_id=received.thread_id, body=message.body)
+    create_notifications(sender, dict.fromkeys(_exclude_muted(thread, recipient_ids), content))
+
+
+def _check_rate_limit(sender: User) -> None:
+    parameters = {"sender_id": sender.id, "start_time": get_current_time() - RATE_LIMIT_WINDOW}
+    if db.session.scalars(COUNT_SENT_MESSAGES, parameters).one() >= MAX_MESSAGES_PER_WINDOW:
+        message = f"at most {MAX_MESSAGES_PER_WINDOW} messages per {RATE_LIMIT_WINDOW.seconds} s"
+        raise ApiError(429, "rateLimited", message)
+
+
+def _exclude_muted(thread: access.Thread, recipient_ids: set[UUID]) -> set[UUID]:
+    if thread.type == "direct":
+        return recipient_ids
+    unmuted_ids = select(Membership.user_id).where(
+        Membership.circle_id.in_(thread.circle_ids), ~Membership.muted
+    )
+    return recipient_ids.intersection(db.session.scalars(unmuted_ids))
+
+
+def _list_newest_messages(
+    thread: access.Thread, *, after: int, before: int, limit: int
+) -> list[Message]:
+    parameters = {"viewer_id": thread.viewer_id, "conversation_id": thread.conversation_id}
+    bounds = {"after": after, "before": before, "limit": limit}
+    return list(db.session.scalars(SELECT_MESSAGES, {**parameters, **bounds}))
+
+
+def list_messages(user: User, query: MessageQuery) -> MessagePage:
+    thread = access.get_thread(user, query.thread_type, query.thread_id)
+    messages = _list_newest_messages(
+        thread, after=query.after, before=query.before, limit=PAGE_SIZE + 1
+    )
+    page = reversed(messages[:PAGE_SIZE])
+    return MessagePage(
+        messages=[serialize_message(message, thread.type, thread.id) for message in page],
+        has_older=len(messages) > PAGE_SIZE,
+    )
+
+
+def mark_thread_read(user: User, data: ReadPositionUpdate) -> ThreadResponse:
+    thread = access.get_thread(user, data.thread_type, data.thread_id)
+    # Taking the position from a stored message keeps future messages from being marked as read.
+    messages = _list_newest_messages(thread, after=0, before=data.sequence + 1, limit=1)
+    if not messages:
+        raise NotFoundError("Message")
+    storage.store_read_position(thread, messages[0].sequence)
+    response = load_inbox_thread(thread)
+    emit_after_commit("thread:update", response, [user.id])
+    return response
+
+
+def erase_user_messages(user_id: UUID) -> set[UUID]:
+    """Delete the user's messages and inbox. Return the users who may have cached the messages."""
+    conversation_ids = select(Message.conversation_id).filter_by(sender_id=user_id)
+    readers = select(InboxEntry.user_id).where(InboxEntry.conversation_id.in_(conversation_ids))
+    reader_ids = set(db.session.scalars(readers.distinct()))
+    db.session.execute(
+        update(Conversation)
+        .where(Conversation.id.in_(conversation_ids))
+        .values(erasure_count=Conversation.erasure_count + 1)
+    )
+    db.session.execute(delete(Message).filter_by(sender_id=user_id))
+    db.session.execute(delete(InboxEntry).filter_by(user_id=user_id))
+    return reader_ids
