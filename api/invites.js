@@ -8,3 +8,19 @@ export function postInvite(data) {
 export function postInviteAcceptance(token) {
   return { method: "POST", url: `/invites/${token}/accept` };
 }
+
+export function postInviteDecline(token) {
+  return { method: "POST", url: `/invites/${token}/decline` };
+}
+
+export function getInvitePreview(token) {
+  return { method: "GET", url: `/invites/${token}` };
+}
+
+export function getCircleInvites(circleId) {
+  return { method: "GET", url: `/circles/${circleId}/invites` };
+}
+
+export function deleteInvite(token) {
+  return { method: "DELETE", url: `/invites/${token}` };
+}

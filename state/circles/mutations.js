@@ -1,4 +1,4 @@
-import { patchCircle, postCircle } from "../../api/circles";
+import { patchCircle, patchMembership, postCircle } from "../../api/circles";
 import { defineMutation } from "../sync/defineMutation";
 
 // No getResponseEntities: the sync that follows also brings the owner's membership.
@@ -29,4 +29,18 @@ export const renameCircle = defineMutation({
   getResponseEntities: (circle) => ({ circles: [circle] }),
   getScopeIds: ({ id }) => [id],
   getTypedText: ({ name }) => name,
+});
+
+export const setCircleMuted = defineMutation({
+  type: "circles/setMuted",
+  buildRequest: ({ circleId, muted }) => patchMembership(circleId, { muted }),
+  applyOptimistically(overlay, { circleId, muted }, { userId }) {
+    const membership = overlay
+      .listEntities("memberships")
+      .find((candidate) => candidate.circleId === circleId && candidate.userId === userId);
+    overlay.updateEntity("memberships", membership?.id, { muted });
+  },
+  getResponseEntities: (membership) => ({ memberships: [membership] }),
+  getScopeIds: ({ circleId }) => [circleId],
+  silentErrorCodes: ["notFound"],
 });

@@ -45,3 +45,30 @@ export function selectIsFriend(state, userId) {
   const user = selectEntity(state, "users", userId);
   return Boolean(user) && !user.isRestricted;
 }
+
+const selectMutedCircleIds = createSelector(
+  [selectMemberships, selectUserId],
+  (memberships, userId) =>
+    memberships
+      .filter((membership) => membership.userId === userId && membership.muted)
+      .map((membership) => membership.circleId),
+);
+
+export const selectIsCircleMuted = (state, circleId) =>
+  selectMutedCircleIds(state).includes(circleId);
+
+/** Selects the circles that the signed-in user shares with `userId`. */
+export const selectSharedCircles = createSelector(
+  [selectCircles, selectMemberIdsByCircleId, (_state, userId) => userId],
+  (circles, memberIdsByCircleId, userId) =>
+    circles.filter((circle) => memberIdsByCircleId[circle.id]?.includes(userId)),
+);
+
+export const selectBlockedUserIds = createSelector(
+  [(state) => selectEntities(state, "blocks")],
+  (blocks) => blocks.map((block) => block.blockedId),
+);
+
+export const selectIsBlocked = (state, userId) => selectBlockedUserIds(state).includes(userId);
+
+export const selectPendingInvites = (state) => selectEntities(state, "pendingInvites");

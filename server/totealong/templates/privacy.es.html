@@ -85,7 +85,7 @@
     <li>Al eliminarla se borran tu perfil, mensajes, lista, fotos y videos. La otra persona conserva
       sus recibos, pero sin tu nombre. Los reportes se conservan, con los mensajes que citan.</li>
     <li>La ubicación, los contactos, las fotos y las notificaciones son opcionales, y puedes
-      desactivarlos en los ajustes de tu teléfono.</li>
+      desactivarlos en la configuración de tu teléfono.</li>
   </ul>
 </section>
 
