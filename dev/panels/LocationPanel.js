@@ -1,3 +1,77 @@
-export default function LocationPanel() {
-  return null;
+import { useEffect, useState, useSyncExternalStore } from "react";
+
+import StateSelect from "./StateSelect";
+import { fetchStores } from "../../api/stores";
+import { refreshLocationPermission } from "../../state/location/permission";
+import { selectIsSignedIn } from "../../state/session";
+import { TOWN_CENTER } from "../fakes/location";
+
+const PROMPT_ANSWERS = ["granted", "foregroundOnly", "approximate", "denied"];
+
+export default function LocationPanel({ device }) {
+  const { store, services } = device;
+  const { location, system } = services;
+  const { permission, regions } = useSyncExternalStore(location.subscribe, location.getState);
+  const { isForeground } = useSyncExternalStore(system.subscribe, system.getState);
+  const isSignedIn = useSyncExternalStore(store.subscribe, () =>
+    selectIsSignedIn(store.getState()),
+  );
+  const [branches, setBranches] = useState([]);
+
+  useEffect(() => {
+    if (isSignedIn) {
+      device
+        .sendRequest(fetchStores({ position: TOWN_CENTER }))
+        .then(({ stores }) => setBranches(stores))
+        .catch(() => setBranches([]));
+    }
+  }, [device, isSignedIn]);
+
+  // On a phone, a changed permission is read when the user returns from Settings.
+  useEffect(() => {
+    store.dispatch(refreshLocationPermission());
+  }, [store, permission]);
+
+  function handleMove(event) {
+    const { lat, lon } = branches.find(({ id }) => id === event.target.value) ?? TOWN_CENTER;
+    location.moveDevice({ lat, lon });
+  }
+
+  return (
+    <section>
+      <h2>Location</h2>
+      <StateSelect
+        label="Permission"
+        service={location}
+        name="permission"
+        options={["undetermined", ...PROMPT_ANSWERS, "servicesOff"]}
+      />
+      <StateSelect
+        label="Answer to the prompt"
+        service={location}
+        name="promptAnswer"
+        options={PROMPT_ANSWERS}
+      />
+      <label>
+        Position{" "}
+        <select onChange={handleMove}>
+          <option>Town center</option>
+          {branches.map(({ id, chainName, branchName }) => (
+            <option key={id} value={id}>
+              {chainName}, {branchName}
+            </option>
+          ))}
+        </select>
+      </label>
+      <label>
+        App is in the background{" "}
+        <input
+          type="checkbox"
+          checked={!isForeground}
+          onChange={(event) => system.setState({ isForeground: !event.target.checked })}
+        />
+      </label>
+      <div>Monitored regions: {regions.length}</div>
+    </section>
+  );
 }

@@ -1,0 +1,64 @@
+import { useDispatch, useSelector } from "react-redux";
+
+import useAsyncAction from "../../hooks/useAsyncAction";
+import useCurrentTime from "../../hooks/useCurrentTime";
+import useTranslation from "../../hooks/useTranslation";
+import { savedPositionDeleted, selectSavedPosition } from "../../state/location/geofences";
+import { selectLocationPermission } from "../../state/location/permission";
+import { saveStorePosition } from "../../state/location/positions";
+import { selectRunRegions } from "../../state/location/regions";
+import Banner from "../common/Banner";
+
+// Later than this after arriving, the runner is unlikely to still be at the store.
+const OFFER_DURATION_MS = 30 * 60_000;
+const STATUSES_WITH_OFFER = ["undetermined", "foregroundOnly", "granted"];
+
+/** After a manual arrival at a store with no known branch, offers to save the position. */
+export default function SavePositionBanner({ run }) {
+  const dispatch = useDispatch();
+  const { t } = useTranslation();
+  const currentTime = useCurrentTime();
+  const { status } = useSelector(selectLocationPermission);
+  const savedPosition = useSelector((state) => selectSavedPosition(state, run.chainName));
+  const hasKnownBranch = useSelector((state) => selectRunRegions(state).length > 0);
+  const saving = useAsyncAction(() => dispatch(saveStorePosition(run.chainName)));
+  const hasJustArrived = currentTime - Date.parse(run.arrivedAt) < OFFER_DURATION_MS;
+  const canSave = STATUSES_WITH_OFFER.includes(status);
+
+  if (savedPosition) {
+    return (
+      <Banner
+        icon="checkmark-circle-outline"
+        tone="green"
+        message={t("location.savedPosition.saved", { store: run.chainName })}
+        actionLabel={t("location.savedPosition.delete")}
+        onAction={() => dispatch(savedPositionDeleted(savedPosition.id))}
+      />
+    );
+  }
+  if (saving.isRunning) {
+    return <Banner icon="locate-outline" message={t("location.savedPosition.locating")} />;
+  }
+  if (saving.error) {
+    return (
+      <Banner
+        icon="alert-circle-outline"
+        tone="red"
+        message={t(`location.savedPosition.${canSave ? "noPositionFix" : "noPermission"}`)}
+        actionLabel={t("common.retry")}
+        onAction={canSave ? saving.runAction : undefined}
+      />
+    );
+  }
+  if (hasKnownBranch || !hasJustArrived || !canSave) {
+    return null;
+  }
+  return (
+    <Banner
+      icon="location-outline"
+      message={t("location.savedPosition.offer", { store: run.chainName })}
+      actionLabel={t("location.savedPosition.save")}
+      onAction={saving.runAction}
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import { createSlice } from "@reduxjs/toolkit";
+
+import { requestNotificationPermission } from "../notifications/permission";
+
+const permissionSlice = createSlice({
+  name: "locationPermission",
+  // A LocationPermission of services/location.js. `status` is null until it has been read.
+  initialState: { status: null, canAskAgain: false },
+  reducers: {
+    permissionRead(state, { payload: permission }) {
+      Object.assign(state, permission);
+    },
+  },
+});
+
+export const selectLocationPermission = (state) => state.locationPermission;
+export const selectCanUseGeofences = (state) => state.locationPermission.status === "granted";
+
+/** Resolves with the current status. */
+export function refreshLocationPermission() {
+  return async (dispatch, _getState, { services }) => {
+    const permission = await services.location.getPermission();
+    dispatch(permissionSlice.actions.permissionRead(permission));
+    return permission.status;
+  };
+}
+
+/** Shows the system's prompts in the order that both platforms require. */
+export function requestGeofencePermissions() {
+  return async (dispatch, _getState, { services }) => {
+    await services.location.requestForegroundPermission();
+    if ((await dispatch(refreshLocationPermission())) === "foregroundOnly") {
+      await services.location.requestBackgroundPermission();
+    }
+    if ((await dispatch(refreshLocationPermission())) === "granted") {
+      await dispatch(requestNotificationPermission());
+    }
+  };
+}
+
+export default permissionSlice.reducer;
