@@ -25,3 +25,8 @@ export function putOnMe(userId) {
 export function deleteOnMe(userId) {
   return { method: "DELETE", url: `/on-me/${userId}` };
 }
+
+/** @param {Schemas["ItemPricesUpdate"]} data */
+export function patchOwnPrices(runId, data) {
+  return { method: "PATCH", url: `/runs/${runId}/own-prices`, data };
+}

@@ -1,8 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 
 import useTranslation from "./useTranslation";
-import { MAX_AMOUNT_CENTS } from "../config/limits";
-import { formatCents, parsePriceCents } from "../utils/money";
+import { formatCents, validatePriceText } from "../utils/money";
 
 const draftCommitters = new Set();
 
@@ -12,15 +11,6 @@ const draftCommitters = new Set();
  */
 export function commitPriceDrafts() {
   return [...draftCommitters].map((commitDraft) => commitDraft()).every(Boolean);
-}
-
-function validatePriceText(text) {
-  const cents = parsePriceCents(text);
-  const isBlank = /^[\s$]*$/.test(text);
-  if (cents === null && !isBlank) {
-    return { errorKey: "settlements.price.invalid" };
-  }
-  return cents > MAX_AMOUNT_CENTS ? { errorKey: "settlements.price.tooLarge" } : { cents };
 }
 
 /** Holds a price input's text, and reports it through `onChange(cents | null)` when committed. */
@@ -41,9 +31,9 @@ export default function usePriceDraft(valueCents, onChange) {
     if (text === null) {
       return true;
     }
-    const { cents, errorKey } = validatePriceText(text);
-    if (errorKey) {
-      setDraft({ text, errorKey });
+    const { cents, errorMessage } = validatePriceText(text, t);
+    if (errorMessage) {
+      setDraft({ text, errorMessage });
       return false;
     }
     uncommittedTextRef.current = null;
@@ -70,7 +60,7 @@ export default function usePriceDraft(valueCents, onChange) {
 
   return {
     text: draft?.text ?? (valueCents === null ? "" : formatCents(valueCents)),
-    errorMessage: draft?.errorKey && t(draft.errorKey, { limit: formatCents(MAX_AMOUNT_CENTS) }),
+    errorMessage: draft?.errorMessage,
     changeText,
     commitDraft,
   };

@@ -1,3 +1,5 @@
+import { MAX_AMOUNT_CENTS } from "../config/limits";
+
 const CENTS_PER_DOLLAR = 100;
 
 // A comma is a thousands separator before three digits, and a decimal separator before one or two.
@@ -30,6 +32,21 @@ export function formatCents(cents) {
 /** Formats 123450 as "1234.50", for inputs and payment links. */
 export function formatDecimalAmount(cents) {
   return (cents / CENTS_PER_DOLLAR).toFixed(2);
+}
+
+/** Returns `{cents}`, which is null for blank `text`, or `{errorMessage}`. */
+export function validatePriceText(text, t) {
+  const cents = parsePriceCents(text);
+  const isBlank = /^[\s$]*$/.test(text);
+  if (cents === null && !isBlank) {
+    return { errorMessage: t("settlements.price.invalid") };
+  }
+  if (cents > MAX_AMOUNT_CENTS) {
+    return {
+      errorMessage: t("settlements.price.tooLarge", { limit: formatCents(MAX_AMOUNT_CENTS) }),
+    };
+  }
+  return { cents };
 }
 
 /** Adds `amounts`, counting null as zero. */

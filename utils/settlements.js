@@ -12,9 +12,42 @@ export function getCounterpartyId({ runnerId, requesterId }, userId) {
   return runnerId === userId ? requesterId : runnerId;
 }
 
-/** Returns what the other party owes `userId`; negative when `userId` is the one who owes. */
-export function getCreditCents(settlement, userId) {
-  return settlement.runnerId === userId ? settlement.balanceCents : -settlement.balanceCents;
+export function isPayable(settlement) {
+  return settlement.payeeId !== null && !isAwaitingPrices(settlement);
+}
+
+/** Returns what is owed to `userId` on `settlements`, less what `userId` owes on them. */
+export function sumCreditCents(settlements, userId) {
+  return sumCents(
+    settlements.map(({ runnerId, balanceCents }) =>
+      runnerId === userId ? balanceCents : -balanceCents,
+    ),
+  );
+}
+
+/** Returns the payload of `createPayment`, with the net amounts as they are now. */
+export function buildPayment(settlements, method) {
+  return {
+    method,
+    runIds: settlements.map(({ runId }) => runId),
+    settlements: settlements.map(({ id, netCents }) => ({ requestId: id, paidCents: netCents })),
+  };
+}
+
+/** Returns the `{status, amountCents}` that stand for `settlements` in a list. */
+export function summarizeSettlements(settlements, userId) {
+  if (settlements.some(isAwaitingPrices)) {
+    return { status: "awaitingPrices" };
+  }
+  if (settlements.some(isPayable)) {
+    const creditCents = sumCreditCents(settlements, userId);
+    return { status: creditCents < 0 ? "debt" : "credit", amountCents: Math.abs(creditCents) };
+  }
+  const states = settlements.map(({ state }) => state);
+  return {
+    status: ["paid", "waived"].find((state) => states.includes(state)),
+    amountCents: sumCents(settlements.map(({ netCents }) => netCents)),
+  };
 }
 
 export function getCheckedPrices(items) {

@@ -1,1 +1,9 @@
-export default {};
+import FavouriteEditorScreen from "../../screens/FavouriteEditorScreen";
+import FavouriteListScreen from "../../screens/FavouriteListScreen";
+import SurpriseScreen from "../../screens/SurpriseScreen";
+
+export default {
+  FavouriteEditor: { component: FavouriteEditorScreen },
+  Favourites: { component: FavouriteListScreen },
+  Surprise: { component: SurpriseScreen },
+};

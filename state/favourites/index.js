@@ -1,1 +1,3 @@
-export default {};
+import * as mutations from "./mutations";
+
+export default { mutations };

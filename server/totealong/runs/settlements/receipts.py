@@ -14,6 +14,7 @@ from totealong.runs.requests.models import Request
 from totealong.runs.requests.serialization import serialize_request
 from totealong.runs.serialization import load_serialized_runs
 from totealong.runs.settlements.serialization import load_serialized_settlements
+from totealong.users.models import User
 
 PAGE_SIZE = 40
 
@@ -44,7 +45,10 @@ def load_receipt(viewer_id: UUID, request_id: UUID) -> dict[str, object]:
 def _load_entities(viewer_id: UUID, requests: Sequence[Request]) -> dict[str, object]:
     request_ids = [request.id for request in requests]
     run_ids = {request.run_id for request in requests if request.run_id}
+    user_ids = {request.runner_id for request in requests}
+    user_ids |= {request.requester_id for request in requests}
     return {
+        "users": db.session.scalars(select(User).where(User.id.in_(user_ids))).all(),
         "runs": load_serialized_runs(run_ids, viewer_id),
         "requests": [serialize_request(request, viewer_id) for request in requests],
         "items": load_item_rows(request_ids),

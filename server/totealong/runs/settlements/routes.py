@@ -4,6 +4,8 @@ from totealong.core.blueprint import Blueprint
 from totealong.runs.settlements import on_me, receipts, service
 from totealong.runs.settlements.models import OnMeRelation
 from totealong.runs.settlements.schemas import (
+    ItemPricesResponse,
+    ItemPricesUpdate,
     OnMeResponse,
     PaymentCreate,
     PaymentResponse,
@@ -23,6 +25,14 @@ blueprint = Blueprint("settlements", __name__)
 def update_settlement(json_data: SettlementUpdate) -> dict[str, object]:
     """Change the amounts, photo or state of a request's settlement, once its run is done."""
     return service.update_settlement(get_current_user(), json_data)
+
+
+@blueprint.patch("/runs/<uuid:run_id>/own-prices")
+@blueprint.input(ItemPricesUpdate)
+@blueprint.output(ItemPricesResponse)
+def update_own_prices(run_id: UUID, json_data: ItemPricesUpdate) -> dict[str, object]:
+    """Set prices of the runner's own items, also after the run is done."""
+    return service.update_own_prices(get_current_user(), run_id, json_data)
 
 
 @blueprint.post("/payments")

@@ -6,6 +6,7 @@ from pydantic import AwareDatetime, Field
 
 from totealong.core.schemas import (
     AmountCents,
+    EntityReference,
     EntityResponse,
     InputSchema,
     ResponseSchema,
@@ -26,11 +27,14 @@ class ItemPrice(InputSchema):
     price_cents: AmountCents | None
 
 
-class SettlementUpdate(InputSchema):
+class ItemPricesUpdate(InputSchema):
+    item_prices: list[ItemPrice] = Field(default_factory=list, max_length=300)
+
+
+class SettlementUpdate(ItemPricesUpdate):
     """Only the requester sets `tipCents`. Only the runner sets the other amounts and the photo."""
 
     request_id: UUID
-    item_prices: list[ItemPrice] = Field(default_factory=list, max_length=300)
     total_override_cents: AmountCents | None = None
     tip_cents: AmountCents = declare_optional_field()
     gift_cents: AmountCents = declare_optional_field()
@@ -90,7 +94,17 @@ class PaymentResponse(ResponseSchema):
     settlements: list[SettlementResponse]
 
 
+class ItemPricesResponse(ResponseSchema):
+    items: list[ItemResponse]
+    settlements: list[SettlementResponse] = Field(description="Those whose tax share changed.")
+
+
+class ReceiptParty(EntityReference):
+    display_name: str
+
+
 class ReceiptPageResponse(ResponseSchema):
+    users: list[ReceiptParty]
     runs: list[RunResponse]
     requests: list[RequestResponse]
     items: list[ItemResponse]

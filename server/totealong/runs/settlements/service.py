@@ -1,15 +1,23 @@
 from collections.abc import Sequence
+from uuid import UUID
 
 from totealong.core.database import db
 from totealong.core.errors import ForbiddenError, NotFoundError
 from totealong.core.events import BatchEvent, emit_after_commit
 from totealong.media.service import reserve_photos
 from totealong.runs import signals
+from totealong.runs.access import get_own_run
 from totealong.runs.items.models import Item
 from totealong.runs.items.schemas import ItemResponse
+from totealong.runs.requests.models import get_request_id
 from totealong.runs.settlements import access, amounts, persistence, run_lifecycle, transitions
 from totealong.runs.settlements.models import Settlement
-from totealong.runs.settlements.schemas import PaymentCreate, SettlementResponse, SettlementUpdate
+from totealong.runs.settlements.schemas import (
+    ItemPricesUpdate,
+    PaymentCreate,
+    SettlementResponse,
+    SettlementUpdate,
+)
 from totealong.runs.settlements.serialization import SELECT_SETTLEMENTS, serialize_settlement
 from totealong.users.models import User
 
@@ -41,7 +49,7 @@ def update_settlement(user: User, update: SettlementUpdate) -> dict[str, object]
     if update.state == "open":
         transitions.reopen_settlement(settlement, user.id)
     _apply_fields(settlement, update)
-    priced_items = _apply_item_prices(items, update)
+    priced_items = _apply_item_prices(items, settlement.id, update)
     if update.state == "open" or update.model_fields_set & PRICE_FIELDS:
         amounts.recalculate_amounts(run, settlements, items)
     if update.state == "paid":
@@ -51,7 +59,7 @@ def update_settlement(user: User, update: SettlementUpdate) -> dict[str, object]
 
     modified_items = persistence.prepare_batch_update(priced_items)
     modified_settlements = persistence.save_settlements(settlements)
-    _emit_items(settlement, modified_items)
+    _emit_items(modified_items, [settlement.runner_id, settlement.requester_id])
     return dict(
         serialize_settlement(settlement, user.id),
         items=priced_items,
@@ -61,6 +69,17 @@ def update_settlement(user: User, update: SettlementUpdate) -> dict[str, object]
             if related is not settlement and user.id == run.runner_id
         ],
     )
+
+
+def update_own_prices(user: User, run_id: UUID, update: ItemPricesUpdate) -> dict[str, object]:
+    """The runner's own items have no settlement, but their prices change everyone's tax share."""
+    run = get_own_run(user, run_id)
+    settlements = amounts.load_run_settlements(run)
+    items = amounts.load_run_items(run)
+    priced_items = _apply_item_prices(items, get_request_id(run.id, user.id), update)
+    amounts.recalculate_amounts(run, settlements, items)
+    _emit_items(persistence.prepare_batch_update(priced_items), [user.id])
+    return {"items": priced_items, "settlements": persistence.save_settlements(settlements)}
 
 
 def create_payment(user: User, payment: PaymentCreate) -> list[SettlementResponse]:
@@ -91,12 +110,12 @@ def _apply_fields(settlement: Settlement, update: SettlementUpdate) -> None:
     settlement.apply_changes({COLUMN_NAMES_BY_FIELD[name]: changes[name] for name in changes})
 
 
-def _apply_item_prices(run_items: Sequence[Item], update: SettlementUpdate) -> list[Item]:
+def _apply_item_prices(
+    run_items: Sequence[Item], request_id: UUID, update: ItemPricesUpdate
+) -> list[Item]:
     prices_by_id = {price.id: price.price_cents for price in update.item_prices}
     items = [
-        item
-        for item in run_items
-        if item.id in prices_by_id and item.request_id == update.request_id
+        item for item in run_items if item.id in prices_by_id and item.request_id == request_id
     ]
     if len(items) < len(prices_by_id):
         raise NotFoundError("Item")
@@ -105,7 +124,7 @@ def _apply_item_prices(run_items: Sequence[Item], update: SettlementUpdate) -> l
     return items
 
 
-def _emit_items(settlement: Settlement, items: Sequence[Item]) -> None:
+def _emit_items(items: Sequence[Item], viewer_ids: Sequence[UUID]) -> None:
     if items:
         event = BatchEvent(entities=[ItemResponse.model_validate(item) for item in items])
-        emit_after_commit("item:batch", event, [settlement.runner_id, settlement.requester_id])
+        emit_after_commit("item:batch", event, viewer_ids)

@@ -1,0 +1,48 @@
+import { useState } from "react";
+
+import useTranslation from "../../hooks/useTranslation";
+import { formatDecimalAmount, validatePriceText } from "../../utils/money";
+import ConfirmSheet from "../common/ConfirmSheet";
+import TextField from "../common/TextField";
+
+/** Asks for one amount, such as a tip, a gift or the tax. An empty field saves zero. */
+export default function AmountSheet({ label, valueCents, onSave, onClose, ...sheetProps }) {
+  const { t } = useTranslation();
+  const [draft, setDraft] = useState(null);
+  const text = draft?.text ?? (valueCents ? formatDecimalAmount(valueCents) : "");
+
+  function handleSave() {
+    const { cents, errorMessage } = validatePriceText(text, t);
+    if (errorMessage) {
+      setDraft({ text, errorMessage });
+      return;
+    }
+    if ((cents ?? 0) !== valueCents) {
+      onSave(cents ?? 0);
+    }
+    onClose();
+  }
+
+  return (
+    <ConfirmSheet
+      {...sheetProps}
+      confirmLabel={t("common.save")}
+      onConfirm={handleSave}
+      onClose={onClose}
+      onHidden={() => setDraft(null)}
+    >
+      <TextField
+        label={label}
+        icon="logo-usd"
+        placeholder={formatDecimalAmount(0)}
+        keyboardType="decimal-pad"
+        autoFocus
+        selectTextOnFocus
+        value={text}
+        error={draft?.errorMessage}
+        onChangeText={(newText) => setDraft({ text: newText })}
+        onSubmitEditing={handleSave}
+      />
+    </ConfirmSheet>
+  );
+}

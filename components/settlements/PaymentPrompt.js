@@ -1,0 +1,66 @@
+import { useState } from "react";
+import { useDispatch, useSelector } from "react-redux";
+
+import { useServices } from "../../contexts/ServicesContext";
+import { ThemeProvider } from "../../contexts/ThemeContext";
+import useTranslation from "../../hooks/useTranslation";
+import useUserName from "../../hooks/useUserName";
+import {
+  externalPaymentEnded,
+  selectExternalPayment,
+} from "../../state/settlements/externalPayment";
+import { createPayment } from "../../state/settlements/mutations";
+import { formatCents } from "../../utils/money";
+import Card from "../common/Card";
+import ConfirmSheet from "../common/ConfirmSheet";
+import ThemedText from "../common/ThemedText";
+
+/** Awaits the user's return from Venmo or Zelle, and asks whether the payment went through. */
+export default function PaymentPrompt() {
+  const dispatch = useDispatch();
+  const { system } = useServices();
+  const { t } = useTranslation();
+  const externalPayment = useSelector(selectExternalPayment);
+  const { firstName } = useUserName(externalPayment?.payeeId);
+  const [isClosing, setIsClosing] = useState(false);
+
+  if (!externalPayment) {
+    return null;
+  }
+  const { payment, handle, amountCents } = externalPayment;
+
+  function handleConfirm() {
+    dispatch(createPayment(payment));
+    system.playSuccessHaptic();
+    setIsClosing(true);
+  }
+
+  function handleHidden() {
+    dispatch(externalPaymentEnded());
+    setIsClosing(false);
+  }
+
+  return (
+    <ThemeProvider section="receipts">
+      <ConfirmSheet
+        isVisible={!isClosing}
+        emoji=":money-with-wings:"
+        title={t("settlements.prompt.title")}
+        confirmLabel={t("settlements.prompt.confirm")}
+        cancelLabel={t("settlements.prompt.cancel")}
+        onConfirm={handleConfirm}
+        onClose={() => setIsClosing(true)}
+        onHidden={handleHidden}
+      >
+        <Card>
+          <ThemedText variant="display" align="center" maxFontSizeMultiplier={1.2} selectable>
+            {formatCents(amountCents)}
+          </ThemedText>
+          <ThemedText color="secondaryText" align="center">
+            {t(`settlements.prompt.${payment.method}`, { name: firstName, handle })}
+          </ThemedText>
+        </Card>
+      </ConfirmSheet>
+    </ThemeProvider>
+  );
+}

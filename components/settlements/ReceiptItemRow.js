@@ -1,0 +1,27 @@
+import { memo } from "react";
+
+import useTranslation from "../../hooks/useTranslation";
+import { describeReceiptItem } from "../../utils/receiptText";
+import CardSegment from "../common/CardSegment";
+import ListRow from "../common/ListRow";
+import ThemedText from "../common/ThemedText";
+import ItemIcon from "../items/ItemIcon";
+
+function ReceiptItemRow({ item, canAddAgain, isFirst, isLast }) {
+  const { t } = useTranslation();
+  const { title, subtitle, amountText } = describeReceiptItem(item, t);
+
+  return (
+    <CardSegment isFirst={isFirst} isLast={isLast}>
+      <ListRow
+        leading={<ItemIcon text={title} />}
+        title={title}
+        titleColor={item.checked ? "text" : "secondaryText"}
+        subtitle={subtitle}
+        trailing={<>{amountText && <ThemedText>{amountText}</ThemedText>}</>}
+      />
+    </CardSegment>
+  );
+}
+
+export default memo(ReceiptItemRow);

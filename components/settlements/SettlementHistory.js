@@ -1,0 +1,62 @@
+import { useEffect, useRef } from "react";
+import { StyleSheet, View } from "react-native";
+import { useDispatch } from "react-redux";
+
+import { MIN_TARGET_SIZE, SPACING } from "../../config/theme";
+import useTranslation from "../../hooks/useTranslation";
+import { updateSettlement } from "../../state/settlements/mutations";
+import { formatCalendarDay } from "../../utils/dates";
+import ThemedText from "../common/ThemedText";
+import Touchable from "../common/Touchable";
+
+// Reopen appears where the button that closed the settlement was, so a double tap would hit it.
+const DOUBLE_TAP_INTERVAL_MS = 400;
+
+/** Says who last paid, waived or reopened the settlement, and offers to reopen it. */
+export default function SettlementHistory({ receipt }) {
+  const dispatch = useDispatch();
+  const { t, language } = useTranslation();
+  const { settlement, isRunner, counterpartyId, counterpartyName } = receipt;
+  const { id, state, stateChangedById, stateChangedAt } = settlement;
+  const isGuardedRef = useRef(true);
+  const actor = stateChangedById === counterpartyId ? "counterparty" : "self";
+  const canReopen = state === "paid" || (state === "waived" && isRunner);
+
+  useEffect(() => {
+    isGuardedRef.current = true;
+    const timer = setTimeout(() => (isGuardedRef.current = false), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, [state]);
+
+  function handleReopen() {
+    if (!isGuardedRef.current) {
+      dispatch(updateSettlement({ requestId: id, state: "open" }));
+    }
+  }
+
+  if (!stateChangedById) {
+    return null;
+  }
+  return (
+    <View style={styles.row}>
+      <ThemedText variant="caption" color="secondaryText" style={styles.text}>
+        {t(`settlements.history.${state}.${actor}`, { name: counterpartyName })}
+        {" · "}
+        {formatCalendarDay(stateChangedAt, language)}
+      </ThemedText>
+      {canReopen && (
+        <Touchable onPress={handleReopen} style={styles.button}>
+          <ThemedText variant="labelBold" color="accent">
+            {t("settlements.history.reopen")}
+          </ThemedText>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: SPACING.md, marginTop: -SPACING.xs },
+  text: { flex: 1 },
+  button: { minHeight: MIN_TARGET_SIZE, justifyContent: "center", marginVertical: -SPACING.sm },
+});

@@ -1,0 +1,84 @@
+import { StyleSheet, View } from "react-native";
+import { useDispatch, useSelector } from "react-redux";
+
+import { SPACING } from "../../config/theme";
+import { useServices } from "../../contexts/ServicesContext";
+import { useShowSnackbar } from "../../contexts/SnackbarContext";
+import useTranslation from "../../hooks/useTranslation";
+import useUserName from "../../hooks/useUserName";
+import { cancelSurprise, createSurprise, deliverRequest } from "../../state/runs/mutations";
+import { selectItemById, selectOwnActiveRun } from "../../state/runs/selectors";
+import Card from "../common/Card";
+import PendingSyncIcon from "../common/PendingSyncIcon";
+import PillButton from "../common/PillButton";
+import ThemedText from "../common/ThemedText";
+import Tile from "../common/Tile";
+
+/** A surprise that the user has yet to hand over. */
+export default function PendingSurpriseCard({ request: { id, runId, requesterId, pendingSync } }) {
+  const dispatch = useDispatch();
+  const { system } = useServices();
+  const showSnackbar = useShowSnackbar();
+  const { t } = useTranslation();
+  const { firstName: name } = useUserName(requesterId);
+  const text = useSelector((state) => selectItemById(state, id)?.text);
+  const isOnActiveRun = useSelector((state) => selectOwnActiveRun(state)?.id === runId);
+
+  function handleDeliver() {
+    dispatch(deliverRequest({ id }));
+    system.playSuccessHaptic();
+    showSnackbar({ message: t("surprises.pending.delivered", { name }) });
+  }
+
+  function restoreSurprise() {
+    const surprise = { id: system.createId(), recipientId: requesterId, text };
+    dispatch(createSurprise(isOnActiveRun ? { ...surprise, runId } : surprise));
+  }
+
+  function handleCancel() {
+    dispatch(cancelSurprise({ id }));
+    showSnackbar({
+      message: t("surprises.pending.cancelled", { name }),
+      actionLabel: t("common.undo"),
+      onAction: restoreSurprise,
+    });
+  }
+
+  return (
+    <Card>
+      <View style={styles.row}>
+        <Tile emoji=":wrapped-gift:" tone="berry" size={48} />
+        <View style={styles.text}>
+          <ThemedText variant="bodyBold">{text}</ThemedText>
+          <ThemedText variant="caption" color="secondaryText">
+            {t("surprises.pending.subtitle", { name })}
+          </ThemedText>
+        </View>
+        {pendingSync && <PendingSyncIcon />}
+      </View>
+      <View style={styles.buttons}>
+        <PillButton
+          isCompact
+          variant="secondary"
+          label={t("common.cancel")}
+          aria-label={t("surprises.pending.cancel", { name })}
+          onPress={handleCancel}
+          style={styles.button}
+        />
+        <PillButton
+          isCompact
+          label={t("settlements.delivery.markDelivered")}
+          onPress={handleDeliver}
+          style={styles.button}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
+  text: { flex: 1 },
+  buttons: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
+  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.md },
+});

@@ -1,0 +1,94 @@
+import { useState } from "react";
+import { useDispatch, useSelector } from "react-redux";
+
+import DiscardGuard from "../components/common/DiscardGuard";
+import ErrorBanner from "../components/common/ErrorBanner";
+import IconButton from "../components/common/IconButton";
+import PillButton from "../components/common/PillButton";
+import Screen from "../components/common/Screen";
+import SectionHeading from "../components/common/SectionHeading";
+import TextField from "../components/common/TextField";
+import FavouriteIcon from "../components/favourites/FavouriteIcon";
+import StorePicker from "../components/stores/StorePicker";
+import { useShowSnackbar } from "../contexts/SnackbarContext";
+import useTranslation from "../hooks/useTranslation";
+import { removeFavourite, setFavourite } from "../state/favourites/mutations";
+import { selectUserFavourites } from "../state/favourites/selectors";
+import { selectUserId } from "../state/session";
+import { getItemLengthError } from "../utils/itemTextValidation";
+
+export default function FavouriteEditorScreen({ navigation, route }) {
+  const { slot } = route.params;
+  const dispatch = useDispatch();
+  const showSnackbar = useShowSnackbar();
+  const { t } = useTranslation();
+  const favourite = useSelector((state) =>
+    selectUserFavourites(state, selectUserId(state)).find((candidate) => candidate.slot === slot),
+  );
+  const [text, setText] = useState(favourite?.item ?? "");
+  const [store, setStore] = useState(favourite?.store ?? null);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const item = text.trim();
+  const lengthError = getItemLengthError(text, t);
+
+  function handleSave() {
+    setIsSubmitted(true);
+    if (item && !lengthError && store && navigation.isFocused()) {
+      dispatch(setFavourite({ slot, item, store }));
+      navigation.popTo("Favourites");
+    }
+  }
+
+  function handleRemove() {
+    dispatch(removeFavourite({ slot }));
+    showSnackbar({
+      message: t("favourites.editor.removed", { item: favourite.item }),
+      actionLabel: t("common.undo"),
+      onAction: () =>
+        dispatch(setFavourite({ slot, item: favourite.item, store: favourite.store })),
+    });
+    navigation.popTo("Favourites");
+  }
+
+  return (
+    <Screen
+      section="profile"
+      title={t(`favourites.slots.${slot}.name`)}
+      headerAction={
+        favourite && (
+          <IconButton
+            icon="trash-outline"
+            color="onSolid"
+            label={t("favourites.editor.remove")}
+            onPress={handleRemove}
+          />
+        )
+      }
+      footer={
+        <>
+          <ErrorBanner message={isSubmitted && !store && t("favourites.editor.storeRequired")} />
+          <PillButton label={t("common.save")} onPress={handleSave} />
+        </>
+      }
+    >
+      <SectionHeading title={t("favourites.editor.itemLabel")} />
+      <TextField
+        isLabelHidden
+        label={t("favourites.editor.itemLabel")}
+        placeholder={t(`favourites.slots.${slot}.example`)}
+        trailing={<FavouriteIcon slot={slot} item={item} />}
+        autoFocus={!favourite}
+        value={text}
+        error={isSubmitted && !item ? t("favourites.editor.itemRequired") : lengthError}
+        onChangeText={setText}
+      />
+      <SectionHeading title={t("favourites.editor.storeLabel")} />
+      <StorePicker
+        requiresPosition
+        value={store && { chainName: store.chainName, store }}
+        onChange={(choice) => setStore(choice?.store ?? null)}
+      />
+      <DiscardGuard hasUnsavedText={item !== (favourite?.item ?? "")} />
+    </Screen>
+  );
+}

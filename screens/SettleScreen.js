@@ -1,0 +1,108 @@
+import { StyleSheet, View } from "react-native";
+import { useSelector } from "react-redux";
+
+import EmptyView from "../components/common/EmptyView";
+import FirstSyncGate from "../components/common/FirstSyncGate";
+import PillButton from "../components/common/PillButton";
+import Screen from "../components/common/Screen";
+import ScreenList from "../components/common/ScreenList";
+import ReceiptUnavailable from "../components/settlements/ReceiptUnavailable";
+import RunAmountsCard from "../components/settlements/RunAmountsCard";
+import SettlementCard from "../components/settlements/SettlementCard";
+import PendingSurpriseCard from "../components/surprises/PendingSurpriseCard";
+import { SPACING } from "../config/theme";
+import useTranslation from "../hooks/useTranslation";
+import { selectPendingSurprises } from "../state/runs/selectors";
+import {
+  selectCompletedRunRequests,
+  selectReceiptEntity,
+  selectUnsettledRuns,
+} from "../state/settlements/selectors";
+import { formatCalendarDay } from "../utils/dates";
+
+export default function SettleScreen({ navigation, route }) {
+  const { runId } = route.params;
+  const { t, language } = useTranslation();
+  const run = useSelector((state) => selectReceiptEntity(state, "runs", runId));
+  const requests = useSelector((state) => selectCompletedRunRequests(state, runId));
+  const surprises = useSelector(selectPendingSurprises).filter(
+    (request) => request.runId === runId,
+  );
+  const missingPriceCount = useSelector(
+    (state) => selectUnsettledRuns(state).find((entry) => entry.runId === runId)?.missingPriceCount,
+  );
+
+  if (!run?.doneAt) {
+    return (
+      <Screen section="receipts" title={t("settlements.title")}>
+        <FirstSyncGate>
+          <ReceiptUnavailable />
+        </FirstSyncGate>
+      </Screen>
+    );
+  }
+
+  const ownRequest = requests.find(({ requesterId }) => requesterId === run.runnerId);
+  const billedRequests = requests.filter((request) => request !== ownRequest);
+  const openReceipt = ({ id }) => navigation.navigate("Receipt", { requestId: id });
+
+  const emptyView = (
+    <EmptyView
+      emoji=":shopping-bags:"
+      satellites={[":sparkles:", ":house-with-garden:", ":party-popper:"]}
+      title={t("settlements.solo.title")}
+      message={t("settlements.solo.message")}
+    >
+      <PillButton label={t("common.done")} onPress={() => navigation.goBack()} />
+      {ownRequest && (
+        <PillButton
+          variant="secondary"
+          label={t("receipts.ownItems")}
+          onPress={() => openReceipt(ownRequest)}
+        />
+      )}
+    </EmptyView>
+  );
+
+  return (
+    <Screen
+      section="receipts"
+      title={t("settlements.title")}
+      subtitle={`${run.chainName} · ${formatCalendarDay(run.doneAt, language)}`}
+      isScrollable={false}
+      footer={
+        missingPriceCount > 0 && (
+          <PillButton
+            icon="pricetags"
+            label={t("settlements.prices.addMissing", { count: missingPriceCount })}
+            onPress={() => navigation.navigate("PriceEntry", { runId })}
+          />
+        )
+      }
+    >
+      <ScreenList
+        data={billedRequests}
+        initialNumToRender={6}
+        contentContainerStyle={styles.stack}
+        renderItem={({ item }) => (
+          <SettlementCard request={item} onPressHeader={() => openReceipt(item)} />
+        )}
+        ListEmptyComponent={surprises.length === 0 ? emptyView : null}
+        ListFooterComponent={
+          <View style={styles.stack}>
+            {surprises.map((request) => (
+              <PendingSurpriseCard key={request.id} request={request} />
+            ))}
+            {billedRequests.length > 0 && (
+              <RunAmountsCard run={run} ownRequestId={ownRequest?.id} />
+            )}
+          </View>
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: SPACING.md },
+});
