@@ -29,7 +29,7 @@ export function parsePastedLine(rawLine) {
   const text = removeMarkdown(content.replace(MARKDOWN_HEADING, "")).trim();
   return {
     text: CONTENT.test(text) ? text : "",
-    indentation: visibleLine.search(/\S/),
+    indentation: visibleLine.replaceAll("\t", "    ").search(/\S/),
     hasMarker: content !== line,
     hasHeadingMarkup: MARKDOWN_HEADING.test(line) || BOLD_LINE.test(line),
   };

@@ -4,9 +4,17 @@ import { MAX_ITEM_TEXT_LENGTH, MAX_PASTED_ITEMS } from "../config/limits";
 
 const LINE_BREAK = /\r*\n|[\r\v\f\u0085\u2028\u2029]/;
 const HEADING_TEXT = /[:：]$|^ingrediente?s$|^(for the|para (el|la|los|las)) [^\d:,]+$/i;
+const SERVING_COUNT =
+  /^((serves|yields?|rinde) \d[\d -]*(people|personas)?|\d+ (servings?|porciones))$/i;
 const MIN_MARKED_LINES = 3;
 const MIN_WRAPPED_LINE_LENGTH = 65;
-const MIN_SENTENCE_WORDS = 5;
+const MIN_NOTE_WORDS = 5;
+const MIN_NESTED_NOTE_WORDS = 12;
+
+// One extra space is a typing error, not nesting.
+function isNestedUnder(line, parentLine) {
+  return line.indentation > parentLine.indentation + 1;
+}
 
 /** Returns the non-empty lines, each joined with the lines onto which its author wrapped it. */
 function joinWrappedLines(lines, isMarkedList) {
@@ -20,11 +28,10 @@ function joinWrappedLines(lines, isMarkedList) {
     const canContinue = previousText && !line.hasMarker && !line.hasHeadingMarkup;
     const isContinuation =
       canContinue &&
-      isMarkedList &&
       !HEADING_TEXT.test(block.text) &&
       (block.hasMarker
-        ? line.indentation > block.indentation + 1
-        : previousText.length >= MIN_WRAPPED_LINE_LENGTH);
+        ? isNestedUnder(line, block)
+        : isMarkedList && previousText.length >= MIN_WRAPPED_LINE_LENGTH);
     if (isContinuation) {
       block.text += ` ${line.text}`;
     } else {
@@ -34,12 +41,17 @@ function joinWrappedLines(lines, isMarkedList) {
   return blocks;
 }
 
-function isSentence({ text, hasMarker }) {
-  return !hasMarker && /^[\p{L}(]/u.test(text) && text.split(" ").length >= MIN_SENTENCE_WORDS;
+/** In a marked list, an author's note is a sentence that is unmarked or nested under an item. */
+function isAuthorNote(block, firstBlock) {
+  const { text, hasMarker } = block;
+  const wordCount = /^[\p{L}(]/u.test(text) ? text.split(" ").length : 0;
+  return hasMarker
+    ? isNestedUnder(block, firstBlock) && wordCount >= MIN_NESTED_NOTE_WORDS
+    : wordCount >= MIN_NOTE_WORDS;
 }
 
 function isParentOfSublist(block, nextBlock) {
-  const isNextNested = nextBlock?.hasMarker && nextBlock.indentation > block.indentation;
+  const isNextNested = nextBlock?.hasMarker && isNestedUnder(nextBlock, block);
   return Boolean(isNextNested) && block.hasMarker && !/\p{N}/u.test(block.text);
 }
 
@@ -77,8 +89,9 @@ export function parsePastedList(text) {
     isHeading:
       block.hasHeadingMarkup ||
       HEADING_TEXT.test(block.text) ||
+      SERVING_COUNT.test(block.text) ||
       isParentOfSublist(block, blocks[index + 1]) ||
-      (isMarkedList && (sectionTitles.has(block) || isSentence(block))),
+      (isMarkedList && (sectionTitles.has(block) || isAuthorNote(block, blocks[0]))),
     exceedsMaxLength: countCharacters(block.text) > MAX_ITEM_TEXT_LENGTH,
   }));
   const overflowIndex = blocks[MAX_PASTED_ITEMS]?.lineIndex ?? rawLines.length;

@@ -1,3 +1,4 @@
+import { buildNameKey, findChain } from "./chainCatalogue";
 import { normalizeForMatching } from "./text";
 
 const MAX_CHAIN_SUGGESTIONS = 8;
@@ -7,17 +8,12 @@ const EMAIL_ADDRESS_END = /^\S@[\w-]+\.[a-z]{2,}/i;
 
 const indexesByChainNames = new WeakMap();
 
-/** Also ignores punctuation and spaces, so that "heb" finds "H-E-B". */
-function getChainKey(name) {
-  return normalizeForMatching(name).replace(/[\s.,!-]/g, "");
-}
-
-/** Returns the names keyed by getChainKey. Of two names with one key, the first is kept. */
+/** Returns the names keyed by buildNameKey. Of two names with one key, the first is kept. */
 function getChainIndex(chainNames) {
   if (!indexesByChainNames.has(chainNames)) {
     const index = new Map();
     for (const name of chainNames) {
-      const key = getChainKey(name);
+      const key = buildNameKey(name);
       index.set(key, index.get(key) ?? name);
     }
     indexesByChainNames.set(chainNames, index);
@@ -25,10 +21,17 @@ function getChainIndex(chainNames) {
   return indexesByChainNames.get(chainNames);
 }
 
+/** Returns the element of `chainNames` that has `storeName` as its name or catalogue alias. */
+function findChainName(storeName, chainNames) {
+  const index = getChainIndex(chainNames);
+  const catalogueName = findChain(storeName)?.name ?? storeName;
+  return index.get(buildNameKey(catalogueName)) ?? index.get(buildNameKey(storeName));
+}
+
 /** Returns the chain that `storeName` names, else `storeName` itself, or null if it is blank. */
 export function resolveStoreTag(storeName, chainNames) {
   const typedName = storeName.replace(/\s+/g, " ").trim();
-  return typedName ? (getChainIndex(chainNames).get(getChainKey(typedName)) ?? typedName) : null;
+  return typedName ? (findChainName(typedName, chainNames) ?? typedName) : null;
 }
 
 /** Splits `text` at its last "@". Without one, `tagText` is null. */
@@ -43,10 +46,9 @@ export function splitAtStoreTag(text) {
 export function parseStoreTag(text, chainNames) {
   const { itemText, tagText } = splitAtStoreTag(text);
   if (itemText && tagText) {
-    const isChain = getChainIndex(chainNames).has(getChainKey(tagText));
     const isEmailAddress = EMAIL_ADDRESS_END.test(text.slice(text.lastIndexOf("@") - 1));
     const isName = /\p{L}/u.test(tagText) && !PRICE_OR_TIME.test(tagText) && !isEmailAddress;
-    if (isChain || isName) {
+    if (isName || findChainName(tagText, chainNames)) {
       return { text: itemText, storeTag: resolveStoreTag(tagText, chainNames) };
     }
   }
@@ -55,7 +57,7 @@ export function parseStoreTag(text, chainNames) {
 
 /** Returns the chains that start with `tagText`, then those that contain it. */
 export function suggestChainNames(tagText, chainNames) {
-  const query = getChainKey(tagText);
+  const query = buildNameKey(tagText);
   const matches = [...getChainIndex(chainNames)].filter(([key]) => key.includes(query));
   return [
     ...matches.filter(([key]) => key.startsWith(query)),

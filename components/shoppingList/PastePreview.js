@@ -42,6 +42,19 @@ export default function PastePreview({ text, onConfirm, onClose }) {
     onConfirm(selectedTexts, overflowText);
   }
 
+  const footer = (
+    <>
+      {overlongCount > 0 && (
+        <ErrorBanner message={t("list.paste.overlong", { count: overlongCount })} />
+      )}
+      <PillButton
+        label={t("list.paste.confirm", { count: selectedTexts.length })}
+        disabled={selectedTexts.length === 0 || overlongCount > 0}
+        onPress={isVisible ? handleConfirm : undefined}
+      />
+    </>
+  );
+
   return (
     <Sheet
       isVisible={isVisible}
@@ -62,14 +75,7 @@ export default function PastePreview({ text, onConfirm, onClose }) {
           <PastePreviewRow key={index} row={row} onChange={(fields) => updateRow(index, fields)} />
         ))}
       </Card>
-      {overlongCount > 0 && (
-        <ErrorBanner message={t("list.paste.overlong", { count: overlongCount })} />
-      )}
-      <PillButton
-        label={t("list.paste.confirm", { count: selectedTexts.length })}
-        disabled={selectedTexts.length === 0 || overlongCount > 0}
-        onPress={isVisible ? handleConfirm : undefined}
-      />
+      {footer}
     </Sheet>
   );
 }

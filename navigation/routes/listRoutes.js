@@ -1,1 +1,3 @@
-export default {};
+import HouseholdScreen from "../../screens/HouseholdScreen";
+
+export default { Household: { component: HouseholdScreen } };

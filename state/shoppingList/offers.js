@@ -1,8 +1,13 @@
 import { createSelector } from "@reduxjs/toolkit";
 
+import { selectOpenEntries } from "./selectors";
+import { canAddItems } from "../../utils/runs";
 import { isTaggedFor } from "../../utils/storeTag";
+import { selectPinsForRun } from "../board/selectors";
+import { selectRunById, selectUnfinishedRuns } from "../runs/selectors";
 import { selectUserId } from "../session";
-import { selectEntities, selectEntity } from "../sync/selectors";
+
+const NO_ENTRIES = [];
 
 /**
  * Selects what the user could add to the run `runId`: open entries tagged for its store, open
@@ -10,18 +15,35 @@ import { selectEntities, selectEntity } from "../sync/selectors";
  */
 export const selectRunOffers = createSelector(
   [
-    (state) => selectEntities(state, "listEntries"),
-    (state) => selectEntities(state, "boardPins"),
+    (state) => selectOpenEntries(state),
+    selectPinsForRun,
     selectUserId,
-    (state, runId) => selectEntity(state, "runs", runId)?.chainName ?? "",
+    (state, runId) => selectRunById(state, runId)?.chainName ?? "",
   ],
-  (entries, pins, userId, chainName) => {
-    const availableEntries = entries.filter((entry) => !entry.done && !entry.claimedRunId);
-    const availablePins = pins.filter((pin) => pin.userId === userId && !pin.claimedRunId);
+  (openEntries, pins, userId, chainName) => {
+    const entries = openEntries.filter((entry) => !entry.claimedRunId);
     return {
-      taggedEntries: availableEntries.filter((entry) => isTaggedFor(entry, chainName)),
-      untaggedEntries: availableEntries.filter((entry) => !entry.storeTag),
-      pins: availablePins.filter((pin) => !pin.storeTag || isTaggedFor(pin, chainName)),
+      taggedEntries: entries.filter((entry) => isTaggedFor(entry, chainName)),
+      untaggedEntries: entries.filter((entry) => !entry.storeTag),
+      pins: pins.filter((pin) => pin.userId === userId),
     };
   },
 );
+
+/** Selects the entries tagged for the store of the run `runId`, while that run takes lists. */
+export function selectRequestableEntries(state, runId, currentTime) {
+  const run = selectRunById(state, runId);
+  const isOpen = run && canAddItems(run, selectUserId(state), currentTime);
+  return isOpen ? selectRunOffers(state, runId).taggedEntries : NO_ENTRIES;
+}
+
+/** Selects a friend's run, active before scheduled, that could take the entries with `storeTag`. */
+export function selectFriendRunForTag(state, storeTag, currentTime) {
+  const userId = selectUserId(state);
+  return selectUnfinishedRuns(state).find(
+    (run) =>
+      run.runnerId !== userId &&
+      isTaggedFor({ storeTag }, run.chainName) &&
+      selectRequestableEntries(state, run.id, currentTime).length > 0,
+  );
+}

@@ -1,0 +1,76 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSelector } from "react-redux";
+
+import GoLiveOffer from "./GoLiveOffer";
+import NewPinButton from "./NewPinButton";
+import PinEditSheet from "./PinEditSheet";
+import PinRow from "./PinRow";
+import { SPACING } from "../../config/theme";
+import usePinClaim from "../../hooks/usePinClaim";
+import useTranslation from "../../hooks/useTranslation";
+import { selectCirclePins } from "../../state/board/selectors";
+import { selectOwnActiveRun } from "../../state/runs/selectors";
+import Card from "../common/Card";
+import CardSegment from "../common/CardSegment";
+import EmptyView from "../common/EmptyView";
+import ScreenList from "../common/ScreenList";
+import SectionHeading from "../common/SectionHeading";
+
+const SATELLITES = [":light-bulb:", ":battery:", ":envelope:"];
+
+/** A circle's pins, followed by `footer`. It is the child of a non-scrollable Screen. */
+export default function CircleBoard({ circleId, footer }) {
+  const { t } = useTranslation();
+  const pins = useSelector((state) => selectCirclePins(state, circleId));
+  const runId = useSelector((state) => selectOwnActiveRun(state)?.id);
+  const claimPin = usePinClaim(runId);
+  const [editedPin, setEditedPin] = useState(null);
+  const [pinWithoutRun, setPinWithoutRun] = useState(null);
+
+  function renderPin({ item: pin, index }) {
+    return (
+      <CardSegment isFirst={index === 0} isLast={index === pins.length - 1}>
+        <PinRow
+          pinId={pin.id}
+          onClaim={runId ? claimPin : setPinWithoutRun}
+          onEdit={setEditedPin}
+        />
+      </CardSegment>
+    );
+  }
+
+  return (
+    <>
+      <ScreenList
+        data={pins}
+        renderItem={renderPin}
+        ListHeaderComponent={<SectionHeading title={t("board.heading")} style={styles.heading} />}
+        ListEmptyComponent={
+          <Card>
+            <EmptyView
+              emoji=":pushpin:"
+              satellites={SATELLITES}
+              illustrationSize={130}
+              title={t("board.empty.title")}
+              message={t("board.empty.message")}
+            />
+          </Card>
+        }
+        ListFooterComponent={
+          <View style={styles.footer}>
+            <NewPinButton circleId={circleId} />
+            {footer}
+          </View>
+        }
+      />
+      {editedPin && <PinEditSheet pin={editedPin} onClose={() => setEditedPin(null)} />}
+      {pinWithoutRun && <GoLiveOffer pin={pinWithoutRun} onClose={() => setPinWithoutRun(null)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { marginBottom: SPACING.sm },
+  footer: { gap: SPACING.md, marginTop: SPACING.md },
+});

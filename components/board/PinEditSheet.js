@@ -1,0 +1,33 @@
+import { useDispatch } from "react-redux";
+
+import { useShowSnackbar } from "../../contexts/SnackbarContext";
+import useTranslation from "../../hooks/useTranslation";
+import { deletePin, updatePin } from "../../state/board/mutations";
+import { addPin } from "../../state/board/thunks";
+import DraftSheet from "../shoppingList/DraftSheet";
+
+export default function PinEditSheet({ pin, onClose }) {
+  const dispatch = useDispatch();
+  const showSnackbar = useShowSnackbar();
+  const { t } = useTranslation();
+
+  function handleDelete() {
+    dispatch(deletePin({ id: pin.id }));
+    showSnackbar({
+      message: t("board.deleted", { text: pin.text }),
+      actionLabel: t("common.undo"),
+      onAction: () => dispatch(addPin(pin)),
+    });
+  }
+
+  return (
+    <DraftSheet
+      title={t("board.edit")}
+      saveLabel={t("common.save")}
+      original={pin}
+      onSave={(changes) => dispatch(updatePin({ id: pin.id, ...changes }))}
+      onDelete={handleDelete}
+      onClose={onClose}
+    />
+  );
+}

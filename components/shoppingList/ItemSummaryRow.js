@@ -1,0 +1,73 @@
+import { StyleSheet, View } from "react-native";
+
+import { MIN_TARGET_SIZE, SPACING } from "../../config/theme";
+import useTranslation from "../../hooks/useTranslation";
+import ThemedText from "../common/ThemedText";
+import Touchable from "../common/Touchable";
+import ItemIcon from "../items/ItemIcon";
+
+/** The layout of a list entry or a pin. `children` follow the text, or wrap below it. */
+export default function ItemSummaryRow({
+  leading,
+  text,
+  caption,
+  accessory,
+  isChecked,
+  onEdit,
+  children,
+}) {
+  const { t } = useTranslation();
+  const Summary = onEdit ? Touchable : View;
+  const editProps = onEdit && { "aria-label": t("list.editLabel", { text }), onPress: onEdit };
+
+  return (
+    <View style={[styles.row, !leading && styles.rowWithoutLeading]}>
+      {leading}
+      <View style={styles.content}>
+        <Summary {...editProps} style={styles.summary}>
+          <ItemIcon text={text} />
+          <View style={styles.texts}>
+            <ThemedText
+              color={isChecked ? "secondaryText" : "text"}
+              style={isChecked && styles.checkedText}
+            >
+              {text}
+            </ThemedText>
+            {Boolean(caption) && (
+              <ThemedText variant="caption" color="secondaryText">
+                {caption}
+              </ThemedText>
+            )}
+          </View>
+          {accessory}
+        </Summary>
+        <View style={styles.trailing}>{children}</View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", paddingRight: SPACING.md },
+  rowWithoutLeading: { paddingLeft: SPACING.md },
+  content: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
+    columnGap: SPACING.sm,
+    paddingVertical: 6,
+  },
+  summary: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 140,
+    minHeight: MIN_TARGET_SIZE,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.md,
+  },
+  texts: { flex: 1 },
+  checkedText: { textDecorationLine: "line-through" },
+  trailing: { maxWidth: "100%", flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+});

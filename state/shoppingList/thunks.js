@@ -1,0 +1,78 @@
+import { createListEntries, updateListEntry } from "./mutations";
+import { selectListEntries, selectOpenEntries } from "./selectors";
+import { deleteHousehold, postHousehold, postHouseholdAcceptance } from "../../api/shoppingList";
+import { MAX_OPEN_LIST_ENTRIES } from "../../config/limits";
+import { planListAdditions, validateDraft } from "../../utils/listDrafts";
+import { requestSync, sendApiRequest } from "../apiRequests";
+import { addItems } from "../runs/mutations";
+
+/** Creates an entry for each of `drafts`. Undo passes deleted entries, which get new ids. */
+export function createEntriesFromDrafts(drafts) {
+  return (dispatch, _getState, { services }) => {
+    const entries = drafts.map(({ text, storeTag, done }) => ({
+      id: services.system.createId(),
+      text,
+      storeTag,
+      ...(done && { done }),
+    }));
+    if (entries.length > 0) {
+      dispatch(createListEntries({ entries }));
+    }
+  };
+}
+
+/**
+ * Puts `drafts` on the list without duplicates. Returns `{addedCount}`, or `{error}` if a limit is
+ * exceeded, in which case nothing is added.
+ */
+export function addToList(drafts) {
+  return (dispatch, getState) => {
+    const validationError = drafts.map(validateDraft).find(Boolean);
+    if (validationError) {
+      return { error: validationError };
+    }
+    const { newDrafts, updates } = planListAdditions(selectListEntries(getState()), drafts);
+    const reopenedCount = updates.filter((update) => "done" in update).length;
+    const openCount = selectOpenEntries(getState()).length + reopenedCount + newDrafts.length;
+    if (openCount > MAX_OPEN_LIST_ENTRIES) {
+      return { error: { code: "tooManyListEntries", details: { limit: MAX_OPEN_LIST_ENTRIES } } };
+    }
+    updates.forEach((update) => dispatch(updateListEntry(update)));
+    dispatch(createEntriesFromDrafts(newDrafts));
+    return { addedCount: newDrafts.length + updates.length };
+  };
+}
+
+export function addEntriesToRun(runId, entries) {
+  return (dispatch, _getState, { services }) => {
+    const items = entries.map(({ id, text }) => ({
+      id: services.system.createId(),
+      text,
+      listEntryId: id,
+    }));
+    dispatch(addItems({ runId, items }));
+  };
+}
+
+// Queued edits go first, because a household change can replace the entries that they refer to.
+function sendHouseholdRequest(request) {
+  return async (dispatch, _getState, { syncEngine }) => {
+    await syncEngine.flushQueue();
+    await dispatch(sendApiRequest(request));
+    await dispatch(requestSync());
+  };
+}
+
+export function inviteHouseholdPartner(inviteeId) {
+  return (dispatch, _getState, { services }) =>
+    dispatch(sendHouseholdRequest(postHousehold({ id: services.system.createId(), inviteeId })));
+}
+
+export function acceptHouseholdInvitation(householdId) {
+  return sendHouseholdRequest(postHouseholdAcceptance(householdId));
+}
+
+/** Withdraws or declines an invitation, or stops sharing. */
+export function leaveHousehold(householdId) {
+  return sendHouseholdRequest(deleteHousehold(householdId));
+}
