@@ -25,6 +25,8 @@ MESSAGES: list[tuple[int, str, ThreadType, str, str]] = [
     (175, "maya", "direct", "ana", "Any time. I'm going again tomorrow if you need anything."),
     (42, "rosa", "circle", "Maple Street", "Our lemon tree has gone wild 🍋"),
     (41, "rosa", "circle", "Maple Street", "There's a box on the porch. Take as many as you like."),
+    (9, "dan", "run", "dan", "The strawberries look great today, if anyone wants some."),
+    (7, "maya", "run", "dan", "Yes please! They're on my list."),
 ]
 
 

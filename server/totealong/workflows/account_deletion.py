@@ -1,0 +1,75 @@
+"""Account deletion. Other people's receipts keep referring to the erased user row."""
+
+from sqlalchemy import delete
+
+from totealong.auth.codes import consume_code, issue_code
+from totealong.auth.service import revoke_user_sessions
+from totealong.auth.tasks import send_mail
+from totealong.chat.service import erase_user_messages
+from totealong.core.clock import get_current_time
+from totealong.core.database import db
+from totealong.core.events import emit_sync_required
+from totealong.core.idempotency import IdempotencyKey
+from totealong.core.localization import MessageCatalog
+from totealong.core.tasks import enqueue_after_commit
+from totealong.favourites.service import erase_favourites
+from totealong.media.service import erase_user_media
+from totealong.notifications.service import erase_user_notifications
+from totealong.runs.cleanup import erase_runs_of_user
+from totealong.shopping_list.households import erase_list
+from totealong.users.models import User
+from totealong.users.service import find_user_by_email, lock_user
+from totealong.workflows.membership import leave_every_circle
+
+catalog = MessageCatalog("account_deletion")
+
+
+def delete_account(user: User) -> None:
+    lock_user(user)
+    revoke_user_sessions(user)
+    erase_runs_of_user(user)
+    leave_every_circle(user)
+    erase_list(user.id)
+    erase_favourites(user)
+    erase_user_media(user.id)
+    emit_sync_required(erase_user_messages(user.id))
+    erase_user_notifications(user.id)
+    db.session.execute(delete(IdempotencyKey).filter_by(user_id=user.id))
+    _erase_profile(user)
+
+
+def _erase_profile(user: User) -> None:
+    user.email = None
+    user.display_name = ""
+    user.address = None
+    user.venmo_handle = None
+    user.zelle_handle = None
+    user.phone_hash = None
+    user.phone_last_digits = None
+    user.buddy_uri = None
+    user.field_timestamps = {}
+    user.deleted_at = get_current_time()
+
+
+def send_deletion_code(email: str, language: str) -> None:
+    """Email a code whether or not the account exists, so that the request reveals nothing."""
+    code = issue_code(f"deletion:{email}", email)
+    subject = catalog.translate_text(
+        language, "%(code)s is your code to delete your Totealong account", code=code
+    )
+    body = catalog.translate_text(
+        language,
+        "Enter %(code)s on the account deletion page. It works once, for ten minutes.\n\n"
+        "If you didn't ask for it, ignore this email and nothing will change.",
+        code=code,
+    )
+    enqueue_after_commit(send_mail, email, subject, body)
+
+
+def delete_account_with_code(email: str, code: str) -> bool:
+    """Return whether `email` had an account."""
+    consume_code(f"deletion:{email}", code)
+    user = find_user_by_email(email)
+    if user:
+        delete_account(user)
+    return user is not None
