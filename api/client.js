@@ -1,6 +1,7 @@
 import { create as createAxios } from "axios";
 
 const REQUEST_TIMEOUT_MS = 10_000;
+const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
 
 /** A failed request. `status` is 0 and `code` is "networkError" when no response arrived. */
 export class ApiError extends Error {
@@ -10,6 +11,11 @@ export class ApiError extends Error {
     this.code = body?.code ?? (status === 0 ? "networkError" : "serverError");
     this.details = body?.details ?? {};
   }
+}
+
+/** Whether the server refused the request for good, so that sending it again cannot help. */
+export function isRejection({ status }) {
+  return status >= 400 && status < 500 && !RETRYABLE_CLIENT_STATUSES.includes(status);
 }
 
 /** A store's captive Wi-Fi portal answers any URL with its own page. */

@@ -11,6 +11,7 @@ import JoinPrompt from "../components/circles/JoinPrompt";
 import RejectionSheet from "../components/common/RejectionSheet";
 import LocationPrompts from "../components/location/LocationPrompts";
 import NotificationHost from "../components/notifications/NotificationHost";
+import PaymentPrompt from "../components/settlements/PaymentPrompt";
 import TagPrompt from "../components/shoppingList/TagPrompt";
 import { useTheme } from "../contexts/ThemeContext";
 import { selectOnboardingRoutes } from "./routes/onboardingRoutes";
@@ -44,6 +45,7 @@ export default function RootNavigator() {
           <JoinPrompt />
           <TagPrompt />
           <LocationPrompts />
+          <PaymentPrompt />
           <RejectionSheet />
           <IncomingMessageBanner />
           <NotificationHost />

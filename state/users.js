@@ -5,8 +5,12 @@ import { selectEntity } from "./sync/selectors";
 export const selectProfile = (state) => selectEntity(state, "profiles", selectUserId(state));
 
 /** Selects the signed-in user or anyone whom they may see. */
-export const selectUserById = (state, userId) =>
-  userId === selectUserId(state) ? selectProfile(state) : selectEntity(state, "users", userId);
+export function selectUserById(state, userId) {
+  if (userId === selectUserId(state)) {
+    return selectProfile(state);
+  }
+  return selectEntity(state, "users", userId) ?? state.receiptArchive.collections.users[userId];
+}
 
 export function selectLanguage(state) {
   const profileLanguage = state.session.isSignedIn ? selectProfile(state)?.language : null;

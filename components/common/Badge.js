@@ -11,7 +11,13 @@ export default function Badge({ label, icon, tone = "accent" }) {
   return (
     <View style={[styles.badge, { backgroundColor: tones[tone].tint }]}>
       {icon && <Icon name={icon} size={14} tone={tone} />}
-      <ThemedText variant="captionBold" tone={tone} maxFontSizeMultiplier={1.4}>
+      <ThemedText
+        variant="captionBold"
+        tone={tone}
+        maxFontSizeMultiplier={1.4}
+        numberOfLines={1}
+        style={styles.label}
+      >
         {label}
       </ThemedText>
     </View>
@@ -19,7 +25,9 @@ export default function Badge({ label, icon, tone = "accent" }) {
 }
 
 const styles = StyleSheet.create({
+  label: { flexShrink: 1 },
   badge: {
+    maxWidth: "100%",
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.xs,

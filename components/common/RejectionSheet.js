@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 
+import Banner from "./Banner";
 import Card from "./Card";
 import PillButton from "./PillButton";
 import Sheet from "./Sheet";
@@ -23,6 +24,7 @@ export default function RejectionSheet() {
   }
   const { error } = allRejections[0];
   const rejections = allRejections.filter((rejection) => rejection.error.code === error.code);
+  const noteKey = rejections.find((rejection) => rejection.noteKey)?.noteKey;
   const typedText = rejections
     .map((rejection) => rejection.typedText)
     .filter(Boolean)
@@ -47,6 +49,7 @@ export default function RejectionSheet() {
       onClose={() => setIsClosing(true)}
       onHidden={handleHidden}
     >
+      {noteKey && <Banner tone="green" icon="checkmark-circle-outline" message={t(noteKey)} />}
       {Boolean(typedText) && (
         <>
           <Card>

@@ -20,6 +20,7 @@ import useTranslation from "../../hooks/useTranslation";
  * @param {object} props
  * @param {"home"|"list"|"circles"|"receipts"|"profile"} props.section
  * @param {"back"|"close"|"none"} [props.leadingButton] Defaults to "back" outside the tabs.
+ * @param {React.ReactNode} [props.leadingAction] Shown when there is no back or close button.
  * @param {React.ReactNode} [props.headerAction] An IconButton with `color="onSolid"`.
  * @param {React.ReactNode} [props.headerContent] Inside the header, below the title.
  * @param {React.ReactNode} [props.toolbar] Fixed below the header.
@@ -33,6 +34,7 @@ export default function Screen({
   title,
   subtitle,
   leadingButton,
+  leadingAction,
   headerAction,
   headerContent,
   toolbar,
@@ -66,7 +68,12 @@ export default function Screen({
         keyboardVerticalOffset={-bottomInset}
         style={[styles.fill, { backgroundColor: colors.background }]}
       >
-        <CurvedHeader title={title} subtitle={subtitle} leading={leading} trailing={headerAction}>
+        <CurvedHeader
+          title={title}
+          subtitle={subtitle}
+          leading={leading || leadingAction}
+          trailing={headerAction}
+        >
           {headerContent}
         </CurvedHeader>
         {toolbar && (

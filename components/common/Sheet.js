@@ -16,12 +16,22 @@ import useTranslation from "../../hooks/useTranslation";
  * A bottom sheet, and the app's only use of react-native-modal. `onClose` reports that the user
  * dismissed it. `onHidden` fires once it has left the screen: present a system picker only then.
  */
-export default function Sheet({ isVisible, title, message, emoji, onClose, onHidden, children }) {
+export default function Sheet({
+  isVisible,
+  title,
+  message,
+  emoji,
+  onClose,
+  onHidden,
+  footer,
+  children,
+}) {
   const { colors } = useTheme();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const { hasTurn, releaseTurn } = useSheetTurn(isVisible);
+  const bottomPadding = { paddingBottom: insets.bottom + SPACING.lg };
 
   function handleHide() {
     releaseTurn();
@@ -68,11 +78,12 @@ export default function Sheet({ isVisible, title, message, emoji, onClose, onHid
           </View>
           <ScrollView
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.body, { paddingBottom: insets.bottom + SPACING.lg }]}
+            contentContainerStyle={[styles.body, footer ? styles.bodyAboveFooter : bottomPadding]}
           >
             {Boolean(message) && <ThemedText color="secondaryText">{message}</ThemedText>}
             {children}
           </ScrollView>
+          {footer && <View style={[styles.footer, bottomPadding]}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
     </ReactNativeModal>
@@ -92,5 +103,7 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.md,
   },
   title: { flex: 1 },
+  bodyAboveFooter: { paddingBottom: SPACING.xs },
+  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
   body: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
 });

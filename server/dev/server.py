@@ -15,6 +15,8 @@ from dev.app import create_app
 from dev.databases import create_temporary_settings, prepare_services
 from dev.demo_data import seed_demo_data
 from dev.settings import DevelopmentSettings
+from totealong.core.transactions import commit_transaction
+from totealong.stores.catalogue import seed_chains
 
 
 def run_worker(celery: Celery) -> None:
@@ -34,6 +36,8 @@ def run_server(settings: DevelopmentSettings) -> None:
     app = create_app(settings)
     with app.app_context():
         flask_migrate.upgrade()
+        seed_chains()
+        commit_transaction()
         seed_demo_data()
 
     gevent.spawn(run_worker, app.extensions["celery"])

@@ -12,14 +12,8 @@ import { hasMutationFailed, mutationErrored, partitionMutations } from "./queue"
 import { createRetryLoop } from "./retryLoop";
 import { selectQueuedMutations } from "./selectors";
 import { getEventChanges } from "./socketEvents";
-import { ApiError } from "../../api/client";
+import { ApiError, isRejection } from "../../api/client";
 import { getSnapshot } from "../../api/sync";
-
-const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
-
-function isRejection({ status }) {
-  return status >= 400 && status < 500 && !RETRYABLE_CLIENT_STATUSES.includes(status);
-}
 
 function buildRequest(mutation) {
   const request = getMutationDefinition(mutation).buildRequest(mutation.payload);

@@ -9,6 +9,8 @@ const EMPTY_QUEUE = { mutations: [], rejections: [] };
 /** Payload: the id of a mutation that was answered with status 500. */
 export const mutationErrored = createAction("queue/mutationErrored");
 export const failedMutationsRetried = createAction("queue/failedMutationsRetried");
+/** Payload: `{id, noteKey}`. The translation of `noteKey` says what became of the change. */
+export const rejectionAnnotated = createAction("queue/rejectionAnnotated");
 /** Payload: rejection ids. */
 export const rejectionsDismissed = createAction("queue/rejectionsDismissed");
 
@@ -40,6 +42,13 @@ export default function queueReducer(queue = EMPTY_QUEUE, { type, payload }) {
       return {
         ...queue,
         mutations: queue.mutations.map((mutation) => ({ ...mutation, errorCount: 0 })),
+      };
+    case rejectionAnnotated.type:
+      return {
+        ...queue,
+        rejections: queue.rejections.map((rejection) =>
+          rejection.id === payload.id ? { ...rejection, ...payload } : rejection,
+        ),
       };
     case rejectionsDismissed.type:
       return { ...queue, rejections: queue.rejections.filter(({ id }) => !payload.includes(id)) };
