@@ -43,4 +43,5 @@ def list_recorded_messages() -> dict[str, Any]:
         "emails": gateways.mail.emails,
         "smsMessages": gateways.sms.messages,
         "pushNotifications": gateways.push.notifications,
+        "liveActivityPushes": gateways.push.live_activity_pushes,
     }

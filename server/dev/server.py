@@ -20,7 +20,6 @@ from totealong.stores.catalogue import seed_chains
 
 
 def run_worker(celery: Celery) -> None:
-    celery.set_current()
     celery.WorkController(
         pool_cls="gevent", concurrency=4, without_heartbeat=True, without_mingle=True
     ).start()

@@ -10,6 +10,7 @@ from totealong.core.health import blueprint as health
 from totealong.favourites.routes import blueprint as favourites
 from totealong.media.routes import blueprint as media
 from totealong.notifications.routes import blueprint as notifications
+from totealong.pages.account_deletion_routes import blueprint as account_deletion
 from totealong.pages.routes import blueprint as pages
 from totealong.runs.items.routes import blueprint as items
 from totealong.runs.live_activity.routes import blueprint as live_activity
@@ -25,6 +26,7 @@ from totealong.workflows.membership_routes import blueprint as memberships
 from totealong.workflows.moderation_routes import blueprint as moderation
 
 BLUEPRINTS = [
+    account_deletion,
     accounts,
     auth,
     board,

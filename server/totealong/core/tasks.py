@@ -51,7 +51,9 @@ def _wrap_in_transaction(app: Flask, function: Callable[..., None]) -> Callable[
 
 
 def init_celery(app: Flask, settings: Settings) -> None:
-    celery = Celery(app.name, broker=settings.redis_url, set_as_current=False)
+    celery = Celery(app.name, broker=settings.redis_url)
+    # A worker thread or greenlet looks tasks up in the default app.
+    celery.set_default()
     celery.conf.update(
         task_ignore_result=True,
         broker_connection_max_retries=None,
