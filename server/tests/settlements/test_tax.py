@@ -1,0 +1,89 @@
+import pytest
+from hypothesis import assume, given, settings
+from hypothesis import strategies as st
+
+from tests.support.factories import UserFactory
+from tests.support.settlements import (
+    build_item_prices,
+    create_done_run,
+    get_settlement,
+    post_settlement,
+)
+from totealong.core.schemas import MAX_AMOUNT_CENTS
+from totealong.runs.settlements.tax_shares import TaxParticipant, calculate_tax_shares
+
+AMOUNTS = st.integers(0, MAX_AMOUNT_CENTS)
+PARTICIPANTS = st.lists(st.builds(TaxParticipant, AMOUNTS, st.none() | AMOUNTS), max_size=12)
+
+
+def get_tax_shares(client, requests):
+    return [get_settlement(client, request)["taxCents"] for request in requests]
+
+
+@pytest.mark.parametrize(
+    ("tax_cents", "subtotals", "expected_shares"),
+    [(700, [6000, 3000, 1000], [420, 210, 70]), (100, [500, 500, 500], [34, 33, 33])],
+)
+def test_tax_is_shared_in_proportion(tax_cents, subtotals, expected_shares):
+    participants = [TaxParticipant(subtotal) for subtotal in subtotals]
+
+    assert calculate_tax_shares(tax_cents, participants) == expected_shares
+
+
+@settings(deadline=None)
+@given(AMOUNTS, PARTICIPANTS, st.integers(1, MAX_AMOUNT_CENTS))
+def test_shares_add_up_to_the_tax(unfixed_cents, participants, spent_cents):
+    tax_cents = unfixed_cents + sum(fixed_share or 0 for _, fixed_share in participants)
+
+    shares = calculate_tax_shares(tax_cents, [*participants, TaxParticipant(spent_cents)])
+
+    assert sum(shares) == tax_cents
+
+
+@settings(deadline=None)
+@given(AMOUNTS, PARTICIPANTS)
+def test_no_share_is_negative(tax_cents, participants):
+    assert all(share >= 0 for share in calculate_tax_shares(tax_cents, participants))
+
+
+@settings(deadline=None)
+@given(AMOUNTS, st.lists(AMOUNTS, min_size=1))
+def test_each_share_is_within_one_cent_of_exact(tax_cents, subtotals):
+    assume(sum(subtotals) > 0)
+
+    shares = calculate_tax_shares(tax_cents, [TaxParticipant(cents) for cents in subtotals])
+
+    exact_shares = [tax_cents * cents / sum(subtotals) for cents in subtotals]
+    assert all(abs(share - exact) < 1 for share, exact in zip(shares, exact_shares, strict=True))
+
+
+def test_runner_items_take_a_share(owner, owner_client, member):
+    request, _ = create_done_run(owner, {member: [1000], owner: [3000]}, tax_cents=400)
+
+    assert get_tax_shares(owner_client, [request]) == [100]
+
+
+def test_own_prices_typed_after_done_take_a_share(owner, owner_client, member):
+    request, own_request = create_done_run(owner, {member: [1000], owner: [None]}, tax_cents=400)
+
+    body = {"itemPrices": build_item_prices(own_request, 3000)}
+    owner_client.patch(f"/runs/{request.run_id}/own-prices", json=body)
+
+    assert get_tax_shares(owner_client, [request]) == [100]
+
+
+def test_total_override_takes_the_share_of_missing_prices(owner, owner_client, member):
+    requests = create_done_run(owner, {member: [1000], UserFactory(): [None]}, tax_cents=400)
+
+    post_settlement(owner_client, requests[1], totalOverrideCents=3000)
+
+    assert get_tax_shares(owner_client, requests) == [100, 300]
+
+
+def test_paid_share_stays_when_tax_changes(owner, owner_client, member):
+    requests = create_done_run(owner, {member: [1000], UserFactory(): [1000]}, tax_cents=100)
+    post_settlement(owner_client, requests[0], state="paid")
+
+    owner_client.patch(f"/runs/{requests[0].run_id}", json={"taxCents": 120})
+
+    assert get_tax_shares(owner_client, requests) == [50, 70]
