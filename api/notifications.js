@@ -9,3 +9,8 @@ export function putDevice(data) {
 export function postReadNotifications(data) {
   return { method: "POST", url: "/notifications/read", data };
 }
+
+/** @param {Schemas["LiveActivityRegistrationUpdate"]} data */
+export function putLiveActivityRegistration(data) {
+  return { method: "PUT", url: "/me/live-activity", data };
+}

@@ -1,14 +1,10 @@
-/** The built-in run buddies: the emoji of each id. The server accepts the same ids. */
-export const BUDDY_EMOJI_BY_ID = {
-  fox: ":fox:",
-  dog: ":dog-face:",
-  cat: ":cat-face:",
-  panda: ":panda:",
-  frog: ":frog:",
-  owl: ":owl:",
-  koala: ":koala:",
-  chick: ":hatching-chick:",
-};
+// JSON, so that scripts/generateBuddyImages.js can read it too.
+import builtInBuddies from "./builtInBuddies.json";
 
+/** The built-in run buddies. The server accepts the same ids. */
+export const BUDDY_EMOJI_BY_ID = builtInBuddies.emojiById;
 export const DEFAULT_BUDDY_ID = "fox";
-export const BUDDY_BACKGROUND_COLOR = "#FFF0D4";
+export const BUDDY_BACKGROUND_COLOR = builtInBuddies.backgroundColor;
+
+/** 36 points at 3x. iOS may refuse a Live Activity image that exceeds its smallest presentation. */
+export const BUDDY_IMAGE_PIXELS = builtInBuddies.imagePixels;

@@ -15,15 +15,14 @@ export default function useOpenNotification() {
 
   return useCallback(
     async (notification) => {
-      const { id, route, target } = notification;
-      if (!route && !notification.read) {
-        dispatch(markNotificationsRead({ ids: [id] }));
-      }
+      const { name, params } = notification.route ?? getNotificationRoute(notification);
       // A push can announce a run that the cache lacks, which its screen would report as gone.
-      if (target?.runId && !selectEntity(store.getState(), "runs", target.runId)) {
+      if (params?.runId && !selectEntity(store.getState(), "runs", params.runId)) {
         await dispatch(requestSync());
       }
-      const { name, params } = route ?? getNotificationRoute(notification);
+      if (notification.topic && !notification.read) {
+        dispatch(markNotificationsRead({ ids: [notification.id] }));
+      }
       navigation.navigate(name, params, { pop: name === "MainTabs" });
     },
     [dispatch, navigation, store],

@@ -7,7 +7,13 @@ import { MAX_VIDEO_SECONDS, PHOTO_EDGE_PIXELS } from "../config/media";
 const PICKER_OPTIONS = {
   photo: { mediaTypes: "images" },
   // On iOS, editing is the trimmer, which enforces videoMaxDuration.
-  video: { mediaTypes: "videos", allowsEditing: true, videoMaxDuration: MAX_VIDEO_SECONDS },
+  video: {
+    mediaTypes: "videos",
+    allowsEditing: true,
+    videoMaxDuration: MAX_VIDEO_SECONDS,
+    // The default preset reads the full-size original, which needs access to the whole library.
+    videoExportPreset: ImagePicker.VideoExportPreset.H264_960x540,
+  },
 };
 
 const mediaDirectory = new Directory(Paths.document, "media");

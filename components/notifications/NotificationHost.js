@@ -1,27 +1,45 @@
+import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
+import { useStore } from "react-redux";
 
 import IncomingNotificationBanner from "./IncomingNotificationBanner";
 import PermissionPrompt from "./PermissionPrompt";
+import { ACTIVE_RUN_URL } from "../../config/liveActivity";
 import { useServices } from "../../contexts/ServicesContext";
 import useOpenNotification from "../../hooks/useOpenNotification";
-import { parseRunUrl } from "../../utils/runLinks";
+import { requestSync } from "../../state/apiRequests";
+import { selectOwnActiveRun } from "../../state/runs/selectors";
 
 /** Opens what a tapped notification or Live Activity is about, and shows the app-wide overlays. */
 export default function NotificationHost() {
+  const navigation = useNavigation();
+  const store = useStore();
   const { linking, notifications } = useServices();
   const openNotification = useOpenNotification();
 
-  const handleUrl = useEffectEvent((url) => {
-    const runId = parseRunUrl(url);
-    if (runId) {
-      openNotification({ route: { name: "Run", params: { runId } } });
+  const handleUrl = useEffectEvent(async (url) => {
+    if (url !== ACTIVE_RUN_URL) {
+      return;
+    }
+    // The server may have started a scheduled run since the last sync.
+    if (!selectOwnActiveRun(store.getState())) {
+      await store.dispatch(requestSync());
+    }
+    const run = selectOwnActiveRun(store.getState());
+    if (run) {
+      navigation.navigate("Run", { runId: run.id });
     }
   });
 
-  useEffect(
-    () => notifications.subscribeToTaps(openNotification),
-    [notifications, openNotification],
-  );
+  const handleTap = useEffectEvent((data) => {
+    if (data.url) {
+      handleUrl(data.url);
+    } else if (data.route || data.topic) {
+      openNotification(data);
+    }
+  });
+
+  useEffect(() => notifications.subscribeToTaps((data) => handleTap(data)), [notifications]);
 
   useEffect(() => {
     linking.getInitialUrl().then((url) => handleUrl(url));

@@ -4,7 +4,7 @@ const VIDEO_STYLE = { width: "100%", height: "100%", objectFit: "cover" };
 
 export default function FakeVideoPlayer({ uri, isPlaying, style }) {
   return (
-    <View testID="video-player" style={style}>
+    <View style={style}>
       <video key={isPlaying} src={uri} autoPlay={isPlaying} loop muted style={VIDEO_STYLE} />
     </View>
   );

@@ -1,3 +1,28 @@
+import createObservableState from "./observableState";
+
 export default function createFakeLiveActivity() {
-  return {};
+  // `props` is null while there is no activity.
+  const state = createObservableState({ props: null, isEnabled: true });
+  const { getState, setState } = state;
+  let tokenListener = null;
+
+  return {
+    ...state,
+    saveBuddyImage: async (buddyId) => `file:///widgets/${buddyId}.png`,
+    async showActivity(props, { canStart }) {
+      if (!getState().isEnabled) {
+        throw new Error("Live Activities are disabled");
+      }
+      if (getState().props || canStart) {
+        setState({ props });
+      }
+    },
+    endActivity: async () => setState({ props: null }),
+    subscribeToTokens(listener) {
+      tokenListener = listener;
+      return () => (tokenListener = null);
+    },
+    /** Simulates ActivityKit issuing `{startToken}` or `{updateToken}`. */
+    issueTokens: (tokens) => tokenListener(tokens),
+  };
 }

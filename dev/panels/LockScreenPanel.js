@@ -1,3 +1,30 @@
-export default function LockScreenPanel() {
-  return null;
+import { useSyncExternalStore } from "react";
+import { Provider } from "react-redux";
+
+import LiveActivityCard from "../../components/buddy/LiveActivityCard";
+import { ACTIVE_RUN_URL } from "../../config/liveActivity";
+import { ServicesContext } from "../../contexts/ServicesContext";
+import { ThemeProvider } from "../../contexts/ThemeContext";
+
+export default function LockScreenPanel({ device }) {
+  const { liveActivity, linking } = device.services;
+  const { props } = useSyncExternalStore(liveActivity.subscribe, liveActivity.getState);
+
+  return (
+    <section>
+      <h2>Lock Screen</h2>
+      {props ? (
+        <ServicesContext value={device.services}>
+          <Provider store={device.store}>
+            <ThemeProvider>
+              <LiveActivityCard {...props} />
+            </ThemeProvider>
+          </Provider>
+          <button onClick={() => linking.simulateIncomingUrl(ACTIVE_RUN_URL)}>Tap</button>
+        </ServicesContext>
+      ) : (
+        <div>Go live to start a Live Activity.</div>
+      )}
+    </section>
+  );
 }

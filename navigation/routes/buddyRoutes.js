@@ -1,1 +1,3 @@
-export default {};
+import RunBuddyScreen from "../../screens/RunBuddyScreen";
+
+export default { RunBuddy: { component: RunBuddyScreen } };

@@ -1,1 +1,3 @@
-export default {};
+import { startLiveActivityEffects } from "./effects";
+
+export default { startEffects: startLiveActivityEffects };

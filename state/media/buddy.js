@@ -30,23 +30,30 @@ export function selectBuddy(state) {
   return upload?.status === "pending" ? upload : selectSavedBuddy(state);
 }
 
-export function chooseBuiltInBuddy(buddyId) {
+function replaceBuddy({ kind, id }) {
   return (dispatch, getState) => {
-    dispatch(filesRemoved(selectBuddyUploads(getState())));
-    dispatch(updateBuddy({ buddyKind: "builtin", buddyUri: buddyId }));
+    const previousId = selectSavedBuddy(getState()).id;
+    const previousFiles = selectMediaFiles(getState()).filter((file) => file.id === previousId);
+    dispatch(updateBuddy({ buddyKind: kind, buddyUri: id }));
+    dispatch(filesRemoved([...previousFiles, ...selectBuddyUploads(getState())]));
   };
+}
+
+export function chooseBuiltInBuddy(id) {
+  return replaceBuddy({ kind: "builtin", id });
 }
 
 export function startBuddyEffects({ store: { dispatch, getState }, startListening }) {
   startListening({
     actionCreator: fileSaved,
+    // A newly picked file supersedes one that is pending or was rejected.
     effect: () => dispatch(filesRemoved(selectBuddyUploads(getState()).slice(0, -1))),
   });
   startListening({
     actionCreator: uploadConfirmed,
     effect({ payload: file }) {
       if (selectMediaFile(getState(), file)?.isBuddy) {
-        dispatch(updateBuddy({ buddyKind: file.kind, buddyUri: file.id }));
+        dispatch(replaceBuddy(file));
       }
     },
   });

@@ -1,50 +1,38 @@
 import { isAnyOf } from "@reduxjs/toolkit";
 
 import { refreshNotificationPermission } from "./permission";
+import { startRegistration } from "./registration";
 import { putDevice } from "../../api/notifications";
+import { ONGOING_NOTIFICATION_ID } from "../../config/liveActivity";
 import { getTranslator } from "../../locales";
-import { selectUserId, sessionEnded, sessionReplaced, sessionStarted } from "../session";
+import { selectUserId, sessionEnded, sessionReplaced } from "../session";
 import { syncCompleted } from "../sync/actions";
 import { selectIsForeground } from "../sync/connection";
 import { selectLanguage } from "../users";
 
 /** Android channels. The first four are the server's push kinds. */
-const CHANNEL_IDS = ["runLive", "listAdded", "delivered", "nudge", "activeRun"];
+const CHANNEL_IDS = ["runLive", "listAdded", "delivered", "nudge", ONGOING_NOTIFICATION_ID];
 
 function startChannelEffects({ store, services, startListening }) {
+  let channelLanguage = null;
+
   function configureChannels() {
-    const t = getTranslator(selectLanguage(store.getState()));
+    channelLanguage = selectLanguage(store.getState());
+    const t = getTranslator(channelLanguage);
     for (const id of CHANNEL_IDS) {
       const name = t(`notifications.channels.${id}`);
-      services.notifications.configureChannel({ id, name, isQuiet: id === "activeRun" });
+      services.notifications.configureChannel({
+        id,
+        name,
+        isQuiet: id === ONGOING_NOTIFICATION_ID,
+      });
     }
   }
 
   configureChannels();
   startListening({
-    predicate: (_action, state, previousState) =>
-      selectLanguage(state) !== selectLanguage(previousState),
+    predicate: (_action, state) => selectLanguage(state) !== channelLanguage,
     effect: configureChannels,
-  });
-}
-
-/** The token needs no permission, so pushes start as soon as the user allows them in Settings. */
-function startDeviceRegistration({ api, services, startListening }) {
-  let registeredToken = null;
-
-  async function registerDevice() {
-    const device = await services.notifications.getPushToken();
-    if (device.token !== registeredToken) {
-      await api.sendRequest(putDevice(device));
-      registeredToken = device.token;
-    }
-  }
-
-  startListening({ actionCreator: sessionStarted, effect: () => (registeredToken = null) });
-  startListening({
-    actionCreator: syncCompleted,
-    // Either step fails without a connection, and the next sync tries again.
-    effect: () => registerDevice().catch(() => {}),
   });
 }
 
@@ -53,7 +41,8 @@ export function startNotificationEffects(context) {
   const refreshPermission = () => store.dispatch(refreshNotificationPermission());
 
   startChannelEffects(context);
-  startDeviceRegistration(context);
+  // The token needs no permission, so pushes start as soon as the user allows them in Settings.
+  startRegistration(context, putDevice, services.notifications.getPushToken);
   refreshPermission();
   startListening({
     predicate: (action, state, previousState) =>

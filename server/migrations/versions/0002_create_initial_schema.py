@@ -351,6 +351,26 @@ def upgrade() -> None:
     op.create_index(op.f("ix_invites_circle_id"), "invites", ["circle_id"], unique=False)
     op.create_index(op.f("ix_invites_expires_at"), "invites", ["expires_at"], unique=False)
     op.create_table(
+        "live_activity_registrations",
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("start_token", sa.Text(), nullable=True),
+        sa.Column("update_token", sa.Text(), nullable=True),
+        sa.Column("buddy_uri", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["sessions.id"],
+            name=op.f("fk_live_activity_registrations_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("session_id", name=op.f("pk_live_activity_registrations")),
+    )
+    op.create_index(
+        op.f("ix_live_activity_registrations_start_token"),
+        "live_activity_registrations",
+        ["start_token"],
+        unique=False,
+    )
+    op.create_table(
         "member_removals",
         sa.Column("circle_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -796,6 +816,10 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_memberships_user_id"), table_name="memberships")
     op.drop_table("memberships")
     op.drop_table("member_removals")
+    op.drop_index(
+        op.f("ix_live_activity_registrations_start_token"), table_name="live_activity_registrations"
+    )
+    op.drop_table("live_activity_registrations")
     op.drop_index(op.f("ix_invites_expires_at"), table_name="invites")
     op.drop_index(op.f("ix_invites_circle_id"), table_name="invites")
     op.drop_table("invites")

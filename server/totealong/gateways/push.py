@@ -5,6 +5,7 @@ from typing import Any, Literal, Protocol
 from uuid import UUID
 
 PushResult = Literal["ok", "failed"]
+LiveActivityEvent = Literal["start", "update", "end"]
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -13,7 +14,7 @@ class LiveActivityPush:
 
     platform: Literal["ios", "android"]
     token: str
-    event: Literal["start", "update", "end"]
+    event: LiveActivityEvent
     props: dict[str, Any]
 
 

@@ -1,0 +1,32 @@
+import { Platform } from "react-native";
+import { useSelector } from "react-redux";
+
+import BuiltInBuddyPicker from "../components/buddy/BuiltInBuddyPicker";
+import CustomBuddyPicker from "../components/buddy/CustomBuddyPicker";
+import LockScreenPreview from "../components/buddy/LockScreenPreview";
+import PendingSyncIcon from "../components/common/PendingSyncIcon";
+import Screen from "../components/common/Screen";
+import SectionHeading from "../components/common/SectionHeading";
+import ThemedText from "../components/common/ThemedText";
+import useTranslation from "../hooks/useTranslation";
+import { selectProfile } from "../state/users";
+
+export default function RunBuddyScreen() {
+  const { t } = useTranslation();
+  const isPending = useSelector((state) => selectProfile(state)?.pendingSync);
+
+  return (
+    <Screen section="profile" title={t("buddy.title")} subtitle={t("buddy.subtitle")}>
+      <LockScreenPreview />
+      {Platform.OS === "android" && (
+        <ThemedText variant="caption" color="secondaryText" align="center">
+          {t("buddy.androidNote")}
+        </ThemedText>
+      )}
+      <SectionHeading title={t("buddy.builtIn")} trailing={isPending && <PendingSyncIcon />} />
+      <BuiltInBuddyPicker />
+      <SectionHeading title={t("buddy.custom")} />
+      <CustomBuddyPicker />
+    </Screen>
+  );
+}
