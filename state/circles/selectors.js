@@ -57,11 +57,14 @@ const selectMutedCircleIds = createSelector(
 export const selectIsCircleMuted = (state, circleId) =>
   selectMutedCircleIds(state).includes(circleId);
 
-/** Selects the circles that the signed-in user shares with `userId`. */
-export const selectSharedCircles = createSelector(
+/** Selects the names of the circles shared with `userId`, as one line of text. */
+export const selectSharedCircleNames = createSelector(
   [selectCircles, selectMemberIdsByCircleId, (_state, userId) => userId],
   (circles, memberIdsByCircleId, userId) =>
-    circles.filter((circle) => memberIdsByCircleId[circle.id]?.includes(userId)),
+    circles
+      .filter((circle) => memberIdsByCircleId[circle.id]?.includes(userId))
+      .map((circle) => circle.name)
+      .join(" · "),
 );
 
 export const selectBlockedUserIds = createSelector(

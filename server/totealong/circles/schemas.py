@@ -79,5 +79,6 @@ class BlockResponse(EntityResponse):
 
 class ReportCreate(InputSchema):
     user_id: UUID
+    message_id: UUID | None = None
     reason: ReportReason
     details: Annotated[str, constrain_text(1000)] | None = None

@@ -10,10 +10,12 @@ from totealong.circles.access import circle_visibility, friend_visibility
 from totealong.circles.models import Block, Membership
 from totealong.core.database import db
 from totealong.core.errors import NotFoundError
+from totealong.core.events import emit_sync_required
 from totealong.runs.settlements.access import select_payee_ids
 from totealong.runs.working_set import SELECT_COUNTERPARTY_IDS
 from totealong.users.models import User
 from totealong.users.schemas import UserResponse
+from totealong.users.signals import profile_updated
 
 
 class KnownUserResponse(UserResponse):
@@ -68,9 +70,15 @@ SELECT_KNOWN_USERS = (
 )
 
 
-def get_known_user(viewer: User, user_id: UUID) -> KnownUserResponse:
+def check_user_known(viewer: User, user_id: UUID) -> None:
+    """Raise NotFoundError unless `viewer` may see the name of `user_id`."""
     statement = SELECT_KNOWN_USERS.where(User.id == user_id)
-    row = db.session.execute(statement, {"viewer_id": viewer.id}).first()
-    if row is None:
+    if db.session.scalar(statement, {"viewer_id": viewer.id}) is None:
         raise NotFoundError("User")
-    return KnownUserResponse.model_validate(row)
+
+
+@profile_updated.connect
+def emit_sync_required_to_former_friends(user: User) -> None:
+    """A former friend gets no `user:update`, but must not pay to an outdated handle."""
+    rows = db.session.execute(SELECT_KNOWN_USERS, {"viewer_id": user.id})
+    emit_sync_required(row.id for row in rows if row.is_restricted)

@@ -13,6 +13,7 @@ from totealong.circles.service import assign_owner
 from totealong.core.clock import get_current_time
 from totealong.core.database import db
 from totealong.core.events import emit_sync_required
+from totealong.runs.cleanup import end_requests_without_friendship
 from totealong.runs.settlements.on_me import end_on_me_without_friendship
 from totealong.shopping_list.households import end_households_without_friendship
 from totealong.users.models import User
@@ -62,6 +63,7 @@ def leave_every_circle(user: User) -> None:
 
 def clean_up_ended_friendships(user_ids: Collection[UUID]) -> None:
     """End what `user_ids` share with people who are no longer their friends."""
+    end_requests_without_friendship(user_ids)
     end_on_me_without_friendship(user_ids)
     end_households_without_friendship(user_ids)
     delete_pins_of_former_members(user_ids)

@@ -6,20 +6,22 @@ from uuid import UUID
 from sqlalchemy import delete, select
 
 from totealong.auth.tasks import send_mail
+from totealong.chat.access import get_visible_message
 from totealong.circles.models import Block, Report
 from totealong.circles.schemas import ReportCreate
 from totealong.core.database import db
+from totealong.core.errors import NotFoundError
 from totealong.core.events import emit_sync_required
 from totealong.core.settings import get_settings
 from totealong.core.tasks import enqueue_after_commit
 from totealong.users.models import User
 from totealong.users.service import lock_user
-from totealong.workflows.known_users import get_known_user
+from totealong.workflows.known_users import check_user_known
 from totealong.workflows.membership import clean_up_ended_friendships
 
 
 def block_user(user: User, blocked_id: UUID) -> Block:
-    get_known_user(user, blocked_id)
+    check_user_known(user, blocked_id)
     lock_user(user)
     block = db.session.scalar(select(Block).filter_by(blocker_id=user.id, blocked_id=blocked_id))
     if block is None:
@@ -40,13 +42,20 @@ def unblock_user(user: User, blocked_id: UUID) -> None:
 
 
 def create_report(user: User, fields: ReportCreate) -> Report:
-    reported_user = get_known_user(user, fields.user_id)
     report = Report(
         reporter_id=user.id,
-        reported_user_id=reported_user.id,
+        reported_user_id=fields.user_id,
         reason=fields.reason,
         details=fields.details,
     )
+    if fields.message_id:
+        message = get_visible_message(user, fields.message_id)
+        if message.sender_id != fields.user_id:
+            raise NotFoundError("Message")
+        report.message_id = message.id
+        report.message_body = message.body
+    else:
+        check_user_known(user, fields.user_id)
     db.session.add(report)
     db.session.flush()
     subject = f"Totealong report {report.id}: {report.reason}"

@@ -1,0 +1,63 @@
+import { useNavigation } from "@react-navigation/native";
+import { useSelector } from "react-redux";
+
+import { useServices } from "../../contexts/ServicesContext";
+import { useShowSnackbar } from "../../contexts/SnackbarContext";
+import useTranslation from "../../hooks/useTranslation";
+import useUserName from "../../hooks/useUserName";
+import { selectUserById } from "../../state/users";
+import Card from "../common/Card";
+import IconButton from "../common/IconButton";
+import ListRow from "../common/ListRow";
+import Tile from "../common/Tile";
+
+const PROFILE_FIELDS = [
+  { name: "address", icon: "home-outline", tone: "green" },
+  { name: "venmoHandle", icon: "logo-venmo", tone: "blue" },
+  { name: "zelleHandle", icon: "card-outline", tone: "purple" },
+];
+
+export default function FriendDetails({ userId }) {
+  const navigation = useNavigation();
+  const { system } = useServices();
+  const { t } = useTranslation();
+  const showSnackbar = useShowSnackbar();
+  const user = useSelector((state) => selectUserById(state, userId));
+  const { firstName } = useUserName(userId);
+
+  async function copyText(text) {
+    await system.copyText(text);
+    showSnackbar({ message: t("circles.friend.copied") });
+  }
+
+  function renderField({ name, icon, tone }) {
+    const label = t(`circles.friend.${name}`);
+    return (
+      <ListRow
+        key={name}
+        leading={<Tile icon={icon} tone={tone} />}
+        title={user[name]}
+        subtitle={label}
+        trailing={
+          <IconButton
+            icon="copy-outline"
+            size={20}
+            label={t("circles.friend.copy", { label })}
+            onPress={() => copyText(user[name])}
+          />
+        }
+      />
+    );
+  }
+
+  return (
+    <Card hasRows>
+      {PROFILE_FIELDS.filter(({ name }) => user[name]).map(renderField)}
+      <ListRow
+        leading={<Tile icon="receipt-outline" tone="teal" />}
+        title={t("circles.friend.receipts", { name: firstName })}
+        onPress={() => navigation.navigate("Balance", { userId })}
+      />
+    </Card>
+  );
+}

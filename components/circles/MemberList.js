@@ -1,0 +1,67 @@
+import { useNavigation } from "@react-navigation/native";
+import { useSelector } from "react-redux";
+
+import MemberRow from "./MemberRow";
+import PersonList from "./PersonList";
+import RequestConfirmSheet from "./RequestConfirmSheet";
+import { deleteMembership } from "../../api/circles";
+import useSheetTarget from "../../hooks/useSheetTarget";
+import useTranslation from "../../hooks/useTranslation";
+import useUserName from "../../hooks/useUserName";
+import { selectIsCircleOwner, selectMemberIds } from "../../state/circles/selectors";
+import Banner from "../common/Banner";
+import Card from "../common/Card";
+import ListRow from "../common/ListRow";
+import SectionHeading from "../common/SectionHeading";
+import Tile from "../common/Tile";
+
+export default function MemberList({ circle }) {
+  const navigation = useNavigation();
+  const { t } = useTranslation();
+  const memberIds = useSelector((state) => selectMemberIds(state, circle.id));
+  const isOwner = useSelector((state) => selectIsCircleOwner(state, circle.id));
+  const { firstName: ownerName } = useUserName(circle.ownerId);
+  const { target: member, openSheet, sheetProps } = useSheetTarget();
+
+  const header = (
+    <>
+      <Card hasRows>
+        <ListRow
+          leading={<Tile icon="settings-outline" />}
+          title={t("circles.settings.title")}
+          onPress={() => navigation.navigate("CircleSettings", { circleId: circle.id })}
+        />
+      </Card>
+      {!isOwner && (
+        <Banner
+          tone="accent"
+          icon="person-add-outline"
+          message={t("circles.people.askOwner", { name: ownerName })}
+        />
+      )}
+      <SectionHeading title={t("circles.people.title")} />
+    </>
+  );
+
+  return (
+    <>
+      <PersonList
+        userIds={memberIds}
+        header={header}
+        renderRow={(userId) => (
+          <MemberRow userId={userId} ownerId={circle.ownerId} onRemove={openSheet} />
+        )}
+      />
+      {member && (
+        <RequestConfirmSheet
+          {...sheetProps}
+          isDestructive
+          title={t("circles.remove.title", { name: member.displayName })}
+          message={t("circles.remove.message")}
+          confirmLabel={t("circles.remove.confirm")}
+          request={deleteMembership(circle.id, member.userId)}
+        />
+      )}
+    </>
+  );
+}

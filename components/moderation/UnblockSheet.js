@@ -1,0 +1,17 @@
+import { deleteBlock } from "../../api/moderation";
+import useTranslation from "../../hooks/useTranslation";
+import RequestConfirmSheet from "../circles/RequestConfirmSheet";
+
+export default function UnblockSheet({ userId, name, ...sheetProps }) {
+  const { t } = useTranslation();
+
+  return (
+    <RequestConfirmSheet
+      {...sheetProps}
+      title={t("moderation.unblock.title", { name })}
+      message={t("moderation.unblock.message")}
+      confirmLabel={t("moderation.unblock.confirm")}
+      request={deleteBlock(userId)}
+    />
+  );
+}

@@ -1,0 +1,111 @@
+const captureScreen = require("../support/captureScreen");
+const createSharedCircle = require("../support/createSharedCircle");
+const { test, expect } = require("../support/fixtures");
+
+async function captureSheet(device, buttonName, screenshotName) {
+  await device.pressButton(buttonName);
+  await captureScreen(device, screenshotName);
+  await device.pressButton("Close");
+  await expect(device.getByRole("button", "Close")).toBeHidden();
+}
+
+function openLink(device, url) {
+  return device.page.evaluate(
+    (link) => window.totealong.services.linking.simulateIncomingUrl(link),
+    url,
+  );
+}
+
+test("a circle, its settings and a friend", async ({ openDevice }) => {
+  const device = await openDevice({ email: "ana@example.com" });
+  const circles = await device.listEntities("circles");
+  const circleId = circles.find(({ name }) => name === "Maple Street").id;
+  const users = await device.listEntities("users");
+  const userId = users.find(({ displayName }) => displayName === "Rosa García").id;
+
+  await device.navigateTo("MainTabs", { screen: "Circles" });
+  await captureScreen(device, "circles-list");
+  await device.navigateTo("Circle", { circleId });
+  await captureScreen(device, "circles-board");
+  await device.getByRole("tab", "People").click();
+  await captureScreen(device, "circles-people");
+  await captureSheet(device, "Remove Dan Kim", "circles-remove");
+
+  await device.pressButton("Circle settings");
+  await captureScreen(device, "circles-settings");
+  await captureSheet(device, /Rename circle/, "circles-rename");
+  await captureSheet(device, "Leave circle", "circles-leave");
+  await device.pressButton("Choose a new owner");
+  await captureSheet(device, "Dan Kim", "circles-transfer");
+
+  await device.navigateTo("FriendProfile", { userId });
+  await captureScreen(device, "friend-profile");
+  await captureSheet(device, "Report Rosa", "friend-report");
+  await captureSheet(device, "Block Rosa", "friend-block");
+  await captureScreen(device, "friend-profile-details");
+});
+
+test("starting a circle and inviting people", async ({ openDevice }) => {
+  const device = await openDevice({ displayName: "Ana Torres" });
+
+  await device.navigateTo("MainTabs", { screen: "Circles" });
+  await captureScreen(device, "circles-empty");
+  await device.pressButton("Start a circle");
+  await device.getByRole("radio", "Neighbours").click();
+  await captureScreen(device, "circles-create");
+  await device.pressButton("Create circle");
+  await expect(device.getByText("Scan to join")).toBeVisible();
+  await captureScreen(device, "invite-link");
+
+  await device.pressButton("Invite from contacts");
+  await device.getByText("Ben Carter").click();
+  await device.getByText("Abuela Carmen").click();
+  await captureScreen(device, "invite-contacts");
+  await device.pressButton("Text 2 people");
+  await expect(device.getByText("In this circle")).toBeVisible();
+  await captureScreen(device, "invite-sent");
+
+  await device.pressButton("Invite people");
+  await device.pressButton("Turn off: Link and QR code");
+  await device.pressButton("Turn off");
+  await expect(device.getByText("The link is off")).toBeVisible();
+  await captureScreen(device, "invite-revoked");
+
+  await device.setServiceState("contacts", { permission: "denied" });
+  await device.pressButton("Invite from contacts");
+  await captureScreen(device, "invite-contacts-denied");
+});
+
+test("joining, blocking and removal, with long names", async ({ openDevice }) => {
+  const owner = await openDevice({ displayName: "Maria Guadalupe Fernández de la Cruz Paz" });
+  const device = await openDevice({ displayName: "Ben Carter" });
+  const circle = await createSharedCircle([owner], "St. Bartholomew’s Wednesday Supper Group");
+  const invite = await owner.sendRequest("POST", "/invites", { circleId: circle.id });
+
+  await device.pressButton("I have an invite link");
+  await captureScreen(device, "invite-entry");
+  await device.pressButton("Back");
+  await openLink(device, `${invite.url}0`);
+  await expect(device.getByText("Ask for a new invite")).toBeVisible();
+  await captureScreen(device, "invite-expired");
+  await openLink(device, invite.url);
+  await expect(device.getByRole("button", "Join")).toBeVisible();
+  await captureScreen(device, "invite-prompt");
+  await device.pressButton("Join");
+  await device.pressButton("Open");
+  await device.getByRole("tab", "People").click();
+  await captureScreen(device, "friend-member-view");
+
+  await device.navigateTo("BlockedPeople");
+  await captureScreen(device, "friend-blocked-empty");
+  await device.sendRequest("PUT", `/blocks/${owner.user.id}`);
+  await device.requestSync();
+  await captureScreen(device, "friend-blocked-list");
+  await device.navigateTo("FriendProfile", { userId: owner.user.id });
+  await captureScreen(device, "friend-blocked");
+
+  await device.navigateTo("Circle", { circleId: circle.id });
+  await owner.sendRequest("DELETE", `/circles/${circle.id}/members/${device.user.id}`);
+  await expect(device.getByText("You’re no longer in this circle")).toBeVisible();
+  await captureScreen(device, "friend-removed");
+});

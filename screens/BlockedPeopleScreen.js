@@ -1,0 +1,41 @@
+import { useSelector } from "react-redux";
+
+import PersonList from "../components/circles/PersonList";
+import EmptyView from "../components/common/EmptyView";
+import FirstSyncGate from "../components/common/FirstSyncGate";
+import Screen from "../components/common/Screen";
+import ThemedText from "../components/common/ThemedText";
+import BlockedPersonRow from "../components/moderation/BlockedPersonRow";
+import UnblockSheet from "../components/moderation/UnblockSheet";
+import useSheetTarget from "../hooks/useSheetTarget";
+import useTranslation from "../hooks/useTranslation";
+import { selectBlockedUserIds } from "../state/circles/selectors";
+
+export default function BlockedPeopleScreen() {
+  const { t } = useTranslation();
+  const userIds = useSelector(selectBlockedUserIds);
+  const { target, openSheet, sheetProps } = useSheetTarget();
+  const isEmpty = userIds.length === 0;
+
+  return (
+    <Screen section="profile" title={t("moderation.blocked.title")} isScrollable={isEmpty}>
+      {isEmpty ? (
+        <FirstSyncGate>
+          <EmptyView
+            emoji=":sunflower:"
+            satellites={[":waving-hand:", ":house-with-garden:", ":hot-beverage:"]}
+            title={t("moderation.blocked.emptyTitle")}
+            message={t("moderation.blocked.emptyMessage")}
+          />
+        </FirstSyncGate>
+      ) : (
+        <PersonList
+          userIds={userIds}
+          header={<ThemedText color="secondaryText">{t("moderation.blocked.hint")}</ThemedText>}
+          renderRow={(userId) => <BlockedPersonRow userId={userId} onUnblock={openSheet} />}
+        />
+      )}
+      {target && <UnblockSheet {...sheetProps} {...target} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,75 @@
+import { useSelector } from "react-redux";
+
+import CircleBoard from "../components/board/CircleBoard";
+import ThreadView from "../components/chat/ThreadView";
+import CircleUnavailable from "../components/circles/CircleUnavailable";
+import MemberList from "../components/circles/MemberList";
+import IconButton from "../components/common/IconButton";
+import PillButton from "../components/common/PillButton";
+import Screen from "../components/common/Screen";
+import SegmentedControl from "../components/common/SegmentedControl";
+import CircleFavourites from "../components/favourites/CircleFavourites";
+import useTranslation from "../hooks/useTranslation";
+import { selectIsThreadUnread } from "../state/chat/selectors";
+import { selectCircleById, selectIsCircleOwner, selectMemberIds } from "../state/circles/selectors";
+
+export default function CircleScreen({ navigation, route }) {
+  const { circleId, tab = "board" } = route.params;
+  const { t } = useTranslation();
+  const circle = useSelector((state) => selectCircleById(state, circleId));
+  const isOwner = useSelector((state) => selectIsCircleOwner(state, circleId));
+  const memberCount = useSelector((state) => selectMemberIds(state, circleId).length);
+  const isChatUnread = useSelector((state) => selectIsThreadUnread(state, "circle", circleId));
+
+  if (!circle) {
+    return <CircleUnavailable />;
+  }
+
+  const openInvites = () => navigation.navigate("CircleInvite", { circleId });
+  const openSettings = () => navigation.navigate("CircleSettings", { circleId });
+
+  const chatLabel = t("circles.tabs.chat");
+  const tabOptions = [
+    { value: "board", label: t("circles.tabs.board") },
+    {
+      value: "chat",
+      label: chatLabel,
+      hasIndicator: isChatUnread,
+      accessibilityLabel: isChatUnread ? t("common.tabs.unread", { name: chatLabel }) : chatLabel,
+    },
+    { value: "people", label: t("circles.tabs.people") },
+  ];
+  const headerActionProps = isOwner
+    ? { icon: "qr-code-outline", label: t("invites.title"), onPress: openInvites }
+    : { icon: "settings-outline", label: t("circles.settings.title"), onPress: openSettings };
+
+  return (
+    <Screen
+      key={circleId}
+      section="circles"
+      title={circle.name}
+      subtitle={t("circles.memberCount", { count: memberCount })}
+      isScrollable={false}
+      headerAction={<IconButton {...headerActionProps} color="onSolid" />}
+      toolbar={
+        <SegmentedControl
+          options={tabOptions}
+          value={tab}
+          onChange={(value) => navigation.setParams({ tab: value })}
+        />
+      }
+      footer={
+        isOwner &&
+        tab === "people" && (
+          <PillButton icon="person-add" label={t("invites.title")} onPress={openInvites} />
+        )
+      }
+    >
+      {tab === "board" && (
+        <CircleBoard circleId={circleId} footer={<CircleFavourites circleId={circleId} />} />
+      )}
+      {tab === "chat" && <ThreadView threadType="circle" threadId={circleId} />}
+      {tab === "people" && <MemberList circle={circle} />}
+    </Screen>
+  );
+}

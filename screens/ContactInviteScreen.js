@@ -1,0 +1,111 @@
+import { useCallback, useMemo, useState } from "react";
+import { StyleSheet } from "react-native";
+import { useSelector } from "react-redux";
+
+import CircleUnavailable from "../components/circles/CircleUnavailable";
+import ContactInviteFooter from "../components/circles/ContactInviteFooter";
+import ContactListPlaceholder from "../components/circles/ContactListPlaceholder";
+import ContactRow from "../components/circles/ContactRow";
+import Banner from "../components/common/Banner";
+import CardSegment from "../components/common/CardSegment";
+import Screen from "../components/common/Screen";
+import ScreenList from "../components/common/ScreenList";
+import TextField from "../components/common/TextField";
+import ThemedText from "../components/common/ThemedText";
+import { SPACING } from "../config/theme";
+import useDeviceContacts from "../hooks/useDeviceContacts";
+import useTranslation from "../hooks/useTranslation";
+import { selectCircleById } from "../state/circles/selectors";
+import { filterContactRows } from "../utils/contactRows";
+
+export default function ContactInviteScreen({ route }) {
+  const { circleId } = route.params;
+  const { t } = useTranslation();
+  const circle = useSelector((state) => selectCircleById(state, circleId));
+  const contacts = useDeviceContacts();
+  const [query, setQuery] = useState("");
+  const [selectedNumbers, setSelectedNumbers] = useState([]);
+  const visibleRows = useMemo(
+    () => filterContactRows(contacts.rows, query),
+    [contacts.rows, query],
+  );
+  const hasContacts = contacts.rows.length > 0;
+
+  const toggleNumber = useCallback((phoneNumber) => {
+    setSelectedNumbers((numbers) =>
+      numbers.includes(phoneNumber)
+        ? numbers.filter((number) => number !== phoneNumber)
+        : [...numbers, phoneNumber],
+    );
+  }, []);
+
+  if (!circle) {
+    return <CircleUnavailable />;
+  }
+
+  const searchField = (
+    <TextField
+      isLabelHidden
+      icon="search"
+      label={t("invites.contacts.search")}
+      placeholder={t("invites.contacts.search")}
+      autoCorrect={false}
+      clearButtonMode="always"
+      returnKeyType="search"
+      value={query}
+      onChangeText={setQuery}
+    />
+  );
+  const header = (
+    <>
+      {contacts.status === "limited" && (
+        <Banner
+          icon="people-outline"
+          message={t("invites.contacts.limited")}
+          actionLabel={t("invites.contacts.chooseMore")}
+          onAction={contacts.requestMoreContacts}
+        />
+      )}
+      {visibleRows.length > 0 && (
+        <ThemedText variant="caption" color="secondaryText">
+          {t("invites.contacts.privacy")}
+        </ThemedText>
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      section="circles"
+      title={t("invites.contacts.title")}
+      subtitle={circle.name}
+      isScrollable={false}
+      toolbar={hasContacts && searchField}
+      footer={
+        hasContacts && <ContactInviteFooter circleId={circleId} phoneNumbers={selectedNumbers} />
+      }
+    >
+      <ScreenList
+        isRefreshable={false}
+        keyboardDismissMode="on-drag"
+        data={visibleRows}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={styles.header}
+        ListEmptyComponent={<ContactListPlaceholder circleId={circleId} contacts={contacts} />}
+        renderItem={({ item: row, index }) => (
+          <CardSegment isFirst={index === 0} isLast={index === visibleRows.length - 1}>
+            <ContactRow
+              row={row}
+              isSelected={selectedNumbers.includes(row.phoneNumber)}
+              onToggle={toggleNumber}
+            />
+          </CardSegment>
+        )}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.sm, marginBottom: SPACING.md },
+});

@@ -1,0 +1,49 @@
+import { useSelector } from "react-redux";
+
+import { putCircleOwner } from "../api/circles";
+import CircleUnavailable from "../components/circles/CircleUnavailable";
+import PersonList from "../components/circles/PersonList";
+import PersonRow from "../components/circles/PersonRow";
+import RequestConfirmSheet from "../components/circles/RequestConfirmSheet";
+import Screen from "../components/common/Screen";
+import ThemedText from "../components/common/ThemedText";
+import useSheetTarget from "../hooks/useSheetTarget";
+import useTranslation from "../hooks/useTranslation";
+import useUserName from "../hooks/useUserName";
+import { selectCircleById, selectMemberIds } from "../state/circles/selectors";
+
+export default function OwnerTransferScreen({ navigation, route }) {
+  const { circleId } = route.params;
+  const { t } = useTranslation();
+  const circle = useSelector((state) => selectCircleById(state, circleId));
+  const memberIds = useSelector((state) => selectMemberIds(state, circleId));
+  const { target: newOwnerId, openSheet, sheetProps } = useSheetTarget();
+  const { displayName } = useUserName(newOwnerId);
+
+  if (!circle) {
+    return <CircleUnavailable />;
+  }
+
+  return (
+    <Screen
+      section="circles"
+      title={t("circles.transfer.action")}
+      subtitle={circle.name}
+      isScrollable={false}
+    >
+      <PersonList
+        userIds={memberIds.filter((userId) => userId !== circle.ownerId)}
+        header={<ThemedText color="secondaryText">{t("circles.transfer.hint")}</ThemedText>}
+        renderRow={(userId) => <PersonRow userId={userId} onPress={() => openSheet(userId)} />}
+      />
+      <RequestConfirmSheet
+        {...sheetProps}
+        title={t("circles.transfer.title", { name: displayName })}
+        message={t("circles.transfer.message")}
+        confirmLabel={t("circles.transfer.confirm")}
+        request={putCircleOwner(circleId, { userId: newOwnerId })}
+        onSuccess={() => navigation.popTo("Circle", { circleId, tab: "people" })}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,113 @@
+"""Each test runs once for every way in which a friendship can end."""
+
+from uuid import uuid4
+
+import pytest
+
+from tests.support.circles import find_synced_user, remove_member
+from tests.support.clients import connect_socket
+from tests.support.factories import UserFactory
+from tests.support.run_api import get_synced, patch_item, patch_run, post_items
+from tests.support.runs import create_run
+
+
+@pytest.fixture
+def owner():
+    return UserFactory(display_name="Ana", address="24 Maple St", venmo_handle="ana-torres")
+
+
+@pytest.fixture(params=["removal", "leaving", "circle_deletion", "owner_blocks", "member_blocks"])
+def end_friendship(request, owner, owner_client, member, member_client, circle):
+    return {
+        "removal": lambda: remove_member(owner_client, circle, member),
+        "leaving": lambda: remove_member(member_client, circle, member),
+        "circle_deletion": lambda: owner_client.delete(f"/circles/{circle.id}"),
+        "owner_blocks": lambda: owner_client.put(f"/blocks/{member.id}"),
+        "member_blocks": lambda: member_client.put(f"/blocks/{owner.id}"),
+    }[request.param]
+
+
+@pytest.fixture
+def unpaid_request(owner, owner_client, member_client, circle):
+    """A request on which the member owes the owner 450 cents."""
+    run = create_run(owner, circle)
+    request = post_items(member_client, run, "Eggs").json
+    patch_item(owner_client, request["items"][0], checked=True, priceCents=450)
+    patch_run(owner_client, run, status="done")
+    return request
+
+
+def test_debt_stays_visible_to_both(owner_client, member_client, unpaid_request, end_friendship):
+    end_friendship()
+
+    for client in (owner_client, member_client):
+        assert [row["netCents"] for row in get_synced(client, "settlements")] == [450]
+
+
+def test_payer_keeps_name_and_handle_but_not_address(
+    owner, member_client, unpaid_request, end_friendship
+):
+    end_friendship()
+
+    payee = find_synced_user(member_client, owner)
+    assert (payee["displayName"], payee["venmoHandle"], payee["address"]) == (
+        "Ana",
+        "ana-torres",
+        None,
+    )
+
+
+def test_handle_is_hidden_once_debt_is_paid(owner, member_client, unpaid_request, end_friendship):
+    end_friendship()
+
+    payment = {"state": "paid", "method": "venmo", "paidCents": 450}
+    member_client.post("/settlements", json={"requestId": unpaid_request["id"], **payment})
+
+    payee = find_synced_user(member_client, owner)
+    assert (payee["displayName"], payee["venmoHandle"]) == ("Ana", None)
+
+
+def test_payer_is_told_to_sync_without_receiving_profile(
+    owner_client, member_client, unpaid_request, end_friendship
+):
+    end_friendship()
+    socket = connect_socket(member_client.token)
+
+    owner_client.patch("/me", json={"address": "9 Oak Ave", "venmoHandle": "ana-t-2"})
+
+    assert socket.pop_events() == [("sync:required", {})]
+
+
+def test_live_run_is_hidden(owner, member_client, circle, end_friendship):
+    post_items(member_client, create_run(owner, circle), "Eggs")
+
+    end_friendship()
+
+    assert get_synced(member_client, "runs") == []
+
+
+def test_on_me_ends(owner_client, member, end_friendship):
+    assert owner_client.put(f"/on-me/{member.id}").status_code == 200
+
+    end_friendship()
+
+    assert get_synced(owner_client, "onMeRelations") == []
+
+
+def test_list_sharing_ends(owner_client, member, member_client, end_friendship):
+    household = owner_client.post("/households", json={"id": uuid4(), "inviteeId": member.id}).json
+    member_client.post(f"/households/{household['id']}/accept")
+
+    end_friendship()
+    owner_client.post("/list", json={"entries": [{"id": uuid4(), "text": "Milk"}]})
+
+    assert get_synced(member_client, "listEntries") == []
+
+
+def test_pins_are_hidden(owner_client, member_client, circle, end_friendship):
+    pin = {"id": uuid4(), "circleId": circle.id, "text": "Stamps"}
+    assert member_client.post("/board", json=pin).status_code == 201
+
+    end_friendship()
+
+    assert get_synced(owner_client, "boardPins") == []

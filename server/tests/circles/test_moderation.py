@@ -1,0 +1,113 @@
+from sqlalchemy import select
+
+from tests.support.chat import ChatClient
+from tests.support.circles import find_synced_user, remove_member
+from tests.support.clients import connect_socket
+from tests.support.run_api import get_synced
+from totealong.circles.models import Report
+from totealong.core.database import db
+from totealong.core.settings import get_settings
+
+
+def post_report(client, user, **fields):
+    return client.post("/reports", json={"userId": user.id, "reason": "spam", **fields})
+
+
+def send_circle_message(sender, circle, body):
+    return ChatClient(sender, "circle", circle.id).send_message(body)["body"]
+
+
+def test_block_is_listed_only_for_blocker(owner_client, member, member_client, circle):
+    owner_client.put(f"/blocks/{member.id}")
+
+    assert [block["blockedId"] for block in get_synced(owner_client, "blocks")] == [str(member.id)]
+    assert get_synced(member_client, "blocks") == []
+
+
+def test_block_tells_blocked_user_to_sync(owner_client, member, member_client, circle):
+    socket = connect_socket(member_client.token)
+
+    owner_client.put(f"/blocks/{member.id}")
+
+    assert socket.pop_events() == [("sync:required", {})]
+
+
+def test_blocking_twice_returns_same_block(owner_client, member, circle):
+    block = owner_client.put(f"/blocks/{member.id}").json
+
+    assert owner_client.put(f"/blocks/{member.id}").json["id"] == block["id"]
+
+
+def test_blocking_stranger_returns_404(owner_client, stranger):
+    assert owner_client.put(f"/blocks/{stranger.id}").status_code == 404
+
+
+def test_blocking_self_returns_404(owner, owner_client, circle):
+    assert owner_client.put(f"/blocks/{owner.id}").status_code == 404
+
+
+def test_blocker_keeps_name_of_blocked_user_who_left(owner_client, member, member_client, circle):
+    owner_client.put(f"/blocks/{member.id}")
+
+    remove_member(member_client, circle, member)
+
+    assert find_synced_user(owner_client, member)["displayName"] == "Rosa"
+
+
+def test_unblocking_restores_friendship(owner_client, member, circle):
+    owner_client.put(f"/blocks/{member.id}")
+
+    owner_client.delete(f"/blocks/{member.id}")
+
+    assert find_synced_user(owner_client, member)["isRestricted"] is False
+
+
+def test_blocked_user_cannot_remove_block(owner, owner_client, member, member_client, circle):
+    owner_client.put(f"/blocks/{member.id}")
+
+    member_client.delete(f"/blocks/{owner.id}")
+
+    assert find_synced_user(member_client, owner)["isRestricted"] is True
+
+
+def test_report_is_stored(owner, owner_client, member, circle):
+    post_report(owner_client, member, details="Sells things all day")
+
+    report = db.session.scalars(select(Report)).one()
+    assert (report.reporter_id, report.reported_user_id, report.details) == (
+        owner.id,
+        member.id,
+        "Sells things all day",
+    )
+
+
+def test_reported_message_is_mailed_to_operator(gateways, owner_client, member, circle):
+    message = send_circle_message(member, circle, "Buy my course")
+
+    post_report(owner_client, member, messageId=message["id"])
+
+    (email,) = gateways.mail.emails
+    assert email["to"] == get_settings().operator_email
+    assert "Message:\n    Buy my course" in email["body"]
+
+
+def test_reporting_stranger_returns_404(owner_client, stranger):
+    assert post_report(owner_client, stranger).status_code == 404
+
+
+def test_reporting_invisible_message_returns_404(stranger_client, member, circle):
+    message = send_circle_message(member, circle, "Hello")
+
+    assert post_report(stranger_client, member, messageId=message["id"]).status_code == 404
+
+
+def test_message_cannot_be_attributed_to_another_user(owner, owner_client, member, circle):
+    message = send_circle_message(owner, circle, "Buy my course")
+
+    assert post_report(owner_client, member, messageId=message["id"]).status_code == 404
+
+
+def test_reports_are_rate_limited(owner_client, member, circle):
+    status_codes = [post_report(owner_client, member).status_code for _ in range(21)]
+
+    assert status_codes[-2:] == [201, 429]
