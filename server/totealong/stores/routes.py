@@ -1,5 +1,5 @@
 from totealong.core.blueprint import Blueprint
-from totealong.stores import search, service
+from totealong.stores import commands, search, service
 from totealong.stores.models import Store
 from totealong.stores.schemas import (
     BranchQuery,
@@ -11,7 +11,9 @@ from totealong.stores.schemas import (
 )
 from totealong.users.current_user import get_current_user
 
-blueprint = Blueprint("stores", __name__)
+blueprint = Blueprint("stores", __name__, cli_group="stores")
+blueprint.cli.add_command(commands.seed_stores)
+blueprint.cli.add_command(commands.import_stores)
 
 
 @blueprint.get("/stores")

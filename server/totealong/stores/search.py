@@ -24,19 +24,28 @@ from totealong.core.text import normalize_name
 from totealong.stores.access import user_store_visibility
 from totealong.stores.models import Chain, Store
 from totealong.stores.schemas import BranchQuery, StoreQuery
-from totealong.stores.search_text import build_name_key, build_typo_pattern, split_words
+from totealong.stores.search_text import (
+    build_name_key,
+    build_typo_patterns,
+    is_typo_match,
+    split_words,
+)
 
 MAX_CHAINS = 8
 MAX_MATCHES = 20
 # The position is rounded, so the app needs more rows than it shows to find the true nearest.
 MAX_SUGGESTIONS = 60
-NEARBY_SCAN_ROW_COUNT = 1500
+MAX_TYPO_CANDIDATES = 100
+NEARBY_SCAN_ROW_COUNT = 1000
+# With fewer matches than this among the nearby rows, the whole table is searched.
+MIN_MATCHES = 5
 MIN_TRIGRAM_KEY_LENGTH = 3
-TYPO_KEY_LENGTHS = range(4, 25)
+MIN_TYPO_KEY_LENGTH = 4
 # Orders the results of a caller who has no position: the centre of the contiguous United States.
 DEFAULT_POSITION = (39.82, -98.58)
 
 _lat, _lon = bindparam("lat", type_=Float), bindparam("lon", type_=Float)
+_typo_patterns = any_(bindparam("typo_patterns", type_=ARRAY(Text)))
 _visible_ids = user_store_visibility.select_visible_ids(bindparam("viewer_id"))
 _is_searchable = ~Store.closed & (Store.creator_id.is_(None) | Store.id.in_(_visible_ids))
 _any_store = aliased(Store, select(Store).where(_is_searchable).subquery())
@@ -65,7 +74,8 @@ def _match_name(store: type[Store]) -> ColumnElement[bool]:
 
 def _match_words(store: type[Store]) -> ColumnElement[bool]:
     """Match the first word in the name and the rest in the name or address: "costco burbank"."""
-    full_text = store.search_text + " " + func.lower(store.branch_name)
+    # `lower` is several times faster under the "C" collation.
+    full_text = store.search_text + " " + func.lower(store.branch_name.collate("C"))
     has_all_words = full_text.like(all_(bindparam("word_patterns", type_=ARRAY(Text))))
     return store.search_text.like(bindparam("first_word_pattern")) & has_all_words
 
@@ -76,13 +86,15 @@ SELECT_SUGGESTIONS = _select_nearest(
 SELECT_NEARBY_MATCHES = _select_nearest(
     _nearby_store, _match_name(_nearby_store) | _match_words(_nearby_store)
 )
-SELECT_NEARBY_TYPO_MATCHES = _select_nearest(
-    _nearby_store, _nearby_store.search_text.regexp_match(bindparam("typo_pattern"))
+SELECT_TYPO_CANDIDATES = _select_nearest(
+    _nearby_store, _nearby_store.search_text.like(_typo_patterns), MAX_TYPO_CANDIDATES
 )
 SELECT_NAME_MATCHES = _select_nearest(_any_store, _match_name(_any_store))
 SELECT_WORD_MATCHES = _select_nearest(_any_store, _match_words(_any_store))
 SELECT_BRANCHES = _select_nearest(_any_store, _any_store.normalized_name == bindparam("name"))
-SELECT_CHAINS = select(Chain).where(Chain.search_text.regexp_match(bindparam("pattern")))
+SELECT_CHAINS = select(Chain).where(
+    Chain.search_text.like(any_(bindparam("patterns", type_=ARRAY(Text))))
+)
 
 
 def search_chains(text: str) -> list[Chain]:
@@ -90,9 +102,10 @@ def search_chains(text: str) -> list[Chain]:
     key = build_name_key(text)
     if not key:
         return []
-    chains = db.session.scalars(SELECT_CHAINS, {"pattern": f" {key}"}).all()
-    if not chains and len(key) in TYPO_KEY_LENGTHS:
-        chains = db.session.scalars(SELECT_CHAINS, {"pattern": build_typo_pattern(key)}).all()
+    chains = db.session.scalars(SELECT_CHAINS, {"patterns": [f"% {key}%"]}).all()
+    if not chains and len(key) >= MIN_TYPO_KEY_LENGTH:
+        candidates = db.session.scalars(SELECT_CHAINS, {"patterns": build_typo_patterns(key)})
+        chains = [chain for chain in candidates if is_typo_match(key, chain.search_text)]
 
     def get_rank(chain: Chain) -> tuple[bool, bool, int, str]:
         keys = chain.search_text.split()
@@ -114,23 +127,26 @@ def search_stores(viewer_id: UUID, query: StoreQuery, chains: Sequence[Chain]) -
         "key_pattern": f"% {key}%",
         "first_word_pattern": f"% {words[0]}%",
         "word_patterns": [f"% {word}%" for word in words],
+        "typo_patterns": build_typo_patterns(key),
         "chain_names": [normalize_name(chain.name) for chain in chains],
     }
 
     stores = _fetch_stores(SELECT_NEARBY_MATCHES, parameters)
-    if not stores and not chains and len(key) in TYPO_KEY_LENGTHS:
-        typo_parameters = parameters | {"typo_pattern": build_typo_pattern(key)}
-        stores = _fetch_stores(SELECT_NEARBY_TYPO_MATCHES, typo_parameters)
-    if len(stores) < MAX_MATCHES and len(key) >= MIN_TRIGRAM_KEY_LENGTH:
+    if not stores and not chains and len(key) >= MIN_TYPO_KEY_LENGTH:
+        candidates = _fetch_stores(SELECT_TYPO_CANDIDATES, parameters)
+        stores = [store for store in candidates if is_typo_match(key, store.search_text)]
+    if len(stores) < MIN_MATCHES and chains:
+        stores += _fetch_branches(chains[0].name, parameters)
+    if len(stores) < MIN_MATCHES and len(key) >= MIN_TRIGRAM_KEY_LENGTH:
         stores += _fetch_stores(SELECT_NAME_MATCHES, parameters)
     if not stores and len(words) > 1:
         stores = _fetch_stores(SELECT_WORD_MATCHES, parameters)
-    return list(dict.fromkeys(stores))[:MAX_MATCHES]
+    return _sort_by_distance(set(stores), parameters)[:MAX_MATCHES]
 
 
 def list_nearest_branches(viewer_id: UUID, query: BranchQuery) -> list[Store]:
     parameters = _build_position_parameters(viewer_id, query.lat, query.lon)
-    return _fetch_stores(SELECT_BRANCHES, parameters | {"name": normalize_name(query.chain_name)})
+    return _fetch_branches(query.chain_name, parameters)
 
 
 def _build_position_parameters(
@@ -144,3 +160,14 @@ def _build_position_parameters(
 
 def _fetch_stores(statement: Select[Store], parameters: dict[str, Any]) -> list[Store]:
     return list(db.session.scalars(statement, parameters))
+
+
+def _fetch_branches(chain_name: str, parameters: dict[str, Any]) -> list[Store]:
+    return _fetch_stores(SELECT_BRANCHES, parameters | {"name": normalize_name(chain_name)})
+
+
+def _sort_by_distance(stores: set[Store], parameters: dict[str, Any]) -> list[Store]:
+    lat, lon, lon_scale = parameters["lat"], parameters["lon"], parameters["lon_scale"]
+    return sorted(
+        stores, key=lambda store: math.hypot(store.lat - lat, (store.lon - lon) * lon_scale)
+    )

@@ -3,6 +3,8 @@
 import re
 from collections.abc import Iterable
 
+from rapidfuzz.distance import OSA
+
 from totealong.core.text import normalize_name
 
 WORD_PATTERN = re.compile(r"[^\W_]+")
@@ -30,14 +32,16 @@ def build_search_text(name: str, aliases: Iterable[str] = ()) -> str:
     return "".join(f" {key}" for key in dict.fromkeys([*suffixes, *map(build_name_key, aliases)]))
 
 
-def build_typo_pattern(key: str) -> str:
-    """Return a regular expression for a space, then `key` with at most one typing error."""
-    alternatives = []
-    for index, character in enumerate(key):
-        before, after = key[:index], key[index + 1 :]
-        alternatives += [
-            rf"{before}\w?{after}",  # `character` is wrong or extra.
-            rf"{before}\w{character}{after}",  # A character is missing before it.
-            f"{before}{after[:1]}{character}{after[1:]}",  # It is swapped with the next one.
-        ]
-    return f" (?:{'|'.join(alternatives)})"
+def build_typo_patterns(key: str) -> list[str]:
+    """Return LIKE patterns of which one still matches if `key` has a typo: one half is intact."""
+    middle_index = len(key) // 2
+    return [f"% {key[:middle_index]}%", f"%{key[middle_index + 1 :]}%"]
+
+
+def is_typo_match(key: str, search_text: str) -> bool:
+    """Return whether a key in `search_text` starts with `key`, allowing one edit or swap."""
+    return any(
+        OSA.distance(key, stored_key[:length]) <= 1
+        for stored_key in search_text.split()
+        for length in (len(key), len(key) + 1, len(key) - 1)
+    )

@@ -1,0 +1,1 @@
+"""Imports branches from USDA, All The Places and OpenStreetMap files."""
