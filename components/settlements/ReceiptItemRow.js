@@ -6,6 +6,7 @@ import CardSegment from "../common/CardSegment";
 import ListRow from "../common/ListRow";
 import ThemedText from "../common/ThemedText";
 import ItemIcon from "../items/ItemIcon";
+import AddAgainButton from "../shoppingList/AddAgainButton";
 
 function ReceiptItemRow({ item, canAddAgain, isFirst, isLast }) {
   const { t } = useTranslation();
@@ -18,7 +19,12 @@ function ReceiptItemRow({ item, canAddAgain, isFirst, isLast }) {
         title={title}
         titleColor={item.checked ? "text" : "secondaryText"}
         subtitle={subtitle}
-        trailing={<>{amountText && <ThemedText>{amountText}</ThemedText>}</>}
+        trailing={
+          <>
+            {amountText && <ThemedText>{amountText}</ThemedText>}
+            {canAddAgain && <AddAgainButton isIconOnly texts={[item.text]} />}
+          </>
+        }
       />
     </CardSegment>
   );

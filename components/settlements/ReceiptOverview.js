@@ -12,6 +12,7 @@ import ListRow from "../common/ListRow";
 import PillButton from "../common/PillButton";
 import SectionHeading from "../common/SectionHeading";
 import PhotoThumbnail from "../media/PhotoThumbnail";
+import AddAgainButton from "../shoppingList/AddAgainButton";
 
 function RequesterDetails({ receipt }) {
   const { t } = useTranslation();
@@ -42,7 +43,7 @@ function RequesterDetails({ receipt }) {
 export default function ReceiptOverview({ receipt, isRequester }) {
   const navigation = useNavigation();
   const { t } = useTranslation();
-  const { request, settlement } = receipt;
+  const { request, settlement, items } = receipt;
 
   const editPricesButton = settlement?.state !== "paid" && (
     <PillButton
@@ -61,7 +62,9 @@ export default function ReceiptOverview({ receipt, isRequester }) {
       {settlement && isRequester && <RequesterDetails receipt={receipt} />}
       <SectionHeading
         title={t("settlements.lines.items")}
-        trailing={!isRequester && editPricesButton}
+        trailing={
+          isRequester ? <AddAgainButton texts={items.map(({ text }) => text)} /> : editPricesButton
+        }
       />
     </View>
   );

@@ -1,0 +1,73 @@
+import { screen } from "@testing-library/react-native";
+
+import { selectEntity } from "../../../state/sync/selectors";
+import { buildReceipt, buildReceiptSnapshot, REQUEST_ID, RUN_ID } from "../../support/receipts";
+import { renderApp } from "../../support/renderApp";
+
+async function renderPriceEntry() {
+  const app = await renderApp({
+    snapshot: buildReceiptSnapshot(buildReceipt({ pricesByText: { Eggs: null, Bread: 800 } })),
+    route: ["PriceEntry", { runId: RUN_ID }],
+    isOnline: false,
+  });
+
+  return {
+    ...app,
+    typeText: (label, text, options) => app.user.type(screen.getByLabelText(label), text, options),
+    getTotalCents: () => selectEntity(app.store.getState(), "settlements", REQUEST_ID).totalCents,
+  };
+}
+
+test("submitting and then leaving a field saves its price once", async () => {
+  const { typeText, getQueuedMutations } = await renderPriceEntry();
+
+  await typeText("Price of Eggs", "2,49", { submitEditing: true });
+
+  expect(getQueuedMutations()).toHaveLength(1);
+});
+
+test.each(["Done", "Back"])("%s saves the price that is still being typed", async (name) => {
+  const { user, typeText, getTotalCents } = await renderPriceEntry();
+  await typeText("Price of Eggs", "2.49", { skipBlur: true });
+
+  await user.press(screen.getByRole("button", { name }));
+
+  expect(getTotalCents()).toBe(1049);
+});
+
+test.each([
+  ["abc", "Type an amount like 2.49"],
+  ["10000.01", "The limit is $10,000.00"],
+])("the price %j gets a message and is not saved", async (text, expectedMessage) => {
+  const { typeText, getQueuedMutations } = await renderPriceEntry();
+
+  await typeText("Price of Eggs", text);
+
+  expect(screen.getByRole("alert")).toHaveTextContent(expectedMessage);
+  expect(getQueuedMutations()).toEqual([]);
+});
+
+test("Done stays on the form while a price is invalid", async () => {
+  const { user, typeText, getRouteName } = await renderPriceEntry();
+  await typeText("Price of Eggs", "-1");
+
+  await user.press(screen.getByRole("button", { name: "Done" }));
+
+  expect(getRouteName()).toBe("PriceEntry");
+});
+
+test("one total replaces a person's prices", async () => {
+  const { typeText, getTotalCents } = await renderPriceEntry();
+
+  await typeText("One total for Rosa", "12.50");
+
+  expect(getTotalCents()).toBe(1250);
+});
+
+test("tax is added to the total", async () => {
+  const { typeText, getTotalCents } = await renderPriceEntry();
+
+  await typeText("Tax for this run", ".56");
+
+  expect(getTotalCents()).toBe(856);
+});

@@ -1,0 +1,94 @@
+import { screen } from "@testing-library/react-native";
+
+import { DAN } from "../../support/people";
+import { buildReceipt, buildReceiptSnapshot, RUN_ID } from "../../support/receipts";
+import { advanceTime, renderApp } from "../../support/renderApp";
+
+async function renderSettle(receiptOptions) {
+  const app = await renderApp({
+    snapshot: buildReceiptSnapshot(buildReceipt(receiptOptions)),
+    route: ["Settle", { runId: RUN_ID }],
+    isOnline: false,
+  });
+
+  async function pressButton(name) {
+    await app.user.press(screen.getByRole("button", { name }));
+    await advanceTime();
+  }
+
+  return { ...app, pressButton, getOpenedUrls: () => app.services.linking.getState().openedUrls };
+}
+
+test("shows a net of $18.00 for $20.00 of items, a $3.00 tip and a $5.00 gift", async () => {
+  await renderSettle({ settlement: { enteredTipCents: 300, enteredGiftCents: 500 } });
+
+  expect(screen.getByText("$18.00")).toBeOnTheScreen();
+});
+
+test("subtracts a gift visibly", async () => {
+  const { user, pressButton } = await renderSettle();
+
+  await pressButton("A gift for Rosa");
+  await user.type(screen.getByLabelText("Your gift"), "5");
+  await pressButton("Save");
+
+  expect(screen.getByText("−$5.00")).toBeOnTheScreen();
+});
+
+test("shows nothing owed after waiving", async () => {
+  const { pressButton } = await renderSettle();
+
+  await pressButton("Taking care of this one");
+
+  expect(screen.getByText("Nothing owed")).toBeOnTheScreen();
+});
+
+test("says who marked a settlement paid", async () => {
+  const { pressButton } = await renderSettle();
+
+  await pressButton("Mark paid");
+
+  expect(screen.getByText(/You marked it paid/)).toBeOnTheScreen();
+});
+
+test.each(["Undo", "Reopen"])("%s makes a paid settlement owed again", async (buttonName) => {
+  const { pressButton } = await renderSettle();
+  await pressButton("Mark paid");
+
+  await pressButton(buttonName);
+
+  expect(screen.getByText("Rosa owes you")).toBeOnTheScreen();
+});
+
+test("offers no payment while a price is missing", async () => {
+  await renderSettle({ pricesByText: { Eggs: null } });
+
+  expect(screen.getByText("1 price is missing")).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Mark paid" })).not.toBeOnTheScreen();
+});
+
+test("marks a request delivered", async () => {
+  const { pressButton } = await renderSettle();
+
+  await pressButton("Mark delivered");
+
+  expect(screen.getByText("Delivered")).toBeOnTheScreen();
+});
+
+test("opens the drop-off address in the maps app", async () => {
+  const { pressButton, getOpenedUrls } = await renderSettle();
+
+  await pressButton("Open Rosa’s address in Maps");
+
+  expect(getOpenedUrls()).toEqual([expect.stringContaining("18%20Maple%20St")]);
+});
+
+test("requests the net amount through Venmo", async () => {
+  const { pressButton, getOpenedUrls } = await renderSettle({ requester: DAN });
+
+  await pressButton("Request from Dan with Venmo");
+
+  expect(getOpenedUrls()).toEqual([
+    expect.stringContaining("txn=charge&recipients=dan-kim&amount=20.00"),
+  ]);
+});
