@@ -9,6 +9,7 @@ import ListRow from "../common/ListRow";
 import Sheet from "../common/Sheet";
 import ThemedText from "../common/ThemedText";
 import Tile from "../common/Tile";
+import ReportSheet from "../moderation/ReportSheet";
 
 /** `selection` is `{message, sheet}`, where `sheet` is "actions", "report", or null when closed. */
 export default function MessageActions({ selection: { message, sheet }, onChange }) {
@@ -44,8 +45,23 @@ export default function MessageActions({ selection: { message, sheet }, onChange
             trailing={null}
             onPress={handleCopy}
           />
+          {!isOwn && (
+            <ListRow
+              leading={<Tile icon="flag-outline" tone="red" />}
+              title={t("chat.actions.report")}
+              titleColor="danger"
+              onPress={() => onChange({ message, sheet: "report" })}
+            />
+          )}
         </Card>
       </Sheet>
+      <ReportSheet
+        key={message.id}
+        isVisible={sheet === "report"}
+        userId={message.senderId}
+        messageId={message.id}
+        onClose={handleClose}
+      />
     </>
   );
 }

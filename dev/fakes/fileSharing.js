@@ -1,3 +1,11 @@
+import createObservableState from "./observableState";
+
 export default function createFakeFileSharing() {
-  return {};
+  const state = createObservableState({ sharedFile: null });
+
+  return {
+    ...state,
+    shareJsonFile: async (fileName, content) =>
+      state.setState({ sharedFile: { fileName, content } }),
+  };
 }

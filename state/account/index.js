@@ -1,3 +1,10 @@
 import * as mutations from "./mutations";
+import revocationsReducer, { startRevocationRetries } from "./revocations";
+import signUpReducer from "./signUp";
 
-export default { mutations };
+export default {
+  mutations,
+  accountReducers: { signUp: signUpReducer },
+  deviceReducers: { revocations: revocationsReducer },
+  startEffects: startRevocationRetries,
+};

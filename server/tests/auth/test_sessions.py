@@ -4,6 +4,7 @@ from sqlalchemy import select
 
 from tests.support.clients import connect_socket, create_client
 from totealong.auth.models import SessionSocket, UserSession
+from totealong.auth.sessions import decode_session_id
 from totealong.auth.tasks import delete_expired_idempotency_keys, delete_expired_sessions
 from totealong.core.clock import get_current_time
 from totealong.core.database import db
@@ -12,6 +13,14 @@ from totealong.core.idempotency import IdempotencyKey
 
 def test_sign_out_revokes_token(owner_client):
     owner_client.delete("/auth/session")
+
+    assert owner_client.get("/me").status_code == 401
+
+
+def test_session_id_alone_revokes_token(owner_client, anonymous_client):
+    session_id = decode_session_id(owner_client.token)
+
+    anonymous_client.post("/auth/revocations", json={"sessionId": str(session_id)})
 
     assert owner_client.get("/me").status_code == 401
 

@@ -6,6 +6,7 @@ from totealong.auth.schemas import (
     CodeSentResponse,
     SessionCreate,
     SessionResponse,
+    SessionRevocation,
     SignInCodeCreate,
 )
 from totealong.auth.sessions import create_session_token
@@ -42,4 +43,14 @@ def create_session(json_data: SessionCreate) -> dict[str, object]:
 def delete_session() -> str:
     """Revoke the caller's token and close its sockets."""
     service.revoke_session(g.session_id)
+    return ""
+
+
+@blueprint.post("/auth/revocations")
+@blueprint.input(SessionRevocation)
+@blueprint.output({}, status_code=204)
+@allow_anonymous
+def create_revocation(json_data: SessionRevocation) -> str:
+    """Revoke the session of a device that signed out offline and has discarded its token."""
+    service.revoke_session(json_data.session_id)
     return ""

@@ -1,4 +1,5 @@
 from typing import Annotated
+from uuid import UUID
 
 from pydantic import StringConstraints
 
@@ -23,6 +24,12 @@ class SessionCreate(SignInCodeCreate):
 class SessionResponse(ResponseSchema):
     token: str
     user: ProfileResponse
+
+
+class SessionRevocation(InputSchema):
+    """`sessionId` is the token's `sid` claim. It is random, and grants nothing but revocation."""
+
+    session_id: UUID
 
 
 class CodeSentResponse(ResponseSchema):

@@ -1,0 +1,22 @@
+import { StyleSheet, View } from "react-native";
+
+import { SPACING } from "../../config/theme";
+import ThemedText from "../common/ThemedText";
+import Tile from "../common/Tile";
+
+/** Explains a form. It is compact, so that the fields stay visible above the keyboard. */
+export default function StepIntro({ emoji, message }) {
+  return (
+    <View style={styles.row}>
+      <Tile emoji={emoji} tone="amber" size={64} />
+      <ThemedText color="secondaryText" style={styles.message}>
+        {message}
+      </ThemedText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: SPACING.lg, marginVertical: SPACING.sm },
+  message: { flex: 1 },
+});

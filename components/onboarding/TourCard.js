@@ -1,0 +1,32 @@
+import { StyleSheet, useWindowDimensions } from "react-native";
+
+import { RADIUS } from "../../config/theme";
+import { ThemeProvider } from "../../contexts/ThemeContext";
+import useTranslation from "../../hooks/useTranslation";
+import Card from "../common/Card";
+import EmptyView from "../common/EmptyView";
+
+const COMPACT_WINDOW_HEIGHT = 760;
+
+export default function TourCard({ name, section, emoji, satellites }) {
+  const { t } = useTranslation();
+  const { height } = useWindowDimensions();
+
+  return (
+    <ThemeProvider section={section}>
+      <Card style={styles.card}>
+        <EmptyView
+          emoji={emoji}
+          satellites={satellites}
+          illustrationSize={height < COMPACT_WINDOW_HEIGHT ? 140 : 290}
+          title={t(`onboarding.tour.${name}.title`)}
+          message={t(`onboarding.tour.${name}.message`)}
+        />
+      </Card>
+    </ThemeProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, borderRadius: RADIUS.sheet },
+});

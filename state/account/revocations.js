@@ -1,0 +1,47 @@
+/** Sessions that were signed out without a connection. Only their ids are kept, never a token. */
+import { createSlice } from "@reduxjs/toolkit";
+
+import { postRevocation } from "../../api/account";
+import { createRetryLoop } from "../sync/retryLoop";
+
+const revocationsSlice = createSlice({
+  name: "revocations",
+  initialState: { sessionIds: [] },
+  reducers: {
+    revocationDeferred(state, { payload: sessionId }) {
+      state.sessionIds.push(sessionId);
+    },
+    revocationConfirmed(state, { payload: sessionId }) {
+      state.sessionIds = state.sessionIds.filter((id) => id !== sessionId);
+    },
+  },
+});
+
+const { revocationDeferred, revocationConfirmed } = revocationsSlice.actions;
+
+/** Returns the action that schedules the revocation of the session that the JWT `token` names. */
+export function deferRevocation(token) {
+  const encodedClaims = token.split(".")[1].replace(/-/g, "+").replace(/_/g, "/");
+  return revocationDeferred(JSON.parse(atob(encodedClaims)).sid);
+}
+
+export function startRevocationRetries({ store, api, startListening }) {
+  async function revokeNextSession(awaitUnlessStopped) {
+    const [sessionId] = store.getState().revocations.sessionIds;
+    if (!sessionId) {
+      return false;
+    }
+    await awaitUnlessStopped(api.sendRequest(postRevocation({ sessionId })));
+    store.dispatch(revocationConfirmed(sessionId));
+    return true;
+  }
+
+  // A failure is expected while the device is offline, and the loop tries again.
+  const loop = createRetryLoop({ runStep: revokeNextSession, onError() {} });
+  loop.startLoop();
+  loop.runNow();
+  startListening({ actionCreator: revocationDeferred, effect: loop.runNow });
+  return loop.stopLoop;
+}
+
+export default revocationsSlice.reducer;
