@@ -19,7 +19,7 @@ function defineItemMutation(definition) {
       const item = selectItemById(getState(), id);
       if (item) {
         const runId = selectRequestById(getState(), item.requestId)?.runId;
-        dispatch(enqueueMutation({ id, runId, changes: addImpliedChanges(item, changes) }));
+        dispatch(enqueueMutation({ id, runId, changes }));
       }
     };
 }
@@ -40,8 +40,7 @@ export const addItems = defineMutation({
   getTypedText: ({ items }) => items.map((item) => item.text).join("\n"),
 });
 
-/** Payload: `{id, ...ItemUpdate}`. */
-export const updateItem = defineItemMutation({
+const updateItemFields = defineItemMutation({
   type: "items/update",
   buildRequest: ({ id, changes }) => patchItem(id, changes),
   applyOptimistically(overlay, { id, changes }) {
@@ -52,6 +51,16 @@ export const updateItem = defineItemMutation({
   },
   getTypedText: ({ changes }) => [changes.text, changes.note].filter(Boolean).join("\n"),
 });
+
+/** Payload: `{id, ...ItemUpdate}`. */
+export function updateItem({ id, ...changes }) {
+  return (dispatch, getState) => {
+    const item = selectItemById(getState(), id);
+    if (item) {
+      dispatch(updateItemFields({ id, ...addImpliedChanges(item, changes) }));
+    }
+  };
+}
 
 /** Payload: `{id, ...ProposalAnswer}`. */
 export const answerProposal = defineItemMutation({

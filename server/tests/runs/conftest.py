@@ -42,3 +42,9 @@ def list_topics():
         return db.session.scalars(statement.order_by(Notification.created_at)).all()
 
     return list_user_topics
+
+
+@pytest.fixture
+def run_scheduler(app):
+    """Return the periodic task that starts due runs, with its own transaction."""
+    return app.extensions["celery"].tasks["totealong.runs.tasks.start_due_runs"].run

@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.clients import connect_socket
+from tests.support.lists import get_entry_texts
 from tests.support.run_api import (
     get_error,
     get_synced,
@@ -10,10 +11,6 @@ from tests.support.run_api import (
     post_items,
     post_run,
 )
-
-
-def list_entry_texts(client):
-    return [entry["text"] for entry in get_synced(client, "listEntries")]
 
 
 @pytest.mark.parametrize("status", ["done", "cancelled"])
@@ -75,7 +72,7 @@ def test_done_returns_only_unchecked_items_to_list(owner_client, member_client, 
 
     patch_run(owner_client, run, status="done")
 
-    assert list_entry_texts(member_client) == ["Bread"]
+    assert get_entry_texts(member_client) == ["Bread"]
 
 
 def test_repeated_done_does_not_return_items_again(owner_client, member_client, run, item):
@@ -85,7 +82,7 @@ def test_repeated_done_does_not_return_items_again(owner_client, member_client, 
 
     patch_run(owner_client, run, status="done")
 
-    assert list_entry_texts(member_client) == []
+    assert get_entry_texts(member_client) == []
 
 
 def test_done_delivers_runners_own_list(owner_client, run):
@@ -109,7 +106,7 @@ def test_cancel_returns_checked_items_too(owner_client, member_client, run, item
 
     patch_run(owner_client, run, status="cancelled")
 
-    assert list_entry_texts(member_client) == ["Eggs"]
+    assert get_entry_texts(member_client) == ["Eggs"]
 
 
 def test_cancel_notifies_only_requesters(

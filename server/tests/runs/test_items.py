@@ -1,0 +1,125 @@
+from datetime import timedelta
+from uuid import uuid4
+
+import pytest
+
+from tests.support.clients import connect_socket
+from tests.support.run_api import get_error, patch_item
+from totealong.core.clock import get_current_time
+
+
+def build_earlier_headers():
+    return {"Edited-At": (get_current_time() - timedelta(minutes=1)).isoformat()}
+
+
+def patch_proposal(client, item, proposal_text, proposal_status="accepted"):
+    body = {"proposalText": proposal_text, "proposalStatus": proposal_status}
+    return client.patch(f"/items/{item['id']}/proposal", json=body)
+
+
+def test_checked_item_is_emitted_to_requester(owner_client, member_client, item):
+    socket = connect_socket(member_client.token)
+
+    patch_item(owner_client, item, checked=True, priceCents=449)
+
+    expected = item | {"checked": True, "priceCents": 449, "version": 2}
+    assert socket.pop_payloads("item:update") == [expected]
+
+
+def test_earlier_edit_of_same_field_is_ignored(owner_client, member_client, item):
+    patch_item(member_client, item, text="Brown eggs")
+
+    response = patch_item(owner_client, item, text="White eggs", headers=build_earlier_headers())
+
+    assert response.json["text"] == "Brown eggs"
+
+
+def test_earlier_edit_of_another_field_is_kept(owner_client, member_client, item):
+    patch_item(member_client, item, note="Large")
+
+    response = patch_item(owner_client, item, checked=True, headers=build_earlier_headers())
+
+    assert (response.json["note"], response.json["checked"]) == ("Large", True)
+
+
+def test_removing_checked_item_emits_delete_to_runner(owner_client, member_client, item):
+    patch_item(owner_client, item, checked=True)
+    socket = connect_socket(owner_client.token)
+
+    member_client.delete(f"/items/{item['id']}")
+
+    assert socket.pop_events() == [("item:delete", {"id": item["id"]})]
+
+
+def test_edit_of_removed_item_returns_404(owner_client, member_client, item):
+    member_client.delete(f"/items/{item['id']}")
+
+    assert patch_item(owner_client, item, checked=True).status_code == 404
+
+
+@pytest.mark.parametrize(
+    "changes", [{"priceCents": -1}, {"priceCents": 1_000_001}, {"checked": None}, {"text": None}]
+)
+def test_invalid_change_returns_422(owner_client, item, changes):
+    assert patch_item(owner_client, item, **changes).status_code == 422
+
+
+def test_photo_of_another_user_returns_404(owner_client, member_client, item):
+    photo_id = uuid4()
+    patch_item(owner_client, item, photoId=photo_id)
+    patch_item(owner_client, item, photoId=None)
+
+    assert patch_item(member_client, item, photoId=photo_id).status_code == 404
+
+
+@pytest.mark.parametrize(
+    ("preference", "expected_topics"),
+    [("ask", ["soldOutQuestion"]), ("similar", []), ("skip", []), (None, [])],
+)
+def test_sold_out_notifies_only_requester_who_chose_ask(
+    owner_client, member_client, member, item, list_topics, preference, expected_topics
+):
+    patch_item(member_client, item, soldOutPreference=preference)
+
+    patch_item(owner_client, item, soldOut=True)
+
+    assert list_topics(member) == expected_topics
+
+
+def test_unrelated_edit_does_not_repeat_sold_out_question(owner_client, member, item, list_topics):
+    patch_item(owner_client, item, soldOutPreference="ask", soldOut=True)
+
+    patch_item(owner_client, item, priceCents=100)
+
+    assert list_topics(member) == ["soldOutQuestion"]
+
+
+@pytest.mark.parametrize("answer", ["accepted", "declined"])
+def test_proposal_answer_is_emitted_to_runner(owner_client, member_client, item, answer):
+    patch_item(owner_client, item, proposalText="Duck eggs")
+    socket = connect_socket(owner_client.token)
+
+    patch_proposal(member_client, item, "Duck eggs", answer)
+
+    assert [item["proposalStatus"] for item in socket.pop_payloads("item:update")] == [answer]
+
+
+def test_new_proposal_resets_answer(owner_client, member_client, item):
+    patch_item(owner_client, item, proposalText="Duck eggs")
+    patch_proposal(member_client, item, "Duck eggs")
+
+    response = patch_item(owner_client, item, proposalText="Quail eggs")
+
+    assert response.json["proposalStatus"] == "pending"
+
+
+def test_answer_to_replaced_proposal_returns_409(owner_client, member_client, item):
+    patch_item(owner_client, item, proposalText="Quail eggs")
+
+    assert get_error(patch_proposal(member_client, item, "Duck eggs")) == (409, "proposalChanged")
+
+
+def test_runner_cannot_answer_own_proposal(owner_client, item):
+    patch_item(owner_client, item, proposalText="Duck eggs")
+
+    assert patch_proposal(owner_client, item, "Duck eggs").status_code == 403

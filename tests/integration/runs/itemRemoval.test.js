@@ -1,0 +1,74 @@
+import { removeItem, restoreItem, updateItem } from "../../../state/runs/mutations";
+import { selectRemovalNotices } from "../../../state/runs/removalNotices";
+import { waitUntil } from "../../support/devices";
+import { reconnectDevice, startRunDevices } from "../../support/runDevices";
+
+let runner, member, runId, itemId;
+
+beforeEach(async () => {
+  const context = await startRunDevices(["Eggs"]);
+  ({ runner, member, runId } = context);
+  [itemId] = context.itemIds;
+});
+
+function listNoticeTexts() {
+  return selectRemovalNotices(runner.getState(), runId).map(({ text }) => text);
+}
+
+async function checkItem() {
+  runner.dispatch(updateItem({ id: itemId, checked: true, priceCents: 449 }));
+  await runner.requestSync();
+}
+
+async function removeItemFrom(device) {
+  device.dispatch(removeItem({ id: itemId }));
+  await device.requestSync();
+}
+
+test("the runner is told when the requester removes a checked item", async () => {
+  await checkItem();
+
+  await removeItemFrom(member);
+  await waitUntil(() => !runner.getEntity("items", itemId));
+
+  expect(listNoticeTexts()).toEqual(["Eggs"]);
+});
+
+test("the runner is told when an item that they checked offline was removed", async () => {
+  runner.setNetwork("offline");
+  await checkItem();
+  await removeItemFrom(member);
+
+  await reconnectDevice(runner);
+
+  expect(listNoticeTexts()).toEqual(["Eggs"]);
+});
+
+test("removing an unchecked item gives no notice", async () => {
+  await removeItemFrom(member);
+  await runner.requestSync();
+
+  expect(listNoticeTexts()).toEqual([]);
+});
+
+test("the runner's own removal gives no notice", async () => {
+  await checkItem();
+
+  await removeItemFrom(runner);
+
+  expect(listNoticeTexts()).toEqual([]);
+});
+
+test("undoing a removal restores the checked state and price", async () => {
+  await checkItem();
+  const item = runner.getEntity("items", itemId);
+  await removeItemFrom(runner);
+
+  runner.dispatch(restoreItem(item));
+  await runner.requestSync();
+  await member.requestSync();
+
+  expect(member.listEntities("items")).toMatchObject([
+    { text: "Eggs", checked: true, priceCents: 449 },
+  ]);
+});

@@ -1,0 +1,40 @@
+import { ELM_BRANCH, LAKE_BRANCH } from "./locations";
+import { ANA, CIRCLE_SNAPSHOT } from "./people";
+import { createStubRuntime } from "./stubRuntime";
+import { handleGeofenceEvent } from "../../state/location/geofenceEvents";
+import { selectIsSignedIn, startSession } from "../../state/session";
+
+/** Starts Ana's app in the background, at the town center. Mutations stay queued. */
+export async function startLocationRuntime({ snapshot, responses, storage, locationState } = {}) {
+  const runtime = createStubRuntime({
+    storage,
+    responses: {
+      "GET /sync": { data: { me: ANA, ...CIRCLE_SNAPSHOT, stores: [ELM_BRANCH], ...snapshot } },
+      "GET /stores/branches": { data: { stores: [ELM_BRANCH, LAKE_BRANCH] } },
+      ...responses,
+    },
+  });
+  const { location, notifications, system } = runtime.services;
+  const presentNotification = jest.spyOn(notifications, "presentNotification");
+  system.setState({ isForeground: false });
+  location.setState({ permission: "granted", ...locationState });
+  location.defineGeofenceTask((event) => runtime.store.dispatch(handleGeofenceEvent(event)));
+  await runtime.ready;
+  if (!selectIsSignedIn(runtime.getState())) {
+    await runtime.store.dispatch(startSession({ token: "token", user: ANA }));
+  }
+  await jest.advanceTimersByTimeAsync(0);
+
+  return {
+    ...runtime,
+    async moveThrough(...positions) {
+      for (const position of positions) {
+        await location.moveDevice(position);
+      }
+    },
+    getRegionIds: () => location.getState().regions.map(({ id }) => id),
+    getRunChanges: () => runtime.getQueue().map(({ payload: { id: _id, ...changes } }) => changes),
+    listPrompts: (...kinds) =>
+      presentNotification.mock.calls.flat().filter(({ id }) => kinds.includes(id)),
+  };
+}
