@@ -1,1 +1,3 @@
-export default {};
+import checklistReducer from "./checklist";
+
+export default { deviceReducers: { checklist: checklistReducer } };

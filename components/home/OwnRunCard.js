@@ -1,0 +1,47 @@
+import { useNavigation } from "@react-navigation/native";
+import { useDispatch } from "react-redux";
+
+import ActiveRunCard from "./ActiveRunCard";
+import useConfirmation from "../../hooks/useConfirmation";
+import useCurrentTime from "../../hooks/useCurrentTime";
+import useRunTotals from "../../hooks/useRunTotals";
+import useTranslation from "../../hooks/useTranslation";
+import { cancelRun } from "../../state/runs/mutations";
+import { isRunStale } from "../../utils/runs";
+import Banner from "../common/Banner";
+import PillButton from "../common/PillButton";
+import CancelRunSheet from "../runs/runner/CancelRunSheet";
+
+export default function OwnRunCard({ run }) {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const { t } = useTranslation();
+  const totals = useRunTotals(run.id);
+  const isStale = isRunStale(run, useCurrentTime());
+  const cancellation = useConfirmation(() => dispatch(cancelRun({ id: run.id })));
+
+  return (
+    <ActiveRunCard
+      run={run}
+      caption={t(totals.itemCount > 0 ? "home.run.progress" : "home.ownRun.noLists", totals)}
+      action={
+        <PillButton
+          isCompact
+          icon={isStale ? "bag-check" : "list"}
+          label={t(isStale ? "home.ownRun.finish" : "home.ownRun.open")}
+          onPress={() => navigation.navigate("Run", { runId: run.id })}
+        />
+      }
+    >
+      {isStale && (
+        <Banner
+          icon="hourglass-outline"
+          message={t("home.ownRun.stale")}
+          actionLabel={t("shopping.cancel.action")}
+          onAction={cancellation.requestConfirmation}
+        />
+      )}
+      <CancelRunSheet {...cancellation.sheetProps} />
+    </ActiveRunCard>
+  );
+}

@@ -1,0 +1,84 @@
+import { Keyboard, StyleSheet } from "react-native";
+import { useSelector } from "react-redux";
+
+import useTranslation from "../../../hooks/useTranslation";
+import { selectHistoryTexts } from "../../../state/shoppingList/history";
+import { parsePastedList } from "../../../utils/pastedList";
+import { normalizeForMatching } from "../../../utils/text";
+import IconButton from "../../common/IconButton";
+import TextField from "../../common/TextField";
+import ProductSuggestions from "../../items/ProductSuggestions";
+
+const LINE_BREAK = /[\r\n\u2028\u2029]/;
+
+/** The field is multiline because a single-line input drops the line breaks of a paste. */
+export default function ItemEntryField({
+  text,
+  autoFocus,
+  showsHistory,
+  addedItems,
+  onChangeText,
+  onAdd,
+  onPreviewRequest,
+}) {
+  const { t } = useTranslation();
+  const addedKeys = new Set(addedItems.map((item) => normalizeForMatching(item.text)));
+  const historyTexts = useSelector(selectHistoryTexts).filter(
+    (historyText) => showsHistory && !addedKeys.has(normalizeForMatching(historyText)),
+  );
+
+  function submitText(submittedText) {
+    const { items } = parsePastedList(submittedText);
+    if (items.length === 0) {
+      onChangeText("");
+    } else if (items.length === 1 && !items[0].exceedsMaxLength) {
+      onAdd(items[0].text);
+    } else {
+      onChangeText(submittedText);
+      Keyboard.dismiss();
+      onPreviewRequest();
+    }
+  }
+
+  function handleChangeText(nextText) {
+    const isLineBreakAdded = nextText.split(LINE_BREAK).length > text.split(LINE_BREAK).length;
+    if (isLineBreakAdded) {
+      submitText(nextText);
+    } else {
+      onChangeText(nextText);
+    }
+  }
+
+  return (
+    <>
+      <TextField
+        multiline
+        isLabelHidden
+        autoFocus={autoFocus}
+        label={t("shopping.addItems.label")}
+        placeholder={t("shopping.addItems.placeholder")}
+        value={text}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onChangeText={handleChangeText}
+        onSubmitEditing={() => submitText(text)}
+        inputStyle={styles.input}
+        trailing={
+          <IconButton
+            icon="add-circle"
+            size={30}
+            color="accent"
+            label={t("shopping.addItems.add")}
+            disabled={!text.trim()}
+            onPress={() => submitText(text)}
+          />
+        }
+      />
+      <ProductSuggestions text={text} historyTexts={historyTexts} onSelect={onAdd} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { maxHeight: 116 },
+});

@@ -1,0 +1,31 @@
+import useTranslation from "../../../hooks/useTranslation";
+import { isRequestSeen } from "../../../utils/runs";
+import Badge from "../../common/Badge";
+
+const BADGE_PROPS = {
+  unsent: { tone: "neutral", icon: "time-outline" },
+  unseen: { tone: "amber", icon: "eye-off-outline" },
+  seen: { tone: "green", icon: "checkmark-done" },
+  inTransit: { tone: "blue", icon: "car-outline" },
+  delivered: { tone: "green", icon: "home-outline" },
+};
+
+function getProgress(request) {
+  if (request.completedAt) {
+    return request.status === "delivered" ? "delivered" : "inTransit";
+  }
+  if (request.pendingSync) {
+    return "unsent";
+  }
+  return isRequestSeen(request) ? "seen" : "unseen";
+}
+
+export default function RequestStatusBadge({ request }) {
+  const { t } = useTranslation();
+  const progress = getProgress(request);
+
+  if (request.status === "cancelled") {
+    return null;
+  }
+  return <Badge {...BADGE_PROPS[progress]} label={t(`shopping.member.progress.${progress}`)} />;
+}

@@ -1,0 +1,61 @@
+import { useNavigation } from "@react-navigation/native";
+import { useDispatch } from "react-redux";
+
+import UnresolvedItems from "./UnresolvedItems";
+import { useServices } from "../../../contexts/ServicesContext";
+import { useShowSnackbar } from "../../../contexts/SnackbarContext";
+import useConfirmation from "../../../hooks/useConfirmation";
+import { commitPriceDrafts } from "../../../hooks/usePriceDraft";
+import useRunTotals from "../../../hooks/useRunTotals";
+import useTranslation from "../../../hooks/useTranslation";
+import { finishRun } from "../../../state/runs/mutations";
+import ConfirmSheet from "../../common/ConfirmSheet";
+import PillButton from "../../common/PillButton";
+
+/** Finishes the run and opens Settle. It asks first unless every item is resolved. */
+export default function FinishRunButton({ runId, ...buttonProps }) {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const { system } = useServices();
+  const showSnackbar = useShowSnackbar();
+  const { t } = useTranslation();
+  const { itemCount, resolvedCount } = useRunTotals(runId);
+  const { requestConfirmation, sheetProps } = useConfirmation(handleFinish);
+  const unresolvedCount = itemCount - resolvedCount;
+
+  function handleFinish() {
+    system.playSuccessHaptic();
+    dispatch(finishRun({ id: runId }));
+    navigation.replace("Settle", { runId });
+  }
+
+  function handlePress() {
+    if (!commitPriceDrafts()) {
+      showSnackbar({ message: t("shopping.finish.invalidPrice") });
+    } else if (itemCount > 0 && unresolvedCount === 0) {
+      handleFinish();
+    } else {
+      requestConfirmation();
+    }
+  }
+
+  return (
+    <>
+      <PillButton {...buttonProps} onPress={handlePress} />
+      <ConfirmSheet
+        {...sheetProps}
+        emoji=":shopping-bags:"
+        title={t("shopping.finish.title")}
+        message={
+          unresolvedCount > 0
+            ? t("shopping.finish.unresolved", { count: unresolvedCount })
+            : t("shopping.finish.message")
+        }
+        confirmLabel={t("shopping.finish.confirm")}
+        cancelLabel={t("shopping.finish.cancel")}
+      >
+        {unresolvedCount > 0 && <UnresolvedItems runId={runId} />}
+      </ConfirmSheet>
+    </>
+  );
+}

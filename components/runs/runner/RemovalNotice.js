@@ -1,0 +1,35 @@
+import { useEffect } from "react";
+import { useDispatch, useSelector } from "react-redux";
+
+import { useServices } from "../../../contexts/ServicesContext";
+import useTranslation from "../../../hooks/useTranslation";
+import useUserName from "../../../hooks/useUserName";
+import { removalNoticeDismissed, selectRemovalNotices } from "../../../state/runs/removalNotices";
+import Banner from "../../common/Banner";
+
+/** Tells the runner to put back a checked item that its requester removed, one item at a time. */
+export default function RemovalNotice({ runId }) {
+  const dispatch = useDispatch();
+  const { system } = useServices();
+  const { t } = useTranslation();
+  const notice = useSelector((state) => selectRemovalNotices(state, runId)[0]);
+  const { firstName } = useUserName(notice?.requesterId);
+
+  useEffect(() => {
+    if (notice) {
+      system.playTapHaptic();
+    }
+  }, [notice, system]);
+
+  if (!notice) {
+    return null;
+  }
+  return (
+    <Banner
+      icon="arrow-undo-outline"
+      message={t("shopping.removalNotice", { name: firstName, text: notice.text })}
+      actionLabel={t("common.ok")}
+      onAction={() => dispatch(removalNoticeDismissed(notice.id))}
+    />
+  );
+}

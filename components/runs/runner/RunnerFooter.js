@@ -1,0 +1,49 @@
+import { StyleSheet, View } from "react-native";
+import { useDispatch } from "react-redux";
+
+import FinishRunButton from "./FinishRunButton";
+import RemovalNotice from "./RemovalNotice";
+import ScheduledRunActions from "./ScheduledRunActions";
+import { SPACING } from "../../../config/theme";
+import { useServices } from "../../../contexts/ServicesContext";
+import useTranslation from "../../../hooks/useTranslation";
+import { updateRun } from "../../../state/runs/mutations";
+import PillButton from "../../common/PillButton";
+
+export default function RunnerFooter({ run }) {
+  const dispatch = useDispatch();
+  const { system } = useServices();
+  const { t } = useTranslation();
+
+  function handleArrival() {
+    system.playSuccessHaptic();
+    dispatch(updateRun({ id: run.id, status: "arrived" }));
+  }
+
+  if (run.status === "scheduled") {
+    return <ScheduledRunActions runId={run.id} />;
+  }
+  return (
+    <>
+      <RemovalNotice runId={run.id} />
+      {run.status === "live" ? (
+        <View style={styles.buttons}>
+          <FinishRunButton runId={run.id} variant="secondary" label={t("common.done")} />
+          <PillButton
+            icon="location"
+            label={t("shopping.arrive")}
+            onPress={handleArrival}
+            style={styles.mainButton}
+          />
+        </View>
+      ) : (
+        <FinishRunButton runId={run.id} icon="bag-check" label={t("shopping.finish.action")} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: "row", gap: SPACING.sm },
+  mainButton: { flex: 1 },
+});

@@ -1,0 +1,33 @@
+import { useEffect, useEffectEvent } from "react";
+
+import useTranslation from "./useTranslation";
+import useUserName from "./useUserName";
+import { useServices } from "../contexts/ServicesContext";
+import { useShowSnackbar } from "../contexts/SnackbarContext";
+
+/** Announces the latest batch of checklist `entries`, which may be appended out of view. */
+export default function useAdditionAnnouncement(entries, onShow) {
+  const { system } = useServices();
+  const { t } = useTranslation();
+  const showSnackbar = useShowSnackbar();
+  const lastEntry = entries.at(-1);
+  const { firstName } = useUserName(lastEntry?.requesterId);
+
+  const announceBatch = useEffectEvent(({ batchIndex, requestId }) => {
+    const count = entries.filter(
+      (entry) => entry.batchIndex === batchIndex && entry.requestId === requestId,
+    ).length;
+    system.playSuccessHaptic();
+    showSnackbar({
+      message: t("shopping.checklist.added", { name: firstName, count }),
+      actionLabel: t("shopping.checklist.show"),
+      onAction: onShow,
+    });
+  });
+
+  useEffect(() => {
+    if (lastEntry?.isNew && lastEntry.batchIndex > 0) {
+      announceBatch(lastEntry);
+    }
+  }, [lastEntry]);
+}

@@ -1,0 +1,14 @@
+import { addItems, updateItem } from "../runs/mutations";
+
+/** Adds `draftItems` to a run. An item is created without its photo, which follows as an update. */
+export function sendList({ runId, requesterId, draftItems }) {
+  return (dispatch, _getState, { services }) => {
+    const items = draftItems.map((item) => ({ ...item, id: services.system.createId() }));
+    dispatch(
+      addItems({ runId, requesterId, items: items.map(({ photoId: _photoId, ...item }) => item) }),
+    );
+    for (const { id, photoId } of items.filter((item) => item.photoId)) {
+      dispatch(updateItem({ id, photoId }));
+    }
+  };
+}

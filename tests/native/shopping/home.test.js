@@ -1,0 +1,86 @@
+import { screen } from "@testing-library/react-native";
+
+import { DAY_MS, HOUR_MS } from "../../../utils/dates";
+import { ANA, CIRCLE_SNAPSHOT, DAN } from "../../support/people";
+import { advanceTime, renderApp } from "../../support/renderApp";
+import { buildList, renderRun } from "../../support/shopping";
+
+function renderHome(run, lists) {
+  return renderRun({ routeName: "Home", run, lists });
+}
+
+function getTimestamp(offsetMs) {
+  return new Date(Date.now() + offsetMs).toISOString();
+}
+
+test("shows the empty state and Start a circle to a new account", async () => {
+  await renderApp();
+
+  expect(screen.getByText("No runs yet — start a circle")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Start a circle" })).toBeOnTheScreen();
+});
+
+test("offers Go live when the user's circles have no runs", async () => {
+  await renderApp({ snapshot: CIRCLE_SNAPSHOT });
+
+  expect(screen.getByRole("button", { name: "Go live" })).toBeOnTheScreen();
+});
+
+test("shows a friend's live run with its circle and ETA", async () => {
+  await renderHome({ runnerId: DAN.id, status: "live" });
+
+  expect(screen.getByText("Dan is heading to Corner Market")).toBeOnTheScreen();
+  expect(screen.getByText("Maple Street · Arriving in 20 min")).toBeOnTheScreen();
+});
+
+test("opens the list editor from a friend's run", async () => {
+  const { pressButton, getRouteName } = await renderHome({ runnerId: DAN.id });
+
+  await pressButton("Add my list");
+
+  expect(getRouteName()).toBe("AddItems");
+});
+
+test("does not offer Add my list once the runner stops taking lists", async () => {
+  await renderHome({ runnerId: DAN.id, acceptsRequests: false });
+
+  expect(screen.getByText("Not taking more lists")).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Add my list" })).not.toBeOnTheScreen();
+});
+
+test("shows a scheduled run with its day", async () => {
+  await renderHome({ runnerId: DAN.id, status: "scheduled", scheduledFor: getTimestamp(DAY_MS) });
+
+  expect(screen.getByRole("button", { name: /Dan · Corner Market/ })).toHaveTextContent(/Tomorrow/);
+});
+
+test("hides a friend's run twelve hours after it started", async () => {
+  await renderHome({ runnerId: DAN.id, startedAt: getTimestamp(-13 * HOUR_MS) });
+
+  expect(screen.getByText("Nobody’s out right now")).toBeOnTheScreen();
+});
+
+test("lets the runner cancel a stale run", async () => {
+  const app = await renderHome({ startedAt: getTimestamp(-13 * HOUR_MS) });
+
+  await app.pressButton("Cancel run");
+  await app.pressButton("Yes, cancel it");
+
+  expect(app.getLastRequest().data).toEqual({ status: "cancelled" });
+});
+
+test("tells a requester that their list is on its way", async () => {
+  await renderHome({ runnerId: DAN.id, status: "done" }, [buildList(ANA, ["Eggs"])]);
+
+  expect(screen.getByText("Dan is bringing your things")).toBeOnTheScreen();
+});
+
+test("syncs every 30 seconds while it shows an active run", async () => {
+  const { requests } = await renderHome({ runnerId: DAN.id });
+  const countSyncs = () => requests.filter(({ url }) => url === "/sync").length;
+  const initialCount = countSyncs();
+
+  await advanceTime(30_000);
+
+  expect(countSyncs()).toBe(initialCount + 1);
+});

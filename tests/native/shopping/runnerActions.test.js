@@ -1,0 +1,172 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { DAY_MS } from "../../../utils/dates";
+import { DAN, ROSA } from "../../support/people";
+import { buildList, buildRun, getCheckboxNames, renderRun } from "../../support/shopping";
+
+const UNCHECKED_LIST = buildList(ROSA, ["Oat milk"]);
+const CHECKED_LIST = buildList(ROSA, [{ text: "Oat milk", checked: true }]);
+
+test("reports a manual arrival", async () => {
+  const { pressButton, getLastRequest } = await renderRun({ run: { status: "live" } });
+
+  await pressButton("I’ve arrived");
+
+  expect(getLastRequest().data).toEqual({ status: "arrived" });
+});
+
+test("stops taking lists", async () => {
+  const { user, pressButton, getLastRequest } = await renderRun();
+
+  await pressButton("Run options");
+  await user.press(screen.getByRole("switch", { name: "Taking lists" }));
+
+  expect(getLastRequest().data).toEqual({ acceptsRequests: false });
+});
+
+test("cancels the run after confirmation", async () => {
+  const { pressButton } = await renderRun();
+
+  await pressButton("Run options");
+  await pressButton("Cancel run");
+  await pressButton("Yes, cancel it");
+
+  expect(screen.getByText("You cancelled the run to Corner Market")).toBeOnTheScreen();
+});
+
+test("removes a declined list from the checklist", async () => {
+  const { pressButton } = await renderRun({ lists: [UNCHECKED_LIST, buildList(DAN, ["Bread"])] });
+
+  await pressButton("Rosa’s list");
+  await pressButton("Decline this list");
+  await pressButton("Decline list");
+
+  expect(getCheckboxNames()).toEqual(["Bread"]);
+});
+
+test("adds items on behalf of a member", async () => {
+  const { user, pressButton, getLastRequest } = await renderRun();
+
+  await pressButton("Add a phoned-in order");
+  await pressButton("Rosa García");
+  await user.type(screen.getByLabelText("Add an item"), "Limes");
+  await pressButton("Add 1 item to the run");
+
+  expect(getLastRequest().data).toMatchObject({ requesterId: ROSA.id, items: [{ text: "Limes" }] });
+});
+
+describe("Done shopping", () => {
+  test("opens Settle at once when every item is checked", async () => {
+    const { pressButton, getRouteName } = await renderRun({ lists: [CHECKED_LIST] });
+
+    await pressButton("Done shopping");
+
+    expect(getRouteName()).toBe("Settle");
+  });
+
+  test("asks first when an item is unchecked", async () => {
+    const { pressButton, getQueuedMutations } = await renderRun({ lists: [UNCHECKED_LIST] });
+
+    await pressButton("Done shopping");
+
+    expect(screen.getByText(/1 item isn’t ticked/)).toBeOnTheScreen();
+    expect(getQueuedMutations()).toEqual([]);
+  });
+
+  test("finishes with unchecked items after confirmation", async () => {
+    const { pressButton, getLastRequest } = await renderRun({ lists: [UNCHECKED_LIST] });
+
+    await pressButton("Done shopping");
+    await pressButton("Finish the run");
+
+    expect(getLastRequest().data).toEqual({ status: "done" });
+  });
+
+  test("first saves a price that is still being typed", async () => {
+    const { pressButton, getQueuedMutations } = await renderRun({ lists: [CHECKED_LIST] });
+
+    fireEvent.changeText(screen.getByLabelText("Price of Oat milk"), "3.99");
+    await pressButton("Done shopping");
+
+    expect(getQueuedMutations().map(({ type }) => type)).toEqual(["items/update", "runs/finish"]);
+  });
+
+  test("explains why an invalid price keeps the run open", async () => {
+    const { pressButton } = await renderRun({ lists: [CHECKED_LIST] });
+
+    fireEvent.changeText(screen.getByLabelText("Price of Oat milk"), "1.2345");
+    await pressButton("Done shopping");
+
+    expect(screen.getByText("Fix the price marked in red first.")).toBeOnTheScreen();
+  });
+});
+
+describe("a sold-out item", () => {
+  async function openItemOptions() {
+    const app = await renderRun({ lists: [UNCHECKED_LIST] });
+    await app.pressButton("Options for Oat milk");
+    return app;
+  }
+
+  test("is labelled as sold out", async () => {
+    const { pressButton } = await openItemOptions();
+
+    await pressButton("It’s sold out");
+
+    expect(screen.getByText("Sold out")).toBeOnTheScreen();
+  });
+
+  test("is replaced by a checked substitute", async () => {
+    const { user, pressButton } = await openItemOptions();
+
+    await user.paste(screen.getByLabelText("Found something else?"), "Soy milk");
+    await pressButton("Get this instead");
+
+    expect(screen.getByRole("checkbox", { name: "Soy milk" })).toBeChecked();
+  });
+
+  test("shows that a replacement was proposed", async () => {
+    const { user, pressButton } = await openItemOptions();
+
+    await user.paste(screen.getByLabelText("Found something else?"), "Soy milk");
+    await pressButton("Ask Rosa");
+
+    expect(screen.getByText("Sold out · asked Rosa")).toBeOnTheScreen();
+  });
+
+  test("needs the replacement's name before it is proposed", async () => {
+    const { pressButton } = await openItemOptions();
+
+    await pressButton("Ask Rosa");
+
+    expect(screen.getByRole("alert")).toHaveTextContent("Type what it is first.");
+  });
+});
+
+describe("a scheduled run", () => {
+  const scheduledFor = new Date(Date.now() + DAY_MS).toISOString();
+  const run = { status: "scheduled", scheduledFor, startedAt: null };
+
+  test("starts early after confirmation", async () => {
+    const { pressButton, getLastRequest } = await renderRun({ run });
+
+    await pressButton("Start now");
+    await pressButton("Go live");
+
+    expect(getLastRequest().data).toEqual({ status: "live" });
+  });
+
+  test("cannot start during another active run", async () => {
+    await renderRun({ snapshot: { runs: [buildRun(run), buildRun({ id: "active-run" })] } });
+
+    expect(screen.getByRole("button", { name: "Start now" })).toBeDisabled();
+  });
+
+  test("opens Go live for editing", async () => {
+    const { pressButton, getRouteName } = await renderRun({ run });
+
+    await pressButton("Edit");
+
+    expect(getRouteName()).toBe("GoLive");
+  });
+});
