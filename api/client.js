@@ -20,7 +20,9 @@ export function isRejection({ status }) {
 
 /** A store's captive Wi-Fi portal answers any URL with its own page. */
 function isCaptivePortalResponse({ status, headers }) {
-  return status < 500 && Boolean(headers["content-type"]?.startsWith("text/html"));
+  const isHtml = Boolean(headers["content-type"]?.startsWith("text/html"));
+  // A bodiless 204 has Flask's default type; the server's own proxy writes 413 and 5xx pages.
+  return isHtml && status < 500 && status !== 204 && status !== 413;
 }
 
 /**

@@ -5,6 +5,7 @@ import FEATURES from "./features";
 import preferencesReducer from "./preferences";
 import sessionReducer, { sessionEnded, sessionReplaced } from "./session";
 import { COLLECTIONS } from "../config/collections";
+import cacheSizeLimit from "./sync/cacheSizeLimit";
 import clockReducer from "./sync/clock";
 import { cacheStatusReducer, createCollectionReducer } from "./sync/confirmedEntities";
 import connectionReducer from "./sync/connection";
@@ -32,20 +33,23 @@ function mapReducers(reducers, wrapReducer) {
 }
 
 export function createRootReducer(storage) {
-  function persistSlice(reducer, key) {
+  function persistSlice(reducer, key, transforms) {
     const migrate = createMigrate(STORAGE_MIGRATIONS[key] ?? {});
     // With the default timeout, a slow read would be treated as empty storage and overwritten.
-    return persistReducer({ key, storage, migrate, version: STORAGE_VERSION, timeout: 0 }, reducer);
+    return persistReducer(
+      { key, storage, migrate, transforms, version: STORAGE_VERSION, timeout: 0 },
+      reducer,
+    );
   }
 
-  function persistAccountSlice(reducer, key) {
-    return persistSlice(scopeToAccount(reducer), key);
+  function persistAccountSlice(reducer, key, transforms) {
+    return persistSlice(scopeToAccount(reducer), key, transforms);
   }
 
   const collectionReducers = Object.fromEntries(
     COLLECTIONS.map((name) => [
       name,
-      persistAccountSlice(createCollectionReducer(name), `confirmed.${name}`),
+      persistAccountSlice(createCollectionReducer(name), `confirmed.${name}`, [cacheSizeLimit]),
     ]),
   );
 
