@@ -23,7 +23,7 @@ export function validateDraft({ text, storeTag }) {
 }
 
 /** The same text for two different stores is not a duplicate. An open match is preferred. */
-function findDuplicate(candidates, { storeTag }) {
+function findDuplicate(candidates, storeTag) {
   const matches = candidates.filter(
     (candidate) => !storeTag || !candidate.storeTag || isTaggedFor(candidate, storeTag),
   );
@@ -31,16 +31,16 @@ function findDuplicate(candidates, { storeTag }) {
 }
 
 /**
- * Determines how to put `drafts` on a list of `entries` without duplicates. A duplicate unchecks
- * the existing entry, and gives it the draft's tag if it has none.
+ * Determines how to put `drafts` on a list of `entries` without duplicates. An open duplicate takes
+ * the draft's tag if it has none. A checked duplicate is replaced rather than unchecked, because a
+ * partner may clear it before this change reaches the server.
  *
  * @param {Draft[]} drafts
- * @returns {{newDrafts: Draft[], updates: {id: string, done?: false, storeTag?: string}[]}}
+ * @returns {{newDrafts: Draft[], replacedIds: string[], tagUpdates: {id: string, storeTag: string}[]}}
  */
 export function planListAdditions(entries, drafts) {
   const candidatesByText = new Map();
-  const newDrafts = [];
-  const updatesById = {};
+  const plan = { newDrafts: [], replacedIds: [], tagUpdates: [] };
 
   function getCandidates(text) {
     const key = normalizeForMatching(text);
@@ -50,23 +50,25 @@ export function planListAdditions(entries, drafts) {
     return candidatesByText.get(key);
   }
 
+  function addDraft(draft) {
+    plan.newDrafts.push(draft);
+    getCandidates(draft.text).push(draft);
+  }
+
   entries.forEach((entry) => getCandidates(entry.text).push({ ...entry }));
   for (const { text, storeTag = null } of drafts) {
-    const draft = { text: text.trim(), storeTag };
-    const duplicate = findDuplicate(getCandidates(text), draft);
+    const duplicate = findDuplicate(getCandidates(text), storeTag);
     if (!duplicate) {
-      newDrafts.push(draft);
-      getCandidates(text).push(draft);
-      continue;
-    }
-    const changes = {
-      ...(duplicate.done && { done: false }),
-      ...(storeTag && !duplicate.storeTag && { storeTag }),
-    };
-    Object.assign(duplicate, changes);
-    if (duplicate.id && Object.keys(changes).length > 0) {
-      updatesById[duplicate.id] = { id: duplicate.id, ...updatesById[duplicate.id], ...changes };
+      addDraft({ text: text.trim(), storeTag });
+    } else if (duplicate.done) {
+      plan.replacedIds.push(duplicate.id);
+      addDraft({ text: duplicate.text, storeTag: storeTag ?? duplicate.storeTag });
+    } else if (storeTag && !duplicate.storeTag) {
+      duplicate.storeTag = storeTag;
+      if (duplicate.id) {
+        plan.tagUpdates.push({ id: duplicate.id, storeTag });
+      }
     }
   }
-  return { newDrafts, updates: Object.values(updatesById) };
+  return plan;
 }

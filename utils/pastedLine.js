@@ -3,7 +3,7 @@ const MARKDOWN_HEADING = /^#{1,6}\s+/;
 // "1." is numbering only when no digit follows it, so "1.5 lb" keeps its quantity.
 const NUMBERING = /^(\d{1,3}(\.-|\.(?!\d)|\))|[a-z]\))\s*/i;
 const BULLETS =
-  /^(([-–—−+>•‣⁃∙·◦○●▪▫■□▢◻◽⬜►▸➢➤→☐☑☒✓✔✅\uf0b7]\ufe0f?|\*(?=\s|[^*]*$)|\[[ x]?\](?!\())\s*)+/i;
+  /^(([-–—−+•‣⁃∙·◦○●▪▫■□▢◻◽⬜►▸➢➤→☐☑☒✓✔✅\uf0b7]\ufe0f?|>(?=\s)|\*(?=\s|[^*]*$)|\[[ x]?\](?!\())\s*)+/i;
 const MARKDOWN_IMAGE = /!\[[^[\]]*\]\([^()]*\)/g;
 const MARKDOWN_LINK = /\[([^[\]]+)\]\([^()\s]*\)/g;
 const ASTERISK_EMPHASIS = /(^|[\s(])\*{1,3}([^\s*][^*]*)\*{1,3}/g;

@@ -1,7 +1,8 @@
-import { buildNameKey, findChain } from "./chainCatalogue";
+import { buildNameKey, findChain, searchChains } from "./chainCatalogue";
 import { normalizeForMatching } from "./text";
 
 const MAX_CHAIN_SUGGESTIONS = 8;
+const POPULAR_CHAIN_NAMES = ["Costco", "Walmart", "Target", "Trader Joe's", "Walgreens"];
 const PRICE_OR_TIME =
   /^~?([$€£]|\.?\d[\d.,:]*\s*([$€£¢%/]|(ea|each|for|per|a|lb|cents?|dollars?|bucks|por|c\/u|cada|d[oó]lar(es)?|[ap]m)\b))/i;
 const EMAIL_ADDRESS_END = /^\S@[\w-]+\.[a-z]{2,}/i;
@@ -55,16 +56,18 @@ export function parseStoreTag(text, chainNames) {
   return { text: text.trim(), storeTag: null };
 }
 
-/** Returns the chains that start with `tagText`, then those that contain it. */
-export function suggestChainNames(tagText, chainNames) {
+/** Returns the `recentNames` and popular chains that contain `tagText`, then other chains. */
+export function suggestChainNames(tagText, recentNames) {
   const query = buildNameKey(tagText);
-  const matches = [...getChainIndex(chainNames)].filter(([key]) => key.includes(query));
-  return [
-    ...matches.filter(([key]) => key.startsWith(query)),
-    ...matches.filter(([key]) => !key.startsWith(query)),
-  ]
-    .slice(0, MAX_CHAIN_SUGGESTIONS)
-    .map(([, name]) => name);
+  const names = [...recentNames, ...POPULAR_CHAIN_NAMES].filter((name) =>
+    buildNameKey(name).includes(query),
+  );
+  const matches = [
+    ...names.filter((name) => buildNameKey(name).startsWith(query)),
+    ...names,
+    ...searchChains(tagText).map((chain) => chain.name),
+  ];
+  return [...getChainIndex(matches).values()].slice(0, MAX_CHAIN_SUGGESTIONS);
 }
 
 export function isTaggedFor({ storeTag }, chainName) {

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { useSelector } from "react-redux";
+import { useDispatch, useSelector } from "react-redux";
 
 import GoLiveOffer from "./GoLiveOffer";
 import NewPinButton from "./NewPinButton";
@@ -10,23 +10,30 @@ import { SPACING } from "../../config/theme";
 import usePinClaim from "../../hooks/usePinClaim";
 import useTranslation from "../../hooks/useTranslation";
 import { selectCirclePins } from "../../state/board/selectors";
+import { addPin } from "../../state/board/thunks";
 import { selectOwnActiveRun } from "../../state/runs/selectors";
 import Card from "../common/Card";
 import CardSegment from "../common/CardSegment";
 import EmptyView from "../common/EmptyView";
 import ScreenList from "../common/ScreenList";
 import SectionHeading from "../common/SectionHeading";
+import DraftSheet from "../shoppingList/DraftSheet";
 
+const MAX_PINS_ABOVE_BUTTON = 5;
 const SATELLITES = [":light-bulb:", ":battery:", ":envelope:"];
 
 /** A circle's pins, followed by `footer`. It is the child of a non-scrollable Screen. */
 export default function CircleBoard({ circleId, footer }) {
+  const dispatch = useDispatch();
   const { t } = useTranslation();
   const pins = useSelector((state) => selectCirclePins(state, circleId));
   const runId = useSelector((state) => selectOwnActiveRun(state)?.id);
   const claimPin = usePinClaim(runId);
   const [editedPin, setEditedPin] = useState(null);
   const [pinWithoutRun, setPinWithoutRun] = useState(null);
+  const [isCreatingPin, setIsCreatingPin] = useState(false);
+  const isLongBoard = pins.length > MAX_PINS_ABOVE_BUTTON;
+  const newPinButton = <NewPinButton onPress={() => setIsCreatingPin(true)} />;
 
   function renderPin({ item: pin, index }) {
     return (
@@ -45,7 +52,12 @@ export default function CircleBoard({ circleId, footer }) {
       <ScreenList
         data={pins}
         renderItem={renderPin}
-        ListHeaderComponent={<SectionHeading title={t("board.heading")} style={styles.heading} />}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {isLongBoard && newPinButton}
+            <SectionHeading title={t("board.heading")} />
+          </View>
+        }
         ListEmptyComponent={
           <Card>
             <EmptyView
@@ -59,11 +71,19 @@ export default function CircleBoard({ circleId, footer }) {
         }
         ListFooterComponent={
           <View style={styles.footer}>
-            <NewPinButton circleId={circleId} />
+            {!isLongBoard && newPinButton}
             {footer}
           </View>
         }
       />
+      {isCreatingPin && (
+        <DraftSheet
+          title={t("board.create")}
+          saveLabel={t("board.createConfirm")}
+          onSave={(draft) => dispatch(addPin({ circleId, storeTag: null, ...draft }))}
+          onClose={() => setIsCreatingPin(false)}
+        />
+      )}
       {editedPin && <PinEditSheet pin={editedPin} onClose={() => setEditedPin(null)} />}
       {pinWithoutRun && <GoLiveOffer pin={pinWithoutRun} onClose={() => setPinWithoutRun(null)} />}
     </>
@@ -71,6 +91,6 @@ export default function CircleBoard({ circleId, footer }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { marginBottom: SPACING.sm },
+  header: { gap: SPACING.sm, marginBottom: SPACING.sm },
   footer: { gap: SPACING.md, marginTop: SPACING.md },
 });

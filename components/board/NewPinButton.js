@@ -1,43 +1,27 @@
-import { useState } from "react";
 import { StyleSheet } from "react-native";
-import { useDispatch } from "react-redux";
 
 import { RADIUS, SPACING } from "../../config/theme";
 import { useTheme } from "../../contexts/ThemeContext";
 import useTranslation from "../../hooks/useTranslation";
-import { addPin } from "../../state/board/thunks";
 import Icon from "../common/Icon";
 import ThemedText from "../common/ThemedText";
 import Touchable from "../common/Touchable";
-import DraftSheet from "../shoppingList/DraftSheet";
 
-export default function NewPinButton({ circleId }) {
-  const dispatch = useDispatch();
+export default function NewPinButton({ onPress }) {
   const { colors } = useTheme();
   const { t } = useTranslation();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
-    <>
-      <Touchable
-        aria-label={t("board.create")}
-        onPress={() => setIsSheetOpen(true)}
-        style={[styles.button, { borderColor: colors.outline, backgroundColor: colors.surface }]}
-      >
-        <Icon name="pin" color="accent" />
-        <ThemedText color="secondaryText" style={styles.label}>
-          {t("board.create")}
-        </ThemedText>
-      </Touchable>
-      {isSheetOpen && (
-        <DraftSheet
-          title={t("board.create")}
-          saveLabel={t("board.createConfirm")}
-          onSave={(draft) => dispatch(addPin({ circleId, storeTag: null, ...draft }))}
-          onClose={() => setIsSheetOpen(false)}
-        />
-      )}
-    </>
+    <Touchable
+      aria-label={t("board.create")}
+      onPress={onPress}
+      style={[styles.button, { borderColor: colors.outline, backgroundColor: colors.surface }]}
+    >
+      <Icon name="pin" color="accent" />
+      <ThemedText color="secondaryText" style={styles.label}>
+        {t("board.create")}
+      </ThemedText>
+    </Touchable>
   );
 }
 

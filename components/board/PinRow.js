@@ -29,7 +29,8 @@ function PinRow({ pinId, onClaim, onEdit }) {
       accessory={
         isEditable && !pin.claimedById && <Icon name="create-outline" color="secondaryText" />
       }
-      onEdit={isEditable ? () => onEdit(pin) : undefined}
+      isEditable={isEditable}
+      onEdit={() => onEdit(pin)}
     >
       {pin.pendingSync && <PendingSyncIcon />}
       {pin.claimedById && <ClaimBadge runnerId={pin.claimedById} />}

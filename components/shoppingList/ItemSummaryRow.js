@@ -1,10 +1,12 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { MIN_TARGET_SIZE, SPACING } from "../../config/theme";
 import useTranslation from "../../hooks/useTranslation";
 import ThemedText from "../common/ThemedText";
 import Touchable from "../common/Touchable";
 import ItemIcon from "../items/ItemIcon";
+
+const MIN_SUMMARY_WIDTH = 140;
 
 /** The layout of a list entry or a pin. `children` follow the text, or wrap below it. */
 export default function ItemSummaryRow({
@@ -13,18 +15,23 @@ export default function ItemSummaryRow({
   caption,
   accessory,
   isChecked,
+  isEditable,
   onEdit,
   children,
 }) {
   const { t } = useTranslation();
-  const Summary = onEdit ? Touchable : View;
-  const editProps = onEdit && { "aria-label": t("list.editLabel", { text }), onPress: onEdit };
+  const { fontScale } = useWindowDimensions();
+  const Summary = isEditable ? Touchable : View;
+  const editProps = isEditable && { "aria-label": t("list.editLabel", { text }), onPress: onEdit };
 
   return (
     <View style={[styles.row, !leading && styles.rowWithoutLeading]}>
       {leading}
       <View style={styles.content}>
-        <Summary {...editProps} style={styles.summary}>
+        <Summary
+          {...editProps}
+          style={[styles.summary, { flexBasis: MIN_SUMMARY_WIDTH * fontScale }]}
+        >
           <ItemIcon text={text} />
           <View style={styles.texts}>
             <ThemedText
@@ -61,7 +68,6 @@ const styles = StyleSheet.create({
   summary: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 140,
     minHeight: MIN_TARGET_SIZE,
     flexDirection: "row",
     alignItems: "center",

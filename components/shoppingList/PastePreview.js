@@ -61,6 +61,7 @@ export default function PastePreview({ text, onConfirm, onClose }) {
       emoji=":clipboard:"
       title={t("list.paste.title")}
       message={t("list.paste.message")}
+      footer={footer}
       onClose={() => setIsVisible(false)}
       onHidden={onClose}
     >
@@ -75,7 +76,6 @@ export default function PastePreview({ text, onConfirm, onClose }) {
           <PastePreviewRow key={index} row={row} onChange={(fields) => updateRow(index, fields)} />
         ))}
       </Card>
-      {footer}
     </Sheet>
   );
 }

@@ -33,6 +33,7 @@ export default function PastePreviewRow({ row, onChange }) {
           }
           onChangeText={(text) => onChange({ text })}
           style={styles.field}
+          inputStyle={styles.input}
         />
       )}
     </View>
@@ -41,4 +42,5 @@ export default function PastePreviewRow({ row, onChange }) {
 
 const styles = StyleSheet.create({
   field: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
+  input: { minHeight: 128 },
 });

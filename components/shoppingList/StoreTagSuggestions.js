@@ -1,14 +1,14 @@
 import { useSelector } from "react-redux";
 
 import useTranslation from "../../hooks/useTranslation";
-import { selectStoreTagNames } from "../../state/shoppingList/selectors";
+import { selectRecentStoreNames } from "../../state/shoppingList/selectors";
 import { suggestChainNames } from "../../utils/storeTag";
 import SuggestionRow from "../items/SuggestionRow";
 import StoreIcon from "../stores/StoreIcon";
 
 export default function StoreTagSuggestions({ tagText, onSelect }) {
   const { t } = useTranslation();
-  const storeNames = useSelector(selectStoreTagNames);
+  const storeNames = useSelector(selectRecentStoreNames);
 
   return (
     <SuggestionRow

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
@@ -11,10 +12,14 @@ const ACTIVATION_DISTANCE = 12;
 const DELETE_DISTANCE = 110;
 const TIMING = { duration: 160 };
 
-/** Calls `onDelete` after a swipe to the left. The row must also offer a button that deletes. */
+/**
+ * Calls `onDelete` after a swipe to the left. The row must also offer a button that deletes.
+ * `children(isSwiping)` renders the row, which should ignore presses while it moves.
+ */
 export default function SwipeToDelete({ onDelete, children }) {
-  const { tones } = useTheme();
+  const { colors, tones } = useTheme();
   const { width } = useWindowDimensions();
+  const [isSwiping, setIsSwiping] = useState(false);
   const offset = useSharedValue(0);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
@@ -22,35 +27,37 @@ export default function SwipeToDelete({ onDelete, children }) {
     .withTestId("swipeToDelete")
     .activeOffsetX(-ACTIVATION_DISTANCE)
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onStart(() => scheduleOnRN(setIsSwiping, true))
     .onUpdate(({ translationX }) => offset.set(Math.min(translationX, 0)))
     .onEnd(({ translationX }, isCompleted) => {
       if (isCompleted && translationX < -DELETE_DISTANCE) {
         offset.set(withTiming(-width, TIMING, () => scheduleOnRN(onDelete)));
       } else {
-        offset.set(withTiming(0, TIMING));
+        offset.set(withTiming(0, TIMING, () => scheduleOnRN(setIsSwiping, false)));
       }
     });
 
   return (
-    <GestureDetector gesture={panGesture} touchAction="pan-y">
-      <Animated.View style={offsetStyle}>
-        {children}
+    <>
+      {isSwiping && (
         <View style={[styles.indicator, { backgroundColor: tones.red.solid }]}>
           <Icon name="trash" size={24} color="onSolid" />
         </View>
-      </Animated.View>
-    </GestureDetector>
+      )}
+      <GestureDetector gesture={panGesture} touchAction="pan-y">
+        <Animated.View style={[{ backgroundColor: colors.surface }, offsetStyle]}>
+          {children(isSwiping)}
+        </Animated.View>
+      </GestureDetector>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  // Lies outside the row's right edge, where the card clips it, and follows the row in.
   indicator: {
-    position: "absolute",
-    left: "100%",
-    width: "200%",
-    height: "100%",
+    ...StyleSheet.absoluteFill,
+    alignItems: "flex-end",
     justifyContent: "center",
-    paddingLeft: SPACING.xl,
+    paddingRight: SPACING.xl,
   },
 });

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 
 import SelectableItemRow from "./SelectableItemRow";
+import { MAX_REQUEST_ITEMS } from "../../config/limits";
 import { useShowSnackbar } from "../../contexts/SnackbarContext";
 import useCurrentTime from "../../hooks/useCurrentTime";
 import useTranslation from "../../hooks/useTranslation";
@@ -27,7 +28,7 @@ export default function TaggedEntriesSheet({ run, onClose }) {
   const [deselectedIds, setDeselectedIds] = useState([]);
   // Sending claims the entries, so the closing animation shows this copy of them.
   const [closingEntries, setClosingEntries] = useState(null);
-  const entries = closingEntries ?? currentEntries;
+  const entries = closingEntries ?? currentEntries.slice(0, MAX_REQUEST_ITEMS);
   const selectedEntries = entries.filter(({ id }) => !deselectedIds.includes(id));
   const count = selectedEntries.length;
   const titleKey = run.arrivedAt ? "list.request.titleArrived" : "list.request.title";
@@ -68,6 +69,7 @@ export default function TaggedEntriesSheet({ run, onClose }) {
       emoji=":shopping-cart:"
       title={t(titleKey, { name, store: run.chainName })}
       message={t("list.request.message", { name, count: entries.length })}
+      footer={footer}
       onClose={closeSheet}
       onHidden={onClose}
     >
@@ -92,7 +94,6 @@ export default function TaggedEntriesSheet({ run, onClose }) {
           ))}
         </Card>
       )}
-      {footer}
     </Sheet>
   );
 }

@@ -24,15 +24,26 @@ export const createListEntries = defineMutation({
   getTypedText: ({ entries }) => entries.map(formatTaggedText).join("\n"),
 });
 
-/** Payload: `{id, text?, storeTag?, done?}`. */
-export const updateListEntry = defineMutation({
-  type: "shoppingList/update",
+const ENTRY_UPDATE = {
   buildRequest: ({ id, ...fields }) => patchListEntry(id, fields),
   applyOptimistically: (overlay, { id, ...fields }) =>
     overlay.updateEntity("listEntries", id, fields),
   getResponseEntities: (entry) => ({ listEntries: [entry] }),
   getScopeIds: ({ id }) => [id],
+};
+
+/** Payload: `{id, text?, storeTag?, done?}`. */
+export const updateListEntry = defineMutation({
+  ...ENTRY_UPDATE,
+  type: "shoppingList/update",
   getTypedText: ({ text }) => text,
+});
+
+/** Payload: `{id, done}`. An entry that the partner has cleared meanwhile needs no message. */
+export const checkListEntry = defineMutation({
+  ...ENTRY_UPDATE,
+  type: "shoppingList/check",
+  silentErrorCodes: ["notFound"],
 });
 
 /** Payload: `{ids}`. */

@@ -3,7 +3,7 @@ import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
 import { groupEntriesByStore } from "../../utils/listSections";
 import { normalizeForMatching } from "../../utils/text";
 import { selectUserId } from "../session";
-import { selectChainNames } from "../stores/selectors";
+import { selectCachedStores, selectChainNames } from "../stores/selectors";
 import { selectEntities, selectEntity } from "../sync/selectors";
 
 const getTextKey = weakMapMemoize((entry) => normalizeForMatching(entry.text));
@@ -31,16 +31,21 @@ export const selectOpenTextKeys = createSelector(
   (entries) => new Set(entries.map(getTextKey)),
 );
 
-/** Selects the names that a tag can resolve to. Stores that the user's circles use come first. */
-export const selectStoreTagNames = createSelector(
-  [(state) => selectEntities(state, "runs"), selectListEntries, selectChainNames],
-  (runs, entries, chainNames) => [
+/** Selects the names of the stores in the user's runs, tags and recent choices. */
+export const selectRecentStoreNames = createSelector(
+  [(state) => selectEntities(state, "runs"), selectCachedStores, selectListEntries],
+  (runs, stores, entries) => [
     ...new Set([
-      ...runs.map((run) => run.chainName),
+      ...[...stores, ...runs].map(({ chainName }) => chainName),
       ...entries.map((entry) => entry.storeTag).filter(Boolean),
-      ...chainNames,
     ]),
   ],
+);
+
+/** Selects every name that a tag can resolve to. */
+export const selectStoreTagNames = createSelector(
+  [selectChainNames, selectRecentStoreNames],
+  (chainNames, recentNames) => [...chainNames, ...recentNames],
 );
 
 export const selectActiveHousehold = (state) =>

@@ -1,4 +1,4 @@
-import { createListEntries, updateListEntry } from "./mutations";
+import { createListEntries, deleteListEntries, updateListEntry } from "./mutations";
 import { selectListEntries, selectOpenEntries } from "./selectors";
 import { deleteHousehold, postHousehold, postHouseholdAcceptance } from "../../api/shoppingList";
 import { MAX_OPEN_LIST_ENTRIES } from "../../config/limits";
@@ -31,15 +31,20 @@ export function addToList(drafts) {
     if (validationError) {
       return { error: validationError };
     }
-    const { newDrafts, updates } = planListAdditions(selectListEntries(getState()), drafts);
-    const reopenedCount = updates.filter((update) => "done" in update).length;
-    const openCount = selectOpenEntries(getState()).length + reopenedCount + newDrafts.length;
+    const { newDrafts, replacedIds, tagUpdates } = planListAdditions(
+      selectListEntries(getState()),
+      drafts,
+    );
+    const openCount = selectOpenEntries(getState()).length + newDrafts.length;
     if (openCount > MAX_OPEN_LIST_ENTRIES) {
       return { error: { code: "tooManyListEntries", details: { limit: MAX_OPEN_LIST_ENTRIES } } };
     }
-    updates.forEach((update) => dispatch(updateListEntry(update)));
+    tagUpdates.forEach((update) => dispatch(updateListEntry(update)));
     dispatch(createEntriesFromDrafts(newDrafts));
-    return { addedCount: newDrafts.length + updates.length };
+    if (replacedIds.length > 0) {
+      dispatch(deleteListEntries({ ids: replacedIds }));
+    }
+    return { addedCount: newDrafts.length + tagUpdates.length };
   };
 }
 

@@ -1,7 +1,10 @@
 /** List entries, pins and runs for component tests. */
 import { randomUUID } from "node:crypto";
 
+import { fireEvent, screen } from "@testing-library/react-native";
+
 import { ANA, CIRCLE, ROSA } from "./people";
+import { advanceTime } from "./renderApp";
 
 const UNCLAIMED_FIELDS = { version: 1, storeTag: null, claimedRunId: null, claimedById: null };
 
@@ -27,4 +30,10 @@ export function buildLiveRun(runner, fields) {
     startedAt: new Date().toISOString(),
     ...fields,
   };
+}
+
+/** Presses a button, and waits for any sheet that it opens or closes. */
+export async function pressButton(name) {
+  fireEvent.press(screen.getByRole("button", { name }));
+  await advanceTime();
 }

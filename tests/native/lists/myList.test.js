@@ -1,8 +1,8 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
-import { buildEntry } from "../../support/lists";
+import { buildEntry, pressButton } from "../../support/lists";
 import { CIRCLE_SNAPSHOT, DAN, ROSA } from "../../support/people";
 import { advanceTime, renderApp } from "../../support/renderApp";
 
@@ -25,11 +25,6 @@ function submitText(text) {
 
 async function pasteText(text) {
   fireEvent.changeText(getInput(), text);
-  await advanceTime();
-}
-
-async function pressButton(name) {
-  fireEvent.press(getButton(name));
   await advanceTime();
 }
 
@@ -165,7 +160,8 @@ test.each([
 ])("a swipe of %i points leaves %i entries", async (translationX, expectedCount) => {
   await renderList([buildEntry("Milk")]);
 
-  fireGestureHandler(getByGestureTestId("swipeToDelete"), [{ state: State.END, translationX }]);
+  const gesture = getByGestureTestId("swipeToDelete");
+  act(() => fireGestureHandler(gesture, [{ state: State.END, translationX }]));
   await advanceTime();
 
   expect(screen.queryAllByRole("checkbox")).toHaveLength(expectedCount);

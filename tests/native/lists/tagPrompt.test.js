@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { buildEntry, buildLiveRun } from "../../support/lists";
+import { buildEntry, buildLiveRun, pressButton } from "../../support/lists";
 import { CIRCLE_SNAPSHOT, DAN } from "../../support/people";
 import { advanceTime, renderApp } from "../../support/renderApp";
 
@@ -19,15 +19,11 @@ async function renderList(listEntries = [MILK]) {
       await app.receiveEvent("run:update", run);
       await advanceTime();
     },
-    async pressButton(name) {
-      await app.user.press(screen.getByRole("button", { name }));
-      await advanceTime();
-    },
   };
 }
 
 test("asks once when a friend goes live to the store of a tagged entry", async () => {
-  const { receiveRun, pressButton } = await renderList([]);
+  const { receiveRun } = await renderList([]);
   fireEvent.changeText(screen.getByLabelText("Add to My List"), "milk @Corner Market");
   await pressButton("Add");
   const run = buildLiveRun(DAN);
@@ -54,7 +50,7 @@ test.each([
 
 test("requests only the selected entries", async () => {
   const eggs = buildEntry("eggs", { storeTag: "corner market" });
-  const { receiveRun, pressButton, user, getQueuedMutations } = await renderList([MILK, eggs]);
+  const { receiveRun, user, getQueuedMutations } = await renderList([MILK, eggs]);
   await receiveRun(buildLiveRun(DAN));
 
   await user.press(screen.getByRole("checkbox", { name: "eggs", checked: true }));
@@ -65,7 +61,7 @@ test("requests only the selected entries", async () => {
 });
 
 test("lets the user ask from My List after dismissing the prompt", async () => {
-  const { receiveRun, pressButton } = await renderList();
+  const { receiveRun } = await renderList();
   await receiveRun(buildLiveRun(DAN));
   await pressButton("Not now");
 

@@ -5,21 +5,23 @@ const APPLES = { id: "apples", text: "Apples", storeTag: null, done: false };
 test("adds nothing for a text that is already open", () => {
   expect(planListAdditions([APPLES], [{ text: "apples " }])).toEqual({
     newDrafts: [],
-    updates: [],
+    replacedIds: [],
+    tagUpdates: [],
   });
 });
 
-test("unchecks a checked entry with the same text", () => {
+test("replaces a checked entry with the same text", () => {
   expect(planListAdditions([{ ...APPLES, done: true }], [{ text: "apples " }])).toEqual({
-    newDrafts: [],
-    updates: [{ id: "apples", done: false }],
+    newDrafts: [{ text: "Apples", storeTag: null }],
+    replacedIds: ["apples"],
+    tagUpdates: [],
   });
 });
 
 test("leaves a checked entry alone when an open one has the same text", () => {
   const entries = [{ ...APPLES, id: "checked", done: true }, APPLES];
 
-  expect(planListAdditions(entries, [{ text: "Apples" }]).updates).toEqual([]);
+  expect(planListAdditions(entries, [{ text: "Apples" }]).newDrafts).toEqual([]);
 });
 
 test("adds a text that is repeated among the drafts once", () => {
@@ -29,9 +31,9 @@ test("adds a text that is repeated among the drafts once", () => {
 });
 
 test("tags an untagged entry with the same text", () => {
-  const { updates } = planListAdditions([APPLES], [{ text: "apples", storeTag: "Aldi" }]);
+  const { tagUpdates } = planListAdditions([APPLES], [{ text: "apples", storeTag: "Aldi" }]);
 
-  expect(updates).toEqual([{ id: "apples", storeTag: "Aldi" }]);
+  expect(tagUpdates).toEqual([{ id: "apples", storeTag: "Aldi" }]);
 });
 
 test("adds the same text for a different store", () => {

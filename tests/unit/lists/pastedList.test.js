@@ -54,6 +54,7 @@ test.each([
   "1 - 2 limes",
   "(2) cans of beans",
   "~150g bacon",
+  ">1 lb beef",
   "#2 pencils",
   "2*4*8 lumber",
   "[optional] salsa",

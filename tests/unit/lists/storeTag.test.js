@@ -1,6 +1,7 @@
+import { CATALOGUE_CHAIN_NAMES } from "../../../utils/chainCatalogue";
 import { isTaggedFor, parseStoreTag, suggestChainNames } from "../../../utils/storeTag";
 
-const CHAIN_NAMES = ["Corner Market", "Trader Joe's", "H-E-B", "7-Eleven", "Market Basket"];
+const CHAIN_NAMES = ["Corner Market", "Trader Joe's", "H-E-B", "7-Eleven"];
 
 test.each([
   ["milk @corner market", "milk", "Corner Market"],
@@ -40,6 +41,17 @@ test("resolves a catalogue alias to its chain", () => {
   expect(parseStoreTag("tape @home depot", ["The Home Depot"]).storeTag).toBe("The Home Depot");
 });
 
-test("suggests chains that start with the text before those that contain it", () => {
-  expect(suggestChainNames("mark", CHAIN_NAMES)).toEqual(["Market Basket", "Corner Market"]);
+test("suggests the user's stores before popular chains", () => {
+  expect(suggestChainNames("co", ["Corner Market"]).slice(0, 2)).toEqual([
+    "Corner Market",
+    "Costco",
+  ]);
+});
+
+test("suggests a chain by its alias", () => {
+  expect(suggestChainNames("home dep", [])).toContain("The Home Depot");
+});
+
+test("suggests only catalogue chains to a new user", () => {
+  expect(CATALOGUE_CHAIN_NAMES).toEqual(expect.arrayContaining(suggestChainNames("", [])));
 });

@@ -1,0 +1,55 @@
+const { randomUUID } = require("node:crypto");
+
+const createSharedCircle = require("../support/createSharedCircle");
+const { test, expect } = require("../support/fixtures");
+
+const openList = (device) => device.navigateTo("MainTabs", { screen: "MyList" }, { pop: true });
+
+async function addEntry(device, text) {
+  await openList(device);
+  await device.fillField("Add to My List", text);
+  await device.page.keyboard.press("Enter");
+}
+
+test("a tagged entry prompts once, and can be requested after a restart", async ({
+  openDevice,
+}) => {
+  const ana = await openDevice({ displayName: "Ana Torres" });
+  const dan = await openDevice({ displayName: "Dan Kim" });
+  const circle = await createSharedCircle([ana, dan]);
+  await addEntry(ana, "milk @Corner Market");
+
+  await dan.sendRequest("POST", "/runs", {
+    id: randomUUID(),
+    chainName: "Corner Market",
+    circleIds: [circle.id],
+    etaMinutes: 30,
+  });
+  await ana.pressButton("Not now");
+  await expect(ana.getByRole("button", "Not now")).toBeHidden();
+  await ana.launchApp();
+  await ana.requestSync();
+  await expect(ana.getByRole("button", "Not now")).toBeHidden();
+
+  await openList(ana);
+  await ana.pressButton("Ask Dan");
+  await ana.pressButton("Ask for 1 item");
+
+  await expect(ana.getByText("Dan has it")).toBeVisible();
+  await expect.poll(() => dan.listEntities("items")).toMatchObject([{ text: "milk" }]);
+});
+
+test("a swipe deletes an entry, and Undo restores it", async ({ openDevice }) => {
+  const ana = await openDevice({ displayName: "Ana Torres" });
+  await addEntry(ana, "Oat milk");
+  const { x, y, width } = await ana.getByRole("button", "Edit Oat milk").boundingBox();
+
+  await ana.page.mouse.move(x + width - 10, y + 20);
+  await ana.page.mouse.down();
+  await ana.page.mouse.move(x, y + 20, { steps: 10 });
+  await ana.page.mouse.up();
+  await expect(ana.getByText("Nothing on your list")).toBeVisible();
+  await ana.pressButton("Undo");
+
+  await expect(ana.getByRole("checkbox", "Oat milk")).toBeVisible();
+});
