@@ -8,6 +8,11 @@ textarea {
   scrollbar-width: none;
 }
 
+/* react-native-web ignores thumbColor while a Switch is on. */
+div:has(> input[role="switch"]) > div:nth-child(2) {
+  background-color: #fff !important;
+}
+
 .preview {
   display: flex;
   flex: 1;
