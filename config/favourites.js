@@ -8,3 +8,4 @@ export const FAVOURITE_SLOTS = {
 };
 
 export const FAVOURITE_SLOT_NAMES = Object.keys(FAVOURITE_SLOTS);
+export const FAVOURITE_SLOT_EMOJIS = Object.values(FAVOURITE_SLOTS).map(({ emoji }) => emoji);

@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 
 import useAsyncAction from "./useAsyncAction";
@@ -36,13 +37,13 @@ export default function usePayment(settlements) {
   function markPaid() {
     dispatch(createPayment(buildPayment(settlements, "other")));
     system.playSuccessHaptic();
-    // Reopening would also erase an earlier partial payment.
-    const isReversible = settlements.every(({ state }) => state === "open");
-    showSnackbar({
-      message: t("settlements.payment.recorded", { amount: formatCents(amountCents) }),
-      actionLabel: t("common.undo"),
-      onAction: isReversible ? reopenSettlements : undefined,
-    });
+    const message = t("settlements.payment.recorded", { amount: formatCents(amountCents) });
+    // A single settlement has its own Reopen, and reopening would erase an earlier partial payment.
+    if (settlements.length > 1 && settlements.every(({ state }) => state === "open")) {
+      showSnackbar({ message, actionLabel: t("common.undo"), onAction: reopenSettlements });
+    } else {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
   }
 
   function startPayment(method) {

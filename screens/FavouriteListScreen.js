@@ -10,12 +10,10 @@ import Screen from "../components/common/Screen";
 import ThemedText from "../components/common/ThemedText";
 import FavouriteIcon from "../components/favourites/FavouriteIcon";
 import FavouriteRow from "../components/favourites/FavouriteRow";
-import { FAVOURITE_SLOT_NAMES, FAVOURITE_SLOTS } from "../config/favourites";
+import { FAVOURITE_SLOT_EMOJIS, FAVOURITE_SLOT_NAMES } from "../config/favourites";
 import useTranslation from "../hooks/useTranslation";
 import { selectUserFavourites } from "../state/favourites/selectors";
 import { selectUserId } from "../state/session";
-
-const SLOT_EMOJIS = Object.values(FAVOURITE_SLOTS).map(({ emoji }) => emoji);
 
 export default function FavouriteListScreen({ navigation }) {
   const { t } = useTranslation();
@@ -46,7 +44,7 @@ export default function FavouriteListScreen({ navigation }) {
 
   return (
     <Screen section="profile" title={t("favourites.title")} isRefreshable>
-      <OrbitIllustration emoji=":sparkling-heart:" satellites={SLOT_EMOJIS} size={170} />
+      <OrbitIllustration emoji=":sparkling-heart:" satellites={FAVOURITE_SLOT_EMOJIS} size={170} />
       <ThemedText color="secondaryText" align="center">
         {t("favourites.introduction")}
       </ThemedText>

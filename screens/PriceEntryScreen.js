@@ -19,20 +19,26 @@ import useTranslation from "../hooks/useTranslation";
 import { setRunTax } from "../state/settlements/mutations";
 import {
   areRowsEqual,
-  selectFirstMissingPriceId,
   selectPriceEntryRows,
+  selectUnpricedItemIds,
 } from "../state/settlements/priceEntryRows";
 import { selectReceiptEntity } from "../state/settlements/selectors";
 import { formatCents } from "../utils/money";
 
 export default function PriceEntryScreen({ navigation, route }) {
-  const { runId } = route.params;
+  const { runId, requestId, unpricedOnly = false } = route.params;
   const dispatch = useDispatch();
   const store = useStore();
   const { t } = useTranslation();
   const run = useSelector((state) => selectReceiptEntity(state, "runs", runId));
-  const rows = useSelector((state) => selectPriceEntryRows(state, route.params), areRowsEqual);
-  const [autoFocusId] = useState(() => selectFirstMissingPriceId(store.getState(), rows));
+  // Captured once, so that a row stays in place after its price is typed.
+  const [itemIds] = useState(() =>
+    unpricedOnly ? selectUnpricedItemIds(store.getState(), runId) : null,
+  );
+  const rows = useSelector(
+    (state) => selectPriceEntryRows(state, { runId, requestId, itemIds }),
+    areRowsEqual,
+  );
   const listRef = useRef(null);
   const itemInputsRef = useRef({});
   const taxInputRef = useRef(null);
@@ -75,7 +81,7 @@ export default function PriceEntryScreen({ navigation, route }) {
       <PriceEntryItemRow
         itemId={id}
         isLast={rows[index + 1]?.kind !== "item"}
-        autoFocus={id === autoFocusId}
+        autoFocus={unpricedOnly && index === 1}
         registerInput={registerInput}
         onNext={focusNextInput}
       />

@@ -3,9 +3,11 @@ import { useSelector } from "react-redux";
 
 import EmptyView from "../components/common/EmptyView";
 import FirstSyncGate from "../components/common/FirstSyncGate";
+import IconButton from "../components/common/IconButton";
 import PillButton from "../components/common/PillButton";
 import Screen from "../components/common/Screen";
 import ScreenList from "../components/common/ScreenList";
+import DeliverAllButton from "../components/settlements/DeliverAllButton";
 import ReceiptUnavailable from "../components/settlements/ReceiptUnavailable";
 import RunAmountsCard from "../components/settlements/RunAmountsCard";
 import SettlementCard from "../components/settlements/SettlementCard";
@@ -70,12 +72,22 @@ export default function SettleScreen({ navigation, route }) {
       title={t("settlements.title")}
       subtitle={`${run.chainName} · ${formatCalendarDay(run.doneAt, language)}`}
       isScrollable={false}
+      headerAction={
+        billedRequests.length > 0 && (
+          <IconButton
+            icon="pricetags-outline"
+            color="onSolid"
+            label={t("settlements.prices.title")}
+            onPress={() => navigation.navigate("PriceEntry", { runId })}
+          />
+        )
+      }
       footer={
         missingPriceCount > 0 && (
           <PillButton
             icon="pricetags"
             label={t("settlements.prices.addMissing", { count: missingPriceCount })}
-            onPress={() => navigation.navigate("PriceEntry", { runId })}
+            onPress={() => navigation.navigate("PriceEntry", { runId, unpricedOnly: true })}
           />
         )
       }
@@ -90,6 +102,7 @@ export default function SettleScreen({ navigation, route }) {
         ListEmptyComponent={surprises.length === 0 ? emptyView : null}
         ListFooterComponent={
           <View style={styles.stack}>
+            <DeliverAllButton requests={billedRequests} />
             {surprises.map((request) => (
               <PendingSurpriseCard key={request.id} request={request} />
             ))}

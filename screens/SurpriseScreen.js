@@ -6,6 +6,7 @@ import Card from "../components/common/Card";
 import CheckMark from "../components/common/CheckMark";
 import DiscardGuard from "../components/common/DiscardGuard";
 import EmptyView from "../components/common/EmptyView";
+import OrbitIllustration from "../components/common/OrbitIllustration";
 import PillButton from "../components/common/PillButton";
 import Screen from "../components/common/Screen";
 import SectionHeading from "../components/common/SectionHeading";
@@ -13,6 +14,7 @@ import SwitchRow from "../components/common/SwitchRow";
 import TextField from "../components/common/TextField";
 import FavouriteRow from "../components/favourites/FavouriteRow";
 import StoreIcon from "../components/stores/StoreIcon";
+import { FAVOURITE_SLOT_EMOJIS } from "../config/favourites";
 import { useServices } from "../contexts/ServicesContext";
 import { useShowSnackbar } from "../contexts/SnackbarContext";
 import useTranslation from "../hooks/useTranslation";
@@ -79,6 +81,9 @@ export default function SurpriseScreen({ navigation, route }) {
         />
       }
     >
+      {favourites.length === 0 && (
+        <OrbitIllustration emoji=":wrapped-gift:" satellites={FAVOURITE_SLOT_EMOJIS} size={200} />
+      )}
       <Banner emoji=":shushing-face:" message={t("surprises.form.privacy", { name })} />
       {favourites.length > 0 && (
         <>

@@ -37,7 +37,7 @@ export default function AmountSheet({ label, valueCents, onSave, onClose, ...she
         placeholder={formatDecimalAmount(0)}
         keyboardType="decimal-pad"
         autoFocus
-        selectTextOnFocus
+        selectTextOnFocus={valueCents > 0}
         value={text}
         error={draft?.errorMessage}
         onChangeText={(newText) => setDraft({ text: newText })}

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 
+import LargeAmount from "./LargeAmount";
 import { SPACING } from "../../config/theme";
 import useTranslation from "../../hooks/useTranslation";
 import useUserName from "../../hooks/useUserName";
 import { selectUserId } from "../../state/session";
-import { formatCents } from "../../utils/money";
 import { describeCredit } from "../../utils/receiptText";
 import Card from "../common/Card";
 import Icon from "../common/Icon";
@@ -32,9 +32,7 @@ export default function BalanceSummary({ balance: { userId, creditCents, settlem
       <ThemedText variant="heading" align="center">
         {describeCredit(creditCents, firstName, t)}
       </ThemedText>
-      <ThemedText variant="display" maxFontSizeMultiplier={1.2}>
-        {formatCents(Math.abs(creditCents))}
-      </ThemedText>
+      <LargeAmount cents={Math.abs(creditCents)} />
       <ThemedText variant="label" color="secondaryText" align="center">
         {t(creditCents === 0 ? "receipts.balance.evenHint" : "receipts.balance.hint", {
           count: settlements.length,

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 
+import LargeAmount from "./LargeAmount";
 import { useServices } from "../../contexts/ServicesContext";
 import { ThemeProvider } from "../../contexts/ThemeContext";
 import useTranslation from "../../hooks/useTranslation";
@@ -10,7 +11,6 @@ import {
   selectExternalPayment,
 } from "../../state/settlements/externalPayment";
 import { createPayment } from "../../state/settlements/mutations";
-import { formatCents } from "../../utils/money";
 import Card from "../common/Card";
 import ConfirmSheet from "../common/ConfirmSheet";
 import ThemedText from "../common/ThemedText";
@@ -53,9 +53,7 @@ export default function PaymentPrompt() {
         onHidden={handleHidden}
       >
         <Card>
-          <ThemedText variant="display" align="center" maxFontSizeMultiplier={1.2} selectable>
-            {formatCents(amountCents)}
-          </ThemedText>
+          <LargeAmount cents={amountCents} />
           <ThemedText color="secondaryText" align="center">
             {t(`settlements.prompt.${payment.method}`, { name: firstName, handle })}
           </ThemedText>

@@ -4,6 +4,7 @@ import { useDispatch, useSelector } from "react-redux";
 
 import PriceField from "./PriceField";
 import { SPACING } from "../../config/theme";
+import { useTheme } from "../../contexts/ThemeContext";
 import useReceipt from "../../hooks/useReceipt";
 import useTranslation from "../../hooks/useTranslation";
 import { updateSettlement } from "../../state/settlements/mutations";
@@ -26,12 +27,16 @@ function getHintKey(settlement) {
 /** Heads one person's items, and takes a total that replaces their prices. */
 function PriceEntryRequestRow({ requestId, isFirst }) {
   const dispatch = useDispatch();
+  const { tones } = useTheme();
   const { t } = useTranslation();
   const request = useSelector((state) => selectReceiptEntity(state, "requests", requestId));
   const { settlement, counterpartyId, counterpartyName: name } = useReceipt(request);
 
   return (
-    <CardSegment isFirst style={!isFirst && styles.spaced}>
+    <CardSegment
+      isFirst
+      style={[{ backgroundColor: tones.accent.tint }, !isFirst && styles.spaced]}
+    >
       <ListRow
         leading={<UserAvatar userId={counterpartyId} />}
         title={settlement ? name : t("receipts.ownItems")}

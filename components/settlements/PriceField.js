@@ -58,8 +58,10 @@ export default function PriceField({ label, valueCents = null, onChange, onNext,
         keyboardType="decimal-pad"
         keyboardAppearance={isDark ? "dark" : "light"}
         returnKeyType={onNext ? "next" : "done"}
+        // The iOS number pad has no return key, so React Native adds a button with this label.
+        inputAccessoryViewButtonLabel={t(onNext ? "settlements.price.next" : "common.done")}
         submitBehavior={onNext ? "submit" : "blurAndSubmit"}
-        selectTextOnFocus
+        selectTextOnFocus={valueCents !== null}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         {...inputProps}
         value={text}

@@ -49,7 +49,9 @@ export default function RunnerActions({ receipt: { request, settlement } }) {
             <PillButton
               {...nextStepProps}
               label={t("settlements.prices.add")}
-              onPress={() => navigation.navigate("PriceEntry", { runId, requestId })}
+              onPress={() =>
+                navigation.navigate("PriceEntry", { runId, requestId, unpricedOnly: true })
+              }
             />
           )}
           {isPayable(settlement) && (

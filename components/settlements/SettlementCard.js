@@ -1,3 +1,4 @@
+import DoubleTapGuard from "./DoubleTapGuard";
 import RunnerActions from "./RunnerActions";
 import RunnerToolbar from "./RunnerToolbar";
 import SettlementHeader from "./SettlementHeader";
@@ -13,13 +14,17 @@ export default function SettlementCard({ request, onPressHeader }) {
   if (!receipt.settlement) {
     return null;
   }
+  const { state, payeeId } = receipt.settlement;
+
   return (
-    <Card>
-      <SettlementHeader receipt={receipt} onPress={onPressHeader} />
-      <SettlementSummary receipt={receipt} />
-      <SettlementHistory receipt={receipt} />
-      {receipt.isRunner && <RunnerActions receipt={receipt} />}
-      {receipt.isRunner && <RunnerToolbar receipt={receipt} />}
-    </Card>
+    <DoubleTapGuard layoutKey={`${request.status}:${state}:${payeeId}`}>
+      <Card>
+        <SettlementHeader receipt={receipt} onPress={onPressHeader} />
+        <SettlementSummary receipt={receipt} />
+        <SettlementHistory receipt={receipt} />
+        {receipt.isRunner && <RunnerActions receipt={receipt} />}
+        {receipt.isRunner && <RunnerToolbar receipt={receipt} />}
+      </Card>
+    </DoubleTapGuard>
   );
 }

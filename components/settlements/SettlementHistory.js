@@ -1,4 +1,3 @@
-import { useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { useDispatch } from "react-redux";
 
@@ -9,29 +8,17 @@ import { formatCalendarDay } from "../../utils/dates";
 import ThemedText from "../common/ThemedText";
 import Touchable from "../common/Touchable";
 
-// Reopen appears where the button that closed the settlement was, so a double tap would hit it.
-const DOUBLE_TAP_INTERVAL_MS = 400;
-
 /** Says who last paid, waived or reopened the settlement, and offers to reopen it. */
 export default function SettlementHistory({ receipt }) {
   const dispatch = useDispatch();
   const { t, language } = useTranslation();
   const { settlement, isRunner, counterpartyId, counterpartyName } = receipt;
   const { id, state, stateChangedById, stateChangedAt } = settlement;
-  const isGuardedRef = useRef(true);
   const actor = stateChangedById === counterpartyId ? "counterparty" : "self";
   const canReopen = state === "paid" || (state === "waived" && isRunner);
 
-  useEffect(() => {
-    isGuardedRef.current = true;
-    const timer = setTimeout(() => (isGuardedRef.current = false), DOUBLE_TAP_INTERVAL_MS);
-    return () => clearTimeout(timer);
-  }, [state]);
-
   function handleReopen() {
-    if (!isGuardedRef.current) {
-      dispatch(updateSettlement({ requestId: id, state: "open" }));
-    }
+    dispatch(updateSettlement({ requestId: id, state: "open" }));
   }
 
   if (!stateChangedById) {

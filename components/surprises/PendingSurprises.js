@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 
 import PendingSurpriseCard from "./PendingSurpriseCard";
@@ -15,6 +15,7 @@ import { DAY_MS, HOUR_MS } from "../../utils/dates";
 import Card from "../common/Card";
 import ListRow from "../common/ListRow";
 import SectionHeading from "../common/SectionHeading";
+import DoubleTapGuard from "../settlements/DoubleTapGuard";
 
 // Unwrapping is recorded per device, so without a limit a new one would announce old surprises.
 const MAX_ANNOUNCEMENT_AGE_MS = 7 * DAY_MS;
@@ -50,7 +51,7 @@ export default function PendingSurprises() {
     return null;
   }
   return (
-    <View style={styles.section}>
+    <DoubleTapGuard layoutKey={pendingSurprises.length} style={styles.section}>
       <SectionHeading title={t("surprises.heading")} />
       {receivedSurprises.map((request) => (
         <ReceivedSurpriseCard key={request.id} request={request} />
@@ -58,7 +59,7 @@ export default function PendingSurprises() {
       {pendingSurprises.map((request) => (
         <PendingSurpriseCard key={request.id} request={request} />
       ))}
-    </View>
+    </DoubleTapGuard>
   );
 }
 

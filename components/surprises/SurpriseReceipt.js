@@ -16,6 +16,7 @@ import { findProduct } from "../../utils/productSearch";
 import PillButton from "../common/PillButton";
 import Screen from "../common/Screen";
 import ThemedText from "../common/ThemedText";
+import DoubleTapGuard from "../settlements/DoubleTapGuard";
 
 /** A delivered surprise. Its recipient first sees it wrapped. */
 export default function SurpriseReceipt({ request }) {
@@ -47,7 +48,12 @@ export default function SurpriseReceipt({ request }) {
   const revealedMessage = t(isRunner ? "surprises.given" : "surprises.received.message", { name });
 
   return (
-    <Screen section="profile" title={t("surprises.name")} subtitle={dayLabel} footer={footer}>
+    <Screen
+      section="profile"
+      title={t("surprises.name")}
+      subtitle={dayLabel}
+      footer={footer && <DoubleTapGuard layoutKey={isWrapped}>{footer}</DoubleTapGuard>}
+    >
       <View style={styles.content}>
         <Pressable accessible={false} disabled={!isWrapped} onPress={handleUnwrap}>
           <SurpriseIllustration

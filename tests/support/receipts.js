@@ -10,13 +10,14 @@ export const REQUEST_ID = "request-1";
 /** Returns `{runs, requests, items, settlements}` for one list whose items are all checked. */
 export function buildReceipt({
   index = 1,
+  runId = `run-${index}`,
   runner = ANA,
   requester = ROSA,
   pricesByText = { Eggs: 1200, Bread: 800 },
   request: requestFields,
   settlement: settlementFields,
 } = {}) {
-  const [runId, requestId] = [`run-${index}`, `request-${index}`];
+  const requestId = `request-${index}`;
   const ids = { id: requestId, version: 1, runId, runnerId: runner.id, requesterId: requester.id };
   const run = {
     id: runId,

@@ -4,6 +4,7 @@ import pytest
 
 from tests.support.clients import connect_socket
 from tests.support.factories import UserFactory
+from tests.support.media import upload_media
 from tests.support.run_api import patch_request
 from tests.support.settlements import (
     build_item_prices,
@@ -88,3 +89,19 @@ def test_delivery_shows_photo_to_requester(owner_client, member_client, billed_r
     patch_request(owner_client, billed_request.id, status="delivered")
 
     assert get_settlement(member_client, billed_request)["photoId"] == photo_id
+
+
+def test_requester_downloads_photo_only_after_delivery(owner_client, member_client, billed_request):
+    photo_id = upload_media(owner_client)
+    post_settlement(owner_client, billed_request, photoId=photo_id)
+    status_before = member_client.get(f"/media/{photo_id}/photo").status_code
+
+    patch_request(owner_client, billed_request.id, status="delivered")
+
+    assert (status_before, member_client.get(f"/media/{photo_id}/photo").status_code) == (404, 200)
+
+
+def test_photo_of_another_user_returns_404(owner_client, stranger_client, billed_request):
+    photo_id = upload_media(stranger_client)
+
+    assert post_settlement(owner_client, billed_request, photoId=photo_id).status_code == 404

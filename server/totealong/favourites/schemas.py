@@ -2,6 +2,7 @@ from uuid import UUID
 
 from totealong.core.schemas import EntityReference, EntityResponse, InputSchema, ItemText
 from totealong.favourites.models import FavouriteSlot
+from totealong.stores.models import StoreCategory
 
 
 class FavouritePath(InputSchema):
@@ -16,6 +17,7 @@ class FavouriteUpdate(InputSchema):
 class FavouriteStore(EntityReference):
     chain_name: str
     branch_name: str
+    category: StoreCategory
     lat: float
     lon: float
 

@@ -4,10 +4,10 @@ import { selectEntity } from "../../../state/sync/selectors";
 import { buildReceipt, buildReceiptSnapshot, REQUEST_ID, RUN_ID } from "../../support/receipts";
 import { renderApp } from "../../support/renderApp";
 
-async function renderPriceEntry() {
+async function renderPriceEntry(params) {
   const app = await renderApp({
     snapshot: buildReceiptSnapshot(buildReceipt({ pricesByText: { Eggs: null, Bread: 800 } })),
-    route: ["PriceEntry", { runId: RUN_ID }],
+    route: ["PriceEntry", { runId: RUN_ID, ...params }],
     isOnline: false,
   });
 
@@ -54,6 +54,14 @@ test("Done stays on the form while a price is invalid", async () => {
   await user.press(screen.getByRole("button", { name: "Done" }));
 
   expect(getRouteName()).toBe("PriceEntry");
+});
+
+test("the missing-prices form lists only the items that had no price when it opened", async () => {
+  const { typeText } = await renderPriceEntry({ unpricedOnly: true });
+
+  await typeText("Price of Eggs", "2");
+
+  expect(screen.getByLabelText(/^Price of/)).toHaveDisplayValue("$2.00");
 });
 
 test("one total replaces a person's prices", async () => {

@@ -6,7 +6,7 @@ from totealong.core.errors import ForbiddenError, NotFoundError
 from totealong.core.events import BatchEvent, emit_after_commit
 from totealong.media.service import reserve_photos
 from totealong.runs import signals
-from totealong.runs.access import get_own_run
+from totealong.runs.access import check_unfinished, get_own_run
 from totealong.runs.items.models import Item
 from totealong.runs.items.schemas import ItemResponse
 from totealong.runs.requests.models import get_request_id
@@ -74,6 +74,8 @@ def update_settlement(user: User, update: SettlementUpdate) -> dict[str, object]
 def update_own_prices(user: User, run_id: UUID, update: ItemPricesUpdate) -> dict[str, object]:
     """The runner's own items have no settlement, but their prices change everyone's tax share."""
     run = get_own_run(user, run_id)
+    if run.status != "done":
+        check_unfinished(run)
     settlements = amounts.load_run_settlements(run)
     items = amounts.load_run_items(run)
     priced_items = _apply_item_prices(items, get_request_id(run.id, user.id), update)

@@ -1,0 +1,72 @@
+import { screen } from "@testing-library/react-native";
+
+import { ANA, CIRCLE_SNAPSHOT, ROSA } from "../../support/people";
+import { advanceTime, renderApp } from "../../support/renderApp";
+
+const STORE = {
+  id: "store-1",
+  chainName: "Bluebird Coffee",
+  branchName: "8 Main St",
+  lat: 39,
+  lon: -89,
+};
+
+function renderWithFavourite(owner, route) {
+  const favourite = { id: "favourite-1", userId: owner.id, slot: "drink", item: "Latte" };
+  const favourites = [{ ...favourite, storeId: STORE.id, store: STORE }];
+  return renderApp({ snapshot: { ...CIRCLE_SNAPSHOT, favourites }, route, isOnline: false });
+}
+
+async function pressButton(user, name) {
+  await user.press(screen.getByRole("button", { name }));
+  await advanceTime();
+}
+
+test("shows an edited favourite while offline", async () => {
+  const { user } = await renderWithFavourite(ANA, ["Favourites"]);
+  await pressButton(user, /Latte/);
+
+  await user.type(screen.getByLabelText("What’s your usual?"), ", iced");
+  await pressButton(user, "Save");
+
+  expect(screen.getByText("Latte, iced")).toBeOnTheScreen();
+});
+
+test("asks for a store before saving", async () => {
+  const { user } = await renderWithFavourite(ANA, ["FavouriteEditor", { slot: "food" }]);
+
+  await user.type(screen.getByLabelText("What’s your usual?"), "Tacos");
+  await pressButton(user, "Save");
+
+  expect(screen.getByText("Pick the place it comes from.")).toBeOnTheScreen();
+});
+
+test("Undo restores a removed favourite", async () => {
+  const { user } = await renderWithFavourite(ANA, ["Favourites"]);
+  await pressButton(user, /Latte/);
+  await pressButton(user, "Remove favourite");
+
+  await pressButton(user, "Undo");
+
+  expect(screen.getByText("Latte")).toBeOnTheScreen();
+});
+
+test("a friend's favourite becomes a surprise", async () => {
+  const route = ["FriendProfile", { userId: ROSA.id }];
+  const { user, getQueuedMutations } = await renderWithFavourite(ROSA, route);
+
+  await pressButton(user, /Latte/);
+  await pressButton(user, "Plan the surprise");
+
+  expect(getQueuedMutations()).toMatchObject([
+    { payload: { recipientId: ROSA.id, text: "Latte" } },
+  ]);
+});
+
+test("On me switches on while offline", async () => {
+  const { user } = await renderWithFavourite(ROSA, ["FriendProfile", { userId: ROSA.id }]);
+
+  await user.press(screen.getByRole("switch", { name: "On me" }));
+
+  expect(screen.getByRole("switch", { name: "On me" })).toBeChecked();
+});
