@@ -20,16 +20,18 @@ export default function useStoreSearch(query, position) {
   const cachedStores = useSelector(selectCachedStores);
   const [attemptCount, setAttemptCount] = useState(1);
   const [result, setResult] = useState(EMPTY_RESPONSE);
+  const requestKey = JSON.stringify([query, position, attemptCount]);
 
   useEffect(() => {
     let isCurrent = true;
 
     async function loadResult() {
-      const response = isStoreNameTooLong(query)
-        ? EMPTY_RESPONSE
-        : await dispatch(sendApiRequest(fetchStores({ query, position }))).catch(() => null);
+      const canSearch = query ? !isStoreNameTooLong(query) : Boolean(position);
+      const response = canSearch
+        ? await dispatch(sendApiRequest(fetchStores({ query, position }))).catch(() => null)
+        : EMPTY_RESPONSE;
       if (isCurrent) {
-        setResult({ ...(response ?? EMPTY_RESPONSE), query, attemptCount, hasFailed: !response });
+        setResult({ ...(response ?? EMPTY_RESPONSE), requestKey, hasFailed: !response });
       }
     }
 
@@ -38,9 +40,9 @@ export default function useStoreSearch(query, position) {
       isCurrent = false;
       clearTimeout(timer);
     };
-  }, [dispatch, query, position, attemptCount]);
+  }, [dispatch, query, position, requestKey]);
 
-  const isLoading = result.query !== query || result.attemptCount !== attemptCount;
+  const isLoading = result.requestKey !== requestKey;
   const choices = useMemo(() => {
     // While the next response loads, the previous one's stores that still match stay listed.
     const serverStores = isLoading ? filterByName(result.stores, query) : result.stores;

@@ -12,6 +12,8 @@ import { MAX_STORE_NAME_LENGTH } from "../config/limits";
  */
 
 const MAX_NEARBY_DISTANCE_METERS = 80_000;
+// Leaves a row of the collapsed list for the nearest store.
+const LEADING_RECENT_COUNT = 2;
 
 export function buildBranchChoice(store) {
   return { chainName: store.chainName, store };
@@ -52,6 +54,8 @@ export function rankChoices({ recentChoices, stores, chains, position }) {
     (store) => position && getDistanceMeters(position, store) <= MAX_NEARBY_DISTANCE_METERS,
   );
   return removeDuplicateChoices([
+    ...recentChoices.slice(0, LEADING_RECENT_COUNT),
+    ...nearbyStores.slice(0, 1).map(buildBranchChoice),
     ...recentChoices,
     ...nearbyStores.map(buildBranchChoice),
     ...chains.map((chain) => buildNameChoice(chain.name)),

@@ -4,7 +4,9 @@ import re
 
 from totealong.stores.schemas import MAX_STORE_NAME_LENGTH
 
-LEGAL_NAME_PATTERN = re.compile(r"^.*\bd/?b/?a\b[ .:]*(?=\w)", re.IGNORECASE)
+LEGAL_NAME_PATTERN = re.compile(
+    r"^.*\b(?:d/?b/?a\b|(?:corp|inc|llc)\.? ?/)[ .:/]*(?=\w)", re.IGNORECASE
+)
 LEGAL_SUFFIX_PATTERN = re.compile(
     r"[ ,]+(?:inc|incorporated|l\.?l\.?c|corp|corporation|ltd)\b\.?", re.IGNORECASE
 )

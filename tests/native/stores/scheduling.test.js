@@ -1,0 +1,44 @@
+import { screen } from "@testing-library/react-native";
+
+import { LIVE_RUN, renderGoLive, SCHEDULED_RUN } from "../../support/goLive";
+import { ELM_STORE } from "../../support/stores";
+
+function renderRunEditor() {
+  return renderGoLive({
+    params: { runId: SCHEDULED_RUN.id },
+    snapshot: { runs: [SCHEDULED_RUN], stores: [ELM_STORE] },
+  });
+}
+
+test("schedules a run for the picked local day and time", async () => {
+  const { pressControl, getPayloads } = await renderGoLive({ params: { storeName: "Costco" } });
+
+  await pressControl("tab", "Schedule");
+  await pressControl("button", /Leaving at/);
+  await pressControl("radio", /^3:00\sPM/);
+  await pressControl("button", "Day, Tomorrow");
+  await pressControl("radio", "Tuesday");
+  await pressControl("button", "Schedule run");
+
+  expect(getPayloads("runs/create")[0].scheduledFor).toBe(new Date(2027, 0, 12, 15).toISOString());
+});
+
+test("editing a scheduled run keeps the fields that were not changed", async () => {
+  const { pressControl, getPayloads } = await renderRunEditor();
+  const { id, chainName, storeId, circleIds, scheduledFor } = SCHEDULED_RUN;
+
+  await pressControl("radio", "30 min");
+  await pressControl("button", "Save changes");
+
+  expect(getPayloads("runs/update")).toEqual([
+    { id, chainName, storeId, circleIds, scheduledFor, etaMinutes: 30 },
+  ]);
+});
+
+test("stops editing when the run starts", async () => {
+  const { receiveEvent } = await renderRunEditor();
+
+  await receiveEvent("run:update", { ...LIVE_RUN, version: 2 });
+
+  expect(screen.getByText("This run can’t be changed")).toBeOnTheScreen();
+});

@@ -1,0 +1,102 @@
+import { screen } from "@testing-library/react-native";
+
+import { renderGoLive } from "../../support/goLive";
+
+const SEARCH_LABEL = "Search for a store";
+
+test("sorts the server's branches by true distance", async () => {
+  await renderGoLive();
+
+  const distances = screen.getAllByText(/ mi$/).map((element) => element.props.children);
+
+  expect(distances).toEqual([
+    "12 Elm St · 0.8 mi",
+    "480 Lake Ave · 2.4 mi",
+    "2100 Commerce Dr · 4.3 mi",
+  ]);
+});
+
+test("sends only a rounded position", async () => {
+  const position = { lat: 39.78654, lon: -89.65432 };
+
+  const { requests } = await renderGoLive({
+    configureServices: ({ location }) =>
+      location.setState({ permission: "foregroundOnly", position }),
+  });
+
+  const searches = requests.filter(({ url }) => url === "/stores");
+  expect(searches.at(-1).params).toEqual({ q: "", lat: 39.78, lon: -89.66 });
+});
+
+test("shows distances once the user allows location", async () => {
+  const { pressControl } = await renderGoLive({ configureServices: undefined });
+
+  await pressControl("button", "Show nearby");
+
+  expect(screen.getByText("12 Elm St · 0.8 mi")).toBeOnTheScreen();
+});
+
+test("offers Settings when location is denied", async () => {
+  await renderGoLive({
+    configureServices: ({ location }) => location.setState({ permission: "denied" }),
+  });
+
+  expect(screen.getByRole("button", { name: "Open Settings" })).toBeOnTheScreen();
+});
+
+test("finds a chain by its alias offline", async () => {
+  const { fillField } = await renderGoLive({ isOnline: false });
+
+  await fillField(SEARCH_LABEL, "home dep");
+
+  expect(screen.getByRole("radio", { name: "The Home Depot, Any location" })).toBeOnTheScreen();
+});
+
+test("clears the chosen store when a new search is typed", async () => {
+  const { pressControl, fillField } = await renderGoLive();
+  await pressControl("radio", /12 Elm St/);
+
+  await fillField(SEARCH_LABEL, "Corner");
+
+  expect(screen.getByRole("radio", { name: /12 Elm St/ })).not.toBeChecked();
+});
+
+test("names the limit when the search text is too long", async () => {
+  const { fillField } = await renderGoLive();
+
+  await fillField(SEARCH_LABEL, "a".repeat(81));
+
+  expect(screen.getByText("Keep it to 80 characters or fewer.")).toBeOnTheScreen();
+});
+
+describe("an unlisted store", () => {
+  async function openUnlistedForm() {
+    const app = await renderGoLive();
+    await app.fillField(SEARCH_LABEL, " La Esquina ");
+    await app.pressControl("button", "Add a store that isn’t listed");
+    return app;
+  }
+
+  test("can be used by name", async () => {
+    const { pressControl, getPayloads } = await openUnlistedForm();
+
+    await pressControl("button", "Use this name");
+    await pressControl("button", "Tell Maple Street");
+
+    expect(getPayloads("runs/create")).toMatchObject([{ chainName: "La Esquina", storeId: null }]);
+  });
+
+  test("becomes the run's store when placed on the map", async () => {
+    const { pressControl, getPayloads } = await openUnlistedForm();
+
+    await pressControl("button", "Place it on the map");
+    await pressControl("button", "Map. Tap where the store is.");
+    await pressControl("button", "Save this store");
+    await pressControl("button", "Tell Maple Street");
+
+    const [{ storeId }] = getPayloads("runs/create");
+    expect(getPayloads("stores/create")).toEqual([
+      { id: storeId, chainName: "La Esquina", lat: 39.78, lon: -89.64 },
+    ]);
+  });
+});
