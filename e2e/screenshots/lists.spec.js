@@ -10,6 +10,15 @@ const LONG_LINE =
 
 const openList = (device) => device.navigateTo("MainTabs", { screen: "MyList" }, { pop: true });
 
+function startRun(runner, circle) {
+  return runner.sendRequest("POST", "/runs", {
+    id: randomUUID(),
+    chainName: "Corner Market",
+    circleIds: [circle.id],
+    etaMinutes: 20,
+  });
+}
+
 test("My List", async ({ openDevice }) => {
   const ana = await openDevice({ email: "ana@example.com" });
   await openList(ana);
@@ -66,12 +75,7 @@ test("household invitation and claims with a long name", async ({ openDevice }) 
   await openList(ana);
   await ana.fillField("Add to My List", "Milk @Corner Market");
   await ana.pressButton("Add");
-  await friend.sendRequest("POST", "/runs", {
-    id: randomUUID(),
-    chainName: "Corner Market",
-    circleIds: [circle.id],
-    etaMinutes: 20,
-  });
+  await startRun(friend, circle);
   await expect(ana.getByRole("button", "Ask for 1 item")).toBeVisible();
   await captureScreen(ana, "list-tag-prompt");
   await ana.pressButton("Ask for 1 item");
@@ -103,4 +107,18 @@ test("empty board", async ({ openDevice }) => {
   await device.navigateTo("Circle", { circleId: circle.id, tab: "board" });
   await expect(device.getByText("Nothing pinned yet")).toBeVisible();
   await captureScreen(device, "board-empty");
+});
+
+test("pins that fit the runner's store", async ({ openDevice }) => {
+  const ana = await openDevice({ displayName: "Ana Torres" });
+  const rosa = await openDevice({ displayName: "Rosa García" });
+  const circle = await createSharedCircle([ana, rosa]);
+  for (const text of ["Stamps", "AA batteries", "Dish soap", "Birthday candles", "Coffee"]) {
+    await rosa.sendRequest("POST", "/board", { id: randomUUID(), circleId: circle.id, text });
+  }
+  const run = await startRun(ana, circle);
+  await ana.navigateTo("Run", { runId: run.id });
+
+  await ana.pressButton("I’ll grab it: Stamps");
+  await captureScreen(ana, "board-matching-pins");
 });
