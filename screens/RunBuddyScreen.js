@@ -1,9 +1,11 @@
-import { Platform } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 
+import BuddyAvatar from "../components/buddy/BuddyAvatar";
 import BuiltInBuddyPicker from "../components/buddy/BuiltInBuddyPicker";
 import CustomBuddyPicker from "../components/buddy/CustomBuddyPicker";
 import LockScreenPreview from "../components/buddy/LockScreenPreview";
+import Card from "../components/common/Card";
 import PendingSyncIcon from "../components/common/PendingSyncIcon";
 import Screen from "../components/common/Screen";
 import SectionHeading from "../components/common/SectionHeading";
@@ -17,11 +19,15 @@ export default function RunBuddyScreen() {
 
   return (
     <Screen section="profile" title={t("buddy.title")} subtitle={t("buddy.subtitle")}>
-      <LockScreenPreview />
-      {Platform.OS === "android" && (
-        <ThemedText variant="caption" color="secondaryText" align="center">
-          {t("buddy.androidNote")}
-        </ThemedText>
+      {Platform.OS === "android" ? (
+        <Card style={styles.portrait}>
+          <BuddyAvatar size={120} isPlaying />
+          <ThemedText variant="label" color="secondaryText" align="center">
+            {t("buddy.androidNote")}
+          </ThemedText>
+        </Card>
+      ) : (
+        <LockScreenPreview />
       )}
       <SectionHeading title={t("buddy.builtIn")} trailing={isPending && <PendingSyncIcon />} />
       <BuiltInBuddyPicker />
@@ -30,3 +36,7 @@ export default function RunBuddyScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  portrait: { alignItems: "center" },
+});

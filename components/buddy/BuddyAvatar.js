@@ -13,7 +13,9 @@ import Emoji from "../common/Emoji";
 
 function BuddyMedia({ buddy, size, isPlaying }) {
   const { VideoPlayer } = useServices();
-  const { uri } = useMediaFile(buddy.id, buddy.kind);
+  // The server makes a video's still frame, so a pending upload has none yet.
+  const fileKind = isPlaying || buddy.status === "pending" ? buddy.kind : "photo";
+  const { uri } = useMediaFile(buddy.id, fileKind);
   const isMotionReduced = useReducedMotion();
   // The system pauses a video in the background and does not resume it.
   const isForeground = useSelector(selectIsForeground);
@@ -22,7 +24,7 @@ function BuddyMedia({ buddy, size, isPlaying }) {
   if (!uri) {
     return <Emoji shortcode=":camera:" size={size * 0.5} />;
   }
-  if (buddy.kind === "photo") {
+  if (fileKind === "photo") {
     return <Image source={{ uri }} cachePolicy="memory" style={style} />;
   }
   return (

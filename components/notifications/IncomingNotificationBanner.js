@@ -1,3 +1,5 @@
+import { useNavigation } from "@react-navigation/native";
+import { useEffect } from "react";
 import { useDispatch, useSelector } from "react-redux";
 
 import NotificationAvatar from "./NotificationAvatar";
@@ -14,6 +16,15 @@ export default function IncomingNotificationBanner() {
   const { language } = useTranslation();
   const notification = useSelector(selectIncomingNotification);
   const openNotification = useOpenNotification();
+  const route = useNavigation().getCurrentRoute();
+  // The run's screen shows its own changes, and the banner would cover its totals.
+  const isRedundant = route?.name === "Run" && route.params.runId === notification?.target.runId;
+
+  useEffect(() => {
+    if (isRedundant) {
+      dispatch(incomingNotificationDismissed());
+    }
+  }, [dispatch, isRedundant]);
 
   function handleDismiss() {
     dispatch(incomingNotificationDismissed());
@@ -24,7 +35,7 @@ export default function IncomingNotificationBanner() {
     openNotification(notification);
   }
 
-  if (!notification) {
+  if (!notification || isRedundant) {
     return null;
   }
 

@@ -31,8 +31,8 @@ export default function NotificationAvatar({ notification }) {
 const styles = StyleSheet.create({
   badge: {
     position: "absolute",
-    right: -6,
-    bottom: -6,
+    right: -8,
+    bottom: -9,
     padding: 3,
     borderWidth: 1,
     borderRadius: RADIUS.pill,

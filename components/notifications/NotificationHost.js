@@ -8,7 +8,7 @@ import { ACTIVE_RUN_URL } from "../../config/liveActivity";
 import { useServices } from "../../contexts/ServicesContext";
 import useOpenNotification from "../../hooks/useOpenNotification";
 import { requestSync } from "../../state/apiRequests";
-import { selectOwnActiveRun } from "../../state/runs/selectors";
+import { selectOwnActiveRun, selectRunById } from "../../state/runs/selectors";
 
 /** Opens what a tapped notification or Live Activity is about, and shows the app-wide overlays. */
 export default function NotificationHost() {
@@ -31,7 +31,11 @@ export default function NotificationHost() {
     }
   });
 
-  const handleTap = useEffectEvent((data) => {
+  const handleTap = useEffectEvent(async (data) => {
+    // A push can announce a run that the cache lacks, which its screen would report as gone.
+    if (data.target?.runId && !selectRunById(store.getState(), data.target.runId)) {
+      await store.dispatch(requestSync());
+    }
     if (data.url) {
       handleUrl(data.url);
     } else if (data.route || data.topic) {

@@ -1,18 +1,10 @@
 import { fileSaved, selectMediaFiles, uploadConfirmed, uploadRejected } from "./files";
-import { ApiError } from "../../api/client";
+import { isRejection } from "../../api/client";
 import { putMediaFile } from "../../api/media";
 import { getMediaFileName } from "../../utils/mediaFiles";
 import { selectIsSignedIn } from "../session";
 import { syncCompleted } from "../sync/actions";
 import { createRetryLoop } from "../sync/retryLoop";
-
-const RETRYABLE_STATUSES = [0, 401, 408, 429];
-
-function isRejection(error) {
-  return (
-    error instanceof ApiError && error.status < 500 && !RETRYABLE_STATUSES.includes(error.status)
-  );
-}
 
 /** Uploads pending files one at a time, apart from the mutation queue. Returns a stop function. */
 export function startUploads({ store: { dispatch, getState }, api, services, startListening }) {
@@ -26,8 +18,12 @@ export function startUploads({ store: { dispatch, getState }, api, services, sta
       await api.sendRequest(putMediaFile(file, formPart));
       dispatch(uploadConfirmed(file));
     } catch (error) {
-      if (!isRejection(error)) {
+      if (error.code === "networkError") {
         throw error;
+      }
+      // Backoff would send a failing server the whole file every few seconds; the next sync retries.
+      if (!isRejection(error)) {
+        return false;
       }
       dispatch(uploadRejected({ file, error: { code: error.code, details: error.details } }));
     }

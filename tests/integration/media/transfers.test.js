@@ -15,7 +15,7 @@ function listFileNames(device) {
 
 async function waitForServerBuddy(device) {
   await waitUntil(() => !selectBuddyUpload(device.getState()));
-  await device.requestSync();
+  await waitUntil(() => selectQueuedMutations(device.getState()).length === 0);
   const { buddyKind, buddyUri } = await device.sendRequest({ url: "/me" });
   return { kind: buddyKind, id: buddyUri };
 }

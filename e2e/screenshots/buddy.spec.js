@@ -1,0 +1,20 @@
+const captureScreen = require("../support/captureScreen");
+const { test, expect } = require("../support/fixtures");
+
+test("run buddy", async ({ openDevice }) => {
+  const device = await openDevice({ displayName: "Ana Torres" });
+  await device.navigateTo("RunBuddy");
+  await captureScreen(device, "buddy-built-in");
+
+  await device.pressButton(/Use a video/);
+  await expect(device.getByRole("img", "Waiting to send")).toHaveCount(0);
+  await captureScreen(device, "buddy-video");
+
+  await device.setNetwork("offline");
+  await device.pressButton(/Use a photo/);
+  await captureScreen(device, "buddy-pending");
+
+  await device.setServiceState("media", { pickerResult: { durationMs: 30_000 } });
+  await device.pressButton(/Use a video/);
+  await captureScreen(device, "buddy-rejected");
+});
