@@ -54,15 +54,14 @@ export default function RunFeedScreen() {
     >
       <PermissionBanner />
       <PendingInvites />
-      {unfinishedRuns.length + incomingRequests.length > 0 ? (
-        <RunFeed unfinishedRuns={unfinishedRuns} incomingRequests={incomingRequests} />
-      ) : (
+      <RunFeed unfinishedRuns={unfinishedRuns} incomingRequests={incomingRequests} />
+      <PendingSurprises />
+      <OpenBalances />
+      {unfinishedRuns.length + incomingRequests.length === 0 && (
         <FirstSyncGate>
           <EmptyFeed hasCircles={hasCircles} />
         </FirstSyncGate>
       )}
-      <PendingSurprises />
-      <OpenBalances />
     </Screen>
   );
 }

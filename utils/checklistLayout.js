@@ -21,11 +21,12 @@ export function appendEntries(entries, items, requests) {
   const knownItemIds = new Set(entries.map((entry) => entry.itemId));
   const batchIndex = entries.length === 0 ? 0 : entries.at(-1).batchIndex + 1;
 
-  function createEntry({ id, text, position, requestId, surprise }) {
+  function createEntry({ id, text, position, requestId, surprise, pendingSync }) {
     const { requesterId, runnerId, seenItemCount } = requests.find(
       (request) => request.id === requestId,
     );
-    const isNew = !surprise && requesterId !== runnerId && position >= seenItemCount;
+    const isAddedByRunner = surprise || pendingSync || requesterId === runnerId;
+    const isNew = !isAddedByRunner && position >= seenItemCount;
     const category = getItemCategory(text);
     return { itemId: id, text, category, requestId, requesterId, isNew, batchIndex };
   }

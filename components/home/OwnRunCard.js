@@ -1,24 +1,21 @@
 import { useNavigation } from "@react-navigation/native";
-import { useDispatch } from "react-redux";
 
 import ActiveRunCard from "./ActiveRunCard";
-import useConfirmation from "../../hooks/useConfirmation";
 import useCurrentTime from "../../hooks/useCurrentTime";
+import useRunCancellation from "../../hooks/useRunCancellation";
 import useRunTotals from "../../hooks/useRunTotals";
 import useTranslation from "../../hooks/useTranslation";
-import { cancelRun } from "../../state/runs/mutations";
 import { isRunStale } from "../../utils/runs";
 import Banner from "../common/Banner";
 import PillButton from "../common/PillButton";
 import CancelRunSheet from "../runs/runner/CancelRunSheet";
 
 export default function OwnRunCard({ run }) {
-  const dispatch = useDispatch();
   const navigation = useNavigation();
   const { t } = useTranslation();
   const totals = useRunTotals(run.id);
   const isStale = isRunStale(run, useCurrentTime());
-  const cancellation = useConfirmation(() => dispatch(cancelRun({ id: run.id })));
+  const cancellation = useRunCancellation(run.id);
 
   return (
     <ActiveRunCard

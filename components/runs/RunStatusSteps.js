@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import ProgressTrack from "./ProgressTrack";
 import { SPACING } from "../../config/theme";
 import { useTheme } from "../../contexts/ThemeContext";
+import useIsCompactLayout from "../../hooks/useIsCompactLayout";
 import useTranslation from "../../hooks/useTranslation";
 import ThemedText from "../common/ThemedText";
 
@@ -11,6 +12,7 @@ const STEPS = ["live", "arrived", "shopping", "done"];
 export default function RunStatusSteps({ status }) {
   const { colors } = useTheme();
   const { t } = useTranslation();
+  const isCompact = useIsCompactLayout();
   const currentIndex = STEPS.indexOf(status);
 
   if (currentIndex === -1) {
@@ -27,7 +29,7 @@ export default function RunStatusSteps({ status }) {
       style={styles.steps}
     >
       {STEPS.map((step, index) => (
-        <View key={step} style={styles.step}>
+        <View key={step} style={isCompact ? styles.step : [styles.step, styles.equalWidth]}>
           <ProgressTrack
             fraction={index <= currentIndex ? 1 : 0}
             color={colors.accent}
@@ -50,5 +52,6 @@ export default function RunStatusSteps({ status }) {
 const styles = StyleSheet.create({
   steps: { flexDirection: "row", gap: SPACING.xs },
   step: { flexGrow: 1, flexShrink: 1, minWidth: "20%", gap: SPACING.xs },
+  equalWidth: { flexBasis: 0 },
   label: { fontSize: 12 },
 });

@@ -29,7 +29,10 @@ export default function RunSummary({ run }) {
     (state) => run.circleIds.map((circleId) => selectCircleById(state, circleId)?.name),
     shallowEqual,
   );
-  const details = [...circleNames, formatRunTiming(run, language, currentTime)];
+  const details = [
+    circleNames.filter(Boolean).join(", "),
+    formatRunTiming(run, language, currentTime),
+  ];
   const isLive = isRunActive(run) && !isRunStale(run, currentTime);
 
   return (
@@ -47,7 +50,7 @@ export default function RunSummary({ run }) {
           })}
         </ThemedText>
         <ThemedText variant="caption" color="secondaryText">
-          {details.filter(Boolean).join(" · ")}
+          {details.filter(Boolean).join(isCompact ? "\n" : " · ")}
         </ThemedText>
       </View>
       {run.pendingSync && <PendingSyncIcon />}

@@ -44,7 +44,7 @@ test("an accepted replacement is checked as the substitute", async ({ openDevice
   await runner.fillField("Found something else?", "Soy milk");
   await runner.pressButton("Ask Rosa");
   await member.pressButton("Yes, please");
-  await runner.getByText("Rosa said yes to Soy milk").click();
+  await runner.pressButton("In the cart");
 
   await expect(runner.getByRole("checkbox", "Soy milk")).toBeChecked();
 });

@@ -22,7 +22,6 @@ test("Home and the list editor of the demo account", async ({ openDevice }) => {
   await captureScreen(await openDevice({ displayName: "Ana Torres" }), "home-no-circles");
 
   const device = await openDevice({ email: "ana@example.com" });
-  await device.pressButton("Not now");
   await captureScreen(device, "home-full");
   await device.getByText("Dan is at Corner Market").click();
   await captureScreen(device, "member-no-list");
@@ -122,6 +121,7 @@ test("a scheduled run with long names, until it is cancelled", async ({ openDevi
   await runner.pressButton("Cancel run");
   await captureScreen(runner, "runner-cancel");
   await runner.pressButton("Yes, cancel it");
-  await captureScreen(runner, "runner-cancelled");
   await captureScreen(member, "editor-run-finished");
+  await runner.navigateTo("Run", { runId: run.id });
+  await captureScreen(runner, "run-unavailable");
 });

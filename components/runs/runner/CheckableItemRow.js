@@ -52,8 +52,8 @@ export default function CheckableItemRow({ item, requesterId, showsRequester, on
           aria-label={title}
           aria-checked={Boolean(item.checked)}
           accessibilityHint={[details, status?.text].filter(Boolean).join(". ")}
-          disabled={item.isRemoved}
-          onPress={handleToggle}
+          aria-disabled={item.isRemoved}
+          onPress={item.isRemoved ? undefined : handleToggle}
           style={[styles.checkbox, { flexBasis: MIN_CHECKBOX_WIDTH * fontScale }]}
         >
           <View>
@@ -71,13 +71,15 @@ export default function CheckableItemRow({ item, requesterId, showsRequester, on
           style={[styles.controls, item.isRemoved && styles.hidden]}
           aria-hidden={item.isRemoved}
         >
-          <PriceField
-            label={t("items.priceLabel", { text: title })}
-            valueCents={item.priceCents}
-            editable={!item.isRemoved}
-            onFocus={handlePriceFocus}
-            onChange={(priceCents) => dispatch(updateItem({ id: item.id, priceCents }))}
-          />
+          {!item.surprise && (
+            <PriceField
+              label={t("items.priceLabel", { text: title })}
+              valueCents={item.priceCents}
+              editable={!item.isRemoved}
+              onFocus={handlePriceFocus}
+              onChange={(priceCents) => dispatch(updateItem({ id: item.id, priceCents }))}
+            />
+          )}
           <IconButton
             icon="ellipsis-vertical"
             size={18}

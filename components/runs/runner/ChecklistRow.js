@@ -18,7 +18,10 @@ function ChecklistRow({ entry, showsRequester, isLast, isCheckable, onOptionsPre
       {isCheckable ? (
         <CheckableItemRow {...rowProps} onOptionsPress={handleOptionsPress} />
       ) : (
-        <ItemRow {...rowProps} onPress={storedItem && handleOptionsPress} />
+        <ItemRow
+          {...rowProps}
+          onPress={item.isRemoved || item.surprise ? undefined : handleOptionsPress}
+        />
       )}
     </CardSegment>
   );

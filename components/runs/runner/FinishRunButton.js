@@ -24,9 +24,12 @@ export default function FinishRunButton({ runId, ...buttonProps }) {
   const unresolvedCount = itemCount - resolvedCount;
 
   function handleFinish() {
-    system.playSuccessHaptic();
-    dispatch(finishRun({ id: runId }));
-    navigation.replace("Settle", { runId });
+    // A second tap arrives after Settle has taken the focus.
+    if (navigation.isFocused()) {
+      system.playSuccessHaptic();
+      dispatch(finishRun({ id: runId }));
+      navigation.replace("Settle", { runId });
+    }
   }
 
   function handlePress() {

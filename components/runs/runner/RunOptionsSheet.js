@@ -1,9 +1,9 @@
 import { useDispatch } from "react-redux";
 
 import CancelRunSheet from "./CancelRunSheet";
-import useConfirmation from "../../../hooks/useConfirmation";
+import useRunCancellation from "../../../hooks/useRunCancellation";
 import useTranslation from "../../../hooks/useTranslation";
-import { cancelRun, updateRun } from "../../../state/runs/mutations";
+import { updateRun } from "../../../state/runs/mutations";
 import Card from "../../common/Card";
 import ListRow from "../../common/ListRow";
 import Sheet from "../../common/Sheet";
@@ -13,7 +13,7 @@ import Tile from "../../common/Tile";
 export default function RunOptionsSheet({ run, isVisible, onClose }) {
   const dispatch = useDispatch();
   const { t } = useTranslation();
-  const cancellation = useConfirmation(() => dispatch(cancelRun({ id: run.id })));
+  const cancellation = useRunCancellation(run.id);
 
   function handleCancelPress() {
     onClose();

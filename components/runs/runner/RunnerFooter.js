@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { useDispatch } from "react-redux";
 
+import AcceptedProposalNotice from "./AcceptedProposalNotice";
 import FinishRunButton from "./FinishRunButton";
 import RemovalNotice from "./RemovalNotice";
 import ScheduledRunActions from "./ScheduledRunActions";
@@ -26,6 +27,7 @@ export default function RunnerFooter({ run }) {
   return (
     <>
       <RemovalNotice runId={run.id} />
+      <AcceptedProposalNotice runId={run.id} />
       {run.status === "live" ? (
         <View style={styles.buttons}>
           <FinishRunButton runId={run.id} variant="secondary" label={t("common.done")} />

@@ -126,6 +126,26 @@ test("tells the runner to put back a checked item that was removed", async () =>
   expect(screen.getByText("Rosa no longer needs Eggs. Please put it back.")).toBeOnTheScreen();
 });
 
+test("checks an accepted replacement from its notice", async () => {
+  const proposal = { soldOut: true, proposalText: "Soy milk", proposalStatus: "accepted" };
+  const { pressButton } = await renderRun({
+    lists: [buildList(ROSA, [{ text: "Oat milk", ...proposal }])],
+  });
+
+  await pressButton("In the cart");
+
+  expect(screen.getByRole("checkbox", { name: "Soy milk" })).toBeChecked();
+});
+
+test("shows no price field for a surprise", async () => {
+  await renderRun({
+    lists: [buildList(ROSA, [{ text: "Tulips", surprise: true }], { surprise: true })],
+  });
+
+  expect(screen.getByRole("checkbox", { name: "Tulips" })).toBeOnTheScreen();
+  expect(screen.queryByLabelText("Price of Tulips")).not.toBeOnTheScreen();
+});
+
 test("marks a list as seen once it is shown", async () => {
   const { getLastRequest } = await renderRun({
     lists: [buildList(ROSA, ["Eggs"], { seenItemCount: 0 })],

@@ -30,7 +30,7 @@ test("shows a friend's live run with its circle and ETA", async () => {
   await renderHome({ runnerId: DAN.id, status: "live" });
 
   expect(screen.getByText("Dan is heading to Corner Market")).toBeOnTheScreen();
-  expect(screen.getByText("Maple Street · Arriving in 20 min")).toBeOnTheScreen();
+  expect(screen.getByText("Maple Street · 20 min away")).toBeOnTheScreen();
 });
 
 test("opens the list editor from a friend's run", async () => {

@@ -24,14 +24,14 @@ test("stops taking lists", async () => {
   expect(getLastRequest().data).toEqual({ acceptsRequests: false });
 });
 
-test("cancels the run after confirmation", async () => {
-  const { pressButton } = await renderRun();
+test("returns to Home after cancelling the run", async () => {
+  const { pressButton, getRouteName } = await renderRun();
 
   await pressButton("Run options");
   await pressButton("Cancel run");
   await pressButton("Yes, cancel it");
 
-  expect(screen.getByText("You cancelled the run to Corner Market")).toBeOnTheScreen();
+  expect(getRouteName()).toBe("Home");
 });
 
 test("removes a declined list from the checklist", async () => {
