@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 
 import { MAX_MESSAGE_LENGTH } from "../../config/limits";
@@ -13,15 +13,18 @@ import ThemedText from "../common/ThemedText";
 import Touchable from "../common/Touchable";
 
 const COUNTER_THRESHOLD = 100;
+const SINGLE_LINE_HEIGHT = 50;
 const SEND_BUTTON_SIZE = 52;
 
 export default function MessageComposer({ threadKey, onSend }) {
   const dispatch = useDispatch();
   const { colors } = useTheme();
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const draft = useSelector((state) => selectDraft(state, threadKey));
   const remainingCount = MAX_MESSAGE_LENGTH - countCharacters(draft.trim());
   const isTooLong = remainingCount < 0;
+  const singleLineStyle = { maxHeight: SINGLE_LINE_HEIGHT * fontScale, paddingBottom: 0 };
 
   function handleSend() {
     dispatch(sendDraft(threadKey));
@@ -50,7 +53,7 @@ export default function MessageComposer({ threadKey, onSend }) {
           value={draft}
           onChangeText={(text) => dispatch(draftChanged({ threadKey, text }))}
           style={styles.field}
-          inputStyle={draft ? styles.growingInput : styles.emptyInput}
+          inputStyle={draft ? styles.growingInput : singleLineStyle}
         />
         <Touchable
           aria-label={t("chat.composer.send")}
@@ -69,7 +72,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "flex-end", gap: SPACING.sm },
   field: { flex: 1 },
   growingInput: { maxHeight: 140 },
-  emptyInput: { maxHeight: SEND_BUTTON_SIZE - 2, paddingBottom: 0 },
   sendButton: {
     width: SEND_BUTTON_SIZE,
     height: SEND_BUTTON_SIZE,

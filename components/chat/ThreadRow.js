@@ -3,6 +3,7 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 
+import UnreadCount from "./UnreadCount";
 import { SPACING } from "../../config/theme";
 import useThreadTitle from "../../hooks/useThreadTitle";
 import useTranslation from "../../hooks/useTranslation";
@@ -12,14 +13,12 @@ import { selectUserId } from "../../state/session";
 import { formatCalendarDay, formatClockTime, getDayOffset } from "../../utils/dates";
 import { parseThreadKey } from "../../utils/messages";
 import Avatar from "../common/Avatar";
-import Badge from "../common/Badge";
 import PendingSyncIcon from "../common/PendingSyncIcon";
 import ThemedText from "../common/ThemedText";
 import Tile from "../common/Tile";
 import Touchable from "../common/Touchable";
 
 const ICON_SIZE = 48;
-const MAX_DISPLAYED_COUNT = 99;
 const TILE_BY_THREAD_TYPE = {
   circle: { emoji: ":houses:", tone: "purple" },
   run: { emoji: ":shopping-cart:", tone: "green" },
@@ -45,7 +44,6 @@ function ThreadRow({ threadKey, currentTime }) {
       : formatCalendarDay(message.sentAt, language, currentTime);
   const isUnread = unreadCount > 0;
   const name = isUnread ? t("chat.inbox.unread", { title, count: unreadCount }) : title;
-  const countLabel = unreadCount > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : unreadCount;
 
   return (
     <Touchable
@@ -77,7 +75,7 @@ function ThreadRow({ threadKey, currentTime }) {
             {preview}
           </ThemedText>
           {message.pendingSync && <PendingSyncIcon />}
-          {isUnread && <Badge label={countLabel} />}
+          {isUnread && <UnreadCount count={unreadCount} />}
         </View>
       </View>
     </Touchable>

@@ -35,6 +35,7 @@ export default function ThreadView({ threadType, threadId }) {
       <ScrollView contentContainerStyle={styles.placeholder}>
         <EmptyView
           emoji=":closed-mailbox-with-lowered-flag:"
+          satellites={[":locked:", ":houses:", ":speech-balloon:"]}
           title={t("chat.unavailable.title")}
           message={t("chat.unavailable.message")}
         />

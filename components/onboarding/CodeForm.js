@@ -1,7 +1,8 @@
 import { useState } from "react";
-import { ActivityIndicator } from "react-native";
+import { ActivityIndicator, StyleSheet } from "react-native";
 
 import CodeField, { CODE_LENGTH } from "./CodeField";
+import { SPACING } from "../../config/theme";
 import { useShowSnackbar } from "../../contexts/SnackbarContext";
 import { useTheme } from "../../contexts/ThemeContext";
 import useAsyncAction from "../../hooks/useAsyncAction";
@@ -9,6 +10,7 @@ import useCurrentTime from "../../hooks/useCurrentTime";
 import useTranslation from "../../hooks/useTranslation";
 import ErrorBanner from "../common/ErrorBanner";
 import PillButton from "../common/PillButton";
+import ThemedText from "../common/ThemedText";
 
 const RESEND_DELAY_SECONDS = 30;
 const CODE_REJECTIONS = ["codeIncorrect", "codeExpired", "tooManyCodeAttempts"];
@@ -52,18 +54,23 @@ export default function CodeForm({ onSubmit, onResend }) {
         onAction={isRejected ? undefined : () => submission.runAction(code)}
       />
       <ErrorBanner message={resend.errorMessage} />
-      {submission.isRunning ? (
+      {submission.isRunning && (
         <ActivityIndicator aria-label={t("common.loading")} size="large" color={colors.accent} />
+      )}
+      {waitSeconds > 0 ? (
+        <ThemedText
+          variant="labelBold"
+          color="secondaryText"
+          align="center"
+          style={styles.countdown}
+        >
+          {t("onboarding.code.resendIn", { seconds: waitSeconds })}
+        </ThemedText>
       ) : (
         <PillButton
           isCompact
           variant="plain"
-          label={
-            waitSeconds > 0
-              ? t("onboarding.code.resendIn", { seconds: waitSeconds })
-              : t("onboarding.code.resend")
-          }
-          disabled={waitSeconds > 0}
+          label={t("onboarding.code.resend")}
           isLoading={resend.isRunning}
           onPress={resend.runAction}
         />
@@ -71,3 +78,7 @@ export default function CodeForm({ onSubmit, onResend }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: { paddingVertical: SPACING.md },
+});

@@ -18,7 +18,7 @@ export default function TourCard({ name, section, emoji, satellites }) {
         <EmptyView
           emoji={emoji}
           satellites={satellites}
-          illustrationSize={height < COMPACT_WINDOW_HEIGHT ? 140 : 290}
+          illustrationSize={height < COMPACT_WINDOW_HEIGHT ? 180 : 290}
           title={t(`onboarding.tour.${name}.title`)}
           message={t(`onboarding.tour.${name}.message`)}
         />

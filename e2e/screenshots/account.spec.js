@@ -60,3 +60,19 @@ test("deletion", async ({ openDevice }) => {
   await expect(device.getByText(/Your account is deleted/)).toBeVisible();
   await captureScreen(device, "deletion-done");
 });
+
+test("deletion page", async ({ page }) => {
+  const path = "build/screenshots/light-en-390/deletion-page";
+  await page.setViewportSize({ width: 390, height: 844 });
+  await page.goto(`${process.env.TEST_API_URL}/account-deletion`);
+  await page.getByRole("textbox").fill("nobody@example.com");
+  await page.screenshot({ path: `${path}-email.png` });
+
+  await page.getByRole("button").click();
+  await page.getByLabel("Six-digit code").fill(await readCode("emails", "nobody@example.com"));
+  await page.screenshot({ path: `${path}-code.png` });
+
+  await page.getByRole("button").click();
+  await expect(page.getByRole("heading")).toHaveText("Nothing to delete");
+  await page.screenshot({ path: `${path}-done.png` });
+});
