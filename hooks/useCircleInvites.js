@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 
 import useAsyncAction from "./useAsyncAction";
-import { ensureCircleInvites } from "../state/circles/invites";
+import { ensureCircleInvites, fetchCircleInvites } from "../state/circles/invites";
 import { selectMemberIds } from "../state/circles/selectors";
 import { selectIsSocketConnected } from "../state/sync/connection";
 
@@ -15,10 +15,13 @@ export default function useCircleInvites(circleId) {
   const memberCount = useSelector((state) => selectMemberIds(state, circleId).length);
   const [invites, setInvites] = useState(null);
 
-  const { runAction, isRunning, errorMessage } = useAsyncAction(async () =>
-    setInvites(await dispatch(ensureCircleInvites(circleId))),
+  const { runAction, isRunning, errorMessage } = useAsyncAction(async (fetchInvites) =>
+    setInvites(await dispatch(fetchInvites(circleId))),
   );
-  const reloadInvites = useEffectEvent(runAction);
+  // Only the first load creates a link, so a reload does not replace one that was just revoked.
+  const reloadInvites = useEffectEvent(() =>
+    runAction(invites ? fetchCircleInvites : ensureCircleInvites),
+  );
 
   useEffect(() => {
     if (isFocused) {
@@ -30,7 +33,7 @@ export default function useCircleInvites(circleId) {
     invites,
     errorMessage,
     isLoading: isRunning,
-    loadInvites: runAction,
+    ensureLink: () => runAction(ensureCircleInvites),
     removeInvite: (inviteId) =>
       setInvites((current) => current.filter(({ id }) => id !== inviteId)),
   };

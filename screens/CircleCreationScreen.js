@@ -58,7 +58,7 @@ export default function CircleCreationScreen({ navigation }) {
       />
       <EmptyView
         emoji=":house-with-garden:"
-        satellites={[":shopping-bags:", ":old-woman-medium:", ":woman-dark:"]}
+        satellites={[":shopping-bags:", ":old-woman-medium:", ":woman-red-hair-medium-dark:"]}
         illustrationSize={180}
         title={t("circles.create.privacyTitle")}
         message={t("circles.create.privacyMessage")}

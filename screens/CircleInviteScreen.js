@@ -18,8 +18,7 @@ export default function CircleInviteScreen({ navigation, route }) {
   const { circleId } = route.params;
   const { t } = useTranslation();
   const circle = useSelector((state) => selectCircleById(state, circleId));
-  const { invites, isLoading, errorMessage, loadInvites, removeInvite } =
-    useCircleInvites(circleId);
+  const { invites, isLoading, errorMessage, ensureLink, removeInvite } = useCircleInvites(circleId);
 
   if (!circle) {
     return <CircleUnavailable />;
@@ -30,7 +29,7 @@ export default function CircleInviteScreen({ navigation, route }) {
     return (
       <Screen {...screenProps}>
         {errorMessage ? (
-          <ErrorView message={errorMessage} onRetry={loadInvites} />
+          <ErrorView message={errorMessage} onRetry={ensureLink} />
         ) : (
           <SkeletonRows />
         )}
@@ -65,7 +64,7 @@ export default function CircleInviteScreen({ navigation, route }) {
             variant="secondary"
             label={t("invites.link.create")}
             isLoading={isLoading}
-            onPress={loadInvites}
+            onPress={ensureLink}
           />
         </EmptyView>
       )}

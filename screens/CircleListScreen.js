@@ -49,7 +49,7 @@ export default function CircleListScreen({ navigation }) {
             satellites={[
               ":old-woman-medium:",
               ":man-beard-light:",
-              ":woman-dark:",
+              ":woman-red-hair-medium-dark:",
               ":girl-medium-light:",
               ":man-curly-hair-medium-dark:",
             ]}

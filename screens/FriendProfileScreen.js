@@ -4,7 +4,7 @@ import { useSelector } from "react-redux";
 import FriendDetails from "../components/circles/FriendDetails";
 import EmptyView from "../components/common/EmptyView";
 import FirstSyncGate from "../components/common/FirstSyncGate";
-import PillButton from "../components/common/PillButton";
+import IconButton from "../components/common/IconButton";
 import Screen from "../components/common/Screen";
 import UserAvatar from "../components/common/UserAvatar";
 import FriendFavourites from "../components/favourites/FriendFavourites";
@@ -52,11 +52,11 @@ export default function FriendProfileScreen({ navigation, route }) {
           />
         )
       }
-      footer={
+      headerAction={
         isFriend && (
-          <PillButton
-            variant="secondary"
+          <IconButton
             icon="chatbubble-outline"
+            color="onSolid"
             label={t("circles.friend.message", { name })}
             onPress={openDirectThread}
           />

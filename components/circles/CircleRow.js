@@ -25,7 +25,7 @@ function CircleRow({ circle }) {
       return <PendingSyncIcon />;
     }
     if (unreadCount > 0) {
-      return <Badge icon="chatbubble" label={t("circles.list.unread", { count: unreadCount })} />;
+      return <Badge label={t("circles.list.unread", { count: unreadCount })} />;
     }
     return undefined;
   }

@@ -39,6 +39,19 @@ export default function ReportSheet({ userId, messageId, isVisible, onClose }) {
     showSnackbar({ message: t("moderation.report.sent") });
   });
 
+  const footer = (
+    <>
+      {" "}
+      <ErrorBanner message={errorMessage} />
+      <PillButton
+        label={t("moderation.report.confirm")}
+        disabled={!reason || isTooLong}
+        isLoading={isRunning}
+        onPress={runAction}
+      />
+    </>
+  );
+
   return (
     <Sheet
       isVisible={isVisible}
@@ -48,6 +61,7 @@ export default function ReportSheet({ userId, messageId, isVisible, onClose }) {
           : t("moderation.report.action", { name: firstName })
       }
       message={t("moderation.report.message", { name: firstName })}
+      footer={footer}
       onClose={onClose}
     >
       <View role="radiogroup" aria-label={t("moderation.report.reason")}>
@@ -70,13 +84,6 @@ export default function ReportSheet({ userId, messageId, isVisible, onClose }) {
         value={details}
         error={isTooLong && t("common.tooLong", { limit: MAX_MESSAGE_LENGTH })}
         onChangeText={setDetails}
-      />
-      <ErrorBanner message={errorMessage} />
-      <PillButton
-        label={t("moderation.report.confirm")}
-        disabled={!reason || isTooLong}
-        isLoading={isRunning}
-        onPress={runAction}
       />
     </Sheet>
   );

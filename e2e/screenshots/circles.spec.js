@@ -109,3 +109,48 @@ test("joining, blocking and removal, with long names", async ({ openDevice }) =>
   await expect(device.getByText("You’re no longer in this circle")).toBeVisible();
   await captureScreen(device, "friend-removed");
 });
+
+test("a pending invite on Home", async ({ openDevice }) => {
+  const phoneNumber = "+16285550199";
+  const owner = await openDevice({ displayName: "Ana Torres" });
+  const device = await openDevice({ displayName: "Ben Carter" });
+  const circle = await createSharedCircle([owner]);
+  async function findSmsCode() {
+    const { smsMessages } = await device.sendRequest("GET", "/dev/messages");
+    return smsMessages.find(({ to }) => to === phoneNumber)?.body.match(/\d{6}/)[0];
+  }
+  await device.sendRequest("POST", "/me/phone/codes", { phoneNumber });
+  await expect.poll(findSmsCode).toBeDefined();
+  await device.sendRequest("PUT", "/me/phone", { phoneNumber, code: await findSmsCode() });
+
+  await owner.sendRequest("POST", "/invites", { circleId: circle.id, phoneNumbers: [phoneNumber] });
+
+  await expect(device.getByText("Ana Torres invited you")).toBeVisible();
+  await captureScreen(device, "invite-pending");
+});
+
+test("web pages for people without the app", async ({ openDevice, page }) => {
+  const owner = await openDevice({ displayName: "Ana Torres" });
+  const circle = await createSharedCircle([owner]);
+  const { token } = await owner.sendRequest("POST", "/invites", { circleId: circle.id });
+  const pathsByName = {
+    invite: `/invite/${token}`,
+    expired: "/invite/0",
+    privacy: "/privacy",
+    terms: "/terms",
+  };
+
+  for (const [colorScheme, language, width] of [
+    ["light", "en", 390],
+    ["dark", "es", 320],
+  ]) {
+    await page.emulateMedia({ colorScheme });
+    await page.setViewportSize({ width, height: 844 });
+    for (const [name, path] of Object.entries(pathsByName)) {
+      await page.goto(`${process.env.TEST_API_URL}${path}?lang=${language}`);
+      await page.screenshot({
+        path: `build/screenshots/${colorScheme}-${language}-${width}/page-${name}.png`,
+      });
+    }
+  }
+});

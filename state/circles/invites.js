@@ -11,10 +11,15 @@ function buildInviteMessage(state, { circleId, url }) {
   return t("invites.message", { circle: selectCircleById(state, circleId).name, url });
 }
 
+export function fetchCircleInvites(circleId) {
+  return async (dispatch) =>
+    (await dispatch(sendRequestAfterQueue(getCircleInvites(circleId)))).invites;
+}
+
 /** Resolves with a circle's active invites, after creating a shared link if it has none. */
 export function ensureCircleInvites(circleId) {
   return async (dispatch) => {
-    const { invites } = await dispatch(sendRequestAfterQueue(getCircleInvites(circleId)));
+    const invites = await dispatch(fetchCircleInvites(circleId));
     if (findSharedInvite(invites)) {
       return invites;
     }
