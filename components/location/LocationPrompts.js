@@ -25,7 +25,7 @@ export default function LocationPrompts() {
 
   function handleConfirm() {
     dispatch(dismissPrompt(kind));
-    navigation.navigate(route.name, route.params);
+    navigation.navigate(route.name, route.params, { pop: true });
   }
 
   return (

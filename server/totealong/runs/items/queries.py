@@ -2,24 +2,46 @@ from collections.abc import Iterable, Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import JSON, bindparam, func, insert, literal_column, select
 
 from totealong.core.database import db
 from totealong.runs.items.models import Item
-from totealong.runs.items.schemas import ItemResponse
+from totealong.runs.items.schemas import ItemCreate, ItemResponse
+from totealong.runs.requests.models import Request
 
 # Plain rows are read about twice as fast as ORM instances.
 ITEM_RESPONSE_COLUMNS = [Item.__table__.columns[name] for name in ItemResponse.model_fields]
 
 SELECT_ITEM_ROWS = (
     select(*ITEM_RESPONSE_COLUMNS)
+    .join(Request)
     .where(Item.request_id.in_(bindparam("request_ids")))
-    .order_by(Item.request_id, Item.position)
+    .order_by(Request.created_at, Request.id, Item.position)
+)
+
+_inserted_names = [*ItemCreate.model_fields, "request_id", "position"]
+_inserted_rows = func.json_populate_recordset(
+    literal_column("NULL::items"), bindparam("rows", type_=JSON)
+).table_valued(*_inserted_names)
+
+# The rows travel as one JSON parameter, which costs less than binding every column of every row.
+INSERT_ITEMS = (
+    insert(Item)
+    .from_select(_inserted_names, select(_inserted_rows))
+    .execution_options(dml_strategy="raw")
 )
 
 
+def insert_items(request_id: UUID, items: Iterable[ItemCreate], *, first_position: int) -> None:
+    rows = [
+        dict(item.model_dump(mode="json"), request_id=str(request_id), position=position)
+        for position, item in enumerate(items, start=first_position)
+    ]
+    db.session.execute(INSERT_ITEMS, {"rows": rows})
+
+
 def load_item_rows(request_ids: Iterable[UUID]) -> Sequence[dict[str, Any]]:
-    """Return the fields of ItemResponse for each item of `request_ids`, in the order added."""
+    """Return the fields of ItemResponse for each item of `request_ids`, oldest request first."""
     result = db.session.execute(SELECT_ITEM_ROWS, {"request_ids": list(request_ids)})
     field_names = list(result.keys())
     return [dict(zip(field_names, row, strict=True)) for row in result.all()]

@@ -10,8 +10,7 @@ from totealong.notifications.contents import ListAdded
 from totealong.notifications.service import create_notifications
 from totealong.runs.access import get_run_accepting_items
 from totealong.runs.items.claims import claim_sources
-from totealong.runs.items.models import Item
-from totealong.runs.items.queries import load_item_rows
+from totealong.runs.items.queries import insert_items, load_item_rows
 from totealong.runs.items.schemas import ItemCreate
 from totealong.runs.models import Run
 from totealong.runs.requests import access, transitions
@@ -47,9 +46,6 @@ UPSERT_REQUEST = (
     )
     .returning(Request)
 )
-
-# Without `render_nulls`, rows are split into one statement per combination of null fields.
-INSERT_ITEMS = insert(Item).execution_options(render_nulls=True)
 
 
 def get_request(user: User, request_id: UUID) -> RequestDetailResponse:
@@ -114,10 +110,5 @@ def _append_items(run: Run, requester_id: UUID, items: Sequence[ItemCreate]) -> 
         "item_count": len(items),
     }
     request = db.session.scalars(UPSERT_REQUEST, parameters).one()
-    rows = [
-        dict(item, request_id=request.id, position=position)
-        for position, item in enumerate(items, start=request.added_item_count - len(items))
-    ]
-    if rows:
-        db.session.execute(INSERT_ITEMS, rows)
+    insert_items(request.id, items, first_position=request.added_item_count - len(items))
     return request
