@@ -4,7 +4,18 @@ from enum import IntEnum
 from uuid import UUID
 
 from pydantic import Field
-from sqlalchemy import Select, SelectBase, Uuid, bindparam, case, func, literal, select, union_all
+from sqlalchemy import (
+    Select,
+    SelectBase,
+    Uuid,
+    bindparam,
+    case,
+    func,
+    literal,
+    select,
+    true,
+    union_all,
+)
 
 from totealong.circles.access import circle_visibility, friend_visibility
 from totealong.circles.models import Block, Membership
@@ -55,24 +66,27 @@ _access = (
 _has_full_access = _access.c.level >= ProfileAccess.FULL.value
 _has_handle_access = _access.c.level >= ProfileAccess.PAYMENT_HANDLES.value
 
+# LIMIT forces one index lookup per user; a plain join is planned as a scan of the whole table.
+_user = select(User).where(User.id == _access.c.user_id).limit(1).lateral()
+
 SELECT_KNOWN_USERS = (
     select(
-        User.id,
-        User.version,
-        User.display_name,
-        case((_has_full_access, User.address)).label("address"),
-        case((_has_handle_access, User.venmo_handle)).label("venmo_handle"),
-        case((_has_handle_access, User.zelle_handle)).label("zelle_handle"),
+        _user.c.id,
+        _user.c.version,
+        _user.c.display_name,
+        case((_has_full_access, _user.c.address)).label("address"),
+        case((_has_handle_access, _user.c.venmo_handle)).label("venmo_handle"),
+        case((_has_handle_access, _user.c.zelle_handle)).label("zelle_handle"),
         (~_has_full_access).label("is_restricted"),
     )
-    .join(_access, _access.c.user_id == User.id)
-    .order_by(User.created_at, User.id)
+    .join_from(_access, _user, true())
+    .order_by(_user.c.created_at, _user.c.id)
 )
 
 
 def check_user_known(viewer: User, user_id: UUID) -> None:
     """Raise NotFoundError unless `viewer` may see the name of `user_id`."""
-    statement = SELECT_KNOWN_USERS.where(User.id == user_id)
+    statement = SELECT_KNOWN_USERS.where(_access.c.user_id == user_id)
     if db.session.scalar(statement, {"viewer_id": viewer.id}) is None:
         raise NotFoundError("User")
 
