@@ -48,3 +48,16 @@ test("an accepted replacement is checked as the substitute", async ({ openDevice
 
   await expect(runner.getByRole("checkbox", "Soy milk")).toBeChecked();
 });
+
+test("a 60-item list is checked from the first row to Settle", async ({ openDevice }) => {
+  const { runner, member, run } = await startRun(openDevice);
+  const texts = Array.from({ length: 60 }, (_, index) => `Item ${index + 1}`);
+  await postList(member, run, texts);
+
+  for (const text of texts) {
+    await runner.getByRole("checkbox", text).click();
+  }
+  await runner.pressButton("Done shopping");
+
+  await expect(runner.getByRole("heading", "Settle up")).toBeVisible();
+});

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { Keyboard, StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 
@@ -10,6 +11,7 @@ import TextField from "../../common/TextField";
 import ProductSuggestions from "../../items/ProductSuggestions";
 
 const LINE_BREAK = /[\r\n\u2028\u2029]/;
+const SHORT_TEXT_LENGTH = 26;
 
 /** The field is multiline because a single-line input drops the line breaks of a paste. */
 export default function ItemEntryField({
@@ -21,7 +23,8 @@ export default function ItemEntryField({
   onAdd,
   onPreviewRequest,
 }) {
-  const { t } = useTranslation();
+  const { t, translateError } = useTranslation();
+  const [rejectedText, setRejectedText] = useState(null);
   const addedKeys = new Set(addedItems.map((item) => normalizeForMatching(item.text)));
   const historyTexts = useSelector(selectHistoryTexts).filter(
     (historyText) => showsHistory && !addedKeys.has(normalizeForMatching(historyText)),
@@ -30,7 +33,7 @@ export default function ItemEntryField({
   function submitText(submittedText) {
     const { items } = parsePastedList(submittedText);
     if (items.length === 0) {
-      onChangeText("");
+      setRejectedText(text);
     } else if (items.length === 1 && !items[0].exceedsMaxLength) {
       onAdd(items[0].text);
     } else {
@@ -53,11 +56,15 @@ export default function ItemEntryField({
     <>
       <TextField
         multiline
+        numberOfLines={LINE_BREAK.test(text) || text.length > SHORT_TEXT_LENGTH ? 3 : 1}
         isLabelHidden
         autoFocus={autoFocus}
         label={t("shopping.addItems.label")}
         placeholder={t("shopping.addItems.placeholder")}
         value={text}
+        error={
+          Boolean(text) && text === rejectedText && translateError({ code: "listTextMissing" })
+        }
         returnKeyType="next"
         submitBehavior="submit"
         onChangeText={handleChangeText}

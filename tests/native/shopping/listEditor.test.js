@@ -45,6 +45,31 @@ test("sends submitted items together with the text still in the field", async ()
   expect(getSentTexts()).toEqual(["jam", "rice"]);
 });
 
+test("explains why text with no letter or digit is not added", async () => {
+  const { pasteText, pressButton } = await renderEditor();
+
+  await pasteText("---");
+  await pressButton("Add");
+
+  expect(screen.getByRole("alert")).toBeOnTheScreen();
+});
+
+test("attaches a draft's photo after creating its item", async () => {
+  const { pasteText, pressButton, getQueuedMutations } = await renderEditor();
+  await pasteText("rice\n");
+  await pressButton(/^rice/);
+  await pressButton("Choose a photo");
+  await pressButton("Save");
+
+  await pressButton("Send 1 item to Dan");
+
+  const [addition, update] = getQueuedMutations();
+  expect(update.payload).toMatchObject({
+    id: addition.payload.items[0].id,
+    changes: { photoId: expect.any(String) },
+  });
+});
+
 test("adds a suggested product", async () => {
   const { pasteText, pressButton, getSentTexts } = await renderEditor();
 
