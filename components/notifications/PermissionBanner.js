@@ -23,7 +23,7 @@ export default function PermissionBanner({ style }) {
     <Banner
       icon="notifications-off-outline"
       message={t(`notifications.permission.${status}`)}
-      actionLabel={t(isDenied ? "common.openSettings" : "notifications.permission.turnOn")}
+      actionLabel={t("notifications.permission.turnOn")}
       onAction={isDenied ? linking.openSettings : () => dispatch(requestNotificationPermission())}
       style={style}
     />

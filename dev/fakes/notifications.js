@@ -6,8 +6,6 @@ export default function createFakeNotifications() {
   const state = createObservableState({
     // "granted", "undetermined" or "denied".
     permission: "granted",
-    // What the user answers in the system prompt.
-    promptAnswer: "granted",
     pushToken: createUuid(),
     channelsById: {},
     presentedNotifications: [],
@@ -25,7 +23,7 @@ export default function createFakeNotifications() {
     getPermission: async () => getState().permission,
     async requestPermission() {
       if (getState().permission === "undetermined") {
-        setState({ permission: getState().promptAnswer });
+        setState({ permission: "granted" });
       }
       return getState().permission;
     },

@@ -40,7 +40,7 @@ test("after Not now, the Home banner can still ask", async () => {
 test("the Home banner opens Settings when notifications are denied", async () => {
   const { user, services } = await renderWithPermission("denied");
 
-  await user.press(screen.getByRole("button", { name: "Open Settings" }));
+  await user.press(screen.getByRole("button", { name: "Turn on" }));
 
   expect(services.linking.getState().openedUrls).toEqual(["app-settings:"]);
 });
