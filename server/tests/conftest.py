@@ -13,6 +13,7 @@ from totealong.app import create_app
 from totealong.core.database import db
 from totealong.core.events import socketio
 from totealong.core.rate_limits import limiter
+from totealong.core.tasks import publish_tasks
 
 
 @pytest.fixture(scope="session")
@@ -22,7 +23,7 @@ def app():
         app.testing = True
         app.test_client_class = ApiClient
         app.extensions["celery"].conf.update(task_always_eager=True, task_eager_propagates=True)
-        app.extensions["dispatch_task"] = lambda publish_task: publish_task()
+        app.extensions["dispatch_task"] = lambda call: publish_tasks([call])
         # Flask-SocketIO's test client does not support the Redis manager.
         socketio.server.manager = Manager()
         socketio.server.manager.set_server(socketio.server)

@@ -1,5 +1,6 @@
 """`gunicorn --config python:totealong.gunicorn_config`. WEB_CONCURRENCY sets the process count."""
 
+import gc
 import os
 from typing import Any
 
@@ -10,6 +11,9 @@ monkey.patch_all()
 
 from totealong.core.events import socketio  # noqa: E402
 from totealong.core.request_logging import LOGGING_CONFIG  # noqa: E402
+
+# Above what the requests in flight allocate, so their objects are freed without a collection.
+GC_ALLOCATION_THRESHOLD = 20_000
 
 wsgi_app = "totealong.wsgi:app"
 bind = f"{os.environ.get('HOST', '127.0.0.1')}:{os.environ.get('PORT', '8000')}"
@@ -22,6 +26,10 @@ logconfig_dict = LOGGING_CONFIG
 
 
 def post_worker_init(worker: Any) -> None:
+    # Without this, each full collection scans the imported modules and pauses every request.
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+
     def close_sockets_on_shutdown() -> None:
         while worker.alive:
             sleep(0.5)

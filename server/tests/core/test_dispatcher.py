@@ -6,20 +6,27 @@ from totealong.core.dispatcher import BackgroundDispatcher
 TIMEOUT_SECONDS = 30
 
 
-def test_submit_returns_while_an_earlier_callback_is_blocked():
-    dispatcher = BackgroundDispatcher()
-    release, results = Event(), Queue()
+def test_messages_submitted_during_a_blocked_send_form_the_next_batch():
+    release, batches = Event(), Queue()
 
-    dispatcher.submit_callback(lambda: results.put(release.wait(TIMEOUT_SECONDS)))
-    dispatcher.submit_callback(lambda: results.put("second"))
+    def send_batch(batch):
+        batches.put(batch)
+        release.wait(TIMEOUT_SECONDS)
+
+    dispatcher = BackgroundDispatcher(send_batch)
+    dispatcher.submit_message("first")
+    batches.get(timeout=TIMEOUT_SECONDS)
+
+    dispatcher.submit_message("second")
+    dispatcher.submit_message("third")
     release.set()
 
-    assert [results.get(timeout=TIMEOUT_SECONDS) for _ in range(2)] == [True, "second"]
+    assert batches.get(timeout=TIMEOUT_SECONDS) == ["second", "third"]
 
 
-def test_failed_callback_is_reported_as_dropped():
+def test_failed_batch_is_reported_as_dropped():
     dropped = Event()
 
-    BackgroundDispatcher(on_drop=dropped.set).submit_callback(lambda: 1 / 0)
+    BackgroundDispatcher(lambda _batch: 1 / 0, on_drop=dropped.set).submit_message("first")
 
     assert dropped.wait(TIMEOUT_SECONDS)

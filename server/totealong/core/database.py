@@ -4,16 +4,19 @@ from datetime import datetime
 from pathlib import Path
 from uuid import UUID, uuid4
 
+import psycopg
 from flask import Flask
 from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import URL, DateTime, MetaData, Text, literal_column, make_url
+from sqlalchemy import URL, DateTime, Engine, MetaData, Text, event, literal_column, make_url
 from sqlalchemy.orm import DeclarativeBase, Mapped, declared_attr, mapped_column, registry
 
 from totealong.core.clock import get_current_time
 from totealong.core.settings import Settings
 
 MIGRATIONS_DIRECTORY = Path(__file__).parents[2] / "migrations"
+# psycopg's default of 100 is below the number of distinct statements that the routes execute.
+MAX_PREPARED_STATEMENTS = 500
 
 
 class Base(DeclarativeBase):
@@ -54,6 +57,11 @@ class Entity(Base):
 db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
 
 
+@event.listens_for(Engine, "connect")
+def configure_connection(connection: psycopg.Connection, _record: object) -> None:
+    connection.prepared_max = MAX_PREPARED_STATEMENTS
+
+
 def build_engine_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
@@ -63,6 +71,8 @@ def init_database(app: Flask, settings: Settings) -> None:
     app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
         "pool_size": 10,
         "max_overflow": 0,
+        # The most recently used connection has the most statements prepared.
+        "pool_use_lifo": True,
         "hide_parameters": True,
         "connect_args": {"connect_timeout": 5, "options": "-c timezone=UTC -c jit=off"},
     }

@@ -2,30 +2,48 @@
 
 import logging
 import time
+from collections import deque
 from collections.abc import Callable
 from concurrent.futures import ThreadPoolExecutor
+from typing import Generic, TypeVar
 
 MAX_WAIT_SECONDS = 10
+
+Message = TypeVar("Message")
 
 logger = logging.getLogger(__name__)
 
 
-class BackgroundDispatcher:
-    """Runs callbacks in order on one thread. One that fails or waits too long is dropped."""
+class BackgroundDispatcher(Generic[Message]):
+    """Sends messages in order on one thread. Those that fail or wait too long are dropped.
 
-    def __init__(self, on_drop: Callable[[], object] = lambda: None) -> None:
+    All waiting messages go in one batch: with a round trip for each, the thread would fall behind
+    a busy process.
+    """
+
+    def __init__(
+        self,
+        send_batch: Callable[[list[Message]], object],
+        on_drop: Callable[[], object] = lambda: None,
+    ) -> None:
         self._executor = ThreadPoolExecutor(max_workers=1)
+        self._queue: deque[tuple[Message, float]] = deque()
+        self._send_batch = send_batch
         self._on_drop = on_drop
 
-    def submit_callback(self, callback: Callable[[], object]) -> None:
-        self._executor.submit(self._run_callback, callback, time.monotonic() + MAX_WAIT_SECONDS)
+    def submit_message(self, message: Message) -> None:
+        self._queue.append((message, time.monotonic() + MAX_WAIT_SECONDS))
+        self._executor.submit(self._drain_queue)
 
-    def _run_callback(self, callback: Callable[[], object], deadline: float) -> None:
-        if time.monotonic() > deadline:
+    def _drain_queue(self) -> None:
+        entries = [self._queue.popleft() for _ in range(len(self._queue))]
+        batch = [message for message, deadline in entries if time.monotonic() <= deadline]
+        if len(batch) < len(entries):
             self._on_drop()
+        if not batch:
             return
         try:
-            callback()
+            self._send_batch(batch)
         except Exception as error:
             logger.warning("background dispatch failed with %s", type(error).__name__)
             self._on_drop()

@@ -1,12 +1,12 @@
 """Carries Socket.IO events between processes over Redis."""
 
-import json
 import logging
 import time
 from collections.abc import Iterator
 from threading import Event
 from typing import Any
 
+from pydantic_core import from_json, to_json
 from redis import Redis, RedisError
 from socketio import PubSubManager
 
@@ -29,13 +29,13 @@ class RedisEventBus(PubSubManager):  # type: ignore[misc]
         super().__init__(channel=channel)
         self._redis = Redis.from_url(redis_url, health_check_interval=10)
         self._message_loss = Event()
-        self._dispatcher = BackgroundDispatcher(on_drop=self._message_loss.set)
+        self._dispatcher = BackgroundDispatcher(self._publish_batch, on_drop=self._message_loss.set)
 
     def _publish(self, data: dict[str, Any]) -> None:
-        self._dispatcher.submit_callback(lambda: self._publish_message(data))
+        self._dispatcher.submit_message(data)
 
-    def _publish_message(self, data: dict[str, Any]) -> None:
-        self._redis.publish(self.channel, json.dumps(data))
+    def _publish_batch(self, batch: list[dict[str, Any]]) -> None:
+        self._redis.publish(self.channel, to_json(batch))
         self._announce_message_loss()
 
     def _announce_message_loss(self) -> None:
@@ -43,7 +43,7 @@ class RedisEventBus(PubSubManager):  # type: ignore[misc]
             self._message_loss.clear()
             self._redis.publish(self.channel, RECONNECT_MESSAGE)
 
-    def _listen(self) -> Iterator[bytes]:
+    def _listen(self) -> Iterator[dict[str, Any]]:
         while True:
             try:
                 yield from self._receive_messages()
@@ -52,7 +52,7 @@ class RedisEventBus(PubSubManager):  # type: ignore[misc]
                 self._message_loss.set()
                 time.sleep(POLL_INTERVAL_SECONDS)
 
-    def _receive_messages(self) -> Iterator[bytes]:
+    def _receive_messages(self) -> Iterator[dict[str, Any]]:
         with self._redis.pubsub(ignore_subscribe_messages=True) as subscription:
             subscription.subscribe(self.channel)
             while True:
@@ -61,7 +61,7 @@ class RedisEventBus(PubSubManager):  # type: ignore[misc]
                 if message and message["data"] == RECONNECT_MESSAGE:
                     self.close_local_sockets()
                 elif message:
-                    yield message["data"]
+                    yield from from_json(message["data"])
 
     def close_local_sockets(self) -> None:
         for connection_id in list(self.server.eio.sockets):

@@ -4,7 +4,7 @@ from collections.abc import Callable
 from functools import partial
 from typing import Any, TypeVar
 
-from celery import Celery
+from celery import Celery, Task
 from flask import Flask, current_app
 
 from totealong.core.dispatcher import BackgroundDispatcher
@@ -32,9 +32,14 @@ def register_task(interval_seconds: float | None = None) -> Callable[[TaskFuncti
 def enqueue_after_commit(function: Callable[..., None], *arguments: object) -> None:
     """Run a registered task in the worker once the transaction commits."""
     task = current_app.extensions["celery"].tasks[_get_task_name(function)]
-    # `argsrepr` keeps arguments such as sign-in codes out of the worker's log.
-    publish_task = partial(task.apply_async, arguments, argsrepr="(hidden)")
-    call_after_commit(partial(current_app.extensions["dispatch_task"], publish_task))
+    call_after_commit(partial(current_app.extensions["dispatch_task"], (task, arguments)))
+
+
+def publish_tasks(calls: list[tuple[Task, tuple[object, ...]]]) -> None:
+    """Publish equal calls once: their writes have all committed, so one execution covers them."""
+    for task, arguments in dict.fromkeys(calls):
+        # `argsrepr` keeps arguments such as sign-in codes out of the worker's log.
+        task.apply_async(arguments, argsrepr="(hidden)")
 
 
 def _get_task_name(function: Callable[..., None]) -> str:
@@ -79,4 +84,4 @@ def init_celery(app: Flask, settings: Settings) -> None:
                 },
             }
     app.extensions["celery"] = celery
-    app.extensions["dispatch_task"] = BackgroundDispatcher().submit_callback
+    app.extensions["dispatch_task"] = BackgroundDispatcher(publish_tasks).submit_message
