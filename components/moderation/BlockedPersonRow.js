@@ -1,18 +1,17 @@
 import useTranslation from "../../hooks/useTranslation";
 import useUserName from "../../hooks/useUserName";
 import PersonRow from "../circles/PersonRow";
-import PillButton from "../common/PillButton";
+import IconButton from "../common/IconButton";
 
 export default function BlockedPersonRow({ userId, onUnblock }) {
   const { t } = useTranslation();
   const { firstName: name } = useUserName(userId);
 
   const unblockButton = (
-    <PillButton
-      isCompact
-      variant="plain"
-      label={t("moderation.unblock.confirm")}
-      aria-label={t("moderation.unblock.action", { name })}
+    <IconButton
+      icon="lock-open-outline"
+      color="accent"
+      label={t("moderation.unblock.action", { name })}
       onPress={() => onUnblock({ userId, name })}
     />
   );
