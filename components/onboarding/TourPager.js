@@ -12,13 +12,15 @@ const FLING_PROJECTION_SECONDS = 0.15;
 /** Shows `pages[pageIndex]`, with the edges of its neighbours, and changes page on a swipe. */
 export default function TourPager({ pages, pageIndex, onChange }) {
   const [pageWidth, setPageWidth] = useState(0);
-  const offset = useSharedValue(0);
-  const restingOffset = -pageIndex * pageWidth;
-  const trackStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  // A fractional page index, so that a change of width needs no animation.
+  const position = useSharedValue(pageIndex);
+  const trackStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: -position.get() * pageWidth }],
+  }));
 
   useEffect(() => {
-    offset.set(withTiming(restingOffset));
-  }, [offset, restingOffset]);
+    position.set(withTiming(pageIndex));
+  }, [position, pageIndex]);
 
   function handleSwipeEnd({ translationX, velocityX }) {
     const distance = translationX + velocityX * FLING_PROJECTION_SECONDS;
@@ -26,14 +28,14 @@ export default function TourPager({ pages, pageIndex, onChange }) {
     if (Math.abs(distance) >= SWIPE_DISTANCE && pages[nextIndex]) {
       onChange(nextIndex);
     } else {
-      offset.set(withTiming(restingOffset));
+      position.set(withTiming(pageIndex));
     }
   }
 
   const swipe = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .onUpdate(({ translationX }) => offset.set(restingOffset + translationX))
+    .onUpdate(({ translationX }) => position.set(pageIndex - translationX / pageWidth))
     .onEnd(handleSwipeEnd);
 
   return (

@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { sessionExpired } from "../../../state/session";
 import { ANA } from "../../support/people";
@@ -58,11 +58,12 @@ test("rejects a malformed email address without a request", async () => {
 });
 
 test("signs in when a code with a space is pasted", async () => {
-  const { user, getRouteName } = await renderCodeScreen(({ data }) =>
+  const { getRouteName } = await renderCodeScreen(({ data }) =>
     data.code === "123456" ? { data: { token: "token", user: ANA } } : { status: 400 },
   );
 
-  await user.paste(screen.getByLabelText("Six-digit code"), "123 456");
+  // `user.paste` would blur the field after the sign-in has unmounted it.
+  fireEvent.changeText(screen.getByLabelText("Six-digit code"), "123 456");
   await advanceTime();
 
   expect(getRouteName()).toBe("Home");
