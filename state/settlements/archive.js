@@ -4,6 +4,7 @@ import { createSlice } from "@reduxjs/toolkit";
 import { getReceipt, getReceiptPage } from "../../api/settlements";
 import { sendApiRequest } from "../apiRequests";
 import { selectUserId } from "../session";
+import { selectEntity } from "../sync/selectors";
 
 const INITIAL_STATE = {
   collections: { users: {}, runs: {}, requests: {}, items: {}, settlements: {} },
@@ -38,24 +39,43 @@ export const { receiptsArchived, archiveCleared } = slice.actions;
 export const selectArchivedCollection = (state, name) => state.receiptArchive.collections[name];
 export const selectIsArchiveComplete = (state) => state.receiptArchive.nextBefore === null;
 
-/** Discards a response that arrives after the account has changed. */
-function loadReceipts(request, createAction) {
+/** Resolves with null when the account has changed before the response arrives. */
+function fetchReceipts(request) {
   return async (dispatch, getState) => {
     const userId = selectUserId(getState());
     const page = await dispatch(sendApiRequest(request));
-    if (selectUserId(getState()) === userId) {
-      dispatch(createAction(page));
+    return selectUserId(getState()) === userId ? page : null;
+  };
+}
+
+function isRequestCached(state, id) {
+  return Boolean(
+    selectEntity(state, "requests", id) ?? selectArchivedCollection(state, "requests")[id],
+  );
+}
+
+/** Continues past pages that hold only cached receipts, since they would not extend the list. */
+export function loadNextReceiptPage() {
+  return async (dispatch, getState) => {
+    const page = await dispatch(
+      fetchReceipts(getReceiptPage(getState().receiptArchive.nextBefore)),
+    );
+    if (!page) {
+      return;
+    }
+    const isRedundant = page.requests.every(({ id }) => isRequestCached(getState(), id));
+    dispatch(slice.actions.pageReceived(page));
+    if (isRedundant && page.nextBefore) {
+      await dispatch(loadNextReceiptPage());
     }
   };
 }
 
-export function loadNextReceiptPage() {
-  return (dispatch, getState) => {
-    const request = getReceiptPage(getState().receiptArchive.nextBefore);
-    return dispatch(loadReceipts(request, slice.actions.pageReceived));
-  };
-}
-
 export function loadReceipt(requestId) {
-  return loadReceipts(getReceipt(requestId), receiptsArchived);
+  return async (dispatch) => {
+    const page = await dispatch(fetchReceipts(getReceipt(requestId)));
+    if (page) {
+      dispatch(receiptsArchived(page));
+    }
+  };
 }

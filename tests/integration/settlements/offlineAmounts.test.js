@@ -119,5 +119,9 @@ test("amounts that the runner's device derives offline equal the server's", asyn
     expect(listAmounts(runner, runId)).toEqual(offlineAmounts);
   }
 
-  await assert(asyncProperty(priceList, operationList, compareAmounts), { numRuns: 15 });
+  // Shrinking would replay hundreds of runs against the server.
+  await assert(asyncProperty(priceList, operationList, compareAmounts), {
+    numRuns: 15,
+    endOnFailure: true,
+  });
 }, 600000);

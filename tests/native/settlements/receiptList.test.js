@@ -19,13 +19,9 @@ async function renderAndScrollToEnd(pageResponse) {
     route: RECEIPTS_ROUTE,
     responses: { "GET /receipts": pageResponse },
   });
-  await scrollToEnd();
-  return app;
-}
-
-async function scrollToEnd() {
   fireEvent(screen.getByText("All receipts"), "endReached");
   await advanceTime();
+  return app;
 }
 
 test("shows the empty state without receipts", async () => {
@@ -52,13 +48,14 @@ test("settles a netted balance with one mutation", async () => {
   expect(getQueuedMutations()).toHaveLength(1);
 });
 
-test("requests each older page from the previous cursor", async () => {
+test("follows the cursor past a page of receipts that are already cached", async () => {
   const nextBefore = "2026-01-01T00:00:00Z";
-  const { requests } = await renderAndScrollToEnd({
-    data: { ...buildReceiptSnapshot(), nextBefore },
-  });
+  const cachedPage = { ...buildReceiptSnapshot(buildReceipt({ index: 0 })), nextBefore };
+  const olderPage = { ...buildReceiptSnapshot(buildReceipt({ index: 99 })), nextBefore };
 
-  await scrollToEnd();
+  const { requests } = await renderAndScrollToEnd(({ params }) => ({
+    data: params.before ? olderPage : cachedPage,
+  }));
 
   const pageRequests = requests.filter(({ url }) => url === "/receipts");
   expect(pageRequests.map(({ params }) => params.before)).toEqual([undefined, nextBefore]);
