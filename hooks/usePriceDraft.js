@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 
 import useTranslation from "./useTranslation";
+import { useServices } from "../contexts/ServicesContext";
 import { formatCents, validatePriceText } from "../utils/money";
 
 const draftCommitters = new Set();
@@ -15,6 +16,7 @@ export function commitPriceDrafts() {
 
 /** Holds a price input's text, and reports it through `onChange(cents | null)` when committed. */
 export default function usePriceDraft(valueCents, onChange) {
+  const { system } = useServices();
   const { t } = useTranslation();
   const [draft, setDraft] = useState(null);
   // Submit and blur can both fire before the next render, and must commit only once.
@@ -52,8 +54,17 @@ export default function usePriceDraft(valueCents, onChange) {
     }
     const committer = () => commitLatestDraft();
     draftCommitters.add(committer);
-    return () => draftCommitters.delete(committer);
-  }, [hasDraft]);
+    // The system may end a backgrounded app without a blur event.
+    const unsubscribe = system.subscribeToForeground((isForeground) => {
+      if (!isForeground) {
+        committer();
+      }
+    });
+    return () => {
+      draftCommitters.delete(committer);
+      unsubscribe();
+    };
+  }, [hasDraft, system]);
 
   // An input that unmounts while focused gets no blur event.
   useEffect(() => () => commitLatestDraft(), []);
