@@ -16,7 +16,6 @@ const EXPANDED_ROW_COUNT = 24;
 export default function StoreChoiceList({
   query,
   choices,
-  selectedChoice,
   position,
   isLoading,
   onSelect,
@@ -26,12 +25,7 @@ export default function StoreChoiceList({
   const { colors } = useTheme();
   const [expandedQuery, setExpandedQuery] = useState(null);
   const isExpanded = expandedQuery === query;
-  const selectedKey = selectedChoice && getChoiceKey(selectedChoice);
-
   const rows = choices.slice(0, isExpanded ? EXPANDED_ROW_COUNT : COLLAPSED_ROW_COUNT);
-  if (selectedChoice && !rows.some((choice) => getChoiceKey(choice) === selectedKey)) {
-    rows.unshift(selectedChoice);
-  }
 
   return (
     <Card hasRows>
@@ -40,7 +34,6 @@ export default function StoreChoiceList({
           key={getChoiceKey(choice)}
           choice={choice}
           position={position}
-          isSelected={getChoiceKey(choice) === selectedKey}
           onPress={() => onSelect(choice)}
         />
       ))}

@@ -8,7 +8,7 @@ import { formatStoreDetails, getChoiceKey } from "../../utils/storeChoices";
 import CheckMark from "../common/CheckMark";
 import ListRow from "../common/ListRow";
 
-export default function StoreChoiceRow({ choice, position, isSelected, onPress }) {
+export default function StoreChoiceRow({ choice, position, isSelected = false, onPress }) {
   const { t } = useTranslation();
   const recentChoices = useSelector(selectRecentStoreChoices);
   const { chainName, store } = choice;

@@ -3,6 +3,7 @@ import { Keyboard, StyleSheet, View } from "react-native";
 
 import LocationHint from "./LocationHint";
 import StoreChoiceList from "./StoreChoiceList";
+import StoreChoiceRow from "./StoreChoiceRow";
 import UnlistedStoreForm from "./UnlistedStoreForm";
 import { MAX_STORE_NAME_LENGTH } from "../../config/limits";
 import { SPACING } from "../../config/theme";
@@ -11,7 +12,9 @@ import useStoreSearch from "../../hooks/useStoreSearch";
 import useTranslation from "../../hooks/useTranslation";
 import { isStoreNameTooLong } from "../../utils/storeChoices";
 import Banner from "../common/Banner";
+import Card from "../common/Card";
 import IconButton from "../common/IconButton";
+import PillButton from "../common/PillButton";
 import TextField from "../common/TextField";
 
 /**
@@ -29,8 +32,7 @@ export default function StorePicker({ value, onChange, initialQuery = "", requir
   const { position, status, requestPosition } = useCurrentPosition();
   const { choices, isLoading, hasFailed, retrySearch } = useStoreSearch(query.trim(), position);
 
-  function handleQueryChange(text) {
-    setQuery(text);
+  function handleClear() {
     onChange(null, position);
   }
 
@@ -40,6 +42,20 @@ export default function StorePicker({ value, onChange, initialQuery = "", requir
     onChange(choice, position);
   }
 
+  // Collapsing to the choice brings the rest of the form into view.
+  if (value) {
+    return (
+      <Card hasRows>
+        <StoreChoiceRow isSelected choice={value} position={position} onPress={handleClear} />
+        <PillButton
+          isCompact
+          variant="plain"
+          label={t("goLive.search.change")}
+          onPress={handleClear}
+        />
+      </Card>
+    );
+  }
   if (isAddingStore) {
     return (
       <UnlistedStoreForm
@@ -60,7 +76,7 @@ export default function StorePicker({ value, onChange, initialQuery = "", requir
         placeholder={t("goLive.search.label")}
         icon="search"
         value={query}
-        onChangeText={handleQueryChange}
+        onChangeText={setQuery}
         autoCorrect={false}
         autoCapitalize="words"
         enterKeyHint="search"
@@ -79,14 +95,10 @@ export default function StorePicker({ value, onChange, initialQuery = "", requir
       <StoreChoiceList
         query={query.trim()}
         choices={requiresPosition ? choices.filter((choice) => choice.store) : choices}
-        selectedChoice={value}
         position={position}
         isLoading={isLoading || (!query && status === "loading")}
         onSelect={handleSelect}
-        onAddStore={() => {
-          onChange(null, position);
-          setIsAddingStore(true);
-        }}
+        onAddStore={() => setIsAddingStore(true)}
       />
       {hasFailed ? (
         <Banner

@@ -9,8 +9,9 @@ test("store search", async ({ openDevice }) => {
   await device.pressButton("Show nearby");
   await device.getByRole("radio", /12 Elm St/).click();
   await device.getByRole("checkbox", /Maple Street/).click();
-  await captureScreen(device, "go-live-2-nearby");
+  await captureScreen(device, "go-live-2-chosen");
 
+  await device.pressButton("Choose another store");
   await device.fillField("Search for a store", "cosco");
   await expect(device.getByRole("radio", /Costco/)).toBeVisible();
   await device.pressButton("Tell Maple Street");

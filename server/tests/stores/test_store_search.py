@@ -59,6 +59,13 @@ def test_search_finds_branches_by_alias_or_typo_of_their_chain(catalogue, owner_
     assert search_stores(owner_client, text) == ["7-Eleven"]
 
 
+def test_typo_matches_only_the_most_similar_chain(catalogue, owner_client):
+    StoreFactory(chain_name="Jewel-Osco")
+    StoreFactory(chain_name="Costco")
+
+    assert search_stores(owner_client, "cosco") == ["Costco"]
+
+
 def test_search_orders_branches_by_ground_distance(owner_client):
     StoreFactory(branch_name="11 km north", lat=39.88, lon=-89.64)
     StoreFactory(branch_name="Another state", lat=34.05, lon=-118.24)
@@ -77,9 +84,10 @@ def test_search_works_without_a_position(owner_client):
     assert [row["id"] for row in response.json["stores"]] == [str(store.id)]
 
 
-def test_empty_search_suggests_nearby_stores_other_than_convenience_stores(owner_client):
+def test_empty_search_suggests_nearby_stores_other_than_convenience_and_fast_food(owner_client):
     StoreFactory(chain_name="Oak Pharmacy", category="pharmacy")
     StoreFactory(chain_name="Quick Gas", category="convenience")
+    StoreFactory(chain_name="Burger Barn", category="fastFood")
 
     assert search_stores(owner_client, "") == ["Oak Pharmacy"]
 

@@ -50,6 +50,12 @@ def test_import_reads_a_gzipped_file(import_files):
     assert list_stores() == [EXPECTED_COSTCO]
 
 
+def test_import_composes_decomposed_accents(import_files):
+    import_files({"usda.csv": COSTCO_CSV.replace("COSTCO WHOLESALE", "PEN\u0303A DELI")})
+
+    assert list_stored_values(Store.chain_name) == [("Peña Deli",)]
+
+
 def test_import_omits_a_store_with_an_end_date(import_files):
     import_files({"historical.csv": build_historical_csv("2020-01-31")})
 

@@ -5,6 +5,7 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
+from rapidfuzz.distance import JaroWinkler
 from sqlalchemy import (
     ARRAY,
     ColumnElement,
@@ -35,6 +36,8 @@ MAX_CHAINS = 8
 MAX_MATCHES = 20
 # The position is rounded, so the app needs more rows than it shows to find the true nearest.
 MAX_SUGGESTIONS = 60
+# These are so numerous that they would displace every supermarket.
+UNSUGGESTED_CATEGORIES = ("convenience", "fastFood")
 MAX_TYPO_CANDIDATES = 100
 NEARBY_SCAN_ROW_COUNT = 1000
 # With fewer matches than this among the nearby rows, the whole table is searched.
@@ -81,7 +84,7 @@ def _match_words(store: type[Store]) -> ColumnElement[bool]:
 
 
 SELECT_SUGGESTIONS = _select_nearest(
-    _nearby_store, _nearby_store.category != "convenience", MAX_SUGGESTIONS
+    _nearby_store, _nearby_store.category.not_in(UNSUGGESTED_CATEGORIES), MAX_SUGGESTIONS
 )
 SELECT_NEARBY_MATCHES = _select_nearest(
     _nearby_store, _match_name(_nearby_store) | _match_words(_nearby_store)
@@ -104,14 +107,27 @@ def search_chains(text: str) -> list[Chain]:
         return []
     chains = db.session.scalars(SELECT_CHAINS, {"patterns": [f"% {key}%"]}).all()
     if not chains and len(key) >= MIN_TYPO_KEY_LENGTH:
-        candidates = db.session.scalars(SELECT_CHAINS, {"patterns": build_typo_patterns(key)})
-        chains = [chain for chain in candidates if is_typo_match(key, chain.search_text)]
+        chains = _search_misspelled_chains(key)
 
     def get_rank(chain: Chain) -> tuple[bool, bool, int, str]:
         keys = chain.search_text.split()
         return key not in keys, not keys[0].startswith(key[:3]), len(chain.name), chain.name
 
     return sorted(chains, key=get_rank)[:MAX_CHAINS]
+
+
+def _search_misspelled_chains(key: str) -> list[Chain]:
+    """Return only the closest spellings, or a near Jewel-Osco would outrank Costco for "cosco"."""
+    candidates = db.session.scalars(SELECT_CHAINS, {"patterns": build_typo_patterns(key)})
+    scores = {
+        chain: max(
+            JaroWinkler.similarity(key, chain_key[: len(key) + 1])
+            for chain_key in chain.search_text.split()
+        )
+        for chain in candidates
+        if is_typo_match(key, chain.search_text)
+    }
+    return [chain for chain, score in scores.items() if score == max(scores.values())]
 
 
 def search_stores(viewer_id: UUID, query: StoreQuery, chains: Sequence[Chain]) -> list[Store]:

@@ -52,11 +52,11 @@ test("finds a chain by its alias offline", async () => {
   expect(screen.getByRole("radio", { name: "The Home Depot, Any location" })).toBeOnTheScreen();
 });
 
-test("clears the chosen store when a new search is typed", async () => {
-  const { pressControl, fillField } = await renderGoLive();
+test("returns to the list to choose another store", async () => {
+  const { pressControl } = await renderGoLive();
   await pressControl("radio", /12 Elm St/);
 
-  await fillField(SEARCH_LABEL, "Corner");
+  await pressControl("button", "Choose another store");
 
   expect(screen.getByRole("radio", { name: /12 Elm St/ })).not.toBeChecked();
 });

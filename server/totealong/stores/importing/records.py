@@ -1,5 +1,6 @@
 """What the readers of all file formats produce."""
 
+import unicodedata
 from dataclasses import dataclass
 from enum import StrEnum
 
@@ -51,5 +52,5 @@ def parse_position(lat: object, lon: object) -> tuple[float, float] | None:
 
 
 def clean_text(text: str) -> str:
-    """Collapse whitespace, and remove NUL, which PostgreSQL rejects."""
-    return " ".join(text.replace("\x00", "").split())
+    """Compose accents, collapse whitespace, and remove NUL, which PostgreSQL rejects."""
+    return " ".join(unicodedata.normalize("NFC", text).replace("\x00", "").split())
