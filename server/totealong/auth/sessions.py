@@ -1,6 +1,7 @@
 """Session tokens: a JWT that names a revocable session row."""
 
 from datetime import timedelta
+from functools import cache
 from uuid import UUID
 
 import jwt
@@ -31,8 +32,13 @@ class UnauthorizedError(ApiError):
         super().__init__(401, "unauthorized", "session token is missing, invalid or expired")
 
 
-def _load_signing_key() -> jwt.Key:
-    return jwt.Key.load(get_settings().secret_key, TOKEN_ALGORITHM)
+@cache
+def _load_signing_key(secret_key: str) -> jwt.Key:
+    return jwt.Key.load(secret_key, TOKEN_ALGORITHM)
+
+
+def _get_signing_key() -> jwt.Key:
+    return _load_signing_key(get_settings().secret_key)
 
 
 def create_session_token(user: User) -> str:
@@ -40,12 +46,12 @@ def create_session_token(user: User) -> str:
     db.session.add(session)
     db.session.flush()
     claims = {"sub": str(user.id), "sid": str(session.id)}
-    return jwt.encode(claims, _load_signing_key(), TOKEN_ALGORITHM)
+    return jwt.encode(claims, _get_signing_key(), TOKEN_ALGORITHM)
 
 
 def decode_session_id(token: str) -> UUID:
     try:
-        claims = jwt.decode(token, _load_signing_key(), [TOKEN_ALGORITHM], {"require": ["sid"]})
+        claims = jwt.decode(token, _get_signing_key(), [TOKEN_ALGORITHM], {"require": ["sid"]})
     except (jwt.InvalidTokenError, UnicodeError) as error:
         raise UnauthorizedError from error
     return UUID(claims["sid"])

@@ -2,12 +2,13 @@ from collections.abc import Mapping, Sequence
 from typing import get_args
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete, insert, or_, select, update
+from sqlalchemy import delete, or_, select, update
 
 from totealong.core.clock import get_current_time
 from totealong.core.database import db
 from totealong.core.events import BatchEvent, emit_after_commit
 from totealong.core.localization import Language
+from totealong.core.statements import BulkInsert, match_any_id
 from totealong.core.tasks import enqueue_after_commit
 from totealong.notifications.access import IS_VISIBLE_TO_VIEWER
 from totealong.notifications.contents import NotificationContent
@@ -17,7 +18,15 @@ from totealong.notifications.tasks import dispatch_due_pushes
 from totealong.notifications.topics import PUSH_ONLY_TOPICS, PUSH_RULE_BY_TOPIC
 from totealong.users.models import User
 
-INSERT_NOTIFICATIONS = insert(Notification)
+INSERT_NOTIFICATIONS = BulkInsert(
+    Notification, ["id", "user_id", "actor_id", "topic", "translations", "target", "push_due_at"]
+)
+SELECT_OPTED_OUT_IDS_BY_TOPIC = {
+    topic: select(User.id).where(
+        match_any_id(User.id, "user_ids"), ~getattr(User, PUSH_RULE_BY_TOPIC[topic].setting_name)
+    )
+    for topic in PUSH_ONLY_TOPICS
+}
 
 
 def create_notifications(
@@ -25,48 +34,38 @@ def create_notifications(
 ) -> None:
     """Notify each recipient except `actor`, in the app and by push, once the write commits."""
     excluded_ids = {actor.id} | _find_opted_out_ids(content_by_recipient_id)
-    translations_by_content = {
-        content: _render_translations(content, actor.display_name)
-        for content in set(content_by_recipient_id.values())
-    }
-    current_time = get_current_time()
-    rows_by_recipient_id = {
-        recipient_id: {
-            "id": uuid4(),
-            "version": 1,
-            "user_id": recipient_id,
+    values_by_content = {
+        content: {
             "actor_id": actor.id,
             "topic": content.topic,
-            "translations": translations_by_content[content],
+            "translations": _render_translations(content, actor.display_name),
             "target": content.get_target(),
-            "read": False,
-            "created_at": current_time,
-            "push_due_at": current_time,
+            "push_due_at": get_current_time(),
         }
+        for content in set(content_by_recipient_id.values())
+    }
+    rows = [
+        {"id": uuid4(), "user_id": recipient_id, **values_by_content[content]}
         for recipient_id, content in content_by_recipient_id.items()
         if recipient_id not in excluded_ids
-    }
-    if not rows_by_recipient_id:
-        return
-    db.session.execute(INSERT_NOTIFICATIONS, list(rows_by_recipient_id.values()))
-    for recipient_id, row in rows_by_recipient_id.items():
-        if row["topic"] not in PUSH_ONLY_TOPICS:
-            payload = NotificationResponse.model_validate(row)
-            emit_after_commit("notification:new", payload, [recipient_id])
-    enqueue_after_commit(dispatch_due_pushes)
+    ]
+    if rows:
+        INSERT_NOTIFICATIONS.insert_rows(rows)
+        enqueue_after_commit(dispatch_due_pushes)
 
 
 def _find_opted_out_ids(content_by_recipient_id: Mapping[UUID, NotificationContent]) -> set[UUID]:
     """Return the recipients of a push-only topic who have not enabled it."""
-    setting_name_by_id = {
-        recipient_id: PUSH_RULE_BY_TOPIC[content.topic].setting_name
-        for recipient_id, content in content_by_recipient_id.items()
-        if content.topic in PUSH_ONLY_TOPICS
-    }
-    if not setting_name_by_id:
-        return set()
-    recipients = db.session.scalars(select(User).where(User.id.in_(setting_name_by_id)))
-    return {user.id for user in recipients if not getattr(user, setting_name_by_id[user.id])}
+    opted_out_ids: set[UUID] = set()
+    for topic, statement in SELECT_OPTED_OUT_IDS_BY_TOPIC.items():
+        recipient_ids = [
+            recipient_id
+            for recipient_id, content in content_by_recipient_id.items()
+            if content.topic == topic
+        ]
+        if recipient_ids:
+            opted_out_ids.update(db.session.scalars(statement, {"user_ids": recipient_ids}))
+    return opted_out_ids
 
 
 def _render_translations(

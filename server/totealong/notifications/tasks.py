@@ -5,10 +5,12 @@ from sqlalchemy import ColumnElement, Update, delete, or_, select, update
 
 from totealong.core.clock import get_current_time
 from totealong.core.database import db
+from totealong.core.events import emit_after_commit
 from totealong.core.tasks import enqueue_after_commit, register_task
 from totealong.gateways import get_gateways
 from totealong.gateways.push import PushResult
 from totealong.notifications.models import Notification
+from totealong.notifications.schemas import NotificationResponse
 from totealong.notifications.topics import PUSH_ONLY_TOPICS, PUSH_RULE_BY_TOPIC
 from totealong.users.models import User
 
@@ -26,13 +28,18 @@ def dispatch_due_pushes() -> None:
         .where(Notification.push_due_at <= current_time)
         .with_for_update(skip_locked=True)
     )
-    rows = db.session.execute(
+    notifications = db.session.scalars(
         _update_push_state(Notification.id.in_(due_ids))
         .values(push_due_at=current_time + RETRY_DELAY)
-        .returning(Notification.id, Notification.push_attempt_count)
+        .returning(Notification)
     )
-    for notification_id, attempt_count in rows:
-        enqueue_after_commit(attempt_push, str(notification_id), attempt_count + 1)
+    for notification in notifications:
+        attempt_number = notification.push_attempt_count + 1
+        enqueue_after_commit(attempt_push, str(notification.id), attempt_number)
+        # Emitted here, so that the cost of a request does not include one event per recipient.
+        if attempt_number == 1 and notification.topic not in PUSH_ONLY_TOPICS:
+            payload = NotificationResponse.model_validate(notification)
+            emit_after_commit("notification:new", payload, [notification.user_id])
 
 
 @register_task()

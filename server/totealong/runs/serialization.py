@@ -10,6 +10,7 @@ from sqlalchemy import ColumnElement, Function, bindparam, func, select
 from totealong.circles.models import Membership
 from totealong.core.database import db
 from totealong.core.events import emit_after_commit
+from totealong.core.statements import match_any_id
 from totealong.runs.access import RUN_VIEWER_PAIRS
 from totealong.runs.models import Run, RunCircle
 from totealong.runs.schemas import RunResponse
@@ -36,7 +37,7 @@ SELECT_CIRCLE_IDS_BY_VIEWER = (
 
 SELECT_RUNS = (
     select(Run, _select_circle_ids(Run.id, bindparam("viewer_id")))
-    .where(Run.id.in_(bindparam("run_ids")))
+    .where(match_any_id(Run.id, "run_ids"))
     .order_by(Run.created_at, Run.id)
 )
 

@@ -4,15 +4,26 @@ from collections import Counter
 from collections.abc import Collection, Sequence
 from uuid import UUID, uuid4
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 
 from totealong.core.claims import UNCLAIMED_VALUES
 from totealong.core.database import db
+from totealong.core.statements import match_any_id
 from totealong.core.text import normalize_name
 from totealong.shopping_list.access import lock_partner_ids, match_entries_of
 from totealong.shopping_list.events import emit_updated_entries
 from totealong.shopping_list.models import ListEntry
 from totealong.shopping_list.service import insert_entries
+
+SELECT_TAGGED_ENTRIES = select(
+    ListEntry.store_tag, ListEntry.owner_id, ListEntry.shared_with_id
+).where(
+    match_any_id(ListEntry.owner_id, "user_ids")
+    | match_any_id(ListEntry.shared_with_id, "user_ids"),
+    ListEntry.store_tag.is_not(None),
+    ~ListEntry.done,
+    ListEntry.claimed_run_id.is_(None),
+)
 
 
 def claim_entries(
@@ -60,17 +71,12 @@ def return_texts(unbought_items: Sequence[tuple[UUID, str]]) -> None:
 
 def count_tagged_entries(user_ids: Collection[UUID], chain_name: str) -> Counter[UUID]:
     """Count, per user, the open and unclaimed entries that are tagged with `chain_name`."""
-    columns = (ListEntry.owner_id, ListEntry.shared_with_id, ListEntry.store_tag)
-    rows = db.session.execute(
-        select(*columns, func.count())
-        .where(match_entries_of(user_ids), ~ListEntry.done, ListEntry.claimed_run_id.is_(None))
-        .group_by(*columns)
-    )
+    rows = db.session.execute(SELECT_TAGGED_ENTRIES, {"user_ids": list(user_ids)}).all()
     chain_key = normalize_name(chain_name)
-    counts: Counter[UUID] = Counter()
-    for owner_id, shared_with_id, store_tag, entry_count in rows:
-        if store_tag and normalize_name(store_tag) == chain_key:
-            counts[owner_id] += entry_count
-            if shared_with_id:
-                counts[shared_with_id] += entry_count
-    return counts
+    tags = {tag for tag in {row.store_tag for row in rows} if normalize_name(tag) == chain_key}
+    return Counter(
+        viewer_id
+        for store_tag, owner_id, shared_with_id in rows
+        for viewer_id in (owner_id, shared_with_id)
+        if viewer_id and store_tag in tags
+    )

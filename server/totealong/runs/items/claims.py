@@ -26,6 +26,8 @@ def claim_sources(
     items: Sequence[ItemCreate], run: Run, *, user_id: UUID, requester_id: UUID
 ) -> list[ItemCreate]:
     """Claim each item's entry or pin. Return the items except those whose claim failed."""
+    if not any(map(_has_source, items)):
+        return list(items)
     claim = {"user_id": user_id, "run_id": run.id, "runner_id": run.runner_id}
     entry_ids = claim_entries(_get_entry_ids(items), **claim)
     pin_ids = claim_pins(_get_pin_ids(items), requester_id=requester_id, **claim)
@@ -74,7 +76,7 @@ def _get_pin_ids(items: Iterable[Item | ItemCreate]) -> list[UUID]:
     return [item.board_pin_id for item in items if item.board_pin_id]
 
 
-def _has_source(item: Item) -> bool:
+def _has_source(item: Item | ItemCreate) -> bool:
     return item.list_entry_id is not None or item.board_pin_id is not None
 
 

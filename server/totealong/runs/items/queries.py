@@ -2,9 +2,10 @@ from collections.abc import Iterable, Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import JSON, bindparam, func, insert, literal_column, select
+from sqlalchemy import select
 
 from totealong.core.database import db
+from totealong.core.statements import BulkInsert, match_any_id
 from totealong.runs.items.models import Item
 from totealong.runs.items.schemas import ItemCreate, ItemResponse
 from totealong.runs.requests.models import Request
@@ -15,29 +16,19 @@ ITEM_RESPONSE_COLUMNS = [Item.__table__.columns[name] for name in ItemResponse.m
 SELECT_ITEM_ROWS = (
     select(*ITEM_RESPONSE_COLUMNS)
     .join(Request)
-    .where(Item.request_id.in_(bindparam("request_ids")))
+    .where(match_any_id(Request.id, "request_ids"))
     .order_by(Request.created_at, Request.id, Item.position)
 )
 
-_inserted_names = [*ItemCreate.model_fields, "request_id", "position"]
-_inserted_rows = func.json_populate_recordset(
-    literal_column("NULL::items"), bindparam("rows", type_=JSON)
-).table_valued(*_inserted_names)
-
-# The rows travel as one JSON parameter, which costs less than binding every column of every row.
-INSERT_ITEMS = (
-    insert(Item)
-    .from_select(_inserted_names, select(_inserted_rows))
-    .execution_options(dml_strategy="raw")
-)
+INSERT_ITEMS = BulkInsert(Item, [*ItemCreate.model_fields, "request_id", "position"])
 
 
 def insert_items(request_id: UUID, items: Iterable[ItemCreate], *, first_position: int) -> None:
     rows = [
-        dict(item.model_dump(mode="json"), request_id=str(request_id), position=position)
+        dict(item.model_dump(), request_id=request_id, position=position)
         for position, item in enumerate(items, start=first_position)
     ]
-    db.session.execute(INSERT_ITEMS, {"rows": rows})
+    INSERT_ITEMS.insert_rows(rows)
 
 
 def load_item_rows(request_ids: Iterable[UUID]) -> Sequence[dict[str, Any]]:

@@ -45,6 +45,8 @@ UPSERT_REQUEST = (
         },
     )
     .returning(Request)
+    # Skips the ORM's bulk insert, which has no use for one row.
+    .execution_options(dml_strategy="orm")
 )
 
 

@@ -4,15 +4,16 @@ from collections import defaultdict
 from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import select
 
 from totealong.core.database import db
 from totealong.core.events import BatchEvent, emit_after_commit
+from totealong.core.statements import match_any_id
 from totealong.runs.settlements.models import Settlement
 from totealong.runs.settlements.schemas import SettlementResponse
 
 SELECT_SETTLEMENTS = (
-    select(Settlement).where(Settlement.id.in_(bindparam("request_ids"))).order_by(Settlement.id)
+    select(Settlement).where(match_any_id(Settlement.id, "request_ids")).order_by(Settlement.id)
 )
 
 
