@@ -1,7 +1,9 @@
 import { mutationConfirmed, snapshotReceived, socketEventReceived } from "./actions";
 import { sessionStarted } from "../session";
 
-// `deletedIds` holds tombstones until the next snapshot, so a late event cannot restore an entity.
+const MAX_RETAINED_TOMBSTONES = 200;
+
+// `deletedIds` holds tombstones, so that a late event cannot restore a deleted entity.
 const EMPTY_COLLECTION = { byId: {}, deletedIds: {} };
 
 function applyChanges(collection, name, { updated, deleted }) {
@@ -33,12 +35,15 @@ function replaceEntities(collection, entities) {
     byId[entity.id] =
       JSON.stringify(cachedEntity) === JSON.stringify(entity) ? cachedEntity : entity;
   }
+  // An event can be older than a snapshot that overtook it, so recent tombstones are retained.
+  const tombstones = Object.entries(collection.deletedIds);
+  const retainedTombstones = tombstones.filter(([id]) => !byId[id]).slice(-MAX_RETAINED_TOMBSTONES);
   const cachedEntities = Object.values(collection.byId);
   const isUnchanged =
-    Object.keys(collection.deletedIds).length === 0 &&
+    retainedTombstones.length === tombstones.length &&
     cachedEntities.length === entities.length &&
     entities.every(({ id }, index) => byId[id] === cachedEntities[index]);
-  return isUnchanged ? collection : { byId, deletedIds: {} };
+  return isUnchanged ? collection : { byId, deletedIds: Object.fromEntries(retainedTombstones) };
 }
 
 /** Creates the reducer for the server-confirmed entities of the collection `name`. */

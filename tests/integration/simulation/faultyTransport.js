@@ -4,6 +4,7 @@ import createInterceptedTransport from "../../support/interceptedTransport";
 
 const FAULT_PROBABILITY = 0.3;
 const MAX_DELAY_MS = 40;
+const MAX_EVENT_DELAY_MS = 300;
 
 /** Each fault receives `send`, which delivers the request to the server, and a delay. */
 const REQUEST_FAULTS = {
@@ -14,6 +15,7 @@ const REQUEST_FAULTS = {
     await send();
     throw new Error("response lost");
   },
+  answerUnavailable: async () => ({ status: 503, headers: {}, data: "" }),
   delayRequest: (send, delayMs) => sleep(delayMs).then(send),
   delayResponse: async (send, delayMs) => sleep(delayMs, await send()),
   repeatRequest: (send) => send().then(send),
@@ -24,8 +26,17 @@ const REQUEST_FAULTS = {
   },
 };
 
+const EVENT_FAULTS = {
+  dropEvent: async () => {},
+  delayEvent: (deliver, delayMs) => sleep(delayMs).then(deliver),
+  async repeatEvent(deliver, delayMs) {
+    deliver();
+    await sleep(delayMs).then(deliver);
+  },
+};
+
 /**
- * A transport that drops, delays and repeats requests and loses and repeats events while
+ * A transport that drops, delays and repeats requests and events while
  * `network.isFaulty`. It reports what reached the server and the device to `ledger`.
  */
 export default function createFaultyTransport({
@@ -59,8 +70,9 @@ export default function createFaultyTransport({
         return response;
       });
     },
-    async interceptEmit(_data, sendEmit) {
+    async interceptEmit(data, sendEmit) {
       const acknowledgement = await sendEmit();
+      ledger.recordAcknowledgement(data.id, acknowledgement);
       if (drawFault()) {
         throw new Error("acknowledgement lost");
       }
@@ -68,8 +80,10 @@ export default function createFaultyTransport({
     },
     interceptEvent(_event, data, deliverEvent) {
       ledger.recordReceivedText(personName, JSON.stringify(data));
-      const deliveryCount = drawFault() ? random.drawElement([0, 2]) : 1;
-      for (let index = 0; index < deliveryCount; index += 1) {
+      if (drawFault()) {
+        const applyFault = random.drawElement(Object.values(EVENT_FAULTS));
+        ledger.trackRequest(applyFault(deliverEvent, random.drawInteger(MAX_EVENT_DELAY_MS)));
+      } else if (network.deliversEvents) {
         deliverEvent();
       }
     },

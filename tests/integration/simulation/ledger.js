@@ -7,6 +7,7 @@ export default function createLedger() {
   const rejectedIds = new Set();
   const applicationCounts = new Map();
   const audiencesBySecret = new Map();
+  const storedMessageKeys = new Set();
   const pendingRequests = new Set();
 
   /** Lets the people in `names` receive `secret`, an id or a text. Anyone else is a violation. */
@@ -19,6 +20,7 @@ export default function createLedger() {
     mutationsById,
     rejectedIds,
     allowAudience,
+    listAppliedIds: () => [...applicationCounts.keys()],
     countApplications: (mutationId) => applicationCounts.get(mutationId) ?? 0,
 
     createSecretText(names) {
@@ -41,6 +43,15 @@ export default function createLedger() {
       } else if (mutationId && status < 300 && !headers["idempotent-replayed"]) {
         applicationCounts.set(mutationId, (applicationCounts.get(mutationId) ?? 0) + 1);
       }
+    },
+
+    /** A repeated message is acknowledged with the stored one, so each sequence is one application. */
+    recordAcknowledgement(messageId, { status, body }) {
+      const mutation = [...mutationsById.values()].find(({ payload }) => payload.id === messageId);
+      const storedMessageKey = `${messageId}:${body.sequence}`;
+      const headers = { "idempotent-replayed": storedMessageKeys.has(storedMessageKey) };
+      storedMessageKeys.add(storedMessageKey);
+      this.recordResponse(mutation.id, "socket message", { status, headers });
     },
 
     trackRequest(request) {

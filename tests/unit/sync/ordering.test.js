@@ -31,6 +31,17 @@ test("a late update does not restore a deleted entity", async () => {
   expect(runtime.getEntity("circles", CIRCLE.id)).toBeUndefined();
 });
 
+test("an update that a snapshot overtook does not restore a deleted entity", async () => {
+  const runtime = await startStubRuntime();
+  runtime.transport.socket.receiveEvent("circle:delete", { id: CIRCLE.id });
+  runtime.responses["GET /sync"] = { data: { me: ANA } };
+  await runtime.syncEngine.requestSync();
+
+  runtime.transport.socket.receiveEvent("circle:update", RENAMED_CIRCLE);
+
+  expect(runtime.getEntity("circles", CIRCLE.id)).toBeUndefined();
+});
+
 test("an event that arrives during a sync outlives the older snapshot", async () => {
   const runtime = await startStubRuntime();
   const { handleRequest, sendResponse } = deferResponse();
