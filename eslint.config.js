@@ -23,7 +23,7 @@ const layerZones = LAYERS.slice(1).map((target, index) => ({
 }));
 
 module.exports = defineConfig([
-  { ignores: ["**/build/", "server/", "android/", "ios/", "**/.expo/", "api/schema.d.ts"] },
+  { ignores: ["build/", "dev/build/", "server/", "android/", "ios/", "**/.expo/", "api/schema.d.ts"] },
   expoConfig,
   prettierConfig,
   {
