@@ -23,7 +23,17 @@ const layerZones = LAYERS.slice(1).map((target, index) => ({
 }));
 
 module.exports = defineConfig([
-  { ignores: ["build/", "dev/build/", "server/", "android/", "ios/", "**/.expo/", "api/schema.d.ts"] },
+  {
+    ignores: [
+      "build/",
+      "dev/build/",
+      "server/",
+      "android/",
+      "ios/",
+      "**/.expo/",
+      "api/schema.d.ts",
+    ],
+  },
   expoConfig,
   prettierConfig,
   {

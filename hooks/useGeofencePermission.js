@@ -2,7 +2,11 @@ import { useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 
 import { useServices } from "../contexts/ServicesContext";
-import { requestGeofencePermissions, selectLocationPermission } from "../state/location/permission";
+import {
+  requestGeofencePermissions,
+  selectCanRequestPermission,
+  selectLocationPermission,
+} from "../state/location/permission";
 
 /**
  * `startRequest` shows the explanation, for which `sheetProps` go to LocationPermissionSheet.
@@ -11,12 +15,13 @@ import { requestGeofencePermissions, selectLocationPermission } from "../state/l
 export default function useGeofencePermission() {
   const dispatch = useDispatch();
   const { linking } = useServices();
-  const { status, canAskAgain } = useSelector(selectLocationPermission);
+  const { status } = useSelector(selectLocationPermission);
+  const canRequest = useSelector(selectCanRequestPermission);
   const [isVisible, setIsVisible] = useState(false);
 
   function handleConfirm() {
     setIsVisible(false);
-    if (canAskAgain) {
+    if (canRequest) {
       dispatch(requestGeofencePermissions());
     } else {
       linking.openSettings();
@@ -25,10 +30,11 @@ export default function useGeofencePermission() {
 
   return {
     status,
+    canRequest,
     startRequest: () => setIsVisible(true),
     sheetProps: {
       isVisible,
-      opensSettings: !canAskAgain,
+      opensSettings: !canRequest,
       onConfirm: handleConfirm,
       onClose: () => setIsVisible(false),
     },

@@ -2,6 +2,7 @@ import { useSelector } from "react-redux";
 
 import useTranslation from "./useTranslation";
 import { selectUserById } from "../state/users";
+import { getFirstName } from "../utils/text";
 
 /** Returns the names of `userId`. Both are "Former member" for a deleted or unknown account. */
 export default function useUserName(userId) {
@@ -11,5 +12,5 @@ export default function useUserName(userId) {
   if (!displayName) {
     return { displayName: t("common.formerMember"), firstName: t("common.formerMember") };
   }
-  return { displayName, firstName: displayName.split(/\s+/)[0] };
+  return { displayName, firstName: getFirstName(displayName) };
 }

@@ -45,7 +45,8 @@ export default {
   /** `handleEvent` receives `{regionId, isInside}`, and the app stays awake until it resolves. */
   defineGeofenceTask(handleEvent) {
     TaskManager.defineTask(GEOFENCE_TASK_NAME, async ({ data, error }) => {
-      if (!error) {
+      // iOS reports Exit with an Unknown state when it cannot get a position, as happens indoors.
+      if (!error && data.region.state !== Location.GeofencingRegionState.Unknown) {
         const isInside = data.eventType === Location.GeofencingEventType.Enter;
         await handleEvent({ regionId: data.region.identifier, isInside });
       }

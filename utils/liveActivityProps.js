@@ -1,4 +1,5 @@
 import { getExpectedArrivalTime, isRequestSeen } from "./runs";
+import { getFirstName } from "./text";
 import { getTranslator } from "../locales";
 
 // These keep the state under ActivityKit's 4 KB limit.
@@ -13,8 +14,8 @@ function truncateText(text) {
     : `${characters.slice(0, MAX_TEXT_LENGTH - 1).join("")}…`;
 }
 
-function getFirstName({ t, usersById }, userId) {
-  return usersById[userId]?.displayName.split(" ")[0] || t("liveActivity.unknownRequester");
+function getRequesterName({ t, usersById }, userId) {
+  return getFirstName(usersById[userId]?.displayName ?? "") || t("liveActivity.unknownRequester");
 }
 
 function buildCaption(context, nextItem) {
@@ -29,7 +30,7 @@ function buildCaption(context, nextItem) {
   const { requesterId } = requests.find(({ id }) => id === nextItem.requestId);
   return requesterId === run.runnerId
     ? t("liveActivity.nextForYou", { store })
-    : t("liveActivity.nextFor", { store, name: getFirstName(context, requesterId) });
+    : t("liveActivity.nextFor", { store, name: getRequesterName(context, requesterId) });
 }
 
 function buildHeadline({ t }, items, nextItem) {
@@ -60,7 +61,7 @@ function buildNewItemsText(context) {
   if (unseenRequests.length > 1) {
     return t("liveActivity.newFromMany", { count, people: unseenRequests.length });
   }
-  const name = getFirstName(context, unseenRequests[0].requesterId);
+  const name = getRequesterName(context, unseenRequests[0].requesterId);
   return t("liveActivity.newFromOne", { count, name });
 }
 

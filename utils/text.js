@@ -13,6 +13,10 @@ export function normalizeForMatching(text) {
     .trim();
 }
 
+export function getFirstName(displayName) {
+  return displayName.split(/\s+/)[0];
+}
+
 /** Returns the upper-case first characters of the first two words of `displayName`. */
 export function abbreviateName(displayName) {
   const words = displayName.split(/\s+/).filter(Boolean).slice(0, 2);

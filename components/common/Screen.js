@@ -1,8 +1,8 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { useNavigation } from "@react-navigation/native";
 import { useContext } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import CurvedHeader from "./CurvedHeader";
@@ -10,7 +10,12 @@ import IconButton from "./IconButton";
 import Snackbar from "./Snackbar";
 import SyncRefreshControl from "./SyncRefreshControl";
 import SyncStatusBanner from "./SyncStatusBanner";
-import { HEADER_CURVE_HEIGHT, SCREEN_CONTENT_PADDING, SPACING } from "../../config/theme";
+import {
+  FOOTER_KEYBOARD_OFFSET,
+  HEADER_CURVE_HEIGHT,
+  SCREEN_CONTENT_PADDING,
+  SPACING,
+} from "../../config/theme";
 import { ThemeProvider, useTheme } from "../../contexts/ThemeContext";
 import useTranslation from "../../hooks/useTranslation";
 
@@ -81,13 +86,14 @@ export default function Screen({
         )}
         <View style={styles.fill}>
           {isScrollable ? (
-            <ScrollView
+            <KeyboardAwareScrollView
+              bottomOffset={footer ? FOOTER_KEYBOARD_OFFSET : SPACING.xl}
               keyboardShouldPersistTaps="handled"
               refreshControl={isRefreshable ? <SyncRefreshControl /> : undefined}
               contentContainerStyle={[styles.content, floatingAction && styles.contentAboveAction]}
             >
               {children}
-            </ScrollView>
+            </KeyboardAwareScrollView>
           ) : (
             children
           )}

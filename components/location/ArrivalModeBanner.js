@@ -6,34 +6,36 @@ import useTranslation from "../../hooks/useTranslation";
 import { selectRunRegions } from "../../state/location/regions";
 import Banner from "../common/Banner";
 
-/** Says that arrival is automatic, or why it is manual and how to change that. */
+/** Offers automatic arrival, confirms that it is on, or says why arrival is manual. */
 export default function ArrivalModeBanner({ chainName }) {
   const { t } = useTranslation();
-  const { status, startRequest, sheetProps } = useGeofencePermission();
+  const { status, canRequest, startRequest, sheetProps } = useGeofencePermission();
   const hasKnownBranch = useSelector((state) => selectRunRegions(state).length > 0);
+
+  function getBannerProps() {
+    if (status === "granted" && hasKnownBranch) {
+      const message = t("location.automatic", { store: chainName });
+      return { tone: "green", icon: "navigate-outline", message };
+    }
+    if (status === "granted") {
+      return { tone: "neutral", message: t("location.unknownStore", { store: chainName }) };
+    }
+    // Go Live asks only for foreground location, so "foregroundOnly" alone is not a refusal.
+    const isOffer = canRequest && status !== "denied";
+    return {
+      tone: isOffer ? "amber" : "neutral",
+      message: t(isOffer ? "location.offer" : `location.manualReasons.${status}`),
+      actionLabel: t(isOffer ? "location.turnOn" : "location.change"),
+      onAction: startRequest,
+    };
+  }
 
   if (status === null) {
     return null;
   }
   return (
     <>
-      {status === "granted" ? (
-        <Banner
-          icon={hasKnownBranch ? "navigate-outline" : "location-outline"}
-          tone={hasKnownBranch ? "green" : "neutral"}
-          message={t(hasKnownBranch ? "location.automatic" : "location.unknownStore", {
-            store: chainName,
-          })}
-        />
-      ) : (
-        <Banner
-          icon="location-outline"
-          tone={status === "undetermined" ? "amber" : "neutral"}
-          message={t(`location.manualReasons.${status}`)}
-          actionLabel={t(status === "undetermined" ? "location.turnOn" : "location.change")}
-          onAction={startRequest}
-        />
-      )}
+      <Banner icon="location-outline" {...getBannerProps()} />
       <LocationPermissionSheet {...sheetProps} />
     </>
   );

@@ -17,7 +17,10 @@ export default function createFakeLiveActivity() {
         setState({ props });
       }
     },
-    endActivity: async () => setState({ props: null }),
+    async endActivity() {
+      setState({ props: null });
+      tokenListener?.({ updateToken: null });
+    },
     subscribeToTokens(listener) {
       tokenListener = listener;
       return () => (tokenListener = null);

@@ -57,6 +57,10 @@ export default function createFakeLocation() {
       handleGeofenceEvent = handleEvent;
     },
     async startGeofencing(regions) {
+      const { permission } = getState();
+      if (permission !== "granted") {
+        throw new Error(`startGeofencing needs background permission, got "${permission}"`);
+      }
       setState({ regions });
       // Like both platforms, reports Enter or Exit for every region on registration.
       emitRegionEvents(regions);

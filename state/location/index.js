@@ -2,10 +2,11 @@ import { startLocationEffects } from "./effects";
 import { handleGeofenceEvent } from "./geofenceEvents";
 import geofencesReducer from "./geofences";
 import nudgesReducer from "./nudges";
-import permissionReducer from "./permission";
+import permissionReducer, { backgroundRequestReducer } from "./permission";
 import promptReducer from "./prompts";
 
 export default {
+  deviceReducers: { backgroundLocationRequest: backgroundRequestReducer },
   accountReducers: { geofences: geofencesReducer, nudges: nudgesReducer },
   transientReducers: { locationPermission: permissionReducer, locationPrompt: promptReducer },
   startEffects: startLocationEffects,

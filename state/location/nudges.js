@@ -1,6 +1,7 @@
 import { createSlice } from "@reduxjs/toolkit";
 
 import { presentPrompt } from "./prompts";
+import { getFirstName } from "../../utils/text";
 import { selectIsFriend } from "../circles/selectors";
 import { selectPendingSurprises } from "../runs/selectors";
 import { selectUserId } from "../session";
@@ -43,7 +44,7 @@ function findSurpriseNudge(state, storeFavourites, currentTime) {
   // Rotates daily, so that a store that several friends like does not always suggest the same one.
   const dayIndex = Math.floor(currentTime / NUDGE_INTERVAL_MS);
   const { userId, item, store } = favourites[dayIndex % favourites.length];
-  const [name] = selectUserById(state, userId).displayName.split(/\s+/);
+  const name = getFirstName(selectUserById(state, userId).displayName);
   return {
     kind: "surprise",
     values: { name, item, store: store.chainName },

@@ -13,8 +13,29 @@ const permissionSlice = createSlice({
   },
 });
 
+// iOS shows the background prompt once per install, but expo-location forgets that at each launch.
+const backgroundRequestSlice = createSlice({
+  name: "backgroundLocationRequest",
+  initialState: { hasBeenMade: false },
+  reducers: {
+    requestMade(state) {
+      state.hasBeenMade = true;
+    },
+  },
+});
+
+export const backgroundRequestReducer = backgroundRequestSlice.reducer;
+
 export const selectLocationPermission = (state) => state.locationPermission;
 export const selectCanUseGeofences = (state) => state.locationPermission.status === "granted";
+
+/** Selects whether the system would show a prompt. Otherwise only Settings can grant permission. */
+export function selectCanRequestPermission(state) {
+  const { status, canAskAgain } = selectLocationPermission(state);
+  const isBackgroundDeclined =
+    status === "foregroundOnly" && state.backgroundLocationRequest.hasBeenMade;
+  return canAskAgain && !isBackgroundDeclined;
+}
 
 /** Resolves with the current status. */
 export function refreshLocationPermission() {
@@ -31,6 +52,7 @@ export function requestGeofencePermissions() {
     await services.location.requestForegroundPermission();
     if ((await dispatch(refreshLocationPermission())) === "foregroundOnly") {
       await services.location.requestBackgroundPermission();
+      dispatch(backgroundRequestSlice.actions.requestMade());
     }
     if ((await dispatch(refreshLocationPermission())) === "granted") {
       await dispatch(requestNotificationPermission());

@@ -84,9 +84,12 @@ test("the expanded island shows the same text as the Lock Screen", () => {
   );
 });
 
-test.each(["banner", "compactLeading", "minimal", "expandedLeading"])("%s shows the buddy", (name) => {
-  expect(listPropValues(renderLayout()[name], "uiImage")).toEqual([BUDDY_URI]);
-});
+test.each(["banner", "compactLeading", "minimal", "expandedLeading"])(
+  "%s shows the buddy",
+  (name) => {
+    expect(listPropValues(renderLayout()[name], "uiImage")).toEqual([BUDDY_URI]);
+  },
+);
 
 test("the progress bar shows the share of checked items", () => {
   expect(listPropValues(renderLayout().banner, "value")).toEqual([0.25]);

@@ -4,13 +4,13 @@ import fs from "node:fs";
 import os from "node:os";
 import path from "node:path";
 
-import { AndroidConfig } from "expo/config-plugins";
 import plist from "@expo/plist";
+import { AndroidConfig } from "expo/config-plugins";
 
-import { OFFLINE_EXPO_ENVIRONMENT } from "../support/expoEnvironment";
 import englishTexts from "../../locales/native/en.json";
 import spanishTexts from "../../locales/native/es.json";
 import packageJson from "../../package.json";
+import { OFFLINE_EXPO_ENVIRONMENT } from "../support/expoEnvironment";
 
 const PREBUILD_INPUTS = ["app.config.js", "assets", "config", "locales", "package.json", "plugins"];
 const MANIFEST_PATH = "src/main/AndroidManifest.xml";
@@ -47,7 +47,9 @@ function readAppManifest() {
 
 describe("iOS", () => {
   test("has a widget target that hosts the Live Activity", () => {
-    expect(readOutput("ios/Totealong.xcodeproj/project.pbxproj")).toContain("com.totealong.app.widgets");
+    expect(readOutput("ios/Totealong.xcodeproj/project.pbxproj")).toContain(
+      "com.totealong.app.widgets",
+    );
     expect(readOutput("ios/ExpoWidgetsTarget/index.swift")).toContain("WidgetLiveActivity()");
   });
 
@@ -73,12 +75,16 @@ describe("iOS", () => {
   });
 
   test("has the background modes of expo-task-manager and geofencing only", () => {
-    expect(readPlist("Totealong/Info.plist").UIBackgroundModes.sort()).toEqual(["fetch", "location"]);
+    expect(readPlist("Totealong/Info.plist").UIBackgroundModes.sort()).toEqual([
+      "fetch",
+      "location",
+    ]);
   });
 
   test("declares only the permissions that have a text of the app's own", () => {
     // expo-dev-client adds the local network text, and strips it from release builds.
-    const { NSLocalNetworkUsageDescription: _text, ...infoPlist } = readPlist("Totealong/Info.plist");
+    const { NSLocalNetworkUsageDescription: _text, ...infoPlist } =
+      readPlist("Totealong/Info.plist");
 
     const entries = Object.entries(infoPlist).filter(([key]) => key.endsWith("UsageDescription"));
 

@@ -17,21 +17,6 @@ export function buildPin(text, fields) {
   return { ...UNCLAIMED_FIELDS, ...pin, ...fields };
 }
 
-export function buildLiveRun(runner, fields) {
-  return {
-    id: randomUUID(),
-    version: 1,
-    runnerId: runner.id,
-    chainName: "Corner Market",
-    circleIds: [CIRCLE.id],
-    etaMinutes: 30,
-    status: "live",
-    acceptsRequests: true,
-    startedAt: new Date().toISOString(),
-    ...fields,
-  };
-}
-
 /** Presses a button, and waits for any sheet that it opens or closes. */
 export async function pressButton(name) {
   fireEvent.press(screen.getByRole("button", { name }));

@@ -1,5 +1,5 @@
 /** Stores, favourites and runs for the tests of arrival and nudges. */
-import { buildLiveRun } from "./lists";
+import { buildLiveRun } from "./liveRun";
 import { ANA } from "./people";
 
 function buildStore(id, chainName, lat, lon) {

@@ -6,6 +6,7 @@ import ChecklistRow from "./ChecklistRow";
 import ChecklistSectionHeader from "./ChecklistSectionHeader";
 import ItemOptionsSheet from "./ItemOptionsSheet";
 import RequestOptionsSheet from "./RequestOptionsSheet";
+import { FOOTER_KEYBOARD_OFFSET } from "../../../config/theme";
 import useAdditionAnnouncement from "../../../hooks/useAdditionAnnouncement";
 import useChecklistLayout from "../../../hooks/useChecklistLayout";
 import useMarkRequestsSeen from "../../../hooks/useMarkRequestsSeen";
@@ -16,11 +17,8 @@ import EmptyView from "../../common/EmptyView";
 import ScreenList from "../../common/ScreenList";
 import ItemEditSheet from "../../items/ItemEditSheet";
 
-// Keeps a focused price field above the footer and the offline banner, which sit on the keyboard.
-const KEYBOARD_BOTTOM_OFFSET = 150;
-
 function renderScrollView(scrollViewProps) {
-  return <KeyboardAwareScrollView {...scrollViewProps} bottomOffset={KEYBOARD_BOTTOM_OFFSET} />;
+  return <KeyboardAwareScrollView {...scrollViewProps} bottomOffset={FOOTER_KEYBOARD_OFFSET} />;
 }
 
 export default function Checklist({ run, grouping }) {

@@ -5,6 +5,7 @@ import { useDispatch } from "react-redux";
 
 import RequesterPickerSheet from "./RequesterPickerSheet";
 import { SPACING } from "../../../config/theme";
+import useIsArrivalStatusFixed from "../../../hooks/useIsArrivalStatusFixed";
 import useTranslation from "../../../hooks/useTranslation";
 import { updateRun } from "../../../state/runs/mutations";
 import MatchingPins from "../../board/MatchingPins";
@@ -21,6 +22,7 @@ export default function ChecklistFooter({ run, needsSorting, onSort }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const { t } = useTranslation();
+  const isArrivalStatusFixed = useIsArrivalStatusFixed(run);
   const [isPickerVisible, setIsPickerVisible] = useState(false);
 
   function handleRequesterSelect(requesterId) {
@@ -48,7 +50,7 @@ export default function ChecklistFooter({ run, needsSorting, onSort }) {
           onAction={() => dispatch(updateRun({ id: run.id, acceptsRequests: true }))}
         />
       )}
-      <ArrivalStatus runId={run.id} />
+      {!isArrivalStatusFixed && <ArrivalStatus runId={run.id} />}
       <Card hasRows>
         <ListRow
           leading={<Tile icon="add" />}

@@ -7,14 +7,17 @@ import RemovalNotice from "./RemovalNotice";
 import ScheduledRunActions from "./ScheduledRunActions";
 import { SPACING } from "../../../config/theme";
 import { useServices } from "../../../contexts/ServicesContext";
+import useIsArrivalStatusFixed from "../../../hooks/useIsArrivalStatusFixed";
 import useTranslation from "../../../hooks/useTranslation";
 import { updateRun } from "../../../state/runs/mutations";
 import PillButton from "../../common/PillButton";
+import ArrivalStatus from "../../location/ArrivalStatus";
 
 export default function RunnerFooter({ run }) {
   const dispatch = useDispatch();
   const { system } = useServices();
   const { t } = useTranslation();
+  const arrivalStatus = useIsArrivalStatusFixed(run) && <ArrivalStatus runId={run.id} />;
 
   function handleArrival() {
     system.playSuccessHaptic();
@@ -22,10 +25,16 @@ export default function RunnerFooter({ run }) {
   }
 
   if (run.status === "scheduled") {
-    return <ScheduledRunActions runId={run.id} />;
+    return (
+      <>
+        {arrivalStatus}
+        <ScheduledRunActions runId={run.id} />
+      </>
+    );
   }
   return (
     <>
+      {arrivalStatus}
       <RemovalNotice runId={run.id} />
       <AcceptedProposalNotice runId={run.id} />
       {run.status === "live" ? (

@@ -13,6 +13,7 @@ jest.mock("expo-task-manager", () => ({
 }));
 jest.mock("expo-location", () => ({
   GeofencingEventType: { Enter: 1, Exit: 2 },
+  GeofencingRegionState: { Unknown: 0, Inside: 1, Outside: 2 },
   hasServicesEnabledAsync: async () => true,
   getForegroundPermissionsAsync: async () => ({ granted: true, ios: { accuracy: "full" } }),
   getBackgroundPermissionsAsync: async () => ({ granted: true, canAskAgain: true }),
@@ -82,6 +83,15 @@ test("an offline arrival is sent after the app is killed and reconnects", async 
 
   await member.requestSync();
   expect(member.getEntity("runs", runId).status).toBe("arrived");
+});
+
+test("an Exit with an unknown region state is not a departure", async () => {
+  const [region] = getRegisteredRegions();
+  await runGeofenceTask(Enter, region);
+
+  await runGeofenceTask(Exit, { ...region, state: Location.GeofencingRegionState.Unknown });
+
+  expect(runner.getEntity("runs", runId)).toMatchObject({ status: "arrived", departedAt: null });
 });
 
 test("a task error sends nothing", async () => {

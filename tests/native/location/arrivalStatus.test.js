@@ -15,6 +15,13 @@ function renderRunWithLocation(locationState, run) {
   });
 }
 
+async function declineBackgroundLocation() {
+  const app = await renderRunWithLocation({ promptAnswer: "foregroundOnly" });
+  await app.pressButton("Turn on");
+  await app.pressButton("Continue");
+  return app;
+}
+
 async function arriveAtUnlistedStore(locationState) {
   const app = await renderRunWithLocation(locationState, {
     chainName: "La Esquina",
@@ -46,12 +53,31 @@ test.each([
   ["denied", /Location is off for Totealong/],
   ["servicesOff", /Location is off on this phone/],
   ["approximate", /Approximate location/],
-  ["foregroundOnly", /only works while the app is open/],
 ])("says why arrival is manual with permission status %s", async (permission, expectedReason) => {
   await renderRunWithLocation({ permission });
 
   expect(screen.getByText(expectedReason)).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "I’ve arrived" })).toBeEnabled();
+});
+
+test("offers automatic arrival when only foreground location has been requested", async () => {
+  await renderRunWithLocation({ permission: "foregroundOnly" });
+
+  expect(screen.getByRole("button", { name: "Turn on" })).toBeOnTheScreen();
+});
+
+test("says why arrival is manual after background location is declined", async () => {
+  await declineBackgroundLocation();
+
+  expect(screen.getByText(/only works while the app is open/)).toBeOnTheScreen();
+});
+
+test("offers Settings instead of a second background prompt", async () => {
+  const { pressButton } = await declineBackgroundLocation();
+
+  await pressButton("Change");
+
+  expect(screen.getByRole("button", { name: "Open Settings" })).toBeOnTheScreen();
 });
 
 test("opens Settings when the system no longer asks", async () => {
