@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
-import { useDispatch } from "react-redux";
+import { useDispatch, useSelector } from "react-redux";
 
 import PillButton from "../components/common/PillButton";
 import Screen from "../components/common/Screen";
@@ -10,6 +10,7 @@ import TourPager from "../components/onboarding/TourPager";
 import { SPACING } from "../config/theme";
 import useTranslation from "../hooks/useTranslation";
 import { updateProfile } from "../state/account/mutations";
+import { selectCircles } from "../state/circles/selectors";
 
 const CARDS = [
   {
@@ -54,8 +55,11 @@ export default function TourScreen({ navigation, route }) {
   const isSignUp = Boolean(route.params?.isSignUp);
   const dispatch = useDispatch();
   const { t } = useTranslation();
+  const circles = useSelector(selectCircles);
   const [cardIndex, setCardIndex] = useState(0);
   const isLastCard = cardIndex === CARDS.length - 1;
+  // A contacts invite adds a new user to its circle without a prompt.
+  const joinedCircleNames = isSignUp ? circles.map(({ name }) => name).join(", ") : "";
 
   function showCard(index) {
     setCardIndex(index);
@@ -75,6 +79,7 @@ export default function TourScreen({ navigation, route }) {
     <Screen
       section={CARDS[cardIndex].section}
       title={t("onboarding.tour.title")}
+      subtitle={joinedCircleNames && t("invites.join.joined", { circle: joinedCircleNames })}
       leadingButton={isSignUp ? "none" : "close"}
       footer={
         <View style={styles.buttons}>

@@ -41,7 +41,6 @@ export default function ReportSheet({ userId, messageId, isVisible, onClose }) {
 
   const footer = (
     <>
-      {" "}
       <ErrorBanner message={errorMessage} />
       <PillButton
         label={t("moderation.report.confirm")}

@@ -1,6 +1,7 @@
 const captureScreen = require("../support/captureScreen");
 const createSharedCircle = require("../support/createSharedCircle");
 const { test, expect } = require("../support/fixtures");
+const { readCode } = require("../support/recordedCodes");
 
 async function captureSheet(device, buttonName, screenshotName) {
   await device.pressButton(buttonName);
@@ -115,13 +116,9 @@ test("a pending invite on Home", async ({ openDevice }) => {
   const owner = await openDevice({ displayName: "Ana Torres" });
   const device = await openDevice({ displayName: "Ben Carter" });
   const circle = await createSharedCircle([owner]);
-  async function findSmsCode() {
-    const { smsMessages } = await device.sendRequest("GET", "/dev/messages");
-    return smsMessages.find(({ to }) => to === phoneNumber)?.body.match(/\d{6}/)[0];
-  }
   await device.sendRequest("POST", "/me/phone/codes", { phoneNumber });
-  await expect.poll(findSmsCode).toBeDefined();
-  await device.sendRequest("PUT", "/me/phone", { phoneNumber, code: await findSmsCode() });
+  const code = await readCode("smsMessages", phoneNumber);
+  await device.sendRequest("PUT", "/me/phone", { phoneNumber, code });
 
   await owner.sendRequest("POST", "/invites", { circleId: circle.id, phoneNumbers: [phoneNumber] });
 

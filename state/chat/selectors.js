@@ -3,14 +3,10 @@ import { createSelector } from "@reduxjs/toolkit";
 import { EMPTY_HISTORY } from "./histories";
 import { createMessage } from "./mutations";
 import { getThreadKey, mergeMessages, parseThreadKey } from "../../utils/messages";
+import { selectIsCircleMuted } from "../circles/selectors";
 import { selectUserId } from "../session";
 import { selectIsForeground } from "../sync/connection";
-import {
-  selectCollection,
-  selectEntities,
-  selectEntity,
-  selectQueuedMutations,
-} from "../sync/selectors";
+import { selectCollection, selectEntity, selectQueuedMutations } from "../sync/selectors";
 
 const NO_MESSAGES = [];
 const SUBJECT_BY_THREAD_TYPE = {
@@ -118,9 +114,6 @@ export function selectInboxThreadKeys(state) {
 export function selectShouldAnnounceMessage(state, { threadType, threadId }) {
   const circleIds =
     threadType === "run" ? (selectEntity(state, "runs", threadId)?.circleIds ?? []) : [threadId];
-  const memberships = selectEntities(state, "memberships").filter(
-    ({ userId, circleId }) => userId === selectUserId(state) && circleIds.includes(circleId),
-  );
-  const isMuted = memberships.length > 0 && memberships.every(({ muted }) => muted);
+  const isMuted = circleIds.length > 0 && circleIds.every((id) => selectIsCircleMuted(state, id));
   return !isMuted && selectIsForeground(state) && selectIsThreadUnread(state, threadType, threadId);
 }

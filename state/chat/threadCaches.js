@@ -3,9 +3,16 @@ import { parseThreadKey } from "../../utils/messages";
 
 export const EMPTY_THREAD_CACHE = { cacheKey: null, byThreadKey: {} };
 
-/** Keeps the threads that `snapshot` allows. A changed `messageCacheKey` invalidates them all. */
+/** A receipt keeps a run visible after the user leaves its circles, but not their messages. */
+function buildCacheKey(messageCacheKey, runs) {
+  const runsWithoutCircle = runs.filter(({ circleIds }) => circleIds.length === 0);
+  return [messageCacheKey, ...runsWithoutCircle.map(({ id }) => id)].join();
+}
+
+/** Keeps the threads that `snapshot` allows. A changed cache key invalidates them all. */
 export function pruneThreadCache(cache, snapshot) {
-  const { messageCacheKey: cacheKey = null, threads = [], circles = [], runs = [] } = snapshot;
+  const { messageCacheKey, threads = [], circles = [], runs = [] } = snapshot;
+  const cacheKey = buildCacheKey(messageCacheKey, runs);
   if (cache.cacheKey !== null && cache.cacheKey !== cacheKey) {
     return { cacheKey, byThreadKey: {} };
   }

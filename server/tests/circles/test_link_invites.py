@@ -111,6 +111,14 @@ def test_link_expires_when_its_inviter_leaves(owner_client, owner, stranger_clie
     assert accept_invite(stranger_client, invite).status_code == 410
 
 
+def test_link_expires_when_circle_is_transferred(
+    owner_client, member, stranger_client, circle, invite
+):
+    owner_client.put(f"/circles/{circle.id}/owner", json={"userId": member.id})
+
+    assert accept_invite(stranger_client, invite).status_code == 410
+
+
 def test_link_does_not_admit_user_whom_inviter_blocked(
     owner_client, member_client, member, circle, invite
 ):

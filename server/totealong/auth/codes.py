@@ -22,9 +22,9 @@ MAX_ATTEMPTS = 5
 LOCKOUT_DURATION = timedelta(minutes=15)
 RECIPIENT_RATE_LIMIT = "5 per 15 minutes; 20 per day"
 
-# Both allow for a large circle that signs up together behind one address.
-limit_code_requests = limiter.shared_limit("100 per hour", scope="code-requests")
-limit_code_attempts = limiter.shared_limit("300 per hour", scope="code-attempts")
+# Counted per IP address and route, so that a large circle can sign up together on one network.
+limit_code_requests = limiter.limit("100 per hour")
+limit_code_attempts = limiter.limit("300 per hour")
 
 
 def _compute_digest(text: str) -> str:

@@ -34,6 +34,7 @@
       you and the runner.</li>
     <li>My List: you, and a household partner if you both agree.</li>
     <li>A circle’s chat and board: its current members. A direct chat: the two of you.</li>
+    <li>A message in a run’s chat: the people who share one of that run’s circles with you.</li>
     <li>An invite link shows the circle’s name and the inviter’s name to anyone who has it.</li>
     <li>A former friend keeps your name, the receipts and direct messages that you shared and, while
       they owe you money, your payment handles. They no longer see your address.</li>

@@ -36,6 +36,8 @@
     <li>Mi lista: tú, y una persona de tu hogar si los dos aceptan.</li>
     <li>El chat y el tablero de un círculo: sus miembros actuales. Un chat directo: ustedes
       dos.</li>
+    <li>Un mensaje en el chat de un mandado: quienes comparten contigo uno de los círculos de ese
+      mandado.</li>
     <li>Un enlace de invitación muestra el nombre del círculo y el de quien invita a cualquiera que
       lo tenga.</li>
     <li>Quien deja de ser tu amigo conserva tu nombre, los recibos y mensajes directos que

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { sessionExpired } from "../../../state/session";
-import { ANA } from "../../support/people";
+import { ANA, CIRCLE_SNAPSHOT } from "../../support/people";
 import { advanceTime, renderApp } from "../../support/renderApp";
 
 const NEW_USER = { ...ANA, displayName: "", tourDone: false };
@@ -125,6 +125,12 @@ test("skipping the phone step leads to the tour", async () => {
   await user.press(getButton("Not now"));
 
   expect(getRouteName()).toBe("SignUpTour");
+});
+
+test("the tour names the circle that was joined during sign-up", async () => {
+  await renderApp({ snapshot: { ...CIRCLE_SNAPSHOT, me: { ...ANA, tourDone: false } } });
+
+  expect(screen.getByText("You’re in Maple Street")).toBeOnTheScreen();
 });
 
 test.each([[["Skip"]], [["Next", "Next", "Next", "Next", "Get started"]]])(

@@ -57,7 +57,7 @@ test("unblocks from the list of blocked people", async () => {
   });
 
   await user.press(screen.getByRole("button", { name: "Unblock Rosa" }));
-  await user.press(screen.getAllByRole("button", { name: "Unblock" }).at(-1));
+  await user.press(screen.getByRole("button", { name: "Unblock" }));
 
   expect(requests).toContainEqual({ method: "DELETE", url: `/blocks/${ROSA.id}` });
 });

@@ -82,6 +82,16 @@ describe.each([
     expect(listThreadKeysAfter({ circles: [] })).toEqual([]);
   });
 
+  test("drops the thread of a run whose circles the user has left", () => {
+    const actions = [
+      createSnapshot({ runs: [{ id: "run-1", circleIds: [CIRCLE.id] }] }),
+      createEvent(1, { threadType: "run", threadId: "run-1" }),
+      createSnapshot({ runs: [{ id: "run-1", circleIds: [] }], circles: [] }),
+    ];
+
+    expect(actions.reduce(reducer, undefined).byThreadKey).toEqual({});
+  });
+
   test("drops every thread when the cache key changes", () => {
     expect(listThreadKeysAfter({ messageCacheKey: "second" })).toEqual([]);
   });
