@@ -25,11 +25,13 @@ class BackgroundDispatcher(Generic[Message]):
         self,
         send_batch: Callable[[list[Message]], object],
         on_drop: Callable[[], object] = lambda: None,
+        min_interval_seconds: float = 0,
     ) -> None:
         self._executor = ThreadPoolExecutor(max_workers=1)
         self._queue: deque[tuple[Message, float]] = deque()
         self._send_batch = send_batch
         self._on_drop = on_drop
+        self._min_interval_seconds = min_interval_seconds
 
     def submit_message(self, message: Message) -> None:
         self._queue.append((message, time.monotonic() + MAX_WAIT_SECONDS))
@@ -47,3 +49,4 @@ class BackgroundDispatcher(Generic[Message]):
         except Exception as error:
             logger.warning("background dispatch failed with %s", type(error).__name__)
             self._on_drop()
+        time.sleep(self._min_interval_seconds)

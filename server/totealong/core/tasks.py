@@ -15,6 +15,8 @@ TaskFunction = TypeVar("TaskFunction", bound=Callable[..., None])
 
 # Packages whose `tasks` module is imported at start-up.
 TASK_PACKAGES = ["auth", "chat", "circles", "media", "notifications", "runs", "workflows"]
+# Equal calls within this time of the previous batch are published once.
+PUBLISH_INTERVAL_SECONDS = 0.25
 
 _interval_seconds_by_task: dict[Callable[..., None], float | None] = {}
 
@@ -84,4 +86,5 @@ def init_celery(app: Flask, settings: Settings) -> None:
                 },
             }
     app.extensions["celery"] = celery
-    app.extensions["dispatch_task"] = BackgroundDispatcher(publish_tasks).submit_message
+    dispatcher = BackgroundDispatcher(publish_tasks, min_interval_seconds=PUBLISH_INTERVAL_SECONDS)
+    app.extensions["dispatch_task"] = dispatcher.submit_message

@@ -3,7 +3,7 @@
 Each select is built on the bind parameter `viewer_id`.
 """
 
-from sqlalchemy import Uuid, and_, bindparam, or_, select, union_all
+from sqlalchemy import Uuid, and_, bindparam, literal_column, or_, select, union_all
 
 from totealong.circles.models import Membership
 from totealong.runs.access import RUN_MEMBER_PAIRS
@@ -20,6 +20,8 @@ _is_runner = Request.runner_id == _viewer_id
 _is_requester = and_(
     Request.requester_id == _viewer_id, Request.runner_id != _viewer_id, IS_VISIBLE_TO_REQUESTER
 )
+# Inline, so that the plan of the prepared statement uses the status indexes for this rare value.
+_is_open = Request.status == literal_column("'open'")
 
 _unfinished_run_ids = [
     select(Run.id).where(Run.runner_id == _viewer_id, Run.finished_at.is_(None)),
@@ -39,8 +41,8 @@ _receipts = union_all(
 ).subquery()
 
 _current_requests = union_all(
-    select(Request.id, Request.run_id).where(_is_runner, Request.status == "open"),
-    select(Request.id, Request.run_id).where(_is_requester, Request.status == "open"),
+    select(Request.id, Request.run_id).where(_is_runner, _is_open),
+    select(Request.id, Request.run_id).where(_is_requester, _is_open),
     select(Settlement.id, Settlement.run_id).where(is_outstanding_for(_viewer_id)),
     select(_receipts.c.id, _receipts.c.run_id)
     .order_by(_receipts.c.completed_at.desc(), _receipts.c.id)
