@@ -11,6 +11,7 @@ import DeliverAllButton from "../components/settlements/DeliverAllButton";
 import ReceiptUnavailable from "../components/settlements/ReceiptUnavailable";
 import RunAmountsCard from "../components/settlements/RunAmountsCard";
 import SettlementCard from "../components/settlements/SettlementCard";
+import TaxCard from "../components/settlements/TaxCard";
 import PendingSurpriseCard from "../components/surprises/PendingSurpriseCard";
 import { SPACING } from "../config/theme";
 import useTranslation from "../hooks/useTranslation";
@@ -99,6 +100,8 @@ export default function SettleScreen({ navigation, route }) {
         renderItem={({ item }) => (
           <SettlementCard request={item} onPressHeader={() => openReceipt(item)} />
         )}
+        // Tax comes first, because a paid settlement no longer takes a share of it.
+        ListHeaderComponent={billedRequests.length > 0 ? <TaxCard run={run} /> : null}
         ListEmptyComponent={surprises.length === 0 ? emptyView : null}
         ListFooterComponent={
           <View style={styles.stack}>
@@ -107,7 +110,7 @@ export default function SettleScreen({ navigation, route }) {
               <PendingSurpriseCard key={request.id} request={request} />
             ))}
             {billedRequests.length > 0 && (
-              <RunAmountsCard run={run} ownRequestId={ownRequest?.id} />
+              <RunAmountsCard runId={runId} ownRequestId={ownRequest?.id} />
             )}
           </View>
         }

@@ -2,6 +2,8 @@ import { normalizeForMatching } from "./text";
 import { PRODUCTS } from "../config/products";
 
 const MAX_NAME_WORDS = 4;
+// Shorter words are often one edit away from an unrelated product: "paper" and "caper".
+const MIN_CORRECTED_LENGTH = 6;
 const STOP_WORDS = new Set(["and", "of", "the", "de", "del", "el", "la", "las", "los"]);
 const CLAUSE_SEPARATOR = /[,;:()]| - /;
 
@@ -41,7 +43,6 @@ let nameIndex;
 
 /** Returns the longest name at each position of `stems`, up to the first complement. */
 function findNames(stems) {
-  nameIndex ??= buildNameIndex();
   const matches = [];
   for (let start = 0; start < stems.length; start += 1) {
     if (CONNECTIVES.has(stems[start]) && matches.length > 0) {
@@ -66,7 +67,27 @@ function findClauseProduct(clause) {
   return matches.at(isSpanish ? 0 : -1)?.product;
 }
 
-/** Returns the catalogue product that `text` names, or undefined. */
+/** Returns `stem` and its one-letter deletions. Words that are one typo apart share a variant. */
+function listSpellingVariants(stem) {
+  return [stem, ...[...stem].map((_, index) => stem.slice(0, index) + stem.slice(index + 1))];
+}
+
+function findMisspelledProduct(stem) {
+  const variants = new Set(listSpellingVariants(stem));
+  const similarName = [...nameIndex.keys()]
+    .filter((name) => name[0] === stem[0] && name.length >= MIN_CORRECTED_LENGTH)
+    .find((name) => listSpellingVariants(name).some((variant) => variants.has(variant)));
+  return nameIndex.get(similarName)?.product;
+}
+
+/** Returns the catalogue product that `text` names, allowing one typo, or undefined. */
 export function findProduct(text) {
-  return text.split(CLAUSE_SEPARATOR).map(findClauseProduct).find(Boolean);
+  nameIndex ??= buildNameIndex();
+  return (
+    text.split(CLAUSE_SEPARATOR).map(findClauseProduct).find(Boolean) ??
+    splitIntoStems(text)
+      .filter((stem) => stem.length >= MIN_CORRECTED_LENGTH)
+      .map(findMisspelledProduct)
+      .find(Boolean)
+  );
 }

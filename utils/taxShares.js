@@ -15,19 +15,21 @@ function allocateCents(totalCents, weights) {
 }
 
 /**
- * Returns each participant's share of `taxCents`. A participant with a `fixedShareCents` keeps it,
- * and the others split the rest. Mirrors server/totealong/runs/settlements/tax_shares.py.
+ * Returns each participant's share of `taxCents`. `participants[0]` is the runner. Fixed shares
+ * stay. No other requester exceeds their proportional share, so the runner covers what the fixed
+ * shares fall short by. Mirrors server/totealong/runs/settlements/tax_shares.py.
  *
  * @param {number} taxCents
  * @param {{spentCents: number, fixedShareCents: number | null}[]} participants
  */
 export function calculateTaxShares(taxCents, participants) {
   const fixedShares = participants.map(({ fixedShareCents }) => fixedShareCents);
-  const shares = allocateCents(
-    Math.max(taxCents - sumCents(fixedShares), 0),
-    participants.map(({ spentCents, fixedShareCents }) =>
-      fixedShareCents === null ? spentCents : 0,
-    ),
+  const weights = participants.map(({ spentCents }) => spentCents);
+  const maxShares = allocateCents(taxCents, weights).map((share, index) =>
+    fixedShares[index] === null ? share : 0,
   );
+  const unfixedCents = Math.max(taxCents - sumCents(fixedShares), 0);
+  const shares = allocateCents(Math.min(unfixedCents, sumCents(maxShares)), maxShares);
+  shares[0] += unfixedCents - sumCents(shares);
   return shares.map((share, index) => fixedShares[index] ?? share);
 }

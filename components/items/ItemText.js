@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import ThemedText from "../common/ThemedText";
 
 /** Draws the result of useItemDescription. */
-export default function ItemText({ title, details, status, isStruck }) {
+export default function ItemText({ title, details, status, maxStatusLines, isStruck }) {
   return (
     <View style={styles.lines}>
       <ThemedText color={isStruck ? "secondaryText" : "text"} style={isStruck && styles.struck}>
@@ -15,7 +15,12 @@ export default function ItemText({ title, details, status, isStruck }) {
         </ThemedText>
       )}
       {status && (
-        <ThemedText variant="caption" tone={status.tone} aria-live="polite">
+        <ThemedText
+          variant="caption"
+          tone={status.tone}
+          numberOfLines={maxStatusLines}
+          aria-live="polite"
+        >
           {status.text}
         </ThemedText>
       )}

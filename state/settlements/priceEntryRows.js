@@ -28,5 +28,6 @@ export function selectUnpricedItemIds(state, runId) {
     return !settlement || isAwaitingPrices(settlement);
   });
   const items = requests.flatMap(({ id }) => selectReceiptItems(state, id));
-  return new Set(items.filter(({ priceCents }) => priceCents === null).map(({ id }) => id));
+  const unpricedItems = items.filter(({ checked, priceCents }) => checked && priceCents === null);
+  return new Set(unpricedItems.map(({ id }) => id));
 }

@@ -1,4 +1,4 @@
-import { array, assert, constantFrom, integer, nat, option, property, record } from "fast-check";
+import { array, assert, constantFrom, nat, option, property, record } from "fast-check";
 
 import { MAX_AMOUNT_CENTS } from "../../config/limits";
 import { sumCents } from "../../utils/money";
@@ -6,7 +6,7 @@ import { deriveTotals, sumCreditCents } from "../../utils/settlements";
 import { calculateTaxShares } from "../../utils/taxShares";
 
 const amount = nat(MAX_AMOUNT_CENTS);
-const participantList = array(
+const requesterList = array(
   record({ spentCents: amount, fixedShareCents: option(amount, { freq: 2 }) }),
 );
 const anySettlement = record({
@@ -28,13 +28,19 @@ test.each([
   expect(calculateTaxShares(taxCents, subtotals.map(buildParticipant))).toEqual(expectedShares);
 });
 
-test("tax shares add up to the cent", () => {
-  const positiveAmount = integer({ min: 1, max: MAX_AMOUNT_CENTS });
-  assert(
-    property(amount, participantList, positiveAmount, (unfixedCents, participants, spentCents) => {
-      const taxCents = unfixedCents + sumCents(participants.map((entry) => entry.fixedShareCents));
+test("the runner covers the share of a requester who paid before tax was entered", () => {
+  const paidRequester = { spentCents: 1000, fixedShareCents: 0 };
+  const participants = [buildParticipant(0), paidRequester, buildParticipant(1000)];
 
-      const shares = calculateTaxShares(taxCents, [...participants, buildParticipant(spentCents)]);
+  expect(calculateTaxShares(120, participants)).toEqual([60, 0, 60]);
+});
+
+test("tax shares add up to the cent", () => {
+  assert(
+    property(amount, amount, requesterList, (unfixedCents, runnerCents, requesters) => {
+      const taxCents = unfixedCents + sumCents(requesters.map((entry) => entry.fixedShareCents));
+
+      const shares = calculateTaxShares(taxCents, [buildParticipant(runnerCents), ...requesters]);
 
       expect(sumCents(shares)).toBe(taxCents);
     }),
@@ -43,8 +49,10 @@ test("tax shares add up to the cent", () => {
 
 test("no tax share is negative", () => {
   assert(
-    property(amount, participantList, (taxCents, participants) => {
-      expect(Math.min(...calculateTaxShares(taxCents, participants))).toBeGreaterThanOrEqual(0);
+    property(amount, amount, requesterList, (taxCents, runnerCents, requesters) => {
+      const shares = calculateTaxShares(taxCents, [buildParticipant(runnerCents), ...requesters]);
+
+      expect(Math.min(...shares)).toBeGreaterThanOrEqual(0);
     }),
   );
 });

@@ -16,6 +16,7 @@ import PillButton from "../../common/PillButton";
 import Sheet from "../../common/Sheet";
 import TextField from "../../common/TextField";
 import Tile from "../../common/Tile";
+import ItemPhotoLine from "../../items/ItemPhotoLine";
 
 /** Lets the runner mark an item sold out, substitute it, or propose a replacement. */
 export default function ItemOptionsSheet({ itemId, isVisible, onEdit, onClose }) {
@@ -64,6 +65,7 @@ export default function ItemOptionsSheet({ itemId, isVisible, onEdit, onClose })
       message={item.note}
       onClose={onClose}
     >
+      <ItemPhotoLine item={item} />
       {canAskRequester && item.soldOutPreference && (
         <Banner
           icon="chatbubble-ellipses-outline"

@@ -42,6 +42,23 @@ def test_earlier_edit_of_another_field_is_kept(owner_client, member_client, item
     assert (response.json["note"], response.json["checked"]) == ("Large", True)
 
 
+@pytest.mark.parametrize(
+    ("first_field", "second_field"), [("checked", "soldOut"), ("soldOut", "checked")]
+)
+def test_checked_and_sold_out_clear_each_other(owner_client, item, first_field, second_field):
+    patch_item(owner_client, item, **{first_field: True})
+
+    response = patch_item(owner_client, item, **{second_field: True})
+
+    assert (response.json[first_field], response.json[second_field]) == (False, True)
+
+
+def test_checked_with_sold_out_is_rejected(owner_client, item):
+    response = patch_item(owner_client, item, checked=True, soldOut=True)
+
+    assert get_error(response) == (422, "validationFailed")
+
+
 def test_removing_checked_item_emits_delete_to_runner(owner_client, member_client, item):
     patch_item(owner_client, item, checked=True)
     socket = connect_socket(owner_client.token)

@@ -13,7 +13,7 @@ from totealong.core.schemas import MAX_AMOUNT_CENTS
 from totealong.runs.settlements.tax_shares import TaxParticipant, calculate_tax_shares
 
 AMOUNTS = st.integers(0, MAX_AMOUNT_CENTS)
-PARTICIPANTS = st.lists(st.builds(TaxParticipant, AMOUNTS, st.none() | AMOUNTS), max_size=12)
+REQUESTERS = st.lists(st.builds(TaxParticipant, AMOUNTS, st.none() | AMOUNTS), max_size=12)
 
 
 def get_tax_shares(client, requests):
@@ -31,19 +31,19 @@ def test_tax_is_shared_in_proportion(tax_cents, subtotals, expected_shares):
 
 
 @settings(deadline=None)
-@given(AMOUNTS, PARTICIPANTS, st.integers(1, MAX_AMOUNT_CENTS))
-def test_shares_add_up_to_the_tax(unfixed_cents, participants, spent_cents):
-    tax_cents = unfixed_cents + sum(fixed_share or 0 for _, fixed_share in participants)
+@given(AMOUNTS, AMOUNTS, REQUESTERS)
+def test_shares_add_up_to_the_tax(unfixed_cents, runner_cents, requesters):
+    tax_cents = unfixed_cents + sum(fixed_share or 0 for _, fixed_share in requesters)
 
-    shares = calculate_tax_shares(tax_cents, [*participants, TaxParticipant(spent_cents)])
+    shares = calculate_tax_shares(tax_cents, [TaxParticipant(runner_cents), *requesters])
 
     assert sum(shares) == tax_cents
 
 
 @settings(deadline=None)
-@given(AMOUNTS, PARTICIPANTS)
-def test_no_share_is_negative(tax_cents, participants):
-    assert all(share >= 0 for share in calculate_tax_shares(tax_cents, participants))
+@given(AMOUNTS, AMOUNTS, REQUESTERS)
+def test_no_share_is_negative(tax_cents, runner_cents, requesters):
+    assert min(calculate_tax_shares(tax_cents, [TaxParticipant(runner_cents), *requesters])) >= 0
 
 
 @settings(deadline=None)
@@ -80,10 +80,17 @@ def test_total_override_takes_the_share_of_missing_prices(owner, owner_client, m
     assert get_tax_shares(owner_client, requests) == [100, 300]
 
 
-def test_paid_share_stays_when_tax_changes(owner, owner_client, member):
-    requests = create_done_run(owner, {member: [1000], UserFactory(): [1000]}, tax_cents=100)
+@pytest.mark.parametrize(
+    ("initial_tax_cents", "tax_cents", "expected_shares"),
+    [(0, 120, [0, 60]), (100, 120, [50, 60]), (100, 80, [50, 30])],
+)
+def test_tax_changed_after_a_payment_overcharges_no_other_requester(
+    owner, owner_client, initial_tax_cents, tax_cents, expected_shares
+):
+    prices = {UserFactory(): [1000], UserFactory(): [1000]}
+    requests = create_done_run(owner, prices, tax_cents=initial_tax_cents)
     post_settlement(owner_client, requests[0], state="paid")
 
-    owner_client.patch(f"/runs/{requests[0].run_id}", json={"taxCents": 120})
+    owner_client.patch(f"/runs/{requests[0].run_id}", json={"taxCents": tax_cents})
 
-    assert get_tax_shares(owner_client, requests) == [50, 70]
+    assert get_tax_shares(owner_client, requests) == expected_shares

@@ -86,6 +86,15 @@ export default {
       return addItems({ runId: run.id, items: [buildItem(), buildItem()] });
     },
   },
+  addItemForMember: {
+    ...OWN_RUN,
+    weight: 2,
+    buildAction({ device, ledger, random, name, getName }, run) {
+      const requesterId = random.drawElement(device.listEntities("users")).id;
+      const text = ledger.createSecretText([name, ...getListViewerNames(getName(requesterId))]);
+      return addItems({ runId: run.id, requesterId, items: [{ id: randomUUID(), text }] });
+    },
+  },
   requestListEntry: {
     weight: 3,
     collection: "runs",
@@ -116,6 +125,12 @@ export default {
     weight: 3,
     buildAction: (context, item) =>
       updateItem({ id: item.id, soldOut: true, proposalText: createItemText(item, context) }),
+  },
+  substituteItem: {
+    ...ITEM_TO_SHOP,
+    weight: 2,
+    buildAction: (context, item) =>
+      updateItem({ id: item.id, substituteText: createItemText(item, context) }),
   },
   answerProposal: {
     weight: 12,

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { selectEntity } from "../../../state/sync/selectors";
 import { buildReceipt, buildReceiptSnapshot, REQUEST_ID, RUN_ID } from "../../support/receipts";
@@ -31,6 +31,15 @@ test.each(["Done", "Back"])("%s saves the price that is still being typed", asyn
   await typeText("Price of Eggs", "2.49", { skipBlur: true });
 
   await user.press(screen.getByRole("button", { name }));
+
+  expect(getTotalCents()).toBe(1049);
+});
+
+test("moving the app to the background saves the price that is still being typed", async () => {
+  const { services, typeText, getTotalCents } = await renderPriceEntry();
+  await typeText("Price of Eggs", "2.49", { skipBlur: true });
+
+  await act(async () => services.system.setState({ isForeground: false }));
 
   expect(getTotalCents()).toBe(1049);
 });

@@ -1,7 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 
-import { enableOnMe } from "../../../state/settlements/mutations";
-import { DAN, ROSA } from "../../support/people";
+import { enableOnMe, setRunTax } from "../../../state/settlements/mutations";
+import { ANA, DAN, ROSA } from "../../support/people";
 import { buildReceipt, buildReceiptSnapshot, RUN_ID } from "../../support/receipts";
 import { advanceTime, renderApp } from "../../support/renderApp";
 
@@ -34,6 +34,15 @@ test("subtracts a gift visibly", async () => {
   await pressButton("Save");
 
   expect(screen.getByText("−$5.00")).toBeOnTheScreen();
+});
+
+test("asks for the runner's own prices once there is tax to share", async () => {
+  const ownList = { index: 2, runId: RUN_ID, requester: ANA, pricesByText: { Wine: null } };
+  const { store } = await renderSettle({}, { ...buildReceipt(ownList), settlements: [] });
+
+  await act(async () => store.dispatch(setRunTax({ runId: RUN_ID, taxCents: 300 })));
+
+  expect(screen.getByText(/^Tax is only shared fairly/)).toBeOnTheScreen();
 });
 
 test("shows nothing owed after waiving", async () => {

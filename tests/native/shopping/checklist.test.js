@@ -117,6 +117,34 @@ describe("row order", () => {
   });
 });
 
+describe("a requester's new note", () => {
+  async function renderWithNewNote() {
+    const app = await renderChecklist();
+    await app.receiveEvent("item:update", { ...EGGS, note: "Free range", version: 2 });
+    return app;
+  }
+
+  test("does not change the row", async () => {
+    await renderWithNewNote();
+
+    expect(screen.queryByText("Free range")).not.toBeOnTheScreen();
+  });
+
+  test("is announced", async () => {
+    await renderWithNewNote();
+
+    expect(screen.getByText("Rosa changed Eggs")).toBeOnTheScreen();
+  });
+
+  test("appears in the row on request", async () => {
+    const { pressButton } = await renderWithNewNote();
+
+    await pressButton("Show what changed in Eggs");
+
+    expect(screen.getByText("Free range")).toBeOnTheScreen();
+  });
+});
+
 test("tells the runner to put back a checked item that was removed", async () => {
   const lists = [buildList(ROSA, [{ text: "Eggs", checked: true }])];
   const { receiveEvent } = await renderRun({ lists });

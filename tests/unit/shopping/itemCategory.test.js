@@ -61,9 +61,20 @@ test.each([
   expect(getItemCategory(text)).toBe(expectedCategory);
 });
 
-test.each(["that blue thing", "", "🎉", "constructor"])("classifies %j as other", (text) => {
-  expect(getItemCategory(text)).toBe("other");
+test.each([
+  ["brocoli", "produce"],
+  ["mozarella", "dairy"],
+  ["2 lbs chikcen", "meat"],
+])("tolerates the typo in %s", (text, expectedCategory) => {
+  expect(getItemCategory(text)).toBe(expectedCategory);
 });
+
+test.each(["that blue thing", "paper", "", "🎉", "constructor"])(
+  "classifies %j as other",
+  (text) => {
+    expect(getItemCategory(text)).toBe("other");
+  },
+);
 
 test("returns the product's emoji", () => {
   expect(getItemEmoji("3 aguacates")).toBe(":avocado:");

@@ -1,4 +1,4 @@
-from typing import Annotated, Literal, Self
+from typing import Annotated, Any, Literal, Self
 from uuid import UUID
 
 from pydantic import StrictBool, model_validator
@@ -41,6 +41,21 @@ class ItemUpdate(InputSchema):
     sold_out: StrictBool = declare_optional_field()
     substitute_text: ItemText | None = None
     proposal_text: ItemText | None = None
+
+    @model_validator(mode="after")
+    def check_single_outcome(self) -> Self:
+        if self.checked and self.sold_out:
+            raise ValueError("checked and soldOut cannot both be true")
+        return self
+
+    def get_changes(self) -> dict[str, Any]:
+        """Setting one of `checked` and `sold_out` clears the other, with the same edit time."""
+        changes = super().get_changes()
+        if self.checked:
+            changes["sold_out"] = False
+        if self.sold_out:
+            changes["checked"] = False
+        return changes
 
 
 class ProposalAnswer(InputSchema):

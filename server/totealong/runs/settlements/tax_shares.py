@@ -10,12 +10,20 @@ class TaxParticipant(NamedTuple):
 
 
 def calculate_tax_shares(tax_cents: int, participants: Sequence[TaxParticipant]) -> list[int]:
-    """Return each participant's share. Fixed shares stay, and the others split the rest."""
+    """Return each participant's share. `participants[0]` is the runner.
+
+    Fixed shares stay. No other requester exceeds their proportional share, so the runner covers
+    what the fixed shares fall short by.
+    """
+    proportional_shares = _allocate_cents(tax_cents, [spent for spent, _ in participants])
+    max_shares = [
+        share if participant.fixed_share_cents is None else 0
+        for participant, share in zip(participants, proportional_shares, strict=True)
+    ]
     fixed_shares = [fixed_share or 0 for _, fixed_share in participants]
-    shares = _allocate_cents(
-        max(tax_cents - sum(fixed_shares), 0),
-        [spent_cents if fixed_share is None else 0 for spent_cents, fixed_share in participants],
-    )
+    unfixed_cents = max(tax_cents - sum(fixed_shares), 0)
+    shares = _allocate_cents(min(unfixed_cents, sum(max_shares)), max_shares)
+    shares[0] += unfixed_cents - sum(shares)
     return [fixed_share + share for fixed_share, share in zip(fixed_shares, shares, strict=True)]
 
 
