@@ -57,6 +57,18 @@ module.exports = defineConfig([
     languageOptions: { globals: globals.node },
   },
   {
+    files: ["{components,navigation,screens}/**"],
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: ":matches(JSXElement, JSXFragment) > JSXExpressionContainer > Literal",
+          message: "React Native rejects a string outside <Text>.",
+        },
+      ],
+    },
+  },
+  {
     files: ["tests/**"],
     extends: [jestPlugin.configs["flat/recommended"]],
   },
