@@ -1,6 +1,6 @@
-import { useMemo } from "react";
 import { useDispatch } from "react-redux";
 
+import useClaimSnackbar from "./useClaimSnackbar";
 import useTranslation from "./useTranslation";
 import { useServices } from "../contexts/ServicesContext";
 import { useShowSnackbar } from "../contexts/SnackbarContext";
@@ -11,37 +11,38 @@ import { addToList, createEntriesFromDrafts } from "../state/shoppingList/thunks
 export default function useListActions() {
   const dispatch = useDispatch();
   const showSnackbar = useShowSnackbar();
+  const showClaimSnackbar = useClaimSnackbar();
   const { system } = useServices();
   const { t } = useTranslation();
 
-  return useMemo(() => {
-    /** Returns the error of a limit that `drafts` exceed, or null once they are on the list. */
-    function addDrafts(drafts) {
-      const { error, addedCount } = dispatch(addToList(drafts));
-      if (error) {
-        return error;
-      }
-      const result = addedCount === 0 ? "duplicate" : "added";
-      const message =
-        drafts.length === 1
-          ? t(`list.${result}Text`, { text: drafts[0].text.trim() })
-          : t(`list.${result}Count`, { count: addedCount });
-      system.playTapHaptic();
-      showSnackbar({ message });
-      return null;
+  /** Returns the error of a limit that `drafts` exceed, or null once they are on the list. */
+  function addDrafts(drafts) {
+    const { error, addedCount } = dispatch(addToList(drafts));
+    if (error) {
+      return error;
     }
+    const result = addedCount === 0 ? "duplicate" : "added";
+    const message =
+      drafts.length === 1
+        ? t(`list.${result}Text`, { text: drafts[0].text.trim() })
+        : t(`list.${result}Count`, { count: addedCount });
+    system.playTapHaptic();
+    showSnackbar({ message });
+    return null;
+  }
 
-    function deleteEntries(entries) {
-      dispatch(deleteListEntries({ ids: entries.map((entry) => entry.id) }));
-      const isStillOnRun = entries.length === 1 && entries[0].claimedRunId;
-      const messageKey = isStillOnRun ? "list.claim.deleted" : "list.deleted";
-      showSnackbar({
-        message: t(messageKey, { count: entries.length, text: entries[0].text }),
-        actionLabel: t("common.undo"),
-        onAction: () => dispatch(createEntriesFromDrafts(entries)),
-      });
+  function deleteEntries(entries) {
+    dispatch(deleteListEntries({ ids: entries.map((entry) => entry.id) }));
+    if (entries.length === 1 && entries[0].claimedRunId) {
+      showClaimSnackbar("list.claim.deleted", entries[0]);
+      return;
     }
+    showSnackbar({
+      message: t("list.deleted", { count: entries.length, text: entries[0].text }),
+      actionLabel: t("common.undo"),
+      onAction: () => dispatch(createEntriesFromDrafts(entries)),
+    });
+  }
 
-    return { addDrafts, deleteEntries };
-  }, [dispatch, showSnackbar, system, t]);
+  return { addDrafts, deleteEntries };
 }

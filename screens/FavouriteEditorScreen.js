@@ -15,7 +15,7 @@ import useTranslation from "../hooks/useTranslation";
 import { removeFavourite, setFavourite } from "../state/favourites/mutations";
 import { selectUserFavourites } from "../state/favourites/selectors";
 import { selectUserId } from "../state/session";
-import { getItemLengthError } from "../utils/itemTextValidation";
+import { validateItemLength } from "../utils/itemValidation";
 
 export default function FavouriteEditorScreen({ navigation, route }) {
   const { slot } = route.params;
@@ -29,7 +29,7 @@ export default function FavouriteEditorScreen({ navigation, route }) {
   const [store, setStore] = useState(favourite?.store ?? null);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const item = text.trim();
-  const lengthError = getItemLengthError(text, t);
+  const lengthError = validateItemLength(text, t);
 
   function handleSave() {
     setIsSubmitted(true);

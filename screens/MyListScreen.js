@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useRef } from "react";
+import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 
 import EmptyView from "../components/common/EmptyView";
@@ -10,6 +11,7 @@ import Screen from "../components/common/Screen";
 import EntryList from "../components/shoppingList/EntryList";
 import InvitationBanner from "../components/shoppingList/InvitationBanner";
 import ListComposer from "../components/shoppingList/ListComposer";
+import { SPACING } from "../config/theme";
 import useTranslation from "../hooks/useTranslation";
 import useUserName from "../hooks/useUserName";
 import { selectPartnerId } from "../state/shoppingList/selectors";
@@ -59,7 +61,11 @@ export default function MyListScreen() {
       toolbar={<ListComposer inputRef={inputRef} />}
       isScrollable={false}
     >
-      <EntryList header={<InvitationBanner />} emptyView={emptyView} />
+      <EntryList header={<InvitationBanner style={styles.banner} />} emptyView={emptyView} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  banner: { marginBottom: SPACING.md },
+});

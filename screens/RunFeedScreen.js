@@ -10,6 +10,7 @@ import RunFeed from "../components/home/RunFeed";
 import NotificationsButton from "../components/notifications/NotificationsButton";
 import PermissionBanner from "../components/notifications/PermissionBanner";
 import OpenBalances from "../components/settlements/OpenBalances";
+import InvitationBanner from "../components/shoppingList/InvitationBanner";
 import PendingSurprises from "../components/surprises/PendingSurprises";
 import useCurrentTime from "../hooks/useCurrentTime";
 import usePeriodicSync from "../hooks/usePeriodicSync";
@@ -54,6 +55,7 @@ export default function RunFeedScreen() {
     >
       <PermissionBanner />
       <PendingInvites />
+      <InvitationBanner />
       <RunFeed unfinishedRuns={unfinishedRuns} incomingRequests={incomingRequests} />
       <PendingSurprises />
       <OpenBalances />

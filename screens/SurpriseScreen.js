@@ -23,7 +23,7 @@ import { selectIsFriend } from "../state/circles/selectors";
 import { selectUserFavourites } from "../state/favourites/selectors";
 import { createSurprise } from "../state/runs/mutations";
 import { selectOwnActiveRun } from "../state/runs/selectors";
-import { getItemLengthError } from "../utils/itemTextValidation";
+import { validateItemLength } from "../utils/itemValidation";
 
 export default function SurpriseScreen({ navigation, route }) {
   const { userId } = route.params;
@@ -39,7 +39,7 @@ export default function SurpriseScreen({ navigation, route }) {
   const [customText, setCustomText] = useState("");
   const [joinsRun, setJoinsRun] = useState(true);
   const text = favouriteText ?? customText.trim();
-  const lengthError = getItemLengthError(text, t);
+  const lengthError = validateItemLength(text, t);
 
   function handleCustomTextChange(newText) {
     setFavouriteText(null);

@@ -5,9 +5,13 @@ function validateLength(text, limit, t) {
   return countCharacters(text.trim()) > limit ? t("common.tooLong", { limit }) : null;
 }
 
+export function validateItemLength(text, t) {
+  return validateLength(text, MAX_ITEM_TEXT_LENGTH, t);
+}
+
 /** Returns the translated reason why `text` cannot name an item, or null. */
 export function validateItemText(text, t) {
-  return text.trim() ? validateLength(text, MAX_ITEM_TEXT_LENGTH, t) : t("items.textRequired");
+  return text.trim() ? validateItemLength(text, t) : t("items.textRequired");
 }
 
 export function validateItemNote(note, t) {

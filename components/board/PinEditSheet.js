@@ -1,6 +1,7 @@
 import { useDispatch } from "react-redux";
 
 import { useShowSnackbar } from "../../contexts/SnackbarContext";
+import useClaimSnackbar from "../../hooks/useClaimSnackbar";
 import useTranslation from "../../hooks/useTranslation";
 import { deletePin, updatePin } from "../../state/board/mutations";
 import { addPin } from "../../state/board/thunks";
@@ -9,10 +10,15 @@ import DraftSheet from "../shoppingList/DraftSheet";
 export default function PinEditSheet({ pin, onClose }) {
   const dispatch = useDispatch();
   const showSnackbar = useShowSnackbar();
+  const showClaimSnackbar = useClaimSnackbar();
   const { t } = useTranslation();
 
   function handleDelete() {
     dispatch(deletePin({ id: pin.id }));
+    if (pin.claimedRunId) {
+      showClaimSnackbar("list.claim.deleted", pin);
+      return;
+    }
     showSnackbar({
       message: t("board.deleted", { text: pin.text }),
       actionLabel: t("common.undo"),

@@ -1,15 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 
-import { SPACING } from "../../config/theme";
 import useTranslation from "../../hooks/useTranslation";
 import useUserName from "../../hooks/useUserName";
 import { selectReceivedInvitations } from "../../state/shoppingList/selectors";
 import Banner from "../common/Banner";
 
 /** Leads to the Household screen while a friend's invitation to share a list is unanswered. */
-export default function InvitationBanner() {
+export default function InvitationBanner({ style }) {
   const navigation = useNavigation();
   const { t } = useTranslation();
   const [invitation] = useSelector(selectReceivedInvitations);
@@ -24,11 +22,7 @@ export default function InvitationBanner() {
       message={t("list.household.received", { name: firstName })}
       actionLabel={t("list.household.view")}
       onAction={() => navigation.navigate("Household")}
-      style={styles.banner}
+      style={style}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  banner: { marginBottom: SPACING.md },
-});

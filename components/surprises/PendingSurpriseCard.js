@@ -4,11 +4,13 @@ import { useDispatch, useSelector } from "react-redux";
 import { SPACING } from "../../config/theme";
 import { useServices } from "../../contexts/ServicesContext";
 import { useShowSnackbar } from "../../contexts/SnackbarContext";
+import useConfirmation from "../../hooks/useConfirmation";
 import useTranslation from "../../hooks/useTranslation";
 import useUserName from "../../hooks/useUserName";
 import { cancelSurprise, createSurprise, deliverRequest } from "../../state/runs/mutations";
 import { selectItemById, selectOwnActiveRun } from "../../state/runs/selectors";
 import Card from "../common/Card";
+import ConfirmSheet from "../common/ConfirmSheet";
 import PendingSyncIcon from "../common/PendingSyncIcon";
 import PillButton from "../common/PillButton";
 import ThemedText from "../common/ThemedText";
@@ -21,8 +23,11 @@ export default function PendingSurpriseCard({ request: { id, runId, requesterId,
   const showSnackbar = useShowSnackbar();
   const { t } = useTranslation();
   const { firstName: name } = useUserName(requesterId);
-  const text = useSelector((state) => selectItemById(state, id)?.text);
+  const item = useSelector((state) => selectItemById(state, id));
   const isOnActiveRun = useSelector((state) => selectOwnActiveRun(state)?.id === runId);
+  // Delivery reveals the surprise and cannot be undone.
+  const { requestConfirmation, sheetProps } = useConfirmation(handleDeliver);
+  const text = item?.substituteText ?? item?.text;
 
   function handleDeliver() {
     dispatch(deliverRequest({ id }));
@@ -68,10 +73,18 @@ export default function PendingSurpriseCard({ request: { id, runId, requesterId,
         <PillButton
           isCompact
           label={t("settlements.delivery.markDelivered")}
-          onPress={handleDeliver}
+          onPress={requestConfirmation}
           style={styles.button}
         />
       </View>
+      <ConfirmSheet
+        {...sheetProps}
+        emoji=":wrapped-gift:"
+        title={t("surprises.delivery.title", { name })}
+        message={t("surprises.delivery.message", { name })}
+        confirmLabel={t("surprises.delivery.confirm")}
+        cancelLabel={t("surprises.delivery.cancel")}
+      />
     </Card>
   );
 }

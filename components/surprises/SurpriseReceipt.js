@@ -27,7 +27,7 @@ export default function SurpriseReceipt({ request }) {
   const { items, isRunner, counterpartyId, counterpartyName: name, dayLabel } = useReceipt(request);
   const isFriend = useSelector((state) => selectIsFriend(state, counterpartyId));
   const isWrapped = useSelector(selectUnrevealedSurprises).some(({ id }) => id === request.id);
-  const text = items[0]?.text ?? "";
+  const text = items[0]?.substituteText ?? items[0]?.text ?? "";
 
   function handleUnwrap() {
     dispatch(surpriseRevealed(request.id));

@@ -43,6 +43,9 @@ test("giving and unwrapping a surprise", async ({ openDevice }) => {
   await captureScreen(ana, "surprise-pending");
 
   await ana.pressButton("Mark delivered");
+  await captureScreen(ana, "surprise-delivery");
+
+  await ana.pressButton("Yes, it’s delivered");
   await expect(rosa.getByText("Tap to unwrap it")).toBeVisible();
   await captureScreen(rosa, "surprise-received");
 

@@ -63,9 +63,13 @@ export const finishRun = defineMutation({
   buildRequest: ({ id }) => patchRun(id, { status: "done" }),
   applyOptimistically(overlay, { id }, mutation) {
     overlay.updateEntity("runs", id, { status: "done", doneAt: mutation.editedAt });
-    listOpenRequests(overlay, id)
-      .filter((request) => !request.surprise)
-      .forEach((request) => applyCompletion(overlay, request, mutation.editedAt));
+    for (const request of listOpenRequests(overlay, id)) {
+      if (!request.surprise) {
+        applyCompletion(overlay, request, mutation.editedAt);
+      } else if (overlay.getEntity("items", request.id)?.soldOut) {
+        overlay.updateEntity("requests", request.id, { runId: null });
+      }
+    }
     openSettlements(overlay, id, mutation);
   },
   getScopeIds,

@@ -1,14 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
-import { useDispatch } from "react-redux";
+import { useDispatch, useSelector } from "react-redux";
 
 import UnresolvedItems from "./UnresolvedItems";
 import { useServices } from "../../../contexts/ServicesContext";
 import { useShowSnackbar } from "../../../contexts/SnackbarContext";
 import useConfirmation from "../../../hooks/useConfirmation";
 import { commitPriceDrafts } from "../../../hooks/usePriceDraft";
-import useRunTotals from "../../../hooks/useRunTotals";
 import useTranslation from "../../../hooks/useTranslation";
 import { finishRun } from "../../../state/runs/mutations";
+import { selectRunItems } from "../../../state/runs/selectors";
+import { isItemResolved } from "../../../utils/itemTotals";
 import ConfirmSheet from "../../common/ConfirmSheet";
 import PillButton from "../../common/PillButton";
 
@@ -19,9 +20,10 @@ export default function FinishRunButton({ runId, ...buttonProps }) {
   const { system } = useServices();
   const showSnackbar = useShowSnackbar();
   const { t } = useTranslation();
-  const { itemCount, resolvedCount } = useRunTotals(runId);
+  const items = useSelector((state) => selectRunItems(state, runId));
   const { requestConfirmation, sheetProps } = useConfirmation(handleFinish);
-  const unresolvedCount = itemCount - resolvedCount;
+  const unresolvedItems = items.filter((item) => !isItemResolved(item));
+  const returnedCount = unresolvedItems.filter((item) => !item.surprise).length;
 
   function handleFinish() {
     // A second tap arrives after Settle has taken the focus.
@@ -35,7 +37,7 @@ export default function FinishRunButton({ runId, ...buttonProps }) {
   function handlePress() {
     if (!commitPriceDrafts()) {
       showSnackbar({ message: t("shopping.finish.invalidPrice") });
-    } else if (itemCount > 0 && unresolvedCount === 0) {
+    } else if (items.length > 0 && unresolvedItems.length === 0) {
       handleFinish();
     } else {
       requestConfirmation();
@@ -50,14 +52,14 @@ export default function FinishRunButton({ runId, ...buttonProps }) {
         emoji=":shopping-bags:"
         title={t("shopping.finish.title")}
         message={
-          unresolvedCount > 0
-            ? t("shopping.finish.unresolved", { count: unresolvedCount })
+          returnedCount > 0
+            ? t("shopping.finish.unresolved", { count: returnedCount })
             : t("shopping.finish.message")
         }
         confirmLabel={t("shopping.finish.confirm")}
         cancelLabel={t("shopping.finish.cancel")}
       >
-        {unresolvedCount > 0 && <UnresolvedItems runId={runId} />}
+        {unresolvedItems.length > 0 && <UnresolvedItems items={unresolvedItems} />}
       </ConfirmSheet>
     </>
   );

@@ -1,8 +1,4 @@
-import { useSelector } from "react-redux";
-
 import useTranslation from "../../../hooks/useTranslation";
-import { selectRunItems } from "../../../state/runs/selectors";
-import { isItemResolved } from "../../../utils/itemTotals";
 import Card from "../../common/Card";
 import ListRow from "../../common/ListRow";
 import Tile from "../../common/Tile";
@@ -10,16 +6,19 @@ import ItemIcon from "../../items/ItemIcon";
 
 const MAX_ROWS = 3;
 
-export default function UnresolvedItems({ runId }) {
+export default function UnresolvedItems({ items }) {
   const { t } = useTranslation();
-  const items = useSelector((state) => selectRunItems(state, runId));
-  const unresolvedItems = items.filter((item) => !isItemResolved(item));
-  const hiddenCount = unresolvedItems.length - MAX_ROWS;
+  const hiddenCount = items.length - MAX_ROWS;
 
   return (
     <Card hasRows>
-      {unresolvedItems.slice(0, MAX_ROWS).map(({ id, text }) => (
-        <ListRow key={id} leading={<ItemIcon text={text} />} title={text} />
+      {items.slice(0, MAX_ROWS).map(({ id, text, surprise }) => (
+        <ListRow
+          key={id}
+          leading={<ItemIcon text={text} />}
+          title={text}
+          subtitle={surprise && t("surprises.pending.unchecked")}
+        />
       ))}
       {hiddenCount > 0 && (
         <ListRow

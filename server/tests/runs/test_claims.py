@@ -1,6 +1,12 @@
 import pytest
 
-from tests.support.lists import BoardPinFactory, ListEntryFactory, get_entries, get_pins
+from tests.support.lists import (
+    BoardPinFactory,
+    ListEntryFactory,
+    get_entries,
+    get_entry_texts,
+    get_pins,
+)
 from tests.support.run_api import patch_item, patch_request, patch_run, post_items
 from tests.support.runs import create_run
 
@@ -67,6 +73,25 @@ def test_removing_items_releases_claims(member_client, claiming_request):
         member_client.delete(f"/items/{item['id']}")
 
     assert list_claimed_run_ids(member_client) == [None, None]
+
+
+def test_removal_by_runner_releases_claims(owner_client, member_client, claiming_request):
+    for item in claiming_request["items"]:
+        owner_client.delete(f"/items/{item['id']}")
+
+    assert list_claimed_run_ids(member_client) == [None, None]
+
+
+def test_item_removed_by_runner_returns_to_requesters_list(owner_client, member_client, item):
+    owner_client.delete(f"/items/{item['id']}")
+
+    assert get_entry_texts(member_client) == ["Eggs"]
+
+
+def test_item_removed_by_requester_does_not_return_to_list(member_client, item):
+    member_client.delete(f"/items/{item['id']}")
+
+    assert get_entries(member_client) == []
 
 
 def test_decline_releases_claims(owner_client, member_client, claiming_request):

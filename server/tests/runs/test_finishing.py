@@ -117,6 +117,16 @@ def test_cancel_notifies_only_requesters(
     assert (list_topics(member), list_topics(other_member)) == (["runCancelled"], [])
 
 
+def test_cancel_does_not_notify_requester_without_items(
+    owner_client, member, member_client, run, item, list_topics
+):
+    member_client.delete(f"/items/{item['id']}")
+
+    patch_run(owner_client, run, status="cancelled")
+
+    assert list_topics(member) == []
+
+
 def test_delivery_before_done_returns_409(owner_client, item):
     response = patch_request(owner_client, item["requestId"], status="delivered")
 

@@ -114,6 +114,17 @@ def test_delivering_list_reveals_surprise_for_same_person(
     assert member_client.get(f"/requests/{surprise['id']}").json["status"] == "delivered"
 
 
+def test_delivering_list_keeps_sold_out_surprise_hidden(
+    owner_client, member_client, run, item, surprise
+):
+    patch_item(owner_client, surprise, soldOut=True)
+    patch_run(owner_client, run, status="done")
+
+    patch_request(owner_client, item["requestId"], status="delivered")
+
+    assert member_client.get(f"/requests/{surprise['id']}").status_code == 404
+
+
 def test_price_on_surprise_returns_403(owner_client, surprise):
     assert patch_item(owner_client, surprise, priceCents=500).status_code == 403
 

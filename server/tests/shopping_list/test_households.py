@@ -78,6 +78,15 @@ def test_accepting_merges_both_lists_without_duplicates(owner_client, member_cli
     assert get_entries(member_client) == get_entries(owner_client)
 
 
+def test_accepting_keeps_one_of_two_equal_checked_entries(owner_client, member_client, invitation):
+    post_entries(owner_client, "Milk", done=True)
+    post_entries(member_client, "Milk", done=True)
+
+    member_client.post(f"/households/{invitation.id}/accept")
+
+    assert get_entry_texts(owner_client) == ["Milk"]
+
+
 def test_accepting_drops_other_invitations(
     member, member_client, stranger, stranger_client, invitation
 ):

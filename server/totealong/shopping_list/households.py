@@ -107,17 +107,18 @@ def _set_partner(owner_ids: Collection[UUID], partner_id: object) -> Sequence[Li
 
 
 def _merge_lists(household: Household) -> None:
-    """Share both lists. Of two open entries with the same text and tag, one is kept."""
+    """Share both lists. Of two entries with the same text, tag and `done`, one is kept."""
     partner_id = case(
         (ListEntry.owner_id == household.inviter_id, household.invitee_id),
         else_=household.inviter_id,
     )
-    entries = _set_partner(household.member_ids, partner_id)
-    open_entries = [entry for entry in entries if not entry.done]
-    open_entries.sort(key=lambda entry: (entry.claimed_run_id is None, entry.created_at))
-    first_owner_ids: dict[tuple[str, str], UUID] = {}
-    for entry in open_entries:
-        key = (normalize_name(entry.text), normalize_name(entry.store_tag or ""))
+    entries = sorted(
+        _set_partner(household.member_ids, partner_id),
+        key=lambda entry: (entry.claimed_run_id is None, entry.created_at),
+    )
+    first_owner_ids: dict[tuple[str, str, bool], UUID] = {}
+    for entry in entries:
+        key = (normalize_name(entry.text), normalize_name(entry.store_tag or ""), entry.done)
         is_duplicate = first_owner_ids.setdefault(key, entry.owner_id) != entry.owner_id
         if is_duplicate and entry.claimed_run_id is None:
             db.session.delete(entry)

@@ -11,6 +11,7 @@ import {
   removeItem,
   updateItem,
 } from "../../../state/runs/mutations";
+import { sendList } from "../../../state/shopping/sendList";
 import { selectDueTagPromptRun, tagPromptShown } from "../../../state/shoppingList/tagPrompts";
 import {
   acceptHouseholdInvitation,
@@ -87,6 +88,17 @@ test("an entry stays claimed until it is delivered, and is then checked", async 
   await deliverToAna(runId);
 
   expect(ana.listEntities("listEntries")).toMatchObject([{ done: true, claimedById: null }]);
+});
+
+test("delivering a typed item checks the entry that has its text", async () => {
+  await dispatchAndSync(ana, addToList([{ text: "Milk" }]));
+  const runId = await startRun(dan);
+  await dispatchAndSync(ana, sendList({ runId, draftItems: [{ text: "milk" }] }));
+  await checkItemsAndFinish(runId);
+
+  await deliverToAna(runId);
+
+  expect(ana.listEntities("listEntries")).toMatchObject([{ text: "Milk", done: true }]);
 });
 
 test("a delivered entry that is added again can join the next run", async () => {

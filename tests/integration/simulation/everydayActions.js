@@ -10,6 +10,7 @@ import { removeFavourite, setFavourite } from "../../../state/favourites/mutatio
 import { updateBuddy } from "../../../state/media/mutations";
 import { markNotificationsRead } from "../../../state/notifications/mutations";
 import {
+  checkListEntry,
   createListEntries,
   deleteListEntries,
   updateListEntry,
@@ -36,11 +37,11 @@ export default {
   updateListEntry: {
     weight: 2,
     collection: "listEntries",
-    buildAction: (context, { id }) =>
-      updateListEntry({
-        id,
-        ...context.random.drawElement([{ done: true }, { text: createListText(context) }]),
-      }),
+    buildAction: (context, { id, done }) =>
+      context.random.drawElement([
+        checkListEntry({ id, done: !done }),
+        updateListEntry({ id, text: createListText(context) }),
+      ]),
   },
   deleteListEntry: {
     collection: "listEntries",

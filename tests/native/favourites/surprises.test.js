@@ -1,5 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
+import { pressButton } from "../../support/lists";
+import { buildLiveRun } from "../../support/liveRun";
 import { ANA, CIRCLE_SNAPSHOT, DAN, ROSA } from "../../support/people";
 import { buildReceipt, buildReceiptSnapshot } from "../../support/receipts";
 import { advanceTime, renderApp } from "../../support/renderApp";
@@ -23,7 +25,24 @@ async function renderPendingSurprise() {
   return app;
 }
 
-async function renderReceivedSurprise() {
+function renderRunWithSurprise(itemFields) {
+  const run = buildLiveRun(ANA, { status: "arrived", arrivedAt: new Date().toISOString() });
+  const surprise = { id: "surprise", version: 1, surprise: true };
+  const request = { runId: run.id, runnerId: ANA.id, requesterId: ROSA.id, status: "open" };
+  const item = { requestId: surprise.id, text: "Tulips", priceCents: null, ...itemFields };
+  return renderApp({
+    snapshot: {
+      ...CIRCLE_SNAPSHOT,
+      runs: [run],
+      requests: [{ ...surprise, ...request, addedItemCount: 0, seenItemCount: 0 }],
+      items: [{ ...surprise, ...item }],
+    },
+    route: ["Run", { runId: run.id }],
+    isOnline: false,
+  });
+}
+
+async function renderReceivedSurprise(itemFields) {
   const request = { surprise: true, status: "delivered", deliveredAt: new Date().toISOString() };
   const receipt = buildReceipt({
     runner: DAN,
@@ -31,7 +50,8 @@ async function renderReceivedSurprise() {
     pricesByText: { Tulips: null },
     request,
   });
-  const app = await renderApp({ snapshot: buildReceiptSnapshot(receipt) });
+  const items = [{ ...receipt.items[0], ...itemFields }];
+  const app = await renderApp({ snapshot: buildReceiptSnapshot({ ...receipt, items }) });
   await app.user.press(getButton(/Dan brought you something/));
   return app;
 }
@@ -43,16 +63,43 @@ test("shows a planned surprise on Home", async () => {
   expect(screen.getByText("Tulips")).toBeOnTheScreen();
 });
 
-test.each(["Mark delivered", "Cancel the surprise for Rosa"])(
-  "%s removes the surprise from Home",
-  async (name) => {
-    const { user } = await renderPendingSurprise();
+test("removes a cancelled surprise from Home", async () => {
+  await renderPendingSurprise();
 
-    await user.press(getButton(name));
+  await pressButton("Cancel the surprise for Rosa");
 
-    expect(screen.queryByText("Tulips")).not.toBeOnTheScreen();
-  },
-);
+  expect(screen.queryByText("Tulips")).not.toBeOnTheScreen();
+});
+
+test.each([
+  ["Yes, it’s delivered", ["surprises/create", "requests/deliver"]],
+  ["Not yet", ["surprises/create"]],
+])("answering the delivery confirmation with %j queues %j", async (answer, expectedTypes) => {
+  const { getQueuedMutations } = await renderPendingSurprise();
+  await pressButton("Mark delivered");
+
+  await pressButton(answer);
+
+  expect(getQueuedMutations().map(({ type }) => type)).toEqual(expectedTypes);
+});
+
+test("does not say that an unchecked surprise returns to a list", async () => {
+  await renderRunWithSurprise();
+
+  await pressButton("Done shopping");
+
+  expect(screen.getByText("A surprise: it goes on nobody’s list")).toBeOnTheScreen();
+  expect(screen.queryByText(/go back on its owner’s list/)).not.toBeOnTheScreen();
+});
+
+test("leaves a sold-out surprise out of the run's deliveries", async () => {
+  const { getRouteName } = await renderRunWithSurprise({ soldOut: true });
+
+  await pressButton("Done shopping");
+
+  expect(getRouteName()).toBe("Settle");
+  expect(screen.queryByText("Tulips")).not.toBeOnTheScreen();
+});
 
 test("names the limit for a text that is too long", async () => {
   await renderSurpriseForm("x".repeat(121));
@@ -72,4 +119,12 @@ test("unwrapping reveals the surprise", async () => {
   await user.press(getButton("Unwrap it"));
 
   expect(screen.getByText("Tulips")).toBeOnTheScreen();
+});
+
+test("unwrapping reveals the substitute that the giver bought", async () => {
+  await renderReceivedSurprise({ substituteText: "Daisies" });
+
+  await pressButton("Unwrap it");
+
+  expect(screen.getByText("Daisies")).toBeOnTheScreen();
 });

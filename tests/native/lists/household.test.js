@@ -31,8 +31,8 @@ test("says that inviting needs a connection", async () => {
   expect(await screen.findByText(/You need a connection/)).toBeOnTheScreen();
 });
 
-test("accepts an invitation from the banner on My List", async () => {
-  const route = ["MainTabs", { screen: "MyList" }];
+test.each(["Home", "MyList"])("accepts an invitation from the banner on %s", async (tabName) => {
+  const route = ["MainTabs", { screen: tabName }];
   const { user, requests } = await renderHousehold([INVITATION], { route });
 
   await user.press(getButton("View"));

@@ -3,12 +3,13 @@ import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import { buildEntry, pressButton } from "../../support/lists";
+import { buildLiveRun } from "../../support/liveRun";
 import { CIRCLE_SNAPSHOT, DAN, ROSA } from "../../support/people";
 import { advanceTime, renderApp } from "../../support/renderApp";
 
-function renderList(listEntries = []) {
+function renderList(listEntries = [], runs = []) {
   return renderApp({
-    snapshot: { ...CIRCLE_SNAPSHOT, listEntries },
+    snapshot: { ...CIRCLE_SNAPSHOT, listEntries, runs },
     route: ["MainTabs", { screen: "MyList" }],
     isOnline: false,
   });
@@ -152,6 +153,16 @@ test("restores a deleted entry with Undo", async () => {
   await pressButton("Undo");
 
   expect(queryCheckbox("Milk")).toBeOnTheScreen();
+});
+
+test("offers the run instead of Undo after a claimed entry is deleted", async () => {
+  const run = buildLiveRun(DAN);
+  await renderList([buildEntry("Milk", { claimedRunId: run.id, claimedById: DAN.id })], [run]);
+  await pressButton("Edit Milk");
+
+  await pressButton("Delete");
+
+  expect(getButton(/^(See run|Undo)$/)).toHaveAccessibleName("See run");
 });
 
 test.each([

@@ -9,7 +9,7 @@ from totealong.media.service import reserve_photos
 from totealong.notifications.contents import SoldOutQuestion
 from totealong.notifications.service import create_notifications
 from totealong.runs.items.access import get_editable_item
-from totealong.runs.items.claims import release_sources
+from totealong.runs.items.claims import release_sources, return_items
 from totealong.runs.items.models import Item
 from totealong.runs.items.schemas import ItemResponse, ProposalAnswer
 from totealong.runs.lifecycle import advance_run
@@ -55,11 +55,15 @@ def answer_proposal(user: User, item_id: UUID, answer: ProposalAnswer) -> ItemRe
 
 
 def delete_item(user: User, item_id: UUID) -> None:
+    """Delete an item. If the runner deletes a requester's item, it returns to their list."""
     item, request, run = get_editable_item(user.id, item_id)
     if request.surprise:
         delete_surprise(user, request.id)
         return
-    release_sources([item])
+    if user.id == request.requester_id:
+        release_sources([item])
+    else:
+        return_items([request], Item.id == item.id)
     db.session.delete(item)
     db.session.flush()
     emit_after_commit("item:delete", EntityReference(id=item.id), get_request_viewer_ids(request))

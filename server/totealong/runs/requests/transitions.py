@@ -31,8 +31,8 @@ from totealong.users.models import User
 def complete_requests(run: Run, done_at: datetime) -> None:
     """Turn the lists of a done run into receipts, and return what was not bought."""
     is_list = (Request.run_id == run.id) & ~Request.surprise
-    is_empty = ~exists().where(Item.request_id == Request.id)
-    _update_open_requests({"status": "cancelled"}, is_list, is_empty)
+    _cancel_empty_requests(run)
+    _detach_surprises(run, exists().where(Item.request_id == Request.id, Item.sold_out))
     requests = _update_open_requests({"completed_at": done_at}, is_list)
     return_items(requests, ~Item.checked)
     mark_delivered(done_at, is_list, Request.requester_id == run.runner_id)
@@ -40,7 +40,8 @@ def complete_requests(run: Run, done_at: datetime) -> None:
 
 def cancel_requests(runner: User, run: Run) -> None:
     """Return every list of a cancelled run. Its surprises stay with the giver, without a run."""
-    _update_open_requests({"run_id": None}, Request.run_id == run.id, Request.surprise.is_(True))
+    _cancel_empty_requests(run)
+    _detach_surprises(run)
     requests = _update_open_requests({"status": "cancelled"}, Request.run_id == run.id)
     return_items(requests)
     content = RunCancelled(run_id=run.id, store_name=run.chain_name)
@@ -88,6 +89,18 @@ def mark_delivered(delivered_at: datetime, *conditions: ColumnElement[bool]) -> 
     surprises = [request for request in requests if request.surprise]
     if surprises:
         _reveal_surprises(surprises)
+
+
+def _cancel_empty_requests(run: Run) -> None:
+    is_empty = ~exists().where(Item.request_id == Request.id)
+    _update_open_requests({"status": "cancelled"}, Request.run_id == run.id, is_empty)
+
+
+def _detach_surprises(run: Run, *conditions: ColumnElement[bool]) -> None:
+    """Clear `run_id` of the matching surprises, so that delivering a list cannot reveal them."""
+    _update_open_requests(
+        {"run_id": None}, Request.run_id == run.id, Request.surprise.is_(True), *conditions
+    )
 
 
 def _reveal_surprises(surprises: Sequence[Request]) -> None:
