@@ -1,6 +1,7 @@
 """Application factory."""
 
 from apiflask import APIFlask
+from flask import Flask
 from flask_babel import Babel
 from flask_compress import Compress
 from werkzeug.middleware.proxy_fix import ProxyFix
@@ -13,25 +14,38 @@ from totealong.core.events import init_socketio
 from totealong.core.idempotency import claim_idempotency_key
 from totealong.core.openapi import init_openapi
 from totealong.core.rate_limits import init_rate_limits
+from totealong.core.request_body import JsonRequest, read_json_body
 from totealong.core.request_logging import init_request_logging
 from totealong.core.settings import Settings
 from totealong.core.tasks import init_celery
-from totealong.core.transactions import finish_request_transaction, read_json_body
+from totealong.core.transactions import finish_request_transaction
 from totealong.gateways import Gateways
 
 MAX_JSON_BODY_BYTES = 256 * 1024
 
 
+def trust_proxies(app: Flask, proxy_count: int) -> None:
+    """Read only the X-Forwarded-* values that the last `proxy_count` proxies appended."""
+    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
+
+
 def create_app(settings: Settings, gateways: Gateways) -> APIFlask:
     """Build the API. All external services are reached through `gateways`."""
-    app = APIFlask("totealong", title="Totealong", version="1.0.0", docs_path=None)
+    app = APIFlask(
+        "totealong",
+        title="Totealong",
+        version="1.0.0",
+        # `app.spec` still builds the OpenAPI document; no route serves it.
+        enable_openapi=False,
+        static_folder=None,  # type: ignore[arg-type]
+    )
+    app.request_class = JsonRequest
     app.config["MAX_CONTENT_LENGTH"] = MAX_JSON_BODY_BYTES
+    app.json.sort_keys = False  # type: ignore[attr-defined]
     app.extensions["settings"] = settings
     app.extensions["gateways"] = gateways
 
-    proxy_count = settings.trusted_proxy_count
-    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
-
+    trust_proxies(app, settings.trusted_proxy_count)
     init_request_logging(app)
     Babel(app)
     Compress(app)

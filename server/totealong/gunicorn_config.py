@@ -11,6 +11,7 @@ monkey.patch_all()
 
 from totealong.core.events import socketio  # noqa: E402
 from totealong.core.request_logging import LOGGING_CONFIG  # noqa: E402
+from totealong.core.settings import load_settings  # noqa: E402
 
 # Above what the requests in flight allocate, so their objects are freed without a collection.
 GC_ALLOCATION_THRESHOLD = 20_000
@@ -22,7 +23,14 @@ worker_connections = 10_000
 # Longer than the 60 seconds for which load balancers reuse an idle connection.
 keepalive = 75
 graceful_timeout = 15
+# It would need a writable home directory, and be shared by every server on the host.
+control_socket_disable = True
 logconfig_dict = LOGGING_CONFIG
+
+
+def on_starting(_arbiter: object) -> None:
+    # gunicorn would endlessly restart a worker that exits because of an invalid setting.
+    load_settings()
 
 
 def post_worker_init(worker: Any) -> None:

@@ -45,6 +45,10 @@ def test_missing_setting_exits_with_its_name(monkeypatch, name):
         ("PUBLIC_URL", "http://totealong.example"),
         ("DATABASE_URL", "sqlite:///totealong.db"),
         ("REDIS_URL", "127.0.0.1:6379"),
+        ("SMTP_URL", "http://127.0.0.1"),
+        ("SMTP_URL", "smtp://"),
+        ("SMTP_URL", "smtp://user:secret@127.0.0.1"),
+        ("OPERATOR_EMAIL", "support"),
         ("PUSH_RELAY_URL", "relay"),
     ],
 )

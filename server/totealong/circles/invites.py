@@ -12,7 +12,7 @@ from totealong.circles.limits import check_invite_limit, check_recipient_limit
 from totealong.circles.models import Invite, InviteRecipient
 from totealong.core.clock import get_current_time
 from totealong.core.database import db
-from totealong.core.errors import ApiError
+from totealong.core.errors import ApiError, NotFoundError
 from totealong.core.events import emit_sync_required
 from totealong.users.models import User
 from totealong.users.phone_numbers import hash_phone_number, normalize_phone_number
@@ -66,6 +66,8 @@ def list_active_invites(user: User, circle_id: UUID) -> Sequence[Invite]:
 
 def revoke_invite(user: User, token: str) -> None:
     invite = access.get_invite(token)
+    if user.id not in access.circle_visibility.get_viewer_ids(invite.circle_id):
+        raise NotFoundError("Invite")
     access.get_owned_circle(user, invite.circle_id)
     expire_invites(Invite.id == invite.id)
 

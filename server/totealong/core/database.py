@@ -17,6 +17,16 @@ from totealong.core.settings import Settings
 MIGRATIONS_DIRECTORY = Path(__file__).parents[2] / "migrations"
 # psycopg's default of 100 is below the number of distinct statements that the routes execute.
 MAX_PREPARED_STATEMENTS = 500
+CONNECTION_PARAMETERS = {
+    "connect_timeout": 5,
+    # Without these, a statement waits for hours on a database host that has lost power.
+    "keepalives_idle": 10,
+    "keepalives_interval": 5,
+    "tcp_user_timeout": 20_000,
+    # Likewise, PostgreSQL would keep the row locks of an API host that has lost power.
+    "options": "-c timezone=UTC -c jit=off "
+    "-c tcp_keepalives_idle=10 -c tcp_keepalives_interval=5 -c tcp_keepalives_count=2",
+}
 
 
 class Base(DeclarativeBase):
@@ -74,7 +84,7 @@ def init_database(app: Flask, settings: Settings) -> None:
         # The most recently used connection has the most statements prepared.
         "pool_use_lifo": True,
         "hide_parameters": True,
-        "connect_args": {"connect_timeout": 5, "options": "-c timezone=UTC -c jit=off"},
+        "connect_args": CONNECTION_PARAMETERS,
     }
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))

@@ -5,6 +5,7 @@ from http import HTTPStatus
 from typing import Any
 
 from apiflask import APIFlask, HTTPError
+from flask import current_app
 from psycopg.errors import UniqueViolation
 from sqlalchemy.exc import IntegrityError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
@@ -12,6 +13,8 @@ from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from totealong.core.schemas import ResponseSchema
 
 ErrorResult = tuple[dict[str, Any], int]
+
+DATABASE_OUTAGE_ERRORS = (OperationalError, PoolTimeoutError)
 
 logger = logging.getLogger(__name__)
 
@@ -61,7 +64,11 @@ def render_http_error(error: HTTPError) -> ErrorResult:
         (fields,) = error.detail.values()
         message = "; ".join(f"{name}: {messages[0]}" for name, messages in fields.items())
         return render_api_error(ApiError(422, "validationFailed", message, fields=fields))
-    codes = {404: "notFound", 413: "bodyTooLarge", 429: "rateLimited", 500: "serverError"}
+    if error.status_code == HTTPStatus.REQUEST_ENTITY_TOO_LARGE:
+        limit = current_app.config["MAX_CONTENT_LENGTH"] // 1024
+        message = f"body must be at most {limit} KB"
+        return render_api_error(ApiError(413, "bodyTooLarge", message, limit=limit))
+    codes = {404: "notFound", 429: "rateLimited", 500: "serverError"}
     code = codes.get(error.status_code, "badRequest")
     return render_api_error(ApiError(error.status_code, code, HTTPStatus(error.status_code).phrase))
 
@@ -78,7 +85,9 @@ def render_integrity_error(error: IntegrityError) -> ErrorResult:
     return render_api_error(ApiError(409, "alreadyExists", "id is already in use"))
 
 
-def render_database_outage(_error: Exception) -> ErrorResult:
+def render_database_outage(error: Exception) -> ErrorResult:
+    # The driver's error tells a lost connection from a deadlock.
+    logger.warning("database call failed with %s", type(error.__cause__ or error).__name__)
     # 503, unlike 500, does not count towards the app's limit of failed attempts.
     return render_api_error(ApiError(503, "serverError", "database is unavailable"))
 
@@ -88,5 +97,5 @@ def init_error_handling(app: APIFlask) -> None:
     app.register_error_handler(Exception, render_unexpected_error)
     app.register_error_handler(ApiError, render_api_error)
     app.register_error_handler(IntegrityError, render_integrity_error)
-    app.register_error_handler(OperationalError, render_database_outage)
-    app.register_error_handler(PoolTimeoutError, render_database_outage)
+    for error_type in DATABASE_OUTAGE_ERRORS:
+        app.register_error_handler(error_type, render_database_outage)

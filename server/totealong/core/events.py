@@ -42,6 +42,11 @@ def emit_sync_required(viewer_ids: Iterable[UUID]) -> None:
     emit_after_commit("sync:required", ResponseSchema(), viewer_ids)
 
 
+def close_transport(socket_id: str) -> None:
+    server = socketio.server
+    server.eio.disconnect(server.manager.eio_sid_from_sid(socket_id, "/"))
+
+
 def init_socketio(app: Flask, settings: Settings) -> None:
     socketio.init_app(
         app,

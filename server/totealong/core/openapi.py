@@ -16,7 +16,7 @@ WRITE_HEADERS = [
     {
         "in": "header",
         "name": "Idempotency-Key",
-        "schema": {"type": "string", "maxLength": MAX_KEY_LENGTH},
+        "schema": {"type": "string", "maxLength": MAX_KEY_LENGTH, "pattern": "^[ -~]*$"},
     },
     {"in": "header", "name": "Edited-At", "schema": {"type": "string", "format": "date-time"}},
 ]
@@ -42,11 +42,19 @@ def init_openapi(app: APIFlask) -> None:
         for operations in spec["paths"].values():
             for method, operation in operations.items():
                 operation["responses"] |= {"4XX": ERROR_RESPONSE, "503": ERROR_RESPONSE}
+                _document_path_ids(operation)
                 if operation["operationId"].removeprefix(f"{method}_") not in anonymous_endpoints:
                     _document_authenticated_operation(method, operation)
         return spec
 
     app.spec_processor(add_shared_behavior)  # type: ignore[arg-type]
+
+
+def _document_path_ids(operation: dict[str, Any]) -> None:
+    """APIFlask documents Flask's `uuid` converter as a plain string."""
+    for parameter in operation["parameters"]:
+        if parameter["in"] == "path" and parameter["name"].endswith("_id"):
+            parameter["schema"]["format"] = "uuid"
 
 
 def _document_authenticated_operation(method: str, operation: dict[str, Any]) -> None:

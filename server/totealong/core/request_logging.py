@@ -36,6 +36,13 @@ def redact_exception(_logger: object, _level: str, entry: LogEntry) -> LogEntry:
     return entry
 
 
+def redact_invalid_request(_logger: object, _level: str, entry: LogEntry) -> LogEntry:
+    """gunicorn quotes the client's address and the request line that it could not parse."""
+    if entry["event"].startswith("Invalid request from"):
+        entry["event"] = "invalid HTTP request"
+    return entry
+
+
 LOGGING_CONFIG: dict[str, Any] = {
     "version": 1,
     "disable_existing_loggers": False,
@@ -49,6 +56,7 @@ LOGGING_CONFIG: dict[str, Any] = {
                 structlog.stdlib.ExtraAdder(allow=["status", "durationMs"]),
                 add_request_fields,
                 redact_exception,
+                redact_invalid_request,
                 structlog.stdlib.ProcessorFormatter.remove_processors_meta,
                 structlog.processors.JSONRenderer(),
             ],
@@ -59,6 +67,9 @@ LOGGING_CONFIG: dict[str, Any] = {
     "root": {"handlers": ["stderr"], "level": "WARNING"},
     "loggers": {
         "totealong": {"level": "INFO"},
+        # Unless they have a level, these two add a handler that prints whole exceptions.
+        "engineio.server": {"level": "ERROR"},
+        "socketio.server": {"level": "ERROR"},
         "gunicorn.error": {"level": "INFO", "handlers": [], "propagate": True},
         "gunicorn.access": {"level": "WARNING", "handlers": []},
     },

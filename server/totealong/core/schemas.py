@@ -42,6 +42,9 @@ class ResponseSchema(BaseModel):
         validate_by_alias=False,
         serialize_by_alias=True,
         from_attributes=True,
+        # APIFlask asks for the validation schema, which has attribute names and optional defaults.
+        json_schema_mode_override="serialization",
+        json_schema_serialization_defaults_required=True,
     )
 
 

@@ -27,7 +27,17 @@ def normalize_public_url(url: str) -> str:
     return url.rstrip("/")
 
 
+def check_smtp_url(url: str) -> str:
+    parts = urlsplit(url)
+    if parts.scheme not in ("smtp", "smtp+starttls", "smtps") or not parts.hostname:
+        raise ValueError("must have a host and the scheme smtp, smtp+starttls or smtps")
+    if parts.username and parts.scheme == "smtp":
+        raise ValueError("must use smtp+starttls or smtps when it has credentials")
+    return url
+
+
 SecretKey = Annotated[str, AfterValidator(check_key_strength)]
+MailAddress = Annotated[str, Field(pattern=r"^.+@.+$")]
 HttpAddress = Annotated[str, Field(pattern=r"^https?://.+")]
 
 
@@ -43,9 +53,9 @@ class Settings(BaseSettings):
     public_url: Annotated[HttpAddress, AfterValidator(normalize_public_url)]
     trusted_proxy_count: int = Field(default=0, ge=0)
 
-    smtp_url: str = Field(pattern=r"^(smtp|smtps|smtp\+starttls)://.+")
-    mail_sender: str
-    operator_email: str
+    smtp_url: Annotated[str, AfterValidator(check_smtp_url)]
+    mail_sender: MailAddress
+    operator_email: MailAddress
 
     s3_endpoint_url: HttpAddress
     s3_bucket: str

@@ -3,7 +3,7 @@
 import logging
 from collections.abc import Callable
 
-from flask import Response, request
+from flask import Response, current_app
 
 from totealong.core.database import db
 
@@ -30,15 +30,13 @@ def roll_back_transaction() -> None:
     db.session.rollback()
 
 
-def read_json_body() -> None:
-    """Buffer the body before the transaction starts, so a slow client holds no connection."""
-    if request.is_json:
-        request.get_data()
-
-
 def finish_request_transaction(response: Response) -> Response:
-    if response.status_code < 400:
-        commit_transaction()
-    else:
+    if response.status_code >= 400:
         roll_back_transaction()
+        return response
+    try:
+        commit_transaction()
+    except Exception as error:
+        # Flask skips the error handlers here: it would answer 500 and log the request's path.
+        return current_app.make_response(current_app.handle_user_exception(error))
     return response

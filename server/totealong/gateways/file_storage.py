@@ -1,10 +1,15 @@
 """Private file storage."""
 
+import logging
+from collections.abc import Iterator
+from contextlib import contextmanager
 from typing import Protocol
 
 import boto3
 from botocore.config import Config
+from botocore.exceptions import BotoCoreError, ClientError
 
+from totealong.core.errors import ApiError
 from totealong.core.settings import Settings
 
 CLIENT_CONFIG = Config(
@@ -17,6 +22,8 @@ CLIENT_CONFIG = Config(
     response_checksum_validation="when_required",
 )
 
+logger = logging.getLogger(__name__)
+
 
 class FileStorage(Protocol):
     def write_file(self, key: str, content: bytes, content_type: str) -> None: ...
@@ -25,6 +32,15 @@ class FileStorage(Protocol):
 
     def delete_file(self, key: str) -> None:
         """Delete `key`. A missing key is not an error."""
+
+
+@contextmanager
+def report_outage() -> Iterator[None]:
+    try:
+        yield
+    except (BotoCoreError, ClientError) as error:
+        logger.warning("S3 request failed with %s", type(error).__name__)
+        raise ApiError(503, "serverError", "file storage is unavailable") from error
 
 
 class S3FileStorage:
@@ -39,13 +55,16 @@ class S3FileStorage:
             config=CLIENT_CONFIG,
         )
 
+    @report_outage()
     def write_file(self, key: str, content: bytes, content_type: str) -> None:
         self._client.put_object(
             Bucket=self._bucket, Key=key, Body=content, ContentType=content_type
         )
 
+    @report_outage()
     def read_file(self, key: str) -> bytes:
         return self._client.get_object(Bucket=self._bucket, Key=key)["Body"].read()
 
+    @report_outage()
     def delete_file(self, key: str) -> None:
         self._client.delete_object(Bucket=self._bucket, Key=key)

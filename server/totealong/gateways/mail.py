@@ -20,13 +20,8 @@ class SmtpMailGateway:
 
     def __init__(self, smtp_url: str, sender: str) -> None:
         self._url = urlsplit(smtp_url)
-        if self._url.scheme not in DEFAULT_PORT_BY_SCHEME or not self._url.hostname:
-            schemes = ", ".join(DEFAULT_PORT_BY_SCHEME)
-            raise ValueError(f"SMTP_URL must have a host and one of the schemes {schemes}")
-        if self._url.username and self._url.scheme == "smtp":
-            raise ValueError("SMTP_URL with credentials must use smtp+starttls or smtps")
         self._address = (
-            self._url.hostname,
+            str(self._url.hostname),
             self._url.port or DEFAULT_PORT_BY_SCHEME[self._url.scheme],
         )
         self._sender = sender

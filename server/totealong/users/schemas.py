@@ -33,7 +33,12 @@ def normalize_zelle_handle(text: str) -> str:
     return phone_number.removeprefix(US_CALLING_CODE)
 
 
-EmailAddress = Annotated[str, constrain_text(254), AfterValidator(normalize_email)]
+EmailAddress = Annotated[
+    str,
+    constrain_text(254),
+    AfterValidator(normalize_email),
+    Field(json_schema_extra={"format": "email"}),
+]
 VenmoHandle = Annotated[str, StringConstraints(pattern=r"^[A-Za-z0-9_-]{2,30}$")]
 ZelleHandle = Annotated[str, constrain_text(254), AfterValidator(normalize_zelle_handle)]
 

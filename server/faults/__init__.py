@@ -1,0 +1,1 @@
+"""Injects faults into a production deployment on loopback. See docs/deployment.md."""

@@ -1,0 +1,122 @@
+"""Applies one fault under write load, and measures what the deployment does about it."""
+
+import time
+from collections import Counter
+from collections.abc import Callable
+from concurrent.futures import ThreadPoolExecutor
+from dataclasses import dataclass
+from threading import Event
+
+import psycopg
+
+from dev.production.clients import wait_until
+from faults.background_work import BackgroundWork
+from faults.deployment import Deployment
+from faults.devices import RequesterDevice, RunnerDevice
+
+RUN_COUNT = 4
+WARM_UP_SECONDS = 2
+
+
+@dataclass(frozen=True)
+class Fault:
+    start: Callable[[], None]
+    end: Callable[[], None]
+    blocks_writes: bool = False
+
+
+@dataclass(frozen=True)
+class Result:
+    write_count: int
+    lost_count: int
+    duplicate_count: int
+    ticks_during_fault: int
+    slowest_tick_seconds: float
+    upload_status: int
+    catch_up_seconds: float
+    push_seconds: float
+    push_count: int
+    is_code_mailed: bool
+
+
+def measure_wait_seconds(get_result: Callable[[], object]) -> float:
+    start_time = time.monotonic()
+    wait_until(get_result)
+    return time.monotonic() - start_time
+
+
+class Experiment:
+    def __init__(self, deployment: Deployment) -> None:
+        self._deployment = deployment
+        self._executor = ThreadPoolExecutor(max_workers=2 * RUN_COUNT + 2)
+        self._work = BackgroundWork(deployment)
+        self._runners = [
+            RunnerDevice(deployment, RequesterDevice(deployment, index % 2))
+            for index in range(RUN_COUNT)
+        ]
+        for runner in self._runners:
+            runner.requester.start_socket()
+
+    def run_fault(self, fault: Fault, duration_seconds: int) -> Result:
+        """Raise TimeoutError if something does not recover."""
+        submit, work, stop = self._executor.submit, self._work, Event()
+        earlier_writes = self._count_acknowledged_writes()
+        run_id = work.schedule_run(time.time() + 2 * WARM_UP_SECONDS)
+        tickers = [submit(runner.tick_items, stop) for runner in self._runners]
+        senders = [submit(run.requester.send_messages, run.run_id, stop) for run in self._runners]
+        try:
+            time.sleep(WARM_UP_SECONDS)
+            fault.start()
+            start_time = time.monotonic()
+            upload = submit(work.upload_photo)
+            email = work.request_sign_in_code()
+            time.sleep(duration_seconds)
+        finally:
+            stop.set()
+        end_time = time.monotonic()
+        fault.end()
+
+        push_wait = submit(measure_wait_seconds, lambda: work.count_run_pushes(run_id))
+        catch_up_seconds = measure_wait_seconds(
+            lambda: all(job.done() for job in tickers + senders) and self._are_caches_current()
+        )
+        ticks = [tick for ticker in tickers for tick in ticker.result()]
+        for job in [*senders, push_wait]:
+            job.result()
+        work.sign_in_account()
+        wait_until(lambda: work.upload_photo() == 204)
+        work.cancel_run(run_id)
+
+        acknowledged, stored = self._count_acknowledged_writes(), self._count_stored_writes()
+        return Result(
+            write_count=(acknowledged - earlier_writes).total(),
+            lost_count=(acknowledged - stored).total(),
+            duplicate_count=(stored - acknowledged).total(),
+            ticks_during_fault=sum(
+                start_time < tick.start_time and tick.end_time < end_time for tick in ticks
+            ),
+            slowest_tick_seconds=max(tick.end_time - tick.start_time for tick in ticks),
+            upload_status=upload.result(),
+            catch_up_seconds=catch_up_seconds,
+            push_seconds=push_wait.result(),
+            push_count=work.count_run_pushes(run_id),
+            is_code_mailed=bool(self._deployment.smtp_server.list_subjects(email)),
+        )
+
+    def _are_caches_current(self) -> bool:
+        return all(run.requester.item_versions == run.expected_versions for run in self._runners)
+
+    def _count_acknowledged_writes(self) -> Counter[str]:
+        """Return the number of writes to each item and of each message."""
+        counts: Counter[str] = Counter()
+        for runner in self._runners:
+            counts += runner.expected_versions + Counter(runner.requester.acknowledged_bodies)
+        return counts
+
+    def _count_stored_writes(self) -> Counter[str]:
+        with psycopg.connect(self._deployment.direct_database_url) as connection:
+            rows = connection.execute(
+                "SELECT id::text, version FROM items "
+                "UNION ALL SELECT body, count(*) FROM messages GROUP BY body"
+            )
+            return Counter(dict(rows.fetchall()))
