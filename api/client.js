@@ -18,11 +18,11 @@ export function isRejection({ status }) {
   return status >= 400 && status < 500 && !RETRYABLE_CLIENT_STATUSES.includes(status);
 }
 
-/** A store's captive Wi-Fi portal answers any URL with its own page. */
-function isCaptivePortalResponse({ status, headers }) {
-  const isHtml = Boolean(headers["content-type"]?.startsWith("text/html"));
+/** A captive Wi-Fi portal, or a proxy with no route to the server, answers with its own text. */
+function isIntermediaryResponse({ status, headers }) {
+  const isText = Boolean(headers["content-type"]?.startsWith("text/"));
   // A bodiless 204 has Flask's default type; the server's own proxy writes 413 and 5xx pages.
-  return isHtml && status < 500 && status !== 204 && status !== 413;
+  return isText && status < 500 && status !== 204 && status !== 413;
 }
 
 /**
@@ -44,8 +44,8 @@ export function createApiClient({ transport, getToken, onResponse }) {
     const response = await http.request({ ...request, headers }).catch((error) => {
       throw new ApiError(0, { message: error.message });
     });
-    if (isCaptivePortalResponse(response)) {
-      throw new ApiError(0, { message: "expected a JSON response, got text/html" });
+    if (isIntermediaryResponse(response)) {
+      throw new ApiError(0, { message: `expected JSON, got ${response.headers["content-type"]}` });
     }
     if (token === (await getToken())) {
       onResponse(response, sentAt);

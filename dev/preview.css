@@ -56,3 +56,7 @@ div:has(> input[role="switch"]) > div:nth-child(2) {
 .preview select {
   margin: 0 6px 6px 0;
 }
+
+.preview label {
+  display: block;
+}

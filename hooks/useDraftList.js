@@ -1,7 +1,7 @@
-import { useState } from "react";
-import { useSelector } from "react-redux";
+import { useDispatch, useSelector } from "react-redux";
 
 import { useServices } from "../contexts/ServicesContext";
+import { listDraftChanged, listDraftCleared, selectListDraft } from "../state/shopping/listDrafts";
 import { selectRunOffers } from "../state/shoppingList/offers";
 
 const EMPTY_DETAILS = { note: null, photoId: null, soldOutPreference: null };
@@ -13,13 +13,20 @@ const OFFER_GROUPS = [
 ];
 
 /** Holds a list before it is sent: typed items, plus the selected list entries and pins. */
-export default function useDraftList(runId, { includesOffers }) {
+export default function useDraftList(runId, requesterId) {
+  const dispatch = useDispatch();
   const { system } = useServices();
   const sourcesByGroup = useSelector((state) => selectRunOffers(state, runId));
-  const [drafts, setDrafts] = useState([]);
-  const [selectionById, setSelectionById] = useState({});
+  const target = { runId, requesterId };
+  const {
+    text: inputText,
+    items: drafts,
+    selectionById,
+  } = useSelector((state) => selectListDraft(state, target));
+  const saveChanges = (changes) => dispatch(listDraftChanged({ ...target, ...changes }));
+  const setDrafts = (items) => saveChanges({ items });
 
-  const offerGroups = (includesOffers ? OFFER_GROUPS : []).map((group) => ({
+  const offerGroups = (requesterId ? [] : OFFER_GROUPS).map((group) => ({
     name: group.name,
     offers: sourcesByGroup[group.name].map(({ id, text }) => ({
       id,
@@ -32,9 +39,11 @@ export default function useDraftList(runId, { includesOffers }) {
   );
 
   return {
+    text: inputText,
     drafts,
     offerGroups,
     items: [...selectedOffers.map((offer) => offer.item), ...drafts],
+    setText: (text) => saveChanges({ text }),
     addDrafts: (texts) =>
       setDrafts([
         ...drafts,
@@ -43,6 +52,8 @@ export default function useDraftList(runId, { includesOffers }) {
     updateDraft: (id, changes) =>
       setDrafts(drafts.map((draft) => (draft.id === id ? { ...draft, ...changes } : draft))),
     removeDraft: (id) => setDrafts(drafts.filter((draft) => draft.id !== id)),
-    toggleOffer: (offer) => setSelectionById({ ...selectionById, [offer.id]: !offer.isSelected }),
+    toggleOffer: (offer) =>
+      saveChanges({ selectionById: { ...selectionById, [offer.id]: !offer.isSelected } }),
+    clearDraft: () => dispatch(listDraftCleared(target)),
   };
 }

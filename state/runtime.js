@@ -9,6 +9,7 @@ import { createApiClient } from "../api/client";
 import { createSocketClient } from "../api/socket";
 import { calibrateClock } from "./sync/clock";
 import { createSyncEngine } from "./sync/engine";
+import { startBackgroundFlush, waitForStorage } from "./sync/persistence";
 import { startSyncTriggers } from "./sync/triggers";
 import { createTokenCache } from "./tokenCache";
 
@@ -42,7 +43,8 @@ export function createRuntime(services) {
   let persistor;
   let stopFunctions = [];
   const ready = new Promise((resolve) => {
-    persistor = persistStore(store, null, resolve);
+    persistor = persistStore(store, { manualPersist: true }, resolve);
+    waitForStorage(services.storage).then(persistor.persist);
   }).then(startEffects);
 
   function handleResponse(response, sentAt) {
@@ -55,6 +57,7 @@ export function createRuntime(services) {
   function startEffects() {
     store.dispatch(deviceLanguageDetected(services.system.getLanguageCode()));
     const context = { ...extra, store, startListening: listeners.startListening };
+    startBackgroundFlush(context);
     stopFunctions = [
       ...FEATURES.map((feature) => feature.startEffects?.(context)),
       startSyncTriggers(context),

@@ -18,3 +18,22 @@ export function getNotificationRoute({ topic, target }) {
       return { name: "MainTabs", params: { screen: "Home" } };
   }
 }
+
+/** Whether the screen of `route` already shows what `notification` announces. */
+export function isShownOnRoute({ topic, target }, route) {
+  const { name, params = {} } = route ?? {};
+  const isChatTab = params.tab === "chat";
+  switch (topic) {
+    case "chatMessage":
+      return (isChatTab ? (params.circleId ?? params.runId) : params.threadId) === target.threadId;
+    case "delivered":
+      return name === "Receipt" && params.requestId === target.requestId;
+    case "surpriseDelivered":
+      return name === "Home";
+    case "runLive":
+    case "runScheduled":
+      return params.runId === target.runId;
+    default:
+      return name === "Run" && !isChatTab && params.runId === target.runId;
+  }
+}

@@ -10,7 +10,7 @@ const BACK_ACTION_TYPES = ["GO_BACK", "POP"];
  * Asks before a back button or gesture discards typed text. After saving, leave the screen with
  * `popTo` or `replace`, which pass through.
  */
-export default function DiscardGuard({ hasUnsavedText }) {
+export default function DiscardGuard({ hasUnsavedText, onDiscard }) {
   const navigation = useNavigation();
   const { t } = useTranslation();
   const [blockedAction, setBlockedAction] = useState(null);
@@ -23,6 +23,11 @@ export default function DiscardGuard({ hasUnsavedText }) {
     }
   });
 
+  function handleConfirm() {
+    onDiscard?.();
+    navigation.dispatch(blockedAction);
+  }
+
   return (
     <ConfirmSheet
       isVisible={Boolean(blockedAction)}
@@ -31,7 +36,7 @@ export default function DiscardGuard({ hasUnsavedText }) {
       message={t("common.discard.message")}
       confirmLabel={t("common.discard.confirm")}
       cancelLabel={t("common.discard.cancel")}
-      onConfirm={() => navigation.dispatch(blockedAction)}
+      onConfirm={handleConfirm}
       onClose={() => setBlockedAction(null)}
     />
   );

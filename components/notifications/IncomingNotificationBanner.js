@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect } from "react";
+import { useEffect, useSyncExternalStore } from "react";
 import { useDispatch, useSelector } from "react-redux";
 
 import NotificationAvatar from "./NotificationAvatar";
@@ -10,15 +10,18 @@ import {
   incomingNotificationDismissed,
   selectIncomingNotification,
 } from "../../state/notifications/incoming";
+import { isShownOnRoute } from "../../utils/notificationRoutes";
 
 export default function IncomingNotificationBanner() {
   const dispatch = useDispatch();
   const { language } = useTranslation();
   const notification = useSelector(selectIncomingNotification);
   const openNotification = useOpenNotification();
-  const route = useNavigation().getCurrentRoute();
-  // The run's screen shows its own changes, and the banner would cover its totals.
-  const isRedundant = route?.name === "Run" && route.params.runId === notification?.target.runId;
+  const navigation = useNavigation();
+  const isRedundant = useSyncExternalStore(
+    (onChange) => navigation.addListener("state", onChange),
+    () => Boolean(notification) && isShownOnRoute(notification, navigation.getCurrentRoute()),
+  );
 
   useEffect(() => {
     if (isRedundant) {

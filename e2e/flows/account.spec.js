@@ -3,7 +3,7 @@ const { randomUUID } = require("node:crypto");
 const { test, expect } = require("../support/fixtures");
 const { readCode } = require("../support/recordedCodes");
 
-test("a new user signs up with an emailed code and reaches Home", async ({ openDevice }) => {
+test("a new user verifies a phone number while signing up", async ({ openDevice }) => {
   const email = `${randomUUID()}@example.com`;
   const device = await openDevice();
 

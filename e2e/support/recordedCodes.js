@@ -1,7 +1,11 @@
 const { expect } = require("@playwright/test");
 
+async function fetchRecordedMessages() {
+  return (await fetch(`${process.env.TEST_API_URL}/dev/messages`)).json();
+}
+
 async function findCode(channel, recipient) {
-  const recorded = await (await fetch(`${process.env.TEST_API_URL}/dev/messages`)).json();
+  const recorded = await fetchRecordedMessages();
   return recorded[channel].findLast(({ to }) => to === recipient)?.body.match(/\d{6}/)[0];
 }
 
@@ -11,4 +15,4 @@ async function readCode(channel, recipient) {
   return findCode(channel, recipient);
 }
 
-module.exports = { readCode };
+module.exports = { fetchRecordedMessages, readCode };

@@ -1,3 +1,8 @@
 import checklistReducer from "./checklist";
+import listDraftsReducer, { startDraftRecovery } from "./listDrafts";
 
-export default { deviceReducers: { checklist: checklistReducer } };
+export default {
+  accountReducers: { listDrafts: listDraftsReducer },
+  deviceReducers: { checklist: checklistReducer },
+  startEffects: startDraftRecovery,
+};

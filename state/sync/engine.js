@@ -29,6 +29,7 @@ export function createSyncEngine({ dispatch, getState }, { api, socket }) {
   // Held in memory only: after a restart, the stored collections may not all match one snapshot.
   let etag = null;
   let changesDuringSync = null;
+  const rateLimitedIds = new Set();
 
   const loop = createRetryLoop({ runStep, onError: handleError });
 
@@ -37,13 +38,19 @@ export function createSyncEngine({ dispatch, getState }, { api, socket }) {
     const isBlocked = (mutation) =>
       hasMutationFailed(mutation) ||
       (!selectIsSocketConnected(state) && Boolean(buildRequest(mutation).socketEvent));
-    return partitionMutations(selectQueuedMutations(state), isBlocked).sendable[0];
+    const { sendable } = partitionMutations(selectQueuedMutations(state), isBlocked);
+    // A rate limit covers one endpoint, so unrelated mutations go first.
+    const isRateLimited = (mutation) => rateLimitedIds.has(mutation.id);
+    return partitionMutations(sendable, isRateLimited).sendable[0] ?? sendable[0];
   }
 
   async function runStep(awaitUnlessStopped) {
     const mutation = findSendableMutation();
     if (mutation) {
-      await sendMutation(mutation, awaitUnlessStopped);
+      await sendMutation(mutation, awaitUnlessStopped).catch((error) => {
+        recordFailure(mutation, error);
+        throw error;
+      });
     } else if (isSyncRequested) {
       await fetchSnapshot(awaitUnlessStopped);
     } else {
@@ -51,6 +58,14 @@ export function createSyncEngine({ dispatch, getState }, { api, socket }) {
     }
     dispatch(connectionChanged({ errorCode: null }));
     return true;
+  }
+
+  function recordFailure(mutation, { status }) {
+    if (status === 429) {
+      rateLimitedIds.add(mutation.id);
+    } else if (status === 500) {
+      dispatch(mutationErrored(mutation.id));
+    }
   }
 
   function handleError(error) {
@@ -89,9 +104,6 @@ export function createSyncEngine({ dispatch, getState }, { api, socket }) {
       if (isRejection(error)) {
         rejectMutation(mutation, error);
         return;
-      }
-      if (error.status === 500) {
-        dispatch(mutationErrored(mutation.id));
       }
       throw error;
     }
@@ -149,6 +161,7 @@ export function createSyncEngine({ dispatch, getState }, { api, socket }) {
     loop.stopLoop();
     etag = null;
     changesDuringSync = null;
+    rateLimitedIds.clear();
   }
 
   return {

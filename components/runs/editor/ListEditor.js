@@ -18,9 +18,9 @@ import PastePreview from "../../shoppingList/PastePreview";
 export default function ListEditor({ run, requesterId }) {
   const { t } = useTranslation();
   const { firstName: requesterName } = useUserName(requesterId);
-  const draftList = useDraftList(run.id, { includesOffers: !requesterId });
+  const draftList = useDraftList(run.id, requesterId);
+  const { text, setText, clearDraft } = draftList;
   const acceptsItems = useCanAddItems(run);
-  const [text, setText] = useState("");
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
 
   // One valid line left in the field is sent with the list. Anything else needs the preview first.
@@ -40,13 +40,20 @@ export default function ListEditor({ run, requesterId }) {
       );
     }
     if (!acceptsItems) {
-      return <SaveToListButton run={run} draftItems={[...draftList.drafts, ...typedItems]} />;
+      return (
+        <SaveToListButton
+          run={run}
+          draftItems={[...draftList.drafts, ...typedItems]}
+          onSaved={clearDraft}
+        />
+      );
     }
     return (
       <SendListButton
         run={run}
         requesterId={requesterId}
         draftItems={[...draftList.items, ...typedItems]}
+        onSent={clearDraft}
       />
     );
   }
@@ -79,7 +86,10 @@ export default function ListEditor({ run, requesterId }) {
       {isPreviewOpen && (
         <PastePreview text={text} onConfirm={addTexts} onClose={() => setIsPreviewOpen(false)} />
       )}
-      <DiscardGuard hasUnsavedText={draftList.drafts.length + typedLines.length > 0} />
+      <DiscardGuard
+        hasUnsavedText={draftList.drafts.length + typedLines.length > 0}
+        onDiscard={clearDraft}
+      />
     </Screen>
   );
 }

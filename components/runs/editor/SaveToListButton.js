@@ -10,7 +10,7 @@ import Banner from "../../common/Banner";
 import PillButton from "../../common/PillButton";
 
 /** Replaces the send button once `run` no longer accepts items, so that typed text is kept. */
-export default function SaveToListButton({ run, draftItems }) {
+export default function SaveToListButton({ run, draftItems, onSaved }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const showSnackbar = useShowSnackbar();
@@ -23,6 +23,7 @@ export default function SaveToListButton({ run, draftItems }) {
     if (error) {
       showSnackbar({ message: translateError(error) });
     } else {
+      onSaved();
       navigation.popTo("MainTabs", { screen: "MyList" });
     }
   }

@@ -12,7 +12,7 @@ import { getRequestId } from "../../../utils/runs";
 import ErrorBanner from "../../common/ErrorBanner";
 import PillButton from "../../common/PillButton";
 
-export default function SendListButton({ run, requesterId, draftItems }) {
+export default function SendListButton({ run, requesterId, draftItems, onSent }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const { system } = useServices();
@@ -30,6 +30,7 @@ export default function SendListButton({ run, requesterId, draftItems }) {
     if (navigation.isFocused()) {
       system.playSuccessHaptic();
       dispatch(sendList({ runId: run.id, requesterId, draftItems }));
+      onSent();
       navigation.popTo("Run", { runId: run.id });
     }
   }

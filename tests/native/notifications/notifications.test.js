@@ -63,6 +63,24 @@ describe("foreground banner", () => {
     expect(app.getRouteName()).toBe("MyList");
   });
 
+  test("is not shown over the screen that it is about", async () => {
+    const target = { requestId: "request-1" };
+    const app = await renderApp({ snapshot: CIRCLE_SNAPSHOT, route: ["Receipt", target] });
+
+    await app.receiveEvent("notification:new", { ...NOTIFICATION, topic: "delivered", target });
+
+    expect(screen.queryByRole("button", NOTIFICATION_BUTTON)).toBeNull();
+  });
+
+  test("closes when the user opens that screen another way", async () => {
+    const app = await renderApp({ snapshot: CIRCLE_SNAPSHOT });
+    await app.receiveEvent("notification:new", NOTIFICATION);
+
+    await act(async () => navigationRef.navigate("Run", NOTIFICATION.target));
+
+    expect(screen.queryByRole("button", NOTIFICATION_BUTTON)).toBeNull();
+  });
+
   test("dismisses itself", async () => {
     const app = await renderApp({ snapshot: CIRCLE_SNAPSHOT });
     await app.receiveEvent("notification:new", NOTIFICATION);

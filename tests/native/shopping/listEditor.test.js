@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
+import { getRuntime } from "../../../state/runtime";
 import { ANA, CIRCLE, DAN } from "../../support/people";
 import { advanceTime } from "../../support/renderApp";
 import { buildList, buildRun, renderRun } from "../../support/shopping";
@@ -141,4 +142,43 @@ test("asks before discarding typed text", async () => {
   await pressButton("Close");
 
   expect(screen.getByText("Leave without saving?")).toBeOnTheScreen();
+});
+
+describe("after the app is killed", () => {
+  async function restartEditor({ services }) {
+    screen.unmount();
+    await getRuntime(services).flushStorage();
+    getRuntime(services).stopRuntime();
+    // The stored session signs the user in.
+    return renderEditor({
+      isSignedIn: false,
+      configureServices: (newServices) => Object.assign(newServices, { storage: services.storage }),
+    });
+  }
+
+  test("an unsent draft is restored", async () => {
+    const app = await renderEditor();
+    await app.pasteText("jam\n");
+    await app.pasteText("rice");
+
+    const { pressButton, getSentTexts } = await restartEditor(app);
+    await pressButton("Send 2 items to Dan");
+
+    expect(getSentTexts()).toEqual(["jam", "rice"]);
+  });
+
+  test.each([
+    ["sent", ["Send 1 item to Dan"]],
+    ["discarded", ["Close", "Leave"]],
+  ])("a %s draft is not restored", async (_name, buttonNames) => {
+    const app = await renderEditor();
+    await app.pasteText("rice");
+    for (const name of buttonNames) {
+      await app.pressButton(name);
+    }
+
+    await restartEditor(app);
+
+    expect(screen.getByLabelText("Add an item")).toHaveDisplayValue("");
+  });
 });

@@ -39,6 +39,15 @@ test.each([200, 403])("a captive portal's %i page leaves the mutation queued", a
   expect(runtime.getQueue()).toHaveLength(1);
 });
 
+test("a proxy's plain-text 404 leaves the mutation queued", async () => {
+  const runtime = await startAfterRename({
+    status: 404,
+    headers: { "content-type": "text/plain" },
+  });
+
+  expect(runtime.getQueue()).toHaveLength(1);
+});
+
 test("a captive portal's 401 page does not sign the user out", async () => {
   const runtime = await startAfterRename({ status: 401, headers: { "content-type": "text/html" } });
 
@@ -68,10 +77,22 @@ test("a later mutation of the same entity waits behind a failed one", async () =
   expect(selectFailedMutationCount(runtime.getState())).toBe(2);
 });
 
-test.each([409, 500])("status %i does not block an unrelated mutation", async (status) => {
+test.each([409, 429, 500])("status %i does not block an unrelated mutation", async (status) => {
   const runtime = await startAfterRename({ status });
 
   await runtime.dispatchAndSettle(renameCircle({ id: "other", name: "Choir" }));
+  await jest.advanceTimersByTimeAsync(RETRY_PERIOD_MS);
+
+  expect(runtime.countRequests("/circles/other")).toBe(1);
+});
+
+test("a replay whose sync keeps failing does not block an unrelated mutation", async () => {
+  const runtime = await startAfterRename({ status: 503 });
+  runtime.responses[RENAME_ROUTE] = { status: 204, headers: { "idempotent-replayed": "true" } };
+  runtime.responses["GET /sync"] = { status: 500 };
+
+  await runtime.dispatchAndSettle(renameCircle({ id: "other", name: "Choir" }));
+  await jest.advanceTimersByTimeAsync(RETRY_PERIOD_MS);
 
   expect(runtime.countRequests("/circles/other")).toBe(1);
 });

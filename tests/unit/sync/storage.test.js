@@ -39,6 +39,38 @@ test("a slow storage read keeps the queue", async () => {
   expect(runtime.getQueue()).toHaveLength(1);
 });
 
+test("storage that is unavailable at launch keeps the queue", async () => {
+  const storage = await createStorageWithQueue();
+  const getItem = jest.spyOn(storage, "getItem").mockRejectedValue(new Error("device is locked"));
+  setTimeout(() => getItem.mockRestore(), SLOW_READ_MS);
+
+  const runtime = await restartRuntime(storage);
+
+  expect(runtime.getQueue()).toHaveLength(1);
+});
+
+describe("with timers suspended in the background", () => {
+  const rename = renameCircle({ id: CIRCLE.id, name: "Book club" });
+
+  test("a mutation queued just before is stored", async () => {
+    const { services, store } = await startStubRuntime();
+
+    store.dispatch(rename);
+    services.system.setState({ isForeground: false });
+
+    expect(services.storage.values.get("persist:queue")).toContain("Book club");
+  });
+
+  test("a mutation queued afterwards is stored", async () => {
+    const { services, store } = await startStubRuntime();
+
+    services.system.setState({ isForeground: false });
+    store.dispatch(rename);
+
+    expect(services.storage.values.get("persist:queue")).toContain("Book club");
+  });
+});
+
 test("a background task that starts before rehydration appends to the stored queue", async () => {
   const storage = await createStorageWithQueue();
   const services = createFakeServices({

@@ -1,0 +1,53 @@
+/** Unsent lists. A draft is identified by `{runId, requesterId?}`, the parameters of AddItems. */
+import { createSlice } from "@reduxjs/toolkit";
+
+import { parsePastedList } from "../../utils/pastedList";
+import { isRunFinished } from "../../utils/runs";
+import { selectRunById } from "../runs/selectors";
+import { addToList } from "../shoppingList/thunks";
+import { syncCompleted } from "../sync/actions";
+
+const EMPTY_DRAFT = { text: "", items: [], selectionById: {} };
+
+const getDraftKey = ({ runId, requesterId = "self" }) => `${runId}:${requesterId}`;
+
+const listDraftsSlice = createSlice({
+  name: "listDrafts",
+  initialState: { byKey: {} },
+  reducers: {
+    listDraftChanged(state, { payload: changes }) {
+      const key = getDraftKey(changes);
+      state.byKey[key] = { ...EMPTY_DRAFT, ...state.byKey[key], ...changes };
+    },
+    listDraftCleared(state, { payload: target }) {
+      delete state.byKey[getDraftKey(target)];
+    },
+  },
+});
+
+export const { listDraftChanged, listDraftCleared } = listDraftsSlice.actions;
+
+export const selectListDraft = (state, target) =>
+  state.listDrafts.byKey[getDraftKey(target)] ?? EMPTY_DRAFT;
+
+/** A draft whose run has finished can no longer be opened, so its texts move to My List. */
+function recoverOrphanedDrafts(_action, { dispatch, getState, unsubscribe }) {
+  // Once per launch: after that, an open editor handles the end of its own run.
+  unsubscribe();
+  for (const draft of Object.values(getState().listDrafts.byKey)) {
+    const run = selectRunById(getState(), draft.runId);
+    if (!run || isRunFinished(run)) {
+      const items = [...draft.items, ...parsePastedList(draft.text).items];
+      const { error } = dispatch(addToList(items.map(({ text }) => ({ text }))));
+      if (!error) {
+        dispatch(listDraftCleared(draft));
+      }
+    }
+  }
+}
+
+export function startDraftRecovery({ startListening }) {
+  startListening({ actionCreator: syncCompleted, effect: recoverOrphanedDrafts });
+}
+
+export default listDraftsSlice.reducer;

@@ -1,0 +1,16 @@
+import { screen } from "@testing-library/react-native";
+
+import { ANA, CIRCLE_SNAPSHOT, DAN } from "../../support/people";
+import { advanceTime } from "../../support/renderApp";
+import { buildRun, renderRun } from "../../support/shopping";
+
+test.each(["Home", "Run"])("%s recovers an event lost on a healthy socket", async (routeName) => {
+  let run = buildRun({ runnerId: DAN.id, status: "live" });
+  const getSnapshot = () => ({ data: { me: ANA, ...CIRCLE_SNAPSHOT, runs: [run] } });
+  await renderRun({ routeName, responses: { "GET /sync": getSnapshot } });
+
+  run = { ...run, version: 2, status: "shopping", arrivedAt: run.startedAt };
+  await advanceTime(30_000);
+
+  expect(screen.getByText("Dan is at Corner Market")).toBeOnTheScreen();
+});
