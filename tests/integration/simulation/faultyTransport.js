@@ -79,6 +79,7 @@ export default function createFaultyTransport({
       return acknowledgement;
     },
     interceptEvent(_event, data, deliverEvent) {
+      ledger.eventCount += 1;
       ledger.recordReceivedText(personName, JSON.stringify(data));
       if (drawFault()) {
         const applyFault = random.drawElement(Object.values(EVENT_FAULTS));

@@ -16,6 +16,7 @@ export default function createLedger() {
   }
 
   return {
+    eventCount: 0,
     violations,
     mutationsById,
     rejectedIds,

@@ -125,11 +125,11 @@ async function disruptDevice({ device, random, ledger }) {
   }
 }
 
-/** Syncs until a whole round passes in which no device has anything to send. */
+/** Syncs until a whole round passes in which no device sends a mutation or receives an event. */
 function settleDevices(devices, ledger) {
   devices.forEach((device) => device.setNetwork("online"));
   return waitUntil(async () => {
-    const mutationCount = ledger.mutationsById.size;
+    const activityCount = ledger.mutationsById.size + ledger.eventCount;
     const wasIdle =
       !ledger.hasPendingRequests() &&
       devices.every((device) => selectQueuedMutations(device.getState()).length === 0);
@@ -138,7 +138,7 @@ function settleDevices(devices, ledger) {
         wasIdle ? runtime.syncEngine.requestSync() : runtime.syncEngine.flushQueue(),
       ),
     );
-    return wasIdle && ledger.mutationsById.size === mutationCount;
+    return wasIdle && ledger.mutationsById.size + ledger.eventCount === activityCount;
   });
 }
 
