@@ -1,9 +1,10 @@
-import { ScrollView, StyleSheet, View } from "react-native";
+import { FlatList, ScrollView, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { ReactNativeModal } from "react-native-modal";
 import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import CardSegment from "./CardSegment";
 import IconButton from "./IconButton";
 import ThemedText from "./ThemedText";
 import Tile from "./Tile";
@@ -15,6 +16,7 @@ import useTranslation from "../../hooks/useTranslation";
 /**
  * A bottom sheet, and the app's only use of react-native-modal. `onClose` reports that the user
  * dismissed it. `onHidden` fires once it has left the screen: present a system picker only then.
+ * `rows`, each with an `id`, are drawn by `renderRow` as a virtualized card below `children`.
  */
 export default function Sheet({
   isVisible,
@@ -24,6 +26,8 @@ export default function Sheet({
   onClose,
   onHidden,
   footer,
+  rows,
+  renderRow,
   children,
 }) {
   const { colors } = useTheme();
@@ -41,6 +45,18 @@ export default function Sheet({
   if (!hasTurn) {
     return null;
   }
+
+  const scrollProps = {
+    keyboardShouldPersistTaps: "handled",
+    contentContainerStyle: [styles.body, footer ? styles.bodyAboveFooter : bottomPadding],
+  };
+  const content = (
+    <View style={styles.content}>
+      {Boolean(message) && <ThemedText color="secondaryText">{message}</ThemedText>}
+      {children}
+    </View>
+  );
+
   return (
     <ReactNativeModal
       isVisible={isVisible}
@@ -76,13 +92,22 @@ export default function Sheet({
             </ThemedText>
             <IconButton icon="close" label={t("common.close")} onPress={onClose} />
           </View>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.body, footer ? styles.bodyAboveFooter : bottomPadding]}
-          >
-            {Boolean(message) && <ThemedText color="secondaryText">{message}</ThemedText>}
-            {children}
-          </ScrollView>
+          {rows?.length > 0 ? (
+            <FlatList
+              {...scrollProps}
+              data={rows}
+              initialNumToRender={14}
+              ListHeaderComponent={content}
+              ListHeaderComponentStyle={styles.contentAboveRows}
+              renderItem={({ item: row, index }) => (
+                <CardSegment isFirst={index === 0} isLast={index === rows.length - 1}>
+                  {renderRow(row)}
+                </CardSegment>
+              )}
+            />
+          ) : (
+            <ScrollView {...scrollProps}>{content}</ScrollView>
+          )}
           {footer && <View style={[styles.footer, bottomPadding]}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
@@ -105,5 +130,7 @@ const styles = StyleSheet.create({
   title: { flex: 1 },
   bodyAboveFooter: { paddingBottom: SPACING.xs },
   footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
-  body: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
+  body: { paddingHorizontal: SPACING.lg },
+  content: { gap: SPACING.md },
+  contentAboveRows: { marginBottom: SPACING.md },
 });

@@ -11,7 +11,6 @@ import { selectRequestableEntries } from "../../state/shoppingList/offers";
 import { addEntriesToRun } from "../../state/shoppingList/thunks";
 import { formatCalendarDay, formatClockTime } from "../../utils/dates";
 import Banner from "../common/Banner";
-import Card from "../common/Card";
 import PillButton from "../common/PillButton";
 import Sheet from "../common/Sheet";
 
@@ -69,6 +68,14 @@ export default function TaggedEntriesSheet({ run, onClose }) {
       emoji=":shopping-cart:"
       title={t(titleKey, { name, store: run.chainName })}
       message={t("list.request.message", { name, count: entries.length })}
+      rows={entries}
+      renderRow={({ id, text }) => (
+        <SelectableItemRow
+          text={text}
+          isSelected={!deselectedIds.includes(id)}
+          onToggle={() => toggleEntry(id)}
+        />
+      )}
       footer={footer}
       onClose={closeSheet}
       onHidden={onClose}
@@ -81,18 +88,6 @@ export default function TaggedEntriesSheet({ run, onClose }) {
             time: formatClockTime(run.scheduledFor, language),
           })}
         />
-      )}
-      {entries.length > 0 && (
-        <Card hasRows>
-          {entries.map(({ id, text }) => (
-            <SelectableItemRow
-              key={id}
-              text={text}
-              isSelected={!deselectedIds.includes(id)}
-              onToggle={() => toggleEntry(id)}
-            />
-          ))}
-        </Card>
       )}
     </Sheet>
   );

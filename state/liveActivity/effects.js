@@ -4,10 +4,13 @@ import { createActivityPresenter } from "./presenter";
 import { selectBuddyImageId, selectLiveActivityProps } from "./selectors";
 import { putLiveActivityRegistration } from "../../api/notifications";
 import { selectNotificationPermission } from "../notifications/permission";
-import { startRegistration } from "../notifications/registration";
+import { selectRegisteredTokens, startRegistration } from "../notifications/registration";
 import { selectIsSignedIn } from "../session";
 import { syncCompleted } from "../sync/actions";
 import { selectIsForeground } from "../sync/connection";
+
+const REGISTRATION_NAME = "liveActivity";
+const EMPTY_REGISTRATION = { startToken: null, updateToken: null, buddyUri: "" };
 
 function selectPresentationInputs(state) {
   const props = selectLiveActivityProps(state);
@@ -22,10 +25,13 @@ function selectPresentationInputs(state) {
 
 export function startLiveActivityEffects(context) {
   const { store, services, startListening } = context;
-  let registration = { startToken: null, updateToken: null, buddyUri: "" };
-  const sendRegistration = startRegistration(context, putLiveActivityRegistration, () =>
-    registration.startToken || registration.updateToken ? registration : null,
-  );
+  let registration =
+    selectRegisteredTokens(store.getState(), REGISTRATION_NAME) ?? EMPTY_REGISTRATION;
+  const sendRegistration = startRegistration(context, {
+    name: REGISTRATION_NAME,
+    buildRequest: putLiveActivityRegistration,
+    readTokens: () => (registration.startToken || registration.updateToken ? registration : null),
+  });
 
   function updateRegistration(fields) {
     registration = { ...registration, ...fields };

@@ -53,7 +53,7 @@ function startRegionRegistration({ store, services: { location }, startListening
 
 /** Loads the chain's nearest branches once per run, and tries again after each sync until it has. */
 function startBranchLoading({ store, startListening }) {
-  let loadedKey = null;
+  let loadedKey = store.getState().geofences.loadedBranchKey;
 
   function selectBranchKey(state) {
     const run = selectCanUseGeofences(state) && selectMonitoredRun(state);
@@ -68,7 +68,7 @@ function startBranchLoading({ store, startListening }) {
     }
     loadedKey = key;
     try {
-      await store.dispatch(loadNearestBranches(selectMonitoredRun(state).chainName));
+      await store.dispatch(loadNearestBranches(selectMonitoredRun(state).chainName, key));
     } catch {
       loadedKey = null;
     }

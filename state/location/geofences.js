@@ -15,6 +15,8 @@ const geofencesSlice = createSlice({
     // Both hold `{id, chainKey, lat, lon}`, newest first.
     cachedBranches: [],
     savedPositions: [],
+    // Identifies the run for which branches were last loaded.
+    loadedBranchKey: null,
   },
   reducers: {
     originChanged(state, { payload: origin }) {
@@ -28,7 +30,8 @@ const geofencesSlice = createSlice({
     monitoredRegionsChanged(state, { payload: regionIds }) {
       state.enteredRegionIds = state.enteredRegionIds.filter((id) => regionIds.includes(id));
     },
-    branchesReceived(state, { payload: { chainName, stores } }) {
+    branchesReceived(state, { payload: { chainName, stores, branchKey } }) {
+      state.loadedBranchKey = branchKey;
       const chainKey = normalizeForMatching(chainName);
       state.cachedBranches = [
         ...stores.map(({ id, lat, lon }) => ({ id, chainKey, lat, lon })),

@@ -16,13 +16,13 @@ export function refreshOrigin() {
 }
 
 /** Caches the chain's nearest branches. Rejects without a position fix or a connection. */
-export function loadNearestBranches(chainName) {
+export function loadNearestBranches(chainName, branchKey) {
   return async (dispatch) => {
     const position = await dispatch(refreshOrigin());
     const { stores } = await dispatch(
       sendApiRequest(fetchNearestBranches({ chainName, position })),
     );
-    dispatch(branchesReceived({ chainName, stores }));
+    dispatch(branchesReceived({ chainName, stores, branchKey }));
   };
 }
 

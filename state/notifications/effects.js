@@ -42,7 +42,11 @@ export function startNotificationEffects(context) {
 
   startChannelEffects(context);
   // The token needs no permission, so pushes start as soon as the user allows them in Settings.
-  startRegistration(context, putDevice, services.notifications.getPushToken);
+  startRegistration(context, {
+    name: "device",
+    buildRequest: putDevice,
+    readTokens: services.notifications.getPushToken,
+  });
   refreshPermission();
   startListening({
     predicate: (action, state, previousState) =>

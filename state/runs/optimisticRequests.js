@@ -35,13 +35,13 @@ function updateClaim(overlay, item, claim) {
 }
 
 function listItems(overlay, requestId) {
-  return overlay.listEntities("items").filter((item) => item.requestId === requestId);
+  return overlay.findEntities("items", "requestId", requestId);
 }
 
 export function listOpenRequests(overlay, runId) {
   return overlay
-    .listEntities("requests")
-    .filter((request) => request.runId === runId && request.status === "open");
+    .findEntities("requests", "runId", runId)
+    .filter((request) => request.status === "open");
 }
 
 export function applyItemAddition(overlay, payload, { userId, editedAt }) {

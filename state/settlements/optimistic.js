@@ -37,13 +37,11 @@ export function recalculateRun(overlay, runId, { userId }) {
   if (run?.runnerId !== userId) {
     return;
   }
-  const listRunEntities = (name) =>
-    overlay.listEntities(name).filter((entity) => entity.runId === runId);
+  const requests = overlay.findEntities("requests", "runId", runId);
   const settlements = recalculateAmounts({
-    settlements: listRunEntities("settlements"),
-    items: overlay.listEntities("items"),
-    runnerRequestId: listRunEntities("requests").find(({ requesterId }) => requesterId === userId)
-      ?.id,
+    settlements: overlay.findEntities("settlements", "runId", runId),
+    items: requests.flatMap(({ id }) => overlay.findEntities("items", "requestId", id)),
+    runnerRequestId: requests.find(({ requesterId }) => requesterId === userId)?.id,
     taxCents: run.taxCents,
   });
   for (const settlement of settlements) {
@@ -72,8 +70,8 @@ function isBillable({ surprise, requesterId, runnerId, status }) {
 
 export function openSettlements(overlay, runId, mutation) {
   const requests = overlay
-    .listEntities("requests")
-    .filter((request) => request.runId === runId && isBillable(request))
+    .findEntities("requests", "runId", runId)
+    .filter(isBillable)
     .filter(({ id }) => !overlay.getEntity("settlements", id));
   if (requests.length === 0) {
     return;
@@ -130,7 +128,8 @@ export function applySettlementUpdate(overlay, update, mutation) {
     updateFields(overlay, requestId, { photoId });
   }
   applyAmounts(overlay, update);
-  if (state === "open" || "itemPrices" in update || "totalOverrideCents" in update) {
+  const isPaid = overlay.getEntity("settlements", requestId).state === "paid";
+  if (!isPaid && (state === "open" || "itemPrices" in update || "totalOverrideCents" in update)) {
     recalculateRun(overlay, settlement.runId, mutation);
   }
   if (state === "paid") {

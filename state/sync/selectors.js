@@ -1,4 +1,4 @@
-import { createSelector, lruMemoize } from "@reduxjs/toolkit";
+import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
 import { shallowEqual } from "react-redux";
 
 import { getMutationDefinition } from "./defineMutation";
@@ -30,7 +30,7 @@ function reuseEqualEntities(name, collection) {
   return previousCollections[name];
 }
 
-const applyPendingMutations = lruMemoize((confirmed, mutations) => {
+const applyPendingMutations = weakMapMemoize((confirmed, mutations) => {
   const overlay = createOverlay(confirmed);
   for (const mutation of mutations) {
     getMutationDefinition(mutation).applyOptimistically(overlay, mutation.payload, mutation);

@@ -26,25 +26,28 @@ export function advanceTime(durationMs = 500) {
  * @param {object} [options.snapshot] The body of `GET /sync`.
  * @param {[string, object?]} [options.route] The route name and parameters to navigate to.
  * @param {object} [options.responses] See createStubTransport.
+ * @param {object} [options.storage] The storage of an earlier launch, whose session is resumed.
  * @param {(services: object) => void} [options.configureServices] Runs before the app starts.
  */
 export async function renderApp({
   snapshot,
   route,
   responses,
+  storage,
   isSignedIn = true,
   isOnline = true,
   configureServices,
 } = {}) {
+  runtime?.stopRuntime();
   const syncBody = { me: ANA, ...snapshot };
   const transport = createStubTransport({ "GET /sync": { data: syncBody }, ...responses });
-  const services = { ...createFakeServices({ transport }), ...fakeViews };
+  const services = { ...createFakeServices({ transport, storage }), ...fakeViews };
   configureServices?.(services);
   registerBackgroundTasks(services);
   runtime = getRuntime(services);
   const { store } = runtime;
   await runtime.ready;
-  if (isSignedIn) {
+  if (isSignedIn && !storage) {
     await store.dispatch(startSession({ token: "token", user: syncBody.me }));
     await jest.advanceTimersByTimeAsync(0);
   }

@@ -3,7 +3,6 @@ import { useSelector } from "react-redux";
 import useTranslation from "../../../hooks/useTranslation";
 import { selectRunMembers } from "../../../state/shopping/selectors";
 import Avatar from "../../common/Avatar";
-import Card from "../../common/Card";
 import ListRow from "../../common/ListRow";
 import Sheet from "../../common/Sheet";
 
@@ -17,20 +16,15 @@ export default function RequesterPickerSheet({ runId, isVisible, onSelect, onClo
       isVisible={isVisible}
       title={t("shopping.requesterPicker.title")}
       message={t(`shopping.requesterPicker.${hasMembers ? "message" : "empty"}`)}
-      onClose={onClose}
-    >
-      {hasMembers && (
-        <Card hasRows>
-          {members.map(({ id, displayName }) => (
-            <ListRow
-              key={id}
-              leading={<Avatar name={displayName} />}
-              title={displayName}
-              onPress={() => onSelect(id)}
-            />
-          ))}
-        </Card>
+      rows={members}
+      renderRow={({ id, displayName }) => (
+        <ListRow
+          leading={<Avatar name={displayName} />}
+          title={displayName}
+          onPress={() => onSelect(id)}
+        />
       )}
-    </Sheet>
+      onClose={onClose}
+    />
   );
 }
