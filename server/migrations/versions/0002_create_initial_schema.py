@@ -417,6 +417,7 @@ def upgrade() -> None:
         sa.Column("arrived_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("departed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("finished_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("announcement_due", sa.Boolean(), nullable=False),
         sa.Column("field_timestamps", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
@@ -430,6 +431,13 @@ def upgrade() -> None:
         ["runner_id"],
         unique=True,
         postgresql_where=sa.text("started_at IS NOT NULL AND finished_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_runs_announcement_due"),
+        "runs",
+        ["announcement_due"],
+        unique=False,
+        postgresql_where=sa.text("announcement_due"),
     )
     op.create_index(
         op.f("ix_runs_runner_id_finished_at"), "runs", ["runner_id", "finished_at"], unique=False
@@ -807,6 +815,11 @@ def downgrade() -> None:
         postgresql_where=sa.text("started_at IS NULL AND finished_at IS NULL"),
     )
     op.drop_index(op.f("ix_runs_runner_id_finished_at"), table_name="runs")
+    op.drop_index(
+        op.f("ix_runs_announcement_due"),
+        table_name="runs",
+        postgresql_where=sa.text("announcement_due"),
+    )
     op.drop_index(
         "ix_runs_active_runner_id",
         table_name="runs",

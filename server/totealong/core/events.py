@@ -2,6 +2,7 @@
 
 from collections.abc import Iterable, Sequence
 from uuid import UUID
+from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 
 from flask import Flask
 from flask_socketio import SocketIO
@@ -47,6 +48,16 @@ def close_transport(socket_id: str) -> None:
     server.eio.disconnect(server.manager.eio_sid_from_sid(socket_id, "/"))
 
 
+def _disable_socket_compression(wsgi_app: WSGIApplication) -> WSGIApplication:
+    """Android offers compression, whose zlib state would double the memory of each socket."""
+
+    def handle_request(environ: WSGIEnvironment, start_response: StartResponse) -> Iterable[bytes]:
+        environ.pop("HTTP_SEC_WEBSOCKET_EXTENSIONS", None)
+        return wsgi_app(environ, start_response)
+
+    return handle_request
+
+
 def init_socketio(app: Flask, settings: Settings) -> None:
     socketio.init_app(
         app,
@@ -57,3 +68,4 @@ def init_socketio(app: Flask, settings: Settings) -> None:
         # The handshake is authorized by a token, never a cookie, so Origin grants nothing.
         cors_allowed_origins=[],
     )
+    app.wsgi_app = _disable_socket_compression(app.wsgi_app)  # type: ignore[assignment]

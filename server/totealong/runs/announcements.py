@@ -1,12 +1,15 @@
 """The notifications that a run sends to its circles."""
 
 from collections.abc import Sequence
+from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import bindparam
+from sqlalchemy import bindparam, select, update
 
 from totealong.circles.models import Membership
+from totealong.core.clock import get_current_time
 from totealong.core.database import db
+from totealong.core.tasks import register_task
 from totealong.notifications.contents import RunLive, RunScheduled
 from totealong.notifications.service import create_notifications
 from totealong.runs.access import RUN_MEMBER_PAIRS
@@ -20,12 +23,34 @@ SELECT_UNMUTED_MEMBER_IDS = (
     .distinct()
 )
 
+LOCK_UNANNOUNCED_RUNS = (
+    select(Run, User)
+    .join(User, User.id == Run.runner_id)
+    .where(Run.announcement_due)
+    .order_by(Run.id)
+    .with_for_update(of=Run, key_share=True)
+)
+
 
 def _get_recipient_ids(run: Run) -> Sequence[UUID]:
     return db.session.scalars(SELECT_UNMUTED_MEMBER_IDS, {"run_id": run.id}).all()
 
 
-def announce_live_run(runner: User, run: Run) -> None:
+@register_task(interval_seconds=10)
+def announce_started_runs() -> None:
+    """Notify in the worker, so that going live takes as long in a large circle as in a small."""
+    for run, runner in db.session.execute(LOCK_UNANNOUNCED_RUNS).all():
+        # The app never sees this column, so the run keeps its version.
+        db.session.execute(
+            update(Run).filter_by(id=run.id).values(announcement_due=False, version=Run.version)
+        )
+        # A run that was started offline can reach the server after its runner reached the store.
+        earliest_start = get_current_time() - timedelta(minutes=run.eta_minutes)
+        if run.started_at and run.started_at > earliest_start:
+            _announce_live_run(runner, run)
+
+
+def _announce_live_run(runner: User, run: Run) -> None:
     recipient_ids = _get_recipient_ids(run)
     tagged_entry_counts = count_tagged_entries(recipient_ids, run.chain_name)
     contents = {

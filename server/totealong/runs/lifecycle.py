@@ -1,19 +1,19 @@
 """The state machine of a run. Callers hold the run's row lock, and emit the run afterwards."""
 
-from datetime import datetime, timedelta
+from datetime import datetime
 from typing import get_args
 
 from psycopg.errors import UniqueViolation
 from sqlalchemy import update
 from sqlalchemy.exc import IntegrityError
 
-from totealong.core.clock import get_current_time
 from totealong.core.database import db
 from totealong.core.errors import ApiError
 from totealong.core.last_write_wins import get_edited_at
+from totealong.core.tasks import enqueue_after_commit
 from totealong.runs import signals
 from totealong.runs.access import check_unfinished
-from totealong.runs.announcements import announce_live_run
+from totealong.runs.announcements import announce_started_runs
 from totealong.runs.models import ACTIVE_RUN_INDEX_NAME, Run, RunCircle, RunStatus
 from totealong.runs.requests.transitions import cancel_requests, complete_requests
 from totealong.users.models import User
@@ -42,15 +42,14 @@ def advance_run(runner: User, run: Run, status: RunStatus) -> bool:
 
 def start_run(runner: User, run: Run, started_at: datetime) -> None:
     run.started_at = started_at
+    run.announcement_due = True
     try:
         db.session.flush()
     except IntegrityError as error:
         if _is_active_run_conflict(error):
             raise ApiError(409, "activeRunExists", "the runner has another active run") from error
         raise
-    # A run that was started offline can reach the server after its runner has reached the store.
-    if started_at + timedelta(minutes=run.eta_minutes) > get_current_time():
-        announce_live_run(runner, run)
+    enqueue_after_commit(announce_started_runs)
     signals.run_started.send(run)
 
 

@@ -28,6 +28,7 @@ class Run(EditableEntity):
             postgresql_where=text("started_at IS NOT NULL AND finished_at IS NULL"),
         ),
         Index(None, "runner_id", "finished_at"),
+        Index(None, "announcement_due", postgresql_where=text("announcement_due")),
         Index(
             None,
             "scheduled_for",
@@ -48,6 +49,8 @@ class Run(EditableEntity):
     departed_at: Mapped[datetime | None]
     # Set when the status becomes `done` or `cancelled`.
     finished_at: Mapped[datetime | None]
+    # True from the run's start until the worker has notified its circles.
+    announcement_due: Mapped[bool] = mapped_column(default=False)
 
     @property
     def is_active(self) -> bool:
