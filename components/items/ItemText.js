@@ -15,12 +15,7 @@ export default function ItemText({ title, details, status, maxStatusLines, isStr
         </ThemedText>
       )}
       {status && (
-        <ThemedText
-          variant="caption"
-          tone={status.tone}
-          numberOfLines={maxStatusLines}
-          aria-live="polite"
-        >
+        <ThemedText variant="caption" tone={status.tone} numberOfLines={maxStatusLines}>
           {status.text}
         </ThemedText>
       )}

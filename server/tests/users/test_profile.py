@@ -34,6 +34,14 @@ def test_invalid_change_returns_422(owner_client, changes):
     assert owner_client.patch("/me", json=changes).status_code == 422
 
 
+def test_profile_event_equals_the_user_in_sync(owner_client, member_client, circle):
+    socket = connect_socket(member_client.token)
+
+    owner_client.patch("/me", json={"displayName": "Ana Torres"})
+
+    assert socket.pop_payloads("user:update") == member_client.get("/sync").json["users"]
+
+
 def test_friend_receives_profile_without_contact_details(owner_client, member_client, circle):
     socket = connect_socket(member_client.token)
 

@@ -6,6 +6,11 @@ from pydantic import Field
 
 from totealong.circles.models import InviteStatus, MemberRole, ReportReason
 from totealong.core.schemas import EntityResponse, InputSchema, ResponseSchema, constrain_text
+from totealong.users.schemas import UserResponse
+
+
+class KnownUserResponse(UserResponse):
+    is_restricted: bool = Field(default=False, description="Not a friend: private fields are null.")
 
 
 class CircleUpdate(InputSchema):

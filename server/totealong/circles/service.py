@@ -4,11 +4,10 @@ from totealong.circles import access, recipients
 from totealong.circles.invites import expire_invites
 from totealong.circles.limits import check_circle_limit
 from totealong.circles.models import Circle, Invite, Membership
-from totealong.circles.schemas import CircleResponse, MembershipResponse
+from totealong.circles.schemas import CircleResponse, KnownUserResponse, MembershipResponse
 from totealong.core.database import db
 from totealong.core.events import emit_after_commit, emit_sync_required
 from totealong.users.models import User
-from totealong.users.schemas import UserResponse
 from totealong.users.service import lock_user
 from totealong.users.signals import profile_updated
 
@@ -62,4 +61,4 @@ def set_circle_muted(user: User, circle_id: UUID, muted: bool) -> Membership:
 @profile_updated.connect
 def emit_profile_to_friends(user: User) -> None:
     friend_ids = access.friend_visibility.get_viewer_ids(user.id)
-    emit_after_commit("user:update", UserResponse.model_validate(user), friend_ids)
+    emit_after_commit("user:update", KnownUserResponse.model_validate(user), friend_ids)

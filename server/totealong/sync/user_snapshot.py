@@ -1,10 +1,11 @@
 """The people in `GET /sync`."""
 
+from totealong.circles.schemas import KnownUserResponse
 from totealong.core.database import db
 from totealong.core.schemas import ResponseSchema
 from totealong.users.models import User
 from totealong.users.schemas import ProfileResponse
-from totealong.workflows.known_users import SELECT_KNOWN_USERS, KnownUserResponse
+from totealong.workflows.known_users import SELECT_KNOWN_USERS
 
 
 class Snapshot(ResponseSchema):

@@ -3,7 +3,6 @@
 from enum import IntEnum
 from uuid import UUID
 
-from pydantic import Field
 from sqlalchemy import (
     Select,
     SelectBase,
@@ -25,12 +24,7 @@ from totealong.core.events import emit_sync_required
 from totealong.runs.settlements.access import select_payee_ids
 from totealong.runs.working_set import SELECT_COUNTERPARTY_IDS
 from totealong.users.models import User
-from totealong.users.schemas import UserResponse
 from totealong.users.signals import profile_updated
-
-
-class KnownUserResponse(UserResponse):
-    is_restricted: bool = Field(description="Not a friend: private fields are null.")
 
 
 class ProfileAccess(IntEnum):
