@@ -62,6 +62,7 @@ export default function SurpriseScreen({ navigation, route }) {
       <Screen section="circles" title={t("surprises.name")}>
         <EmptyView
           emoji=":wrapped-gift:"
+          satellites={FAVOURITE_SLOT_EMOJIS}
           title={t("surprises.unavailable.title")}
           message={t("surprises.unavailable.message")}
         />

@@ -36,7 +36,7 @@ export default function SurpriseReceipt({ request }) {
   }
 
   function openChat() {
-    navigation.navigate("MessageThread", { threadType: "direct", userId: counterpartyId });
+    navigation.navigate("MessageThread", { threadType: "direct", threadId: counterpartyId });
   }
 
   const footer = isWrapped ? (
