@@ -1,10 +1,16 @@
-import { addEventListener as addNetworkListener } from "@react-native-community/netinfo";
+import {
+  addEventListener as addNetworkListener,
+  configure as configureNetInfo,
+} from "@react-native-community/netinfo";
 import * as Clipboard from "expo-clipboard";
 import { randomUUID } from "expo-crypto";
 import * as Haptics from "expo-haptics";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { getLocales } from "expo-localization";
 import { AppState, Share } from "react-native";
+
+// On iOS, NetInfo otherwise polls a Google URL every minute. The app reads only `isConnected`.
+configureNetInfo({ reachabilityShouldRun: () => false });
 
 /** Small capabilities of the operating system that need no permission. */
 export default {
