@@ -94,7 +94,8 @@ def test_generated_request_gets_a_documented_response(app, scenario, monkeypatch
                 [case.path_parameters, case.query, case.body], scenario.ids
             )
         client = scenario.clients[role]
-        headers = {"Authorization": f"Bearer {client.token}"}
+        # Schemathesis does not decompress a WSGI response.
+        headers = {"Authorization": f"Bearer {client.token}", "Accept-Encoding": "identity"}
         response = case.call(app=app, session=client, headers=headers, base_url="http://localhost")
         # Writes build on each other until their entity is gone or accepts no further change.
         if response.status_code == 409 or (case.method, response.status_code) == ("DELETE", 204):
