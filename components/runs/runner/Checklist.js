@@ -1,4 +1,5 @@
 import { useCallback, useRef } from "react";
+import { Keyboard } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
 import ChecklistFooter from "./ChecklistFooter";
@@ -61,7 +62,7 @@ export default function Checklist({ run, grouping }) {
         renderScrollComponent={renderScrollView}
         // On Android, clipping a row takes the focus from its price field.
         removeClippedSubviews={false}
-        keyboardDismissMode="on-drag"
+        onScrollBeginDrag={Keyboard.dismiss}
         ListEmptyComponent={
           <EmptyView
             emoji=":memo:"
