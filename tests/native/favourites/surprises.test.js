@@ -128,3 +128,12 @@ test("unwrapping reveals the substitute that the giver bought", async () => {
 
   expect(screen.getByText("Daisies")).toBeOnTheScreen();
 });
+
+test("Say thanks opens the direct chat with the giver", async () => {
+  await renderReceivedSurprise();
+  await pressButton("Unwrap it");
+
+  await pressButton("Say thanks");
+
+  expect(screen.getByRole("heading", { name: DAN.displayName })).toBeOnTheScreen();
+});
