@@ -38,6 +38,20 @@ def test_incomplete_number_is_rejected(owner_client, text):
     assert request_code(owner_client, text).json["code"] == "phoneNumberIncomplete"
 
 
+@pytest.mark.parametrize(
+    "text", ["+44 7400 123456", "416 555 0134", "876 210 1234"], ids=["UK", "Canada", "Jamaica"]
+)
+def test_number_outside_us_is_rejected(owner_client, text):
+    assert request_code(owner_client, text).json["code"] == "phoneNumberOutsideUs"
+
+
+@pytest.mark.parametrize(
+    "text", ["787 234 5678", "299 555 0134"], ids=["Puerto Rico", "unknown area code"]
+)
+def test_number_that_can_be_in_us_is_accepted(owner_client, text):
+    assert request_code(owner_client, text).status_code == 202
+
+
 def test_verified_number_shows_last_digits(owner_client):
     assert verify_number(owner_client).json["phoneLastDigits"] == "0134"
 

@@ -86,6 +86,16 @@ def test_repeated_upload_keeps_the_first_content(owner_client):
     assert download_photo(owner_client, photo_id).size == (60, 40)
 
 
+def test_retry_of_failed_upload_with_same_idempotency_key_is_stored(owner_client):
+    owner_client.environ_base["HTTP_IDEMPOTENCY_KEY"] = "same-key"
+    photo_id = uuid4()
+    put_media(owner_client, photo_id, "photo", b"truncated")
+
+    put_media(owner_client, photo_id, "photo", build_photo())
+
+    assert owner_client.get(f"/media/{photo_id}/photo").status_code == 200
+
+
 def test_uploads_are_rate_limited_per_user(owner_client, member_client):
     for _ in range(MAX_UPLOADS_PER_HOUR):
         upload_media(owner_client)

@@ -8,9 +8,11 @@ from tests.support.clients import connect_socket
 from tests.support.factories import create_circle
 from tests.support.lists import ListEntryFactory
 from tests.support.run_api import get_error, get_synced, post_run
+from tests.support.runs import create_run
 from totealong.circles.models import Membership
 from totealong.core.clock import get_current_time
 from totealong.core.database import db
+from totealong.runs.announcements import announce_started_runs
 
 
 def test_going_live_notifies_member_once_with_runner_store_and_eta(
@@ -64,6 +66,17 @@ def test_run_received_after_its_eta_notifies_nobody(owner_client, member, circle
     response = post_run(owner_client, circle, etaMinutes=30, headers=headers)
 
     assert (response.status_code, list_topics(member)) == (201, [])
+
+
+@pytest.mark.parametrize("status", ["done", "cancelled"])
+def test_run_finished_before_its_announcement_notifies_nobody(
+    owner, member, circle, list_topics, status
+):
+    create_run(owner, circle, status=status, announcement_due=True)
+
+    announce_started_runs()
+
+    assert list_topics(member) == []
 
 
 def test_second_active_run_returns_409(owner_client, circle, run):

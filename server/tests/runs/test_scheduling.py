@@ -7,6 +7,7 @@ from tests.support.factories import create_circle
 from tests.support.run_api import get_error, get_synced, patch_run, post_items, post_run
 from tests.support.runs import create_run
 from totealong.core.clock import get_current_time
+from totealong.runs.service import MAX_SCHEDULED_RUNS_PER_USER
 
 
 def get_time_after(**duration):
@@ -130,3 +131,26 @@ def test_dropped_circle_is_only_told_to_sync(owner_client, member_client, owner,
     patch_run(owner_client, schedule_run(days=1), circleIds=[create_circle(owner).id])
 
     assert socket.pop_events() == [("sync:required", {})]
+
+
+@pytest.fixture
+def runs_at_limit(schedule_run):
+    return [schedule_run(days=1) for _ in range(MAX_SCHEDULED_RUNS_PER_USER)]
+
+
+def test_scheduling_past_limit_names_limit(owner_client, circle, runs_at_limit):
+    error = post_run(owner_client, circle, scheduledFor=get_time_after(days=1).isoformat()).json
+
+    assert (error["code"], error["details"]) == ("tooManyScheduledRuns", {"limit": 20})
+
+
+def test_cancelled_run_does_not_count_towards_limit(owner_client, circle, runs_at_limit):
+    patch_run(owner_client, runs_at_limit[0], status="cancelled")
+
+    response = post_run(owner_client, circle, scheduledFor=get_time_after(days=1).isoformat())
+
+    assert response.status_code == 201
+
+
+def test_runner_at_limit_can_still_go_live(owner_client, circle, runs_at_limit):
+    assert post_run(owner_client, circle).status_code == 201

@@ -10,7 +10,11 @@ from totealong.core.errors import ApiError
 from totealong.core.tasks import enqueue_after_commit
 from totealong.gateways import get_gateways
 from totealong.users.models import User
-from totealong.users.phone_numbers import hash_phone_number, normalize_phone_number
+from totealong.users.phone_numbers import (
+    hash_phone_number,
+    is_us_phone_number,
+    normalize_phone_number,
+)
 from totealong.users.service import update_profile
 from totealong.users.signals import phone_verified
 
@@ -21,6 +25,8 @@ def _parse_phone_number(text: str) -> str:
     phone_number = normalize_phone_number(text)
     if phone_number is None:
         raise ApiError(422, "phoneNumberIncomplete", "phoneNumber must be a complete phone number")
+    if not is_us_phone_number(phone_number):
+        raise ApiError(422, "phoneNumberOutsideUs", "phoneNumber must be a US phone number")
     return phone_number
 
 

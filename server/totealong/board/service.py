@@ -2,7 +2,7 @@ from collections.abc import Collection, Mapping, Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, exists, func, select
+from sqlalchemy import ColumnElement, delete, exists, select
 
 from totealong.board import access
 from totealong.board.events import emit_deleted_pins, emit_updated_pins
@@ -12,6 +12,7 @@ from totealong.circles.access import circle_visibility
 from totealong.circles.models import Membership
 from totealong.core.database import db
 from totealong.core.errors import check_limit
+from totealong.core.statements import count_rows
 from totealong.users.models import User
 
 MAX_OPEN_PINS = 500
@@ -27,8 +28,7 @@ def list_pins(user: User, circle_id: UUID | None) -> Sequence[BoardPin]:
 
 def create_pin(user: User, pin_input: BoardPinCreate) -> BoardPin:
     circle = circle_visibility.get_visible(user.id, pin_input.circle_id, lock=True)
-    count_statement = select(func.count()).where(BoardPin.circle_id == circle.id)
-    open_count = db.session.execute(count_statement).scalar_one()
+    open_count = count_rows(BoardPin.circle_id == circle.id)
     check_limit("tooManyBoardPins", "open pin count", open_count + 1, MAX_OPEN_PINS)
     pin = BoardPin(user_id=user.id, **pin_input.model_dump())
     db.session.add(pin)

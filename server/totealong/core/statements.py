@@ -1,4 +1,4 @@
-"""SQL whose text is the same for any number of rows, so that PostgreSQL prepares it once."""
+"""Shared SQL. Its text is the same for any number of rows, so that PostgreSQL prepares it once."""
 
 from collections.abc import Iterable, Mapping, Sequence
 from typing import Any
@@ -26,6 +26,10 @@ from totealong.core.database import Base, db
 def match_any_id(id_column: SQLColumnExpression[Any], parameter_name: str) -> ColumnElement[bool]:
     """Return `id_column IN (...)` for the list of ids that is bound to `parameter_name`."""
     return id_column == any_(bindparam(parameter_name, type_=ARRAY(Uuid)))
+
+
+def count_rows(*conditions: ColumnElement[bool]) -> int:
+    return db.session.scalars(select(func.count()).where(*conditions)).one()
 
 
 class BulkInsert:

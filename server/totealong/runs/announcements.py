@@ -46,7 +46,7 @@ def announce_started_runs() -> None:
         )
         # A run that was started offline can reach the server after its runner reached the store.
         earliest_start = get_current_time() - timedelta(minutes=run.eta_minutes)
-        if run.started_at and run.started_at > earliest_start:
+        if run.is_active and run.started_at and run.started_at > earliest_start:
             _announce_live_run(runner, run)
 
 

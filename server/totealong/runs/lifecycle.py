@@ -35,12 +35,12 @@ def advance_run(runner: User, run: Run, status: RunStatus) -> bool:
     if status != "live":
         run.arrived_at = run.arrived_at or edited_at
     if run.started_at is None:
-        start_run(runner, run, edited_at)
+        start_run(run, edited_at)
     db.session.flush()
     return True
 
 
-def start_run(runner: User, run: Run, started_at: datetime) -> None:
+def start_run(run: Run, started_at: datetime) -> None:
     run.started_at = started_at
     run.announcement_due = True
     try:

@@ -8,9 +8,10 @@ from sqlalchemy import delete, insert, literal, select
 from totealong.circles.models import Membership
 from totealong.core.clock import get_current_time
 from totealong.core.database import db
-from totealong.core.errors import ApiError, NotFoundError
+from totealong.core.errors import ApiError, NotFoundError, check_limit
 from totealong.core.events import emit_sync_required
 from totealong.core.last_write_wins import get_edited_at
+from totealong.core.statements import count_rows
 from totealong.runs import access
 from totealong.runs.announcements import announce_scheduled_run
 from totealong.runs.lifecycle import advance_run, start_run
@@ -20,7 +21,9 @@ from totealong.runs.serialization import emit_run_update
 from totealong.runs.signals import run_tax_changed
 from totealong.stores.access import store_visibility
 from totealong.users.models import User
+from totealong.users.service import lock_user
 
+MAX_SCHEDULED_RUNS_PER_USER = 20
 MAX_SCHEDULE_DAYS = 7
 # Allows for a time that passed while the form was open, and for a device clock that runs ahead.
 SCHEDULE_TOLERANCE = timedelta(minutes=5)
@@ -28,6 +31,8 @@ SCHEDULED_ONLY_FIELDS = {"chain_name", "store_id", "circle_ids", "scheduled_for"
 
 
 def create_run(user: User, fields: RunCreate) -> RunResponse:
+    if fields.scheduled_for:
+        _check_scheduled_run_limit(user)
     if fields.store_id:
         store_visibility.get_visible(user.id, fields.store_id)
     run = Run(
@@ -45,7 +50,7 @@ def create_run(user: User, fields: RunCreate) -> RunResponse:
     if run.scheduled_for:
         announce_scheduled_run(user, run)
     else:
-        start_run(user, run, get_edited_at())
+        start_run(run, get_edited_at())
     return emit_run_update(run)
 
 
@@ -79,6 +84,16 @@ def _apply_run_changes(run: Run, changes: dict[str, Any]) -> None:
     db.session.flush()
     if is_tax_correction:
         run_tax_changed.send(run)
+
+
+def _check_scheduled_run_limit(user: User) -> None:
+    lock_user(user)
+    run_count = count_rows(
+        Run.runner_id == user.id, Run.started_at.is_(None), Run.finished_at.is_(None)
+    )
+    check_limit(
+        "tooManyScheduledRuns", "scheduled runs", run_count + 1, MAX_SCHEDULED_RUNS_PER_USER
+    )
 
 
 def _validate_scheduled_time(scheduled_for: datetime) -> datetime:

@@ -3,11 +3,12 @@ from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, func, select
+from sqlalchemy import ColumnElement, delete, select
 
 from totealong.core.clock import get_current_time
 from totealong.core.database import db
 from totealong.core.errors import check_limit
+from totealong.core.statements import count_rows
 from totealong.shopping_list import access
 from totealong.shopping_list.events import emit_deleted_entries, emit_updated_entries
 from totealong.shopping_list.models import ListEntry
@@ -77,8 +78,7 @@ def delete_matching_entries(*conditions: ColumnElement[bool]) -> None:
 
 
 def check_open_entry_limit(user_id: UUID) -> None:
-    statement = select(func.count()).where(access.match_entries_of([user_id]), ~ListEntry.done)
-    open_count = db.session.execute(statement).scalar_one()
+    open_count = count_rows(access.match_entries_of([user_id]), ~ListEntry.done)
     check_limit("tooManyListEntries", "open list entry count", open_count, MAX_OPEN_ENTRIES)
 
 

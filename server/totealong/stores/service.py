@@ -1,8 +1,7 @@
-from sqlalchemy import func, select
-
 from totealong.core.database import db
 from totealong.core.errors import check_limit
 from totealong.core.events import emit_after_commit
+from totealong.core.statements import count_rows
 from totealong.stores.access import store_visibility
 from totealong.stores.models import Store
 from totealong.stores.schemas import StoreCreate, StoreResponse
@@ -12,7 +11,7 @@ MAX_STORES_PER_USER = 100
 
 
 def create_store(user: User, data: StoreCreate) -> Store:
-    store_count = db.session.scalars(select(func.count()).where(Store.creator_id == user.id)).one()
+    store_count = count_rows(Store.creator_id == user.id)
     check_limit("tooManyStores", "store count", store_count + 1, MAX_STORES_PER_USER)
     store = Store(**data.model_dump(), creator_id=user.id)
     db.session.add(store)

@@ -8,6 +8,9 @@ import phonenumbers
 from totealong.core.settings import get_settings
 
 DEFAULT_REGION = "US"
+US_CALLING_CODE = "+1"
+# The states and the territories. Canada and much of the Caribbean share their calling code.
+US_REGIONS = {"US", "AS", "GU", "MP", "PR", "VI"}
 
 
 def normalize_phone_number(text: str) -> str | None:
@@ -20,6 +23,12 @@ def normalize_phone_number(text: str) -> str | None:
     if result != phonenumbers.ValidationResult.IS_POSSIBLE:
         return None
     return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
+
+
+def is_us_phone_number(e164_number: str) -> bool:
+    # An area code that is newer than the library's metadata has no region.
+    region = phonenumbers.region_code_for_number(phonenumbers.parse(e164_number)) or DEFAULT_REGION
+    return e164_number.startswith(US_CALLING_CODE) and region in US_REGIONS
 
 
 def hash_phone_number(e164_number: str) -> str:

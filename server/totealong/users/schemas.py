@@ -12,9 +12,7 @@ from totealong.core.schemas import (
     declare_optional_field,
 )
 from totealong.gateways import get_gateways
-from totealong.users.phone_numbers import normalize_phone_number
-
-US_CALLING_CODE = "+1"
+from totealong.users.phone_numbers import US_CALLING_CODE, normalize_phone_number
 
 
 def normalize_email(text: str) -> str:

@@ -4,9 +4,10 @@ from uuid import UUID
 
 from totealong.circles.access import friend_visibility
 from totealong.core.database import db
-from totealong.core.errors import NotFoundError
+from totealong.core.errors import NotFoundError, check_limit
 from totealong.core.events import emit_after_commit
 from totealong.core.schemas import EntityReference
+from totealong.core.statements import count_rows
 from totealong.runs.access import check_unfinished, get_own_run
 from totealong.runs.items.models import Item
 from totealong.runs.requests.access import check_open, get_request_as_runner
@@ -14,9 +15,13 @@ from totealong.runs.requests.models import Request
 from totealong.runs.requests.schemas import RequestDetailResponse, SurpriseCreate
 from totealong.runs.requests.serialization import emit_new_items, serialize_request_detail
 from totealong.users.models import User
+from totealong.users.service import lock_user
+
+MAX_PENDING_SURPRISES_PER_USER = 50
 
 
 def create_surprise(giver: User, fields: SurpriseCreate) -> RequestDetailResponse:
+    _check_pending_surprise_limit(giver)
     friend_visibility.get_visible(giver.id, fields.recipient_id)
     if fields.run_id:
         check_unfinished(get_own_run(giver, fields.run_id))
@@ -44,3 +49,13 @@ def delete_surprise(giver: User, request_id: UUID) -> None:
     db.session.delete(request)
     for event in ("item:delete", "request:delete"):
         emit_after_commit(event, EntityReference(id=request.id), [giver.id])
+
+
+def _check_pending_surprise_limit(giver: User) -> None:
+    lock_user(giver)
+    pending_count = count_rows(
+        Request.runner_id == giver.id, Request.status == "open", Request.surprise.is_(True)
+    )
+    check_limit(
+        "tooManySurprises", "pending surprises", pending_count + 1, MAX_PENDING_SURPRISES_PER_USER
+    )
