@@ -26,7 +26,6 @@ from totealong.users.models import User
 from totealong.users.service import lock_user
 
 PAGE_SIZE = 50
-# The window is short because a rate-limited message delays the rest of the app's queue.
 RATE_LIMIT_WINDOW = timedelta(seconds=10)
 MAX_MESSAGES_PER_WINDOW = 20
 
@@ -49,13 +48,15 @@ COUNT_SENT_MESSAGES = select(func.count()).where(
 def send_message(user: User, data: MessageCreate) -> MessageResponse:
     """Store and deliver a message. Sending its id again returns the stored message."""
     lock_user(user)
-    thread = access.get_thread(user, data.thread_type, data.thread_id)
     message = db.session.get(Message, data.id)
-    if message is None:
-        message = Message(id=data.id, body=data.body)
-        _deliver_message(user, thread, message)
-    elif (message.sender_id, message.conversation_id) != (user.id, thread.conversation_id):
+    # A repeat succeeds even if the sender has lost access to the thread since the first attempt.
+    if message and (message.sender_id, message.body) == (user.id, data.body):
+        return serialize_message(message, data.thread_type, data.thread_id)
+    thread = access.get_thread(user, data.thread_type, data.thread_id)
+    if message:
         raise ApiError(409, "alreadyExists", "id is already in use")
+    message = Message(id=data.id, body=data.body)
+    _deliver_message(user, thread, message)
     return serialize_message(message, thread.type, thread.id)
 
 
