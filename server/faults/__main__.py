@@ -8,21 +8,12 @@ from faults.deployment import Deployment
 from faults.experiment import Experiment, Fault, Result
 from faults.proxy import Proxy
 
-FAULT_NAMES = [
-    "kill-api",
-    "kill-worker",
-    "cut-redis",
-    "cut-postgresql",
-    "stall-relay",
-    "stall-smtp",
-    "stall-s3",
-]
 CELL_FORMAT_BY_HEADING = {
     "Writes": "{0.write_count}",
     "Lost": "{0.lost_count}",
     "Duplicated": "{0.duplicate_count}",
-    "Ticks during": "{0.ticks_during_fault}",
-    "Slowest tick": "{0.slowest_tick_seconds:.1f} s",
+    "Ticks during": "{0.item_writes_during_fault}",
+    "Slowest tick": "{0.max_item_write_seconds:.1f} s",
     "Upload": "{0.upload_status}",
     "Code mailed": "{0.is_code_mailed}",
     "Caught up": "{0.catch_up_seconds:.1f} s",
@@ -53,7 +44,12 @@ def create_faults(deployment: Deployment) -> dict[str, Fault]:
 
 def has_passed(fault: Fault, result: Result) -> bool:
     is_exactly_once = (result.lost_count, result.duplicate_count, result.push_count) == (0, 0, 1)
-    return is_exactly_once and (result.ticks_during_fault == 0) == fault.blocks_writes
+    were_writes_blocked = result.item_writes_during_fault == 0
+    return (
+        is_exactly_once
+        and were_writes_blocked == fault.blocks_writes
+        and result.upload_status in (204, 503)
+    )
 
 
 def print_row(*cells: str) -> None:
@@ -61,22 +57,20 @@ def print_row(*cells: str) -> None:
 
 
 @click.command()
-@click.argument("names", nargs=-1, type=click.Choice(FAULT_NAMES))
 @click.option("--seconds", default=20, type=click.IntRange(5, 25), help="Duration of each fault.")
-def main(names: tuple[str, ...], seconds: int) -> None:
-    """Inject the named faults, or all of them, and print a Markdown table."""
+def main(seconds: int) -> None:
+    """Inject each fault in turn, and print a Markdown table."""
     # The socket clients would report every dropped connection.
     logging.getLogger("engineio.client").setLevel(logging.CRITICAL)
     with ExitStack() as stack:
         deployment = Deployment(stack)
-        faults = create_faults(deployment)
         experiment = Experiment(deployment)
         print_row("Fault", *CELL_FORMAT_BY_HEADING)
         print_row("---", *("---:" for _ in CELL_FORMAT_BY_HEADING))
-        for name in names or FAULT_NAMES:
-            result = experiment.run_fault(faults[name], seconds)
+        for name, fault in create_faults(deployment).items():
+            result = experiment.run_fault(fault, seconds)
             print_row(name, *(cell.format(result) for cell in CELL_FORMAT_BY_HEADING.values()))
-            if not has_passed(faults[name], result):
+            if not has_passed(fault, result):
                 sys.exit(f"{name} failed: {result}")
 
 

@@ -8,8 +8,9 @@ from sqlalchemy import make_url
 
 from dev.databases import create_temporary_settings
 from dev.production import processes, services
+from dev.production.processes import HOST
 from dev.settings import DevelopmentSettings
-from faults.proxy import HOST, Proxy
+from faults.proxy import Proxy
 
 LOCAL_HOSTS = (None, "localhost", HOST)
 DEFAULT_REDIS_PORT = 6379

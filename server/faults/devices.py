@@ -17,16 +17,16 @@ from socketio.exceptions import SocketIOError
 from dev.production.clients import Account, wait_until
 from faults.deployment import Deployment
 
-# More than one fault's ticks, so that no later event makes up for a missed one.
+# More than one fault's writes, so that no later event makes up for a missed one.
 ITEM_COUNT = 150
-TICK_INTERVAL_SECONDS = 0.2
+WRITE_INTERVAL_SECONDS = 0.2
 MESSAGE_INTERVAL_SECONDS = 1
 RETRY_INTERVAL_SECONDS = 0.5
 ACKNOWLEDGEMENT_TIMEOUT_SECONDS = 10
 
 
 @dataclass(frozen=True)
-class Tick:
+class ItemWrite:
     start_time: float
     end_time: float
 
@@ -92,7 +92,7 @@ class RequesterDevice:
 
 
 class RunnerDevice:
-    """Ticks and unticks the requester's items. Each write raises its item's version by one."""
+    """Checks and unchecks the requester's items. Each write raises its item's version by one."""
 
     def __init__(self, deployment: Deployment, requester: RequesterDevice) -> None:
         self.account = Account(deployment.servers[1].url, deployment.smtp_server)
@@ -101,22 +101,22 @@ class RunnerDevice:
         items = requester.account.add_items(self.run_id, ITEM_COUNT)["items"]
         self.expected_versions = Counter({item["id"]: item["version"] for item in items})
         self._deployment = deployment
-        self._writes = zip(count(), cycle(list(self.expected_versions)))
+        self._pending_writes = zip(count(), cycle(list(self.expected_versions)))
 
-    def tick_items(self, stop: Event) -> list[Tick]:
-        ticks = []
-        while not stop.wait(TICK_INTERVAL_SECONDS):
-            write_index, item_id = next(self._writes)
+    def write_items(self, stop: Event) -> list[ItemWrite]:
+        writes = []
+        while not stop.wait(WRITE_INTERVAL_SECONDS):
+            write_index, item_id = next(self._pending_writes)
             start_time = time.monotonic()
-            self._send_tick(item_id, checked=write_index // ITEM_COUNT % 2 == 0)
-            ticks.append(Tick(start_time, time.monotonic()))
+            self._send_write(item_id, checked=write_index // ITEM_COUNT % 2 == 0)
+            writes.append(ItemWrite(start_time, time.monotonic()))
             self.expected_versions[item_id] += 1
-        return ticks
+        return writes
 
-    def _send_tick(self, item_id: str, checked: bool) -> None:
+    def _send_write(self, item_id: str, checked: bool) -> None:
         headers = {"Idempotency-Key": str(uuid4())}
 
-        def attempt_tick() -> bool:
+        def attempt_write() -> bool:
             url = f"{random.choice(self._deployment.servers).url}/items/{item_id}"
             try:
                 response = self.account.http.patch(url, json={"checked": checked}, headers=headers)
@@ -124,4 +124,4 @@ class RunnerDevice:
                 return False
             return response.is_success
 
-        wait_until(attempt_tick, RETRY_INTERVAL_SECONDS)
+        wait_until(attempt_write, RETRY_INTERVAL_SECONDS)

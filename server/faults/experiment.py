@@ -30,8 +30,8 @@ class Result:
     write_count: int
     lost_count: int
     duplicate_count: int
-    ticks_during_fault: int
-    slowest_tick_seconds: float
+    item_writes_during_fault: int
+    max_item_write_seconds: float
     upload_status: int
     catch_up_seconds: float
     push_seconds: float
@@ -62,8 +62,10 @@ class Experiment:
         submit, work, stop = self._executor.submit, self._work, Event()
         earlier_writes = self._count_acknowledged_writes()
         run_id = work.schedule_run(time.time() + 2 * WARM_UP_SECONDS)
-        tickers = [submit(runner.tick_items, stop) for runner in self._runners]
-        senders = [submit(run.requester.send_messages, run.run_id, stop) for run in self._runners]
+        writers = [submit(runner.write_items, stop) for runner in self._runners]
+        senders = [
+            submit(runner.requester.send_messages, runner.run_id, stop) for runner in self._runners
+        ]
         try:
             time.sleep(WARM_UP_SECONDS)
             fault.start()
@@ -78,9 +80,9 @@ class Experiment:
 
         push_wait = submit(measure_wait_seconds, lambda: work.count_run_pushes(run_id))
         catch_up_seconds = measure_wait_seconds(
-            lambda: all(job.done() for job in tickers + senders) and self._are_caches_current()
+            lambda: all(job.done() for job in writers + senders) and self._are_caches_current()
         )
-        ticks = [tick for ticker in tickers for tick in ticker.result()]
+        writes = [write for writer in writers for write in writer.result()]
         for job in [*senders, push_wait]:
             job.result()
         work.sign_in_account()
@@ -92,10 +94,10 @@ class Experiment:
             write_count=(acknowledged - earlier_writes).total(),
             lost_count=(acknowledged - stored).total(),
             duplicate_count=(stored - acknowledged).total(),
-            ticks_during_fault=sum(
-                start_time < tick.start_time and tick.end_time < end_time for tick in ticks
+            item_writes_during_fault=sum(
+                start_time < write.start_time and write.end_time < end_time for write in writes
             ),
-            slowest_tick_seconds=max(tick.end_time - tick.start_time for tick in ticks),
+            max_item_write_seconds=max(write.end_time - write.start_time for write in writes),
             upload_status=upload.result(),
             catch_up_seconds=catch_up_seconds,
             push_seconds=push_wait.result(),
@@ -104,7 +106,9 @@ class Experiment:
         )
 
     def _are_caches_current(self) -> bool:
-        return all(run.requester.item_versions == run.expected_versions for run in self._runners)
+        return all(
+            runner.requester.item_versions == runner.expected_versions for runner in self._runners
+        )
 
     def _count_acknowledged_writes(self) -> Counter[str]:
         """Return the number of writes to each item and of each message."""

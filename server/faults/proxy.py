@@ -4,7 +4,8 @@ import socket
 from contextlib import suppress
 from threading import Event, Thread
 
-HOST = "127.0.0.1"
+from dev.production.processes import HOST
+
 BUFFER_BYTES = 65_536
 
 

@@ -15,6 +15,7 @@ import psutil  # type: ignore[import-untyped]
 
 from totealong.core.settings import Settings
 
+HOST = "127.0.0.1"
 STARTUP_TIMEOUT_SECONDS = 120
 CELERY_ARGUMENTS = ["celery", "--quiet", "--app=totealong.wsgi:celery"]
 
@@ -102,8 +103,8 @@ def run_server(
     installation: Installation = CHECKOUT,
 ) -> Iterator[Server]:
     """Run gunicorn alone. Without `run_worker`, its tasks stay queued in Redis."""
-    listener = socket.create_server(("127.0.0.1", 0))
-    url = f"http://127.0.0.1:{listener.getsockname()[1]}"
+    listener = socket.create_server((HOST, 0))
+    url = f"http://{HOST}:{listener.getsockname()[1]}"
     arguments = [
         "gunicorn",
         "--config=python:totealong.gunicorn_config",

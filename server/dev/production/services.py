@@ -15,8 +15,7 @@ from aiosmtpd.smtp import Envelope
 from moto.server import ThreadedMotoServer
 from pytest_httpserver import HTTPServer
 
-HOST = "127.0.0.1"
-STARTUP_TIMEOUT_SECONDS = 120
+from dev.production.processes import HOST, STARTUP_TIMEOUT_SECONDS
 
 # The S3 server and the relay would print a line for each request.
 logging.getLogger("werkzeug").setLevel(logging.ERROR)
