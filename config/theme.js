@@ -30,6 +30,9 @@ export const TEXT_VARIANTS = {
   captionBold: { fontFamily: FONT_FAMILIES.bold, fontSize: 12, lineHeight: 18 },
 };
 
+/** Limits on the user's text size. `chrome` is for titles, buttons and banners. */
+export const MAX_FONT_SCALES = { content: 2, chrome: 1.5 };
+
 export const AVATAR_COLORS = [
   "#2F4BB8",
   "#B4452B",
@@ -67,6 +70,7 @@ export const THEMES = {
       ...SHARED_COLORS,
       background: "#FAF7F1",
       surface: "#FFFFFF",
+      raisedSurface: "#FFFFFF",
       muted: "#F0EDE5",
       border: "#E9E4DA",
       text: "#1D2621",
@@ -92,6 +96,7 @@ export const THEMES = {
       ...SHARED_COLORS,
       background: "#121614",
       surface: "#1E2421",
+      raisedSurface: "#3A433D",
       muted: "#2A322D",
       border: "#323A35",
       text: "#F1F4F0",

@@ -1,3 +1,4 @@
+import previewFontScale from "./fontScale";
 import { signInWithoutCode } from "./testLogin";
 import navigationRef from "../navigation/navigationRef";
 import { sendApiRequest } from "../state/apiRequests";
@@ -23,6 +24,7 @@ export default function createDeviceControls(services) {
       store.dispatch(languageSelected(language));
       store.dispatch(socketEventReceived({ event: "profile:update", changes: { updated } }));
     },
+    previewFontScale,
     listEntities: (collectionName) => selectEntities(store.getState(), collectionName),
   };
 }

@@ -13,6 +13,11 @@ div:has(> input[role="switch"]) > div:nth-child(2) {
   background-color: #fff !important;
 }
 
+/* Yoga lets text shrink below its longest word. */
+:where(div[dir]) {
+  min-width: 0;
+}
+
 .preview {
   display: flex;
   flex: 1;

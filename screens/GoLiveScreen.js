@@ -26,6 +26,7 @@ export default function GoLiveScreen({ navigation, route }) {
       <Screen {...screenProps}>
         <EmptyView
           emoji=":spiral-calendar:"
+          satellites={[":hourglass-not-done:", ":shopping-cart:", ":memo:"]}
           title={t("goLive.notEditable.title")}
           message={t("goLive.notEditable.message")}
         >
@@ -40,6 +41,7 @@ export default function GoLiveScreen({ navigation, route }) {
         <FirstSyncGate>
           <EmptyView
             emoji=":megaphone:"
+            satellites={[":house-with-garden:", ":old-woman-medium:", ":man-beard-light:"]}
             title={t("goLive.noCircles.title")}
             message={t("goLive.noCircles.message")}
           >

@@ -107,8 +107,7 @@ export default function PriceEntryScreen({ navigation, route }) {
         ref={listRef}
         data={rows}
         isRefreshable={false}
-        // Android cannot focus an input that it has detached.
-        removeClippedSubviews={false}
+        hasInputs
         renderItem={renderRow}
         onScrollToIndexFailed={scrollToUnmeasuredRow}
         ListEmptyComponent={

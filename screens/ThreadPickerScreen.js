@@ -66,7 +66,8 @@ export default function ThreadPickerScreen({ navigation }) {
         renderItem={renderOption}
         ListEmptyComponent={
           <EmptyView
-            emoji=":busts-in-silhouette:"
+            emoji=":magnifying-glass-tilted-left:"
+            satellites={[":speech-balloon:", ":old-woman-medium:", ":man-beard-light:"]}
             illustrationSize={168}
             title={t(hasCircles ? "chat.picker.noMatchTitle" : "chat.picker.emptyTitle")}
             message={t("chat.picker.emptyMessage")}

@@ -21,7 +21,7 @@ export default function ProfileSummary({ profile }) {
     >
       <Avatar name={profile.displayName} size={64} />
       <View style={styles.text}>
-        <ThemedText variant="title" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+        <ThemedText variant="title" numberOfLines={2}>
           {profile.displayName}
         </ThemedText>
         <ThemedText variant="label" color={profile.address ? "secondaryText" : "accent"}>

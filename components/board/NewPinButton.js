@@ -32,6 +32,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
     borderWidth: 1,
     borderRadius: RADIUS.card,
   },

@@ -13,7 +13,8 @@ import ThemedText from "../common/ThemedText";
 import Touchable from "../common/Touchable";
 
 const COUNTER_THRESHOLD = 100;
-const SINGLE_LINE_HEIGHT = 50;
+const LINE_HEIGHT = 22;
+const VERTICAL_PADDING = 28;
 const SEND_BUTTON_SIZE = 52;
 
 export default function MessageComposer({ threadKey, onSend }) {
@@ -24,7 +25,10 @@ export default function MessageComposer({ threadKey, onSend }) {
   const draft = useSelector((state) => selectDraft(state, threadKey));
   const remainingCount = MAX_MESSAGE_LENGTH - countCharacters(draft.trim());
   const isTooLong = remainingCount < 0;
-  const singleLineStyle = { maxHeight: SINGLE_LINE_HEIGHT * fontScale, paddingBottom: 0 };
+  const singleLineStyle = {
+    maxHeight: LINE_HEIGHT * fontScale + VERTICAL_PADDING,
+    paddingBottom: 0,
+  };
 
   function handleSend() {
     dispatch(sendDraft(threadKey));

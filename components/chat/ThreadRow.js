@@ -54,7 +54,7 @@ function ThreadRow({ threadKey, currentTime }) {
       {tile ? <Tile {...tile} size={ICON_SIZE} /> : <Avatar name={title} size={ICON_SIZE} />}
       <View style={styles.fill}>
         <View style={styles.line}>
-          <ThemedText variant="bodyBold" numberOfLines={1} style={styles.fill}>
+          <ThemedText variant="bodyBold" numberOfLines={2} style={styles.fill}>
             {title}
           </ThemedText>
           <ThemedText

@@ -4,8 +4,9 @@ import Emoji from "./Emoji";
 import Icon from "./Icon";
 import ThemedText from "./ThemedText";
 import Touchable from "./Touchable";
-import { MIN_TARGET_SIZE, RADIUS, SPACING } from "../../config/theme";
+import { MAX_FONT_SCALES, MIN_TARGET_SIZE, RADIUS, SPACING } from "../../config/theme";
 import { useTheme } from "../../contexts/ThemeContext";
+import useIsLargeText from "../../hooks/useIsLargeText";
 
 export default function Banner({
   message,
@@ -17,17 +18,30 @@ export default function Banner({
   style,
 }) {
   const { tones } = useTheme();
+  const isLargeText = useIsLargeText();
 
   return (
     <View style={[styles.banner, { backgroundColor: tones[tone].tint }, style]}>
       {icon && <Icon name={icon} />}
       {emoji && <Emoji shortcode={emoji} size={24} />}
-      <ThemedText variant="label" aria-live="polite" style={styles.message}>
+      <ThemedText
+        variant="label"
+        maxFontSizeMultiplier={MAX_FONT_SCALES.chrome}
+        style={styles.message}
+      >
         {message}
       </ThemedText>
       {onAction && (
-        <Touchable onPress={onAction} style={styles.action}>
-          <ThemedText variant="labelBold" color="accent" align="right">
+        <Touchable
+          onPress={onAction}
+          style={[styles.action, isLargeText ? styles.actionBelow : styles.actionBeside]}
+        >
+          <ThemedText
+            variant="labelBold"
+            maxFontSizeMultiplier={MAX_FONT_SCALES.chrome}
+            color="accent"
+            align="right"
+          >
             {actionLabel}
           </ThemedText>
         </Touchable>
@@ -39,16 +53,18 @@ export default function Banner({
 const styles = StyleSheet.create({
   banner: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
-    gap: SPACING.sm,
+    columnGap: SPACING.sm,
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.tile,
   },
   message: { flex: 1, paddingVertical: 10 },
   action: {
     minWidth: MIN_TARGET_SIZE,
-    maxWidth: "40%",
     minHeight: MIN_TARGET_SIZE,
     justifyContent: "center",
   },
+  actionBeside: { maxWidth: "40%" },
+  actionBelow: { width: "100%", marginTop: -SPACING.sm, marginBottom: SPACING.xs },
 });

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import ThemedText from "./ThemedText";
 import Touchable from "./Touchable";
-import { MIN_TARGET_SIZE, RADIUS, SPACING } from "../../config/theme";
+import { MAX_FONT_SCALES, MIN_TARGET_SIZE, RADIUS, SPACING } from "../../config/theme";
 import { useTheme } from "../../contexts/ThemeContext";
 
 /** A single choice among `options`, each `{value, label}`. */
@@ -25,6 +25,7 @@ export default function ChipGroup({ label, options, value, onChange }) {
           >
             <ThemedText
               variant={isSelected ? "labelBold" : "label"}
+              maxFontSizeMultiplier={MAX_FONT_SCALES.chrome}
               color={isSelected ? "surface" : "text"}
             >
               {option.label}

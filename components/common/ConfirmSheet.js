@@ -29,7 +29,7 @@ export default function ConfirmSheet({
       />
       <PillButton
         label={cancelLabel ?? t("common.cancel")}
-        variant="plain"
+        variant={isDestructive ? "secondary" : "plain"}
         onPress={sheetProps.onClose}
       />
     </Sheet>

@@ -1,21 +1,27 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import OrbitIllustration from "./OrbitIllustration";
 import ThemedText from "./ThemedText";
 import { SPACING } from "../../config/theme";
 
+// In a short window or with large text, a smaller illustration keeps the action in view.
+const MIN_REGULAR_HEIGHT = 700;
+const COMPACT_SIZE = 130;
+
 /** An illustration, a title and one sentence. `children` are its action buttons. */
 export default function EmptyView({
-  emoji,
-  satellites,
   illustrationSize = 220,
   title,
   message,
   children,
+  ...illustrationProps
 }) {
+  const { height, fontScale } = useWindowDimensions();
+  const size = height / fontScale < MIN_REGULAR_HEIGHT ? COMPACT_SIZE : illustrationSize;
+
   return (
     <View style={styles.container}>
-      <OrbitIllustration emoji={emoji} satellites={satellites} size={illustrationSize} />
+      <OrbitIllustration {...illustrationProps} size={size} />
       <ThemedText role="heading" variant="title" align="center">
         {title}
       </ThemedText>

@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { Circle, Svg } from "react-native-svg";
 
 import Emoji from "./Emoji";
+import Ripple from "./Ripple";
 import { useTheme } from "../../contexts/ThemeContext";
 
 function getDiscStyle(centerX, centerY, diameter) {
@@ -16,11 +17,18 @@ function getDiscStyle(centerX, centerY, diameter) {
 }
 
 /** The brand illustration: one large `emoji` with `satellites` on a dashed ring around it. */
-export default function OrbitIllustration({ emoji, satellites = [], size = 240, tone = "accent" }) {
+export default function OrbitIllustration({
+  emoji,
+  satellites = [],
+  size = 240,
+  tone = "accent",
+  hasRipple = false,
+}) {
   const { colors, tones } = useTheme();
   const center = size / 2;
   const satelliteSize = size * 0.21;
   const orbitRadius = center - satelliteSize / 2;
+  const mainDiscStyle = [styles.disc, getDiscStyle(center, center, size * 0.5)];
 
   function renderSatellite(shortcode, index) {
     const angle = Math.PI / 2 + (index * 2 * Math.PI) / satellites.length;
@@ -32,7 +40,12 @@ export default function OrbitIllustration({ emoji, satellites = [], size = 240, 
     return (
       <View
         key={shortcode}
-        style={[styles.disc, styles.satellite, discStyle, { backgroundColor: colors.surface }]}
+        style={[
+          styles.disc,
+          styles.satellite,
+          discStyle,
+          { backgroundColor: colors.raisedSurface },
+        ]}
       >
         <Emoji shortcode={shortcode} size={satelliteSize * 0.62} />
       </View>
@@ -52,13 +65,8 @@ export default function OrbitIllustration({ emoji, satellites = [], size = 240, 
           strokeDasharray="6 5"
         />
       </Svg>
-      <View
-        style={[
-          styles.disc,
-          getDiscStyle(center, center, size * 0.5),
-          { backgroundColor: tones[tone].tint },
-        ]}
-      >
+      {hasRipple && <Ripple style={[mainDiscStyle, { backgroundColor: tones[tone].text }]} />}
+      <View style={[mainDiscStyle, { backgroundColor: tones[tone].tint }]}>
         <Emoji shortcode={emoji} size={size * 0.31} />
       </View>
       {satellites.map(renderSatellite)}

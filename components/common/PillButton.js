@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet } from "react-native";
 import Icon from "./Icon";
 import ThemedText from "./ThemedText";
 import Touchable from "./Touchable";
-import { MIN_TARGET_SIZE, RADIUS, SPACING } from "../../config/theme";
+import { MAX_FONT_SCALES, MIN_TARGET_SIZE, RADIUS, SPACING } from "../../config/theme";
 import { useTheme } from "../../contexts/ThemeContext";
 
 const VARIANT_COLORS = {
@@ -44,6 +44,7 @@ export default function PillButton({
         variant={isCompact ? "labelBold" : "heading"}
         color={colorNames.label}
         align="center"
+        maxFontSizeMultiplier={MAX_FONT_SCALES.chrome}
         style={styles.label}
       >
         {label}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView, KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import BottomGradient from "./BottomGradient";
 import CurvedHeader from "./CurvedHeader";
 import IconButton from "./IconButton";
 import Snackbar from "./Snackbar";
@@ -97,6 +98,7 @@ export default function Screen({
           ) : (
             children
           )}
+          {floatingAction && <BottomGradient />}
           <View style={styles.overlay}>
             <Snackbar />
             {floatingAction}

@@ -1,16 +1,34 @@
 import { FlatList, StyleSheet } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
 import SyncRefreshControl from "./SyncRefreshControl";
-import { SCREEN_CONTENT_PADDING } from "../../config/theme";
+import { FOOTER_KEYBOARD_OFFSET, SCREEN_CONTENT_PADDING } from "../../config/theme";
 
-/** The virtualized content of a `<Screen isScrollable={false}>`. Other props go to the FlatList. */
-export default function ScreenList({ isRefreshable = true, contentContainerStyle, ...listProps }) {
+const INPUT_LIST_PROPS = {
+  renderScrollComponent: (scrollViewProps) => (
+    <KeyboardAwareScrollView {...scrollViewProps} bottomOffset={FOOTER_KEYBOARD_OFFSET} />
+  ),
+  // On Android, an input in a clipped row loses the focus and cannot take it.
+  removeClippedSubviews: false,
+};
+
+/**
+ * The virtualized content of a `<Screen isScrollable={false}>`. With `hasInputs`, it keeps the
+ * focused row above the keyboard. Other props go to the FlatList.
+ */
+export default function ScreenList({
+  isRefreshable = true,
+  hasInputs = false,
+  contentContainerStyle,
+  ...listProps
+}) {
   return (
     <FlatList
       keyboardShouldPersistTaps="handled"
       initialNumToRender={14}
       windowSize={9}
       refreshControl={isRefreshable ? <SyncRefreshControl /> : undefined}
+      {...(hasInputs && INPUT_LIST_PROPS)}
       {...listProps}
       contentContainerStyle={[styles.content, contentContainerStyle]}
     />

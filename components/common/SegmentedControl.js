@@ -26,7 +26,7 @@ export default function SegmentedControl({ options, value, onChange }) {
             <View
               style={[
                 styles.thumb,
-                isSelected && [styles.selectedThumb, { backgroundColor: colors.surface }],
+                isSelected && [styles.selectedThumb, { backgroundColor: colors.raisedSurface }],
               ]}
             >
               <View>

@@ -52,7 +52,11 @@ export default function Sheet({
   };
   const content = (
     <View style={styles.content}>
-      {Boolean(message) && <ThemedText color="secondaryText">{message}</ThemedText>}
+      {Boolean(message) && (
+        <ThemedText color="secondaryText" style={styles.message}>
+          {message}
+        </ThemedText>
+      )}
       {children}
     </View>
   );
@@ -78,14 +82,14 @@ export default function Sheet({
       >
         <View
           onAccessibilityEscape={onClose}
-          style={[styles.sheet, { backgroundColor: colors.background }]}
+          style={[styles.sheet, { backgroundColor: colors.background, borderColor: colors.border }]}
         >
           <View style={styles.titleRow}>
             {emoji && <Tile emoji={emoji} tone="amber" size={48} />}
             <ThemedText
               role="heading"
               variant="title"
-              maxFontSizeMultiplier={1.5}
+
               style={styles.title}
             >
               {title}
@@ -118,7 +122,12 @@ export default function Sheet({
 const styles = StyleSheet.create({
   modal: { margin: 0 },
   container: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
-  sheet: { flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
+  sheet: {
+    flexShrink: 1,
+    borderTopWidth: 1,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+  },
   titleRow: {
     flexDirection: "row",
     alignItems: "center",
@@ -128,6 +137,7 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.md,
   },
   title: { flex: 1 },
+  message: { marginBottom: SPACING.xs },
   bodyAboveFooter: { paddingBottom: SPACING.xs },
   footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
   body: { paddingHorizontal: SPACING.lg },

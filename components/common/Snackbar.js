@@ -4,7 +4,7 @@ import Animated, { FadeInDown } from "react-native-reanimated";
 
 import ThemedText from "./ThemedText";
 import Touchable from "./Touchable";
-import { MIN_TARGET_SIZE, RADIUS, SPACING } from "../../config/theme";
+import { MAX_FONT_SCALES, MIN_TARGET_SIZE, RADIUS, SPACING } from "../../config/theme";
 import { useCurrentSnackbar, useShowSnackbar } from "../../contexts/SnackbarContext";
 import { useTheme } from "../../contexts/ThemeContext";
 
@@ -27,12 +27,22 @@ export default function Snackbar() {
       entering={FadeInDown.duration(180)}
       style={[styles.bar, { backgroundColor: tones.neutral.solid }]}
     >
-      <ThemedText variant="label" color="onSolid" numberOfLines={3} style={styles.message}>
+      <ThemedText
+        variant="label"
+        maxFontSizeMultiplier={MAX_FONT_SCALES.chrome}
+        color="onSolid"
+        numberOfLines={3}
+        style={styles.message}
+      >
         {snackbar.message}
       </ThemedText>
       {snackbar.onAction && (
         <Touchable onPress={handleAction} style={styles.action}>
-          <ThemedText variant="labelBold" color="primary">
+          <ThemedText
+            variant="labelBold"
+            maxFontSizeMultiplier={MAX_FONT_SCALES.chrome}
+            color="primary"
+          >
             {snackbar.actionLabel}
           </ThemedText>
         </Touchable>

@@ -4,6 +4,7 @@ import { useDispatch, useSelector } from "react-redux";
 import Banner from "./Banner";
 import ErrorBanner from "./ErrorBanner";
 import { SPACING } from "../../config/theme";
+import useAnnouncement from "../../hooks/useAnnouncement";
 import useTranslation from "../../hooks/useTranslation";
 import { selectIsSignedIn } from "../../state/session";
 import { selectIsOffline } from "../../state/sync/connection";
@@ -21,28 +22,33 @@ export default function SyncStatusBanner() {
   const isOffline = useSelector(selectIsOffline);
   const hasOfflineChanges = useSelector(selectHasOfflineChanges);
   const failedCount = useSelector(selectFailedMutationCount);
+  const failureMessage =
+    isSignedIn && failedCount > 0 && t("common.sync.failed", { count: failedCount });
+  const offlineMessage =
+    isSignedIn &&
+    isOffline &&
+    t(hasOfflineChanges ? "common.sync.offlinePending" : "common.sync.offline");
 
-  if (isSignedIn && failedCount > 0) {
-    return (
+  useAnnouncement(offlineMessage);
+
+  return (
+    <>
       <ErrorBanner
-        message={t("common.sync.failed", { count: failedCount })}
+        message={failureMessage}
         actionLabel={t("common.retry")}
         onAction={() => dispatch(failedMutationsRetried())}
         style={styles.banner}
       />
-    );
-  }
-  if (isSignedIn && isOffline) {
-    return (
-      <Banner
-        tone="neutral"
-        icon="cloud-offline-outline"
-        message={t(hasOfflineChanges ? "common.sync.offlinePending" : "common.sync.offline")}
-        style={styles.banner}
-      />
-    );
-  }
-  return null;
+      {offlineMessage && !failureMessage && (
+        <Banner
+          tone="neutral"
+          icon="cloud-offline-outline"
+          message={offlineMessage}
+          style={styles.banner}
+        />
+      )}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({

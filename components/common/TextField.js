@@ -3,8 +3,9 @@ import { StyleSheet, TextInput, View } from "react-native";
 
 import Icon from "./Icon";
 import ThemedText from "./ThemedText";
-import { FONT_FAMILIES, RADIUS, SPACING } from "../../config/theme";
+import { FONT_FAMILIES, MAX_FONT_SCALES, RADIUS, SPACING } from "../../config/theme";
 import { useTheme } from "../../contexts/ThemeContext";
+import useAnnouncement from "../../hooks/useAnnouncement";
 
 /** A labelled input with its `error` or `hint` beneath. Other props go to the TextInput. */
 export default function TextField({
@@ -24,6 +25,8 @@ export default function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const neutralBorderColor = isFocused ? colors.accent : colors.outline;
   const borderColor = error ? colors.danger : neutralBorderColor;
+
+  useAnnouncement(error);
 
   function handleFocus(event) {
     setIsFocused(true);
@@ -45,10 +48,16 @@ export default function TextField({
           placeholderTextColor={colors.secondaryText}
           keyboardAppearance={isDark ? "dark" : "light"}
           textAlignVertical={inputProps.multiline ? "top" : "center"}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.content}
           {...inputProps}
           onFocus={handleFocus}
           onBlur={handleBlur}
-          style={[styles.input, { color: colors.text }, inputStyle]}
+          style={[
+            styles.input,
+            !trailing && styles.inputWithoutTrailing,
+            { color: colors.text },
+            inputStyle,
+          ]}
         />
         {trailing}
       </View>
@@ -84,4 +93,5 @@ const styles = StyleSheet.create({
     fontFamily: FONT_FAMILIES.regular,
     fontSize: 16,
   },
+  inputWithoutTrailing: { marginRight: SPACING.sm },
 });

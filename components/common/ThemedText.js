@@ -1,6 +1,6 @@
 import { Text } from "react-native";
 
-import { TEXT_VARIANTS } from "../../config/theme";
+import { MAX_FONT_SCALES, TEXT_VARIANTS } from "../../config/theme";
 import { useTheme } from "../../contexts/ThemeContext";
 
 /** `color` names a theme colour; `tone` names a tone and takes precedence. */
@@ -17,6 +17,7 @@ export default function ThemedText({
 
   return (
     <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant === "title" ? "chrome" : "content"]}
       {...textProps}
       style={[TEXT_VARIANTS[variant], { color: textColor, textAlign: align }, style]}
     />

@@ -14,6 +14,7 @@ import {
 import { DAY_MS } from "../../utils/dates";
 import Card from "../common/Card";
 import IconButton from "../common/IconButton";
+import LiveText from "../common/LiveText";
 import PillButton from "../common/PillButton";
 import SectionHeading from "../common/SectionHeading";
 import ThemedText from "../common/ThemedText";
@@ -40,9 +41,7 @@ export default function CircleFavourites({ circleId }) {
         <View style={styles.header}>
           <UserAvatar userId={userId} />
           <View style={styles.titles}>
-            <ThemedText variant="bodyBold" aria-live="polite">
-              {t("favourites.ownerTitle", { name })}
-            </ThemedText>
+            <LiveText variant="bodyBold">{t("favourites.ownerTitle", { name })}</LiveText>
             <ThemedText variant="caption" color="secondaryText">
               {t("favourites.suggestion.subtitle")}
             </ThemedText>

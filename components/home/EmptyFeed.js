@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 
-import useIsCompactLayout from "../../hooks/useIsCompactLayout";
 import useTranslation from "../../hooks/useTranslation";
 import EmptyView from "../common/EmptyView";
 import PillButton from "../common/PillButton";
@@ -8,7 +7,6 @@ import PillButton from "../common/PillButton";
 export default function EmptyFeed({ hasCircles }) {
   const navigation = useNavigation();
   const { t } = useTranslation();
-  const illustrationSize = useIsCompactLayout() ? 140 : 230;
 
   if (hasCircles) {
     return (
@@ -21,7 +19,6 @@ export default function EmptyFeed({ hasCircles }) {
           ":baguette-bread:",
           ":hot-beverage:",
         ]}
-        illustrationSize={illustrationSize}
         title={t("home.noRuns.title")}
         message={t("home.noRuns.message")}
       />
@@ -31,7 +28,6 @@ export default function EmptyFeed({ hasCircles }) {
     <EmptyView
       emoji=":shopping-cart:"
       satellites={[":fox:", ":house-with-garden:", ":old-woman-medium:"]}
-      illustrationSize={illustrationSize}
       title={t("home.noCircles.title")}
       message={t("home.noCircles.message")}
     >

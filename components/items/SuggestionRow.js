@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet } from "react-native";
 
-import { MIN_TARGET_SIZE, RADIUS, SPACING } from "../../config/theme";
+import { MAX_FONT_SCALES, MIN_TARGET_SIZE, RADIUS, SPACING } from "../../config/theme";
 import { useTheme } from "../../contexts/ThemeContext";
 import ThemedText from "../common/ThemedText";
 import Touchable from "../common/Touchable";
@@ -28,7 +28,9 @@ export default function SuggestionRow({ suggestions, getLabel, renderIcon, onSel
           style={[styles.suggestion, { backgroundColor: tones.accent.tint }]}
         >
           {renderIcon(suggestion)}
-          <ThemedText variant="label">{suggestion}</ThemedText>
+          <ThemedText variant="label" maxFontSizeMultiplier={MAX_FONT_SCALES.chrome}>
+            {suggestion}
+          </ThemedText>
         </Touchable>
       ))}
     </ScrollView>

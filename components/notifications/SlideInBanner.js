@@ -3,7 +3,7 @@ import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import Animated, { FadeInUp, FadeOutUp } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { RADIUS, SPACING } from "../../config/theme";
+import { MAX_FONT_SCALES, RADIUS, SPACING } from "../../config/theme";
 import { useTheme } from "../../contexts/ThemeContext";
 import useTranslation from "../../hooks/useTranslation";
 import IconButton from "../common/IconButton";
@@ -42,10 +42,19 @@ export default function SlideInBanner({ leading, title, body, onPress, onDismiss
       <Touchable aria-label={label} onPress={onPress} style={styles.content}>
         {leading}
         <View style={styles.text}>
-          <ThemedText variant="labelBold" numberOfLines={2}>
+          <ThemedText
+            variant="labelBold"
+            maxFontSizeMultiplier={MAX_FONT_SCALES.chrome}
+            numberOfLines={2}
+          >
             {title}
           </ThemedText>
-          <ThemedText variant="label" color="secondaryText" numberOfLines={2}>
+          <ThemedText
+            variant="label"
+            maxFontSizeMultiplier={MAX_FONT_SCALES.chrome}
+            color="secondaryText"
+            numberOfLines={2}
+          >
             {body}
           </ThemedText>
         </View>

@@ -1,14 +1,17 @@
 import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "../../config/theme";
+import useIsLargeText from "../../hooks/useIsLargeText";
 import ThemedText from "../common/ThemedText";
 import Tile from "../common/Tile";
 
 /** Explains a form. It is compact, so that the fields stay visible above the keyboard. */
 export default function StepIntro({ emoji, message }) {
+  const isLargeText = useIsLargeText();
+
   return (
     <View style={styles.row}>
-      <Tile emoji={emoji} tone="amber" size={64} />
+      {!isLargeText && <Tile emoji={emoji} tone="amber" size={64} />}
       <ThemedText color="secondaryText" style={styles.message}>
         {message}
       </ThemedText>

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { RADIUS } from "../../config/theme";
 import { ThemeProvider } from "../../contexts/ThemeContext";
@@ -6,11 +6,8 @@ import useTranslation from "../../hooks/useTranslation";
 import Card from "../common/Card";
 import EmptyView from "../common/EmptyView";
 
-const COMPACT_WINDOW_HEIGHT = 760;
-
 export default function TourCard({ name, section, emoji, satellites }) {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
 
   return (
     <ThemeProvider section={section}>
@@ -18,7 +15,7 @@ export default function TourCard({ name, section, emoji, satellites }) {
         <EmptyView
           emoji={emoji}
           satellites={satellites}
-          illustrationSize={height < COMPACT_WINDOW_HEIGHT ? 180 : 290}
+          illustrationSize={280}
           title={t(`onboarding.tour.${name}.title`)}
           message={t(`onboarding.tour.${name}.message`)}
         />

@@ -13,6 +13,7 @@ import { formatRunTiming, getRunPhase } from "../../utils/runDescriptions";
 import { isRunActive, isRunStale } from "../../utils/runs";
 import BuddyAvatar from "../buddy/BuddyAvatar";
 import Badge from "../common/Badge";
+import LiveText from "../common/LiveText";
 import PendingSyncIcon from "../common/PendingSyncIcon";
 import ThemedText from "../common/ThemedText";
 import UserAvatar from "../common/UserAvatar";
@@ -43,12 +44,12 @@ export default function RunSummary({ run }) {
         <UserAvatar userId={run.runnerId} size={48} />
       )}
       <View style={styles.text}>
-        <ThemedText variant="bodyBold" aria-live="polite">
+        <LiveText variant="bodyBold">
           {t(`shopping.headline.${viewerRole}.${getRunPhase(run)}`, {
             name: firstName,
             store: run.chainName,
           })}
-        </ThemedText>
+        </LiveText>
         <ThemedText variant="caption" color="secondaryText">
           {details.filter(Boolean).join(isCompact ? "\n" : " · ")}
         </ThemedText>

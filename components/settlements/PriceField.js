@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, useWindowDimensions, View } from "react-native";
 
 import { FONT_FAMILIES, MIN_TARGET_SIZE, RADIUS, SPACING } from "../../config/theme";
 import { useTheme } from "../../contexts/ThemeContext";
+import useAnnouncement from "../../hooks/useAnnouncement";
 import usePriceDraft from "../../hooks/usePriceDraft";
 import useTranslation from "../../hooks/useTranslation";
 import ThemedText from "../common/ThemedText";
@@ -32,6 +33,8 @@ export default function PriceField({ label, valueCents = null, onChange, onNext,
     borderColor: errorMessage ? colors.danger : neutralBorderColor,
     fontFamily: text ? FONT_FAMILIES.bold : FONT_FAMILIES.regular,
   };
+
+  useAnnouncement(errorMessage);
 
   function handleFocus(event) {
     setIsFocused(true);

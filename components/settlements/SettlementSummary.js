@@ -4,6 +4,7 @@ import { Line, Svg } from "react-native-svg";
 
 import { SPACING } from "../../config/theme";
 import { useTheme } from "../../contexts/ThemeContext";
+import useAnnouncement from "../../hooks/useAnnouncement";
 import useTranslation from "../../hooks/useTranslation";
 import { describeOutcome, listAmountLines } from "../../utils/receiptText";
 import Emoji from "../common/Emoji";
@@ -32,6 +33,8 @@ export default function SettlementSummary({ receipt }) {
   const lines = listAmountLines(receipt, t);
   const outcome = describeOutcome(receipt, t);
 
+  useAnnouncement([outcome.label, outcome.amountText].filter(Boolean).join(" "));
+
   return (
     <View style={styles.summary}>
       {lines.map((line) => (
@@ -41,7 +44,7 @@ export default function SettlementSummary({ receipt }) {
         <Line x1="0" x2="100%" y1="50%" y2="50%" stroke={colors.orbit} strokeDasharray="4 4" />
       </Svg>
       <LayoutAnimationConfig skipEntering>
-        <View aria-live="polite" style={[styles.line, styles.outcome]}>
+        <View style={[styles.line, styles.outcome]}>
           {state === "paid" && !payeeId && (
             <Animated.View entering={ZoomIn}>
               <Icon name="checkmark-circle" size={26} color="success" />

@@ -1,6 +1,7 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { MIN_TARGET_SIZE, SPACING } from "../../config/theme";
+import useIsLargeText from "../../hooks/useIsLargeText";
 import useTranslation from "../../hooks/useTranslation";
 import ThemedText from "../common/ThemedText";
 import Touchable from "../common/Touchable";
@@ -20,7 +21,7 @@ export default function ItemSummaryRow({
   children,
 }) {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const minSummaryWidth = useIsLargeText() ? "70%" : MIN_SUMMARY_WIDTH;
   const Summary = isEditable ? Touchable : View;
   const editProps = isEditable && { "aria-label": t("list.editLabel", { text }), onPress: onEdit };
 
@@ -28,10 +29,7 @@ export default function ItemSummaryRow({
     <View style={[styles.row, !leading && styles.rowWithoutLeading]}>
       {leading}
       <View style={styles.content}>
-        <Summary
-          {...editProps}
-          style={[styles.summary, { flexBasis: MIN_SUMMARY_WIDTH * fontScale }]}
-        >
+        <Summary {...editProps} style={[styles.summary, { flexBasis: minSummaryWidth }]}>
           <ItemIcon text={text} />
           <View style={styles.texts}>
             <ThemedText

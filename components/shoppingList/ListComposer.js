@@ -4,6 +4,7 @@ import { useSelector } from "react-redux";
 
 import ListSuggestions from "./ListSuggestions";
 import PastePreview from "./PastePreview";
+import useIsLargeText from "../../hooks/useIsLargeText";
 import useListActions from "../../hooks/useListActions";
 import useTranslation from "../../hooks/useTranslation";
 import { selectStoreTagNames } from "../../state/shoppingList/selectors";
@@ -18,6 +19,7 @@ const SINGLE_LINE_TEXT = /^.{0,22}$/;
 export default function ListComposer({ inputRef }) {
   const { addDrafts } = useListActions();
   const { t, translateError } = useTranslation();
+  const isLargeText = useIsLargeText();
   const storeNames = useSelector(selectStoreTagNames);
   const [text, setText] = useState("");
   const [error, setError] = useState(null);
@@ -93,7 +95,7 @@ export default function ListComposer({ inputRef }) {
         returnKeyType="done"
         icon="add-circle"
         label={t("list.composer.label")}
-        placeholder={t("list.composer.placeholder")}
+        placeholder={t(isLargeText ? "list.composer.label" : "list.composer.placeholder")}
         hint={items.length > 1 && t("list.composer.linesWaiting")}
         error={error && translateError(error)}
         trailing={text !== "" && buttons}

@@ -2,6 +2,7 @@ import { useEffect, useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 
 import TaggedEntriesSheet from "./TaggedEntriesSheet";
+import { ThemeProvider } from "../../contexts/ThemeContext";
 import useCurrentTime from "../../hooks/useCurrentTime";
 import { selectDueTagPromptRun, tagPromptShown } from "../../state/shoppingList/tagPrompts";
 import { selectIsForeground } from "../../state/sync/connection";
@@ -26,7 +27,9 @@ export default function TagPrompt() {
 
   return (
     shownRun && (
-      <TaggedEntriesSheet key={shownRun.id} run={shownRun} onClose={() => setShownRun(null)} />
+      <ThemeProvider section="list">
+        <TaggedEntriesSheet key={shownRun.id} run={shownRun} onClose={() => setShownRun(null)} />
+      </ThemeProvider>
     )
   );
 }

@@ -8,7 +8,7 @@ import { useTheme } from "../../contexts/ThemeContext";
 import useTranslation from "../../hooks/useTranslation";
 import { roundPosition } from "../../utils/coordinates";
 import Banner from "../common/Banner";
-import ThemedText from "../common/ThemedText";
+import LiveText from "../common/LiveText";
 
 const COUNTRY_CAMERA = { center: { lat: 39.82, lon: -98.58 }, zoomLevel: 2 };
 const TOWN_ZOOM_LEVEL = 12.5;
@@ -48,9 +48,9 @@ export default function MapPlacement({ devicePosition, value, onChange }) {
           onLoadError={() => setHasMapFailed(true)}
         />
       </View>
-      <ThemedText variant="caption" color="secondaryText" aria-live="polite">
+      <LiveText variant="caption" color="secondaryText">
         {t(value ? "goLive.map.placedHint" : "goLive.map.placementHint")}
-      </ThemedText>
+      </LiveText>
     </>
   );
 }

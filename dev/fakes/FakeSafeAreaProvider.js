@@ -15,7 +15,9 @@ export default function FakeSafeAreaProvider({ children }) {
       <SafeAreaInsetsContext value={INSETS}>
         {children}
         <View aria-hidden style={styles.statusBar}>
-          <Text style={styles.time}>9:41</Text>
+          <Text allowFontScaling={false} style={styles.time}>
+            9:41
+          </Text>
           <View style={styles.cutout} />
           <View style={styles.indicators}>
             <Ionicons name="cellular" size={16} color="white" />

@@ -57,7 +57,7 @@ test("direct chat", async ({ openDevice }) => {
   const circle = await createSharedCircle([nina, omar]);
   await omar.navigateTo("MessageThread", { threadType: "direct", threadId: nina.user.id });
   await sendMessage(omar, "Your bag is by the front door");
-  await captureScreen(nina, "chat-banner");
+  await captureScreen(nina, "chat-banner", { keepsBanners: true });
 
   await nina.sendRequest("DELETE", `/circles/${circle.id}`);
   await expect(omar.getByText(/You can still read this chat/)).toBeVisible();

@@ -10,14 +10,19 @@ async function setPermission(device, permission) {
   await device.setServiceState("system", { isForeground: true });
 }
 
-test("automatic arrival", async ({ openDevice }) => {
+test("location disclosure", async ({ openDevice }) => {
   const device = await openDevice({ displayName: "Dan Kim" });
-  const store = await openLiveRun([device], "Corner Market");
+  await openLiveRun([device], "Corner Market");
   await captureScreen(device, "location-undetermined");
 
   await device.pressButton("Turn on");
   await captureScreen(device, "location-disclosure");
+});
 
+test("automatic arrival", async ({ openDevice }) => {
+  const device = await openDevice({ displayName: "Dan Kim" });
+  const store = await openLiveRun([device], "Corner Market");
+  await device.pressButton("Turn on");
   await device.pressButton("Continue");
   await expect(device.getByText(/We’ll tell your circle/)).toBeVisible();
   await captureScreen(device, "location-granted");

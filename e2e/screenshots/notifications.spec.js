@@ -29,7 +29,7 @@ test("notification banner, list and settings", async ({ openDevice }) => {
   const cancelledRequest = await startRunWithList("Oak Pharmacy");
   await runner.sendRequest("PATCH", `/runs/${cancelledRequest.runId}`, { status: "cancelled" });
   const request = await startRunWithList("Corner Market");
-  await captureScreen(member, "notifications-banner");
+  await captureScreen(member, "notifications-banner", { keepsBanners: true });
 
   await member.navigateTo("NotificationList");
   await runner.sendRequest("PATCH", `/runs/${request.runId}`, { status: "done" });

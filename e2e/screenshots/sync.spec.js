@@ -1,5 +1,60 @@
+const { randomUUID } = require("node:crypto");
+
 const captureScreen = require("../support/captureScreen");
 const { test, expect } = require("../support/fixtures");
+
+const TAB_NAMES = ["Home", "MyList", "Circles", "Receipts", "OwnProfile"];
+
+function respondWithServerError(route) {
+  return route.fulfill({ status: 500 });
+}
+
+/** Signs in to a new account whose first GET /sync is answered by `handleRoute`. */
+async function openUnsyncedDevice(openDevice, handleRoute) {
+  const device = await openDevice();
+  await device.page.route(`${process.env.TEST_API_URL}/sync`, handleRoute);
+  await device.page.evaluate((account) => window.totealong.signIn(account), {
+    email: `${randomUUID()}@example.com`,
+    displayName: "Ana Torres",
+  });
+  return device;
+}
+
+async function captureTabs(device, stateName) {
+  for (const tabName of TAB_NAMES) {
+    await device.navigateTo("MainTabs", { screen: tabName });
+    await captureScreen(device, `sync-${stateName}-${tabName.toLowerCase()}`);
+  }
+}
+
+test("first load", async ({ openDevice }) => {
+  const device = await openUnsyncedDevice(openDevice, () => {});
+
+  await expect(device.getByRole("progressbar", "Loading")).toBeVisible();
+  await captureScreen(device, "sync-loading");
+});
+
+test("failed first load", async ({ openDevice }) => {
+  const device = await openUnsyncedDevice(openDevice, respondWithServerError);
+
+  await expect(device.getByText("We couldn’t load this")).toBeVisible();
+  await captureTabs(device, "load-failed");
+});
+
+test("failed change", async ({ openDevice }) => {
+  const device = await openDevice({ displayName: "Ana Torres" });
+  await device.page.route(`${process.env.TEST_API_URL}/list`, respondWithServerError);
+  await device.navigateTo("MainTabs", { screen: "MyList" });
+
+  await device.pressButton("Add Bananas");
+
+  // Each sync request skips one retry delay.
+  await expect(async () => {
+    await device.requestSync();
+    await expect(device.getByRole("button", "Retry")).toBeVisible({ timeout: 100 });
+  }).toPass({ timeout: 30_000 });
+  await captureScreen(device, "sync-change-failed");
+});
 
 test("offline and rejected states", async ({ openDevice }) => {
   const device = await openDevice({ displayName: "Ana Torres" });

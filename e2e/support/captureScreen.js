@@ -1,3 +1,5 @@
+const { dismissBanners } = require("./banners");
+
 const OUTPUT_DIRECTORY = "build/screenshots";
 const ANIMATION_DURATION_MS = 400;
 const LAYOUT_DURATION_MS = 150;
@@ -10,16 +12,22 @@ const ALL_VARIANTS = ["light", "dark"].flatMap((colorScheme) =>
 );
 const VARIANTS = process.env.SCREENSHOT_VARIANTS?.split(",") ?? ALL_VARIANTS;
 
+/** `variant` is `<theme>-<language>-<width>`, optionally followed by a text size: `dark-es-390-200`. */
 async function applyVariant(page, variant) {
-  const [colorScheme, language, width] = variant.split("-");
+  const [colorScheme, language, width, textPercent = 100] = variant.split("-");
   await page.emulateMedia({ colorScheme });
   await page.setViewportSize({ width: Number(width), height: HEIGHT_BY_WIDTH[width] });
   await page.evaluate((code) => window.totealong.previewLanguage(code), language);
+  await page.evaluate((scale) => window.totealong.previewFontScale(scale), textPercent / 100);
   await page.waitForTimeout(LAYOUT_DURATION_MS);
 }
 
 /** Saves the current screen as `<variant>/<name>.png` in each theme, language and width. */
-module.exports = async function captureScreen({ page }, name) {
+module.exports = async function captureScreen(device, name, { keepsBanners = false } = {}) {
+  const { page } = device;
+  if (!keepsBanners) {
+    await dismissBanners(device);
+  }
   await page.waitForTimeout(ANIMATION_DURATION_MS);
   for (const variant of VARIANTS) {
     await applyVariant(page, variant);

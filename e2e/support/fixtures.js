@@ -2,10 +2,18 @@ const { test: baseTest, expect } = require("@playwright/test");
 
 const BrowserDevice = require("./BrowserDevice");
 
+/** Chromium logs every 4xx and 5xx response, which tests cause on purpose. */
+function isUnexpectedMessage(message) {
+  return (
+    ["warning", "error"].includes(message.type()) &&
+    !message.text().startsWith("Failed to load resource")
+  );
+}
+
 const test = baseTest.extend({
   /**
    * `openDevice({email})` signs in to a demo account, `openDevice({displayName})` to a new one, and
-   * `openDevice()` to none. An uncaught error in any page fails the test.
+   * `openDevice()` to none. An uncaught error, console error or console warning fails the test.
    */
   openDevice: async ({ browser }, provideFixture) => {
     const contexts = [];
@@ -20,6 +28,11 @@ const test = baseTest.extend({
       contexts.push(context);
       const device = new BrowserDevice(await context.newPage());
       device.page.on("pageerror", (error) => pageErrors.push(error.stack));
+      device.page.on("console", (message) => {
+        if (isUnexpectedMessage(message)) {
+          pageErrors.push(message.text());
+        }
+      });
       await device.launchApp(query);
       if (account) {
         await device.signIn(account);

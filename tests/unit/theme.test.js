@@ -43,6 +43,10 @@ describe.each(Object.entries(THEMES))("the %s theme", (_name, { colors, tones })
     expect(findLowContrastPairs(textColors, backgroundColors)).toEqual([]);
   });
 
+  test("every tone's text is legible on a selected segment", () => {
+    expect(findLowContrastPairs(getToneColors("text"), [colors.raisedSurface])).toEqual([]);
+  });
+
   test("white text is legible on headers and avatars", () => {
     expect(
       findLowContrastPairs([colors.onSolid], [...getToneColors("solid"), ...AVATAR_COLORS]),

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { Keyboard, StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 
+import useIsLargeText from "../../../hooks/useIsLargeText";
 import useTranslation from "../../../hooks/useTranslation";
 import { selectHistoryTexts } from "../../../state/shoppingList/history";
 import { parsePastedList } from "../../../utils/pastedList";
@@ -24,6 +25,7 @@ export default function ItemEntryField({
   onPreviewRequest,
 }) {
   const { t, translateError } = useTranslation();
+  const isLargeText = useIsLargeText();
   const [rejectedText, setRejectedText] = useState(null);
   const addedKeys = new Set(addedItems.map((item) => normalizeForMatching(item.text)));
   const historyTexts = useSelector(selectHistoryTexts).filter(
@@ -60,7 +62,7 @@ export default function ItemEntryField({
         isLabelHidden
         autoFocus={autoFocus}
         label={t("shopping.addItems.label")}
-        placeholder={t("shopping.addItems.placeholder")}
+        placeholder={t(isLargeText ? "shopping.addItems.label" : "shopping.addItems.placeholder")}
         value={text}
         error={
           Boolean(text) && text === rejectedText && translateError({ code: "listTextMissing" })

@@ -15,6 +15,7 @@ import { isRunFinished } from "../../../utils/runs";
 import Banner from "../../common/Banner";
 import Card from "../../common/Card";
 import CardSegment from "../../common/CardSegment";
+import LiveText from "../../common/LiveText";
 import ThemedText from "../../common/ThemedText";
 import RunStatusSteps from "../RunStatusSteps";
 import RunSummary from "../RunSummary";
@@ -60,7 +61,7 @@ export default function OwnListHeader({ run, acceptsItems }) {
             <ThemedText role="heading" variant="bodyBold">
               {t("shopping.member.listTitle")}
             </ThemedText>
-            <ThemedText variant="caption" color="secondaryText" aria-live="polite">
+            <LiveText variant="caption" color="secondaryText">
               {checkedCount > 0
                 ? t("shopping.cartTotals", {
                     checkedCount,
@@ -68,7 +69,7 @@ export default function OwnListHeader({ run, acceptsItems }) {
                     total: formatCents(totalCents),
                   })
                 : t("items.count", { count: itemCount })}
-            </ThemedText>
+            </LiveText>
           </View>
           <RequestStatusBadge request={request} />
         </CardSegment>

@@ -5,6 +5,7 @@ import { useDispatch, useSelector } from "react-redux";
 import { RADIUS, SPACING } from "../../../config/theme";
 import { useServices } from "../../../contexts/ServicesContext";
 import { useTheme } from "../../../contexts/ThemeContext";
+import useAnnouncement from "../../../hooks/useAnnouncement";
 import useTranslation from "../../../hooks/useTranslation";
 import useUserName from "../../../hooks/useUserName";
 import { answerProposal } from "../../../state/runs/mutations";
@@ -26,6 +27,10 @@ export default function ProposalCard({ run }) {
     selectOwnItems(state, run.id).find(({ proposalStatus }) => proposalStatus === "pending"),
   );
 
+  const question = item && t("items.proposal.question", { proposal: item.proposalText });
+
+  useAnnouncement(question);
+
   function sendAnswer(proposalStatus) {
     system.playTapHaptic();
     dispatch(answerProposal({ id: item.id, proposalText: item.proposalText, proposalStatus }));
@@ -40,12 +45,10 @@ export default function ProposalCard({ run }) {
       entering={FadeIn}
       style={[styles.card, { backgroundColor: tones.amber.tint }]}
     >
-      <View style={styles.question} aria-live="polite">
+      <View style={styles.question}>
         <Emoji shortcode={getItemEmoji(item.proposalText)} size={32} />
         <View style={styles.fill}>
-          <ThemedText variant="bodyBold">
-            {t("items.proposal.question", { proposal: item.proposalText })}
-          </ThemedText>
+          <ThemedText variant="bodyBold">{question}</ThemedText>
           <ThemedText variant="caption">
             {t("items.proposal.reason", { name, text: item.text })}
           </ThemedText>

@@ -1,6 +1,7 @@
 import { useDispatch, useSelector } from "react-redux";
 
 import { useServices } from "../../../contexts/ServicesContext";
+import useAnnouncement from "../../../hooks/useAnnouncement";
 import useTranslation from "../../../hooks/useTranslation";
 import useUserName from "../../../hooks/useUserName";
 import { updateItem } from "../../../state/runs/mutations";
@@ -17,6 +18,10 @@ export default function AcceptedProposalNotice({ runId }) {
   );
   const request = useSelector((state) => selectRequestById(state, item?.requestId));
   const { firstName: name } = useUserName(request?.requesterId);
+  const message =
+    item && t("shopping.acceptedProposal", { name, proposal: item.proposalText, text: item.text });
+
+  useAnnouncement(message);
 
   function handleCheck() {
     system.playTapHaptic();
@@ -30,11 +35,7 @@ export default function AcceptedProposalNotice({ runId }) {
     <Banner
       tone="green"
       icon="swap-horizontal"
-      message={t("shopping.acceptedProposal", {
-        name,
-        proposal: item.proposalText,
-        text: item.text,
-      })}
+      message={message}
       actionLabel={t("items.status.checked")}
       onAction={handleCheck}
     />

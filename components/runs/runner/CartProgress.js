@@ -13,7 +13,7 @@ export default function CartProgress({ runId }) {
     <ProgressTrack
       fraction={itemCount === 0 ? 0 : resolvedCount / itemCount}
       color={colors.primary}
-      trackColor={colors.orbit}
+      trackColor={itemCount === 0 ? "transparent" : colors.orbit}
       style={styles.track}
     />
   );

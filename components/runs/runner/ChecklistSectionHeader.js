@@ -1,5 +1,6 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
+import Animated, { ZoomIn } from "react-native-reanimated";
 import { shallowEqual, useSelector } from "react-redux";
 
 import { CATEGORIES } from "../../../config/products";
@@ -36,7 +37,11 @@ function ChecklistSectionHeader({ section, isFirstSection, onOptionsPress }) {
       return <Badge tone="purple" icon="gift" label={t("items.status.surprise")} />;
     }
     if (isMemberList && totals.resolvedCount === 0 && entries.every((entry) => entry.isNew)) {
-      return <Badge tone="amber" label={t("shopping.checklist.newList")} />;
+      return (
+        <Animated.View entering={ZoomIn}>
+          <Badge tone="amber" label={t("shopping.checklist.newList")} />
+        </Animated.View>
+      );
     }
     return (
       <ThemedText variant="caption" color="secondaryText" maxFontSizeMultiplier={1.3}>

@@ -2,6 +2,7 @@ import { useEffect } from "react";
 import { useDispatch, useSelector } from "react-redux";
 
 import { useServices } from "../../../contexts/ServicesContext";
+import useAnnouncement from "../../../hooks/useAnnouncement";
 import useTranslation from "../../../hooks/useTranslation";
 import useUserName from "../../../hooks/useUserName";
 import { removalNoticeDismissed, selectRemovalNotices } from "../../../state/runs/removalNotices";
@@ -14,6 +15,9 @@ export default function RemovalNotice({ runId }) {
   const { t } = useTranslation();
   const notice = useSelector((state) => selectRemovalNotices(state, runId)[0]);
   const { firstName } = useUserName(notice?.requesterId);
+  const message = notice && t("shopping.removalNotice", { name: firstName, text: notice.text });
+
+  useAnnouncement(message);
 
   useEffect(() => {
     if (notice) {
@@ -27,7 +31,7 @@ export default function RemovalNotice({ runId }) {
   return (
     <Banner
       icon="arrow-undo-outline"
-      message={t("shopping.removalNotice", { name: firstName, text: notice.text })}
+      message={message}
       actionLabel={t("common.ok")}
       onAction={() => dispatch(removalNoticeDismissed(notice.id))}
     />

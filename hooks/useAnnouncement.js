@@ -1,0 +1,19 @@
+import { useNavigation } from "@react-navigation/native";
+import { useEffect, useRef } from "react";
+import { AccessibilityInfo } from "react-native";
+
+/**
+ * Has a screen reader speak `message` whenever it changes on the focused screen. It replaces
+ * `aria-live`, which iOS ignores and which React Native does not support on Text.
+ */
+export default function useAnnouncement(message) {
+  const navigation = useNavigation();
+  const previousMessageRef = useRef(message);
+
+  useEffect(() => {
+    if (message && message !== previousMessageRef.current && navigation.isFocused()) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+    previousMessageRef.current = message;
+  }, [message, navigation]);
+}

@@ -1,0 +1,19 @@
+import { act, screen } from "@testing-library/react-native";
+
+import { updateRun } from "../../../state/runs/mutations";
+import { renderRun, RUN_ID } from "../../support/shopping";
+
+test("confirms a live run that the server has", async () => {
+  await renderRun({ run: { status: "live" } });
+
+  expect(screen.getByText("You’re live!")).toBeOnTheScreen();
+});
+
+test("does not confirm a run that was started offline", async () => {
+  const run = { status: "scheduled", scheduledFor: new Date().toISOString(), startedAt: null };
+  const { store } = await renderRun({ run, isOnline: false });
+
+  await act(async () => store.dispatch(updateRun({ id: RUN_ID, status: "live" })));
+
+  expect(screen.getByRole("heading", { name: "No lists yet" })).toBeOnTheScreen();
+});
