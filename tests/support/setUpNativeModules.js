@@ -1,3 +1,5 @@
+// React's scheduler keeps the timers that it finds on import, so it must load before they are faked.
+import "@testing-library/react-native";
 import "react-native-gesture-handler/jestSetup";
 
 import { setUpTests } from "react-native-reanimated";
