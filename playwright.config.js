@@ -17,5 +17,6 @@ module.exports = defineConfig({
   projects: [
     { name: "flows", testDir: "e2e/flows" },
     { name: "screenshots", testDir: "e2e/screenshots", timeout: 600_000 },
+    { name: "listing", testDir: "e2e/listing", timeout: 600_000 },
   ],
 });

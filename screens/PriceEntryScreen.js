@@ -120,6 +120,7 @@ export default function PriceEntryScreen({ navigation, route }) {
         ListFooterComponent={
           <Card hasRows style={styles.taxCard}>
             <ListRow
+              hasWideTrailing
               leading={<Tile emoji=":abacus:" tone="amber" />}
               title={t("settlements.tax.label")}
               subtitle={t("settlements.tax.subtitle")}

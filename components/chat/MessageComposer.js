@@ -4,6 +4,7 @@ import { useDispatch, useSelector } from "react-redux";
 import { MAX_MESSAGE_LENGTH } from "../../config/limits";
 import { RADIUS, SPACING } from "../../config/theme";
 import { useTheme } from "../../contexts/ThemeContext";
+import useAnnouncement from "../../hooks/useAnnouncement";
 import useTranslation from "../../hooks/useTranslation";
 import { draftChanged, selectDraft, sendDraft } from "../../state/chat/drafts";
 import { countCharacters } from "../../utils/text";
@@ -29,6 +30,8 @@ export default function MessageComposer({ threadKey, onSend }) {
     maxHeight: LINE_HEIGHT * fontScale + VERTICAL_PADDING,
     paddingBottom: 0,
   };
+
+  useAnnouncement(isTooLong && t("common.tooLong", { limit: MAX_MESSAGE_LENGTH }));
 
   function handleSend() {
     dispatch(sendDraft(threadKey));

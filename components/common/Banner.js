@@ -39,7 +39,7 @@ export default function Banner({
           <ThemedText
             variant="labelBold"
             maxFontSizeMultiplier={MAX_FONT_SCALES.chrome}
-            color="accent"
+            color={tone === "red" ? "danger" : "accent"}
             align="right"
           >
             {actionLabel}

@@ -6,6 +6,7 @@ import ThemedText from "./ThemedText";
 import { MIN_TARGET_SIZE, SPACING } from "../../config/theme";
 import { useTheme } from "../../contexts/ThemeContext";
 
+const MAX_SHORT_TITLE_LENGTH = 24;
 const HEADER_TEXT_PROPS = {
   color: "onSolid",
   align: "center",
@@ -22,7 +23,12 @@ export default function CurvedHeader({ title, subtitle, leading, trailing, child
       <View style={styles.row}>
         <View style={styles.side}>{leading}</View>
         <View style={styles.titles}>
-          <ThemedText {...HEADER_TEXT_PROPS} role="heading" variant="title">
+          <ThemedText
+            {...HEADER_TEXT_PROPS}
+            role="heading"
+            variant="title"
+            style={title.length > MAX_SHORT_TITLE_LENGTH && styles.longTitle}
+          >
             {title}
           </ThemedText>
           {Boolean(subtitle) && (
@@ -50,4 +56,5 @@ const styles = StyleSheet.create({
   },
   side: { width: MIN_TARGET_SIZE },
   titles: { flex: 1 },
+  longTitle: { fontSize: 19, lineHeight: 24 },
 });

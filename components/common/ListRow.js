@@ -4,23 +4,29 @@ import Icon from "./Icon";
 import ThemedText from "./ThemedText";
 import Touchable from "./Touchable";
 import { SPACING } from "../../config/theme";
+import useIsLargeText from "../../hooks/useIsLargeText";
 
-/** A row of a card. With `onPress` and no `trailing` element, it ends in a chevron. */
+/**
+ * A row of a card. With `onPress` and no `trailing` element, it ends in a chevron. With
+ * `hasWideTrailing`, large text takes the space of `leading`, so that words do not break.
+ */
 export default function ListRow({
   leading,
   title,
   titleColor,
   subtitle,
   trailing,
+  hasWideTrailing = false,
   onPress,
   ...containerProps
 }) {
+  const isLeadingHidden = useIsLargeText() && hasWideTrailing;
   const Container = onPress ? Touchable : View;
   const hasChevron = Boolean(onPress) && trailing === undefined;
 
   return (
     <Container {...containerProps} onPress={onPress} style={styles.row}>
-      {leading}
+      {!isLeadingHidden && leading}
       <View style={styles.text}>
         <ThemedText color={titleColor}>{title}</ThemedText>
         {Boolean(subtitle) && (

@@ -51,7 +51,7 @@ export default function RunStatusSteps({ status }) {
 
 const styles = StyleSheet.create({
   steps: { flexDirection: "row", gap: SPACING.xs },
-  step: { flexGrow: 1, flexShrink: 1, minWidth: "20%", gap: SPACING.xs },
+  step: { flexGrow: 1, flexShrink: 1, minWidth: "15%", gap: SPACING.xs },
   equalWidth: { flexBasis: 0 },
   label: { fontSize: 12 },
 });

@@ -21,6 +21,7 @@ export default function BalanceReceiptRow({ settlement }) {
   }
   return (
     <ListRow
+      hasWideTrailing
       leading={<StoreIcon chainName={run.chainName} />}
       title={run.chainName}
       subtitle={formatCalendarDay(run.doneAt, language)}

@@ -18,6 +18,7 @@ function PriceEntryItemRow({ itemId, isLast, autoFocus, registerInput, onNext })
   return (
     <CardSegment isLast={isLast}>
       <ListRow
+        hasWideTrailing
         leading={<ItemIcon text={text} />}
         title={text}
         trailing={

@@ -38,6 +38,7 @@ function PriceEntryRequestRow({ requestId, isFirst }) {
       style={[{ backgroundColor: tones.accent.tint }, !isFirst && styles.spaced]}
     >
       <ListRow
+        hasWideTrailing
         leading={<UserAvatar userId={counterpartyId} />}
         title={settlement ? name : t("receipts.ownItems")}
         subtitle={t(`settlements.prices.hints.${getHintKey(settlement)}`, {

@@ -45,6 +45,7 @@ function ReceiptGroupRow({ requests }) {
   }
 
   const rowProps = {
+    hasWideTrailing: true,
     subtitle: `${describeParties(receipt, recipientRequests.length, t)} · ${dayLabel}`,
     onPress: handlePress,
   };

@@ -15,6 +15,7 @@ function ReceiptItemRow({ item, canAddAgain, isFirst, isLast }) {
   return (
     <CardSegment isFirst={isFirst} isLast={isLast}>
       <ListRow
+        hasWideTrailing
         leading={<ItemIcon text={title} />}
         title={title}
         titleColor={item.checked ? "text" : "secondaryText"}

@@ -122,6 +122,10 @@ test("a scheduled run with long names, until it is cancelled", async ({ openDevi
   await captureScreen(runner, "runner-cancel");
   await runner.pressButton("Yes, cancel it");
   await captureScreen(member, "editor-run-finished");
+  await member.pressButton("Close");
+  await captureScreen(member, "editor-discard");
   await runner.navigateTo("Run", { runId: run.id });
+  await captureScreen(runner, "run-cancelled");
+  await runner.navigateTo("Run", { runId: "missing" });
   await captureScreen(runner, "run-unavailable");
 });

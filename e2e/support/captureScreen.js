@@ -5,14 +5,18 @@ const ANIMATION_DURATION_MS = 400;
 const LAYOUT_DURATION_MS = 150;
 const HEIGHT_BY_WIDTH = { 320: 640, 390: 844 };
 
-const ALL_VARIANTS = ["light", "dark"].flatMap((colorScheme) =>
+const STANDARD_VARIANTS = ["light", "dark"].flatMap((colorScheme) =>
   ["en", "es"].flatMap((language) =>
     [390, 320].map((width) => `${colorScheme}-${language}-${width}`),
   ),
 );
-const VARIANTS = process.env.SCREENSHOT_VARIANTS?.split(",") ?? ALL_VARIANTS;
+const LARGE_TEXT_VARIANT = "light-es-390-200";
+const VARIANTS = process.env.SCREENSHOT_VARIANTS?.split(",") ?? [
+  ...STANDARD_VARIANTS,
+  LARGE_TEXT_VARIANT,
+];
 
-/** `variant` is `<theme>-<language>-<width>`, optionally followed by a text size: `dark-es-390-200`. */
+/** `variant` is `<theme>-<language>-<width>`, optionally followed by `-<text size percent>`. */
 async function applyVariant(page, variant) {
   const [colorScheme, language, width, textPercent = 100] = variant.split("-");
   await page.emulateMedia({ colorScheme });
@@ -33,5 +37,5 @@ module.exports = async function captureScreen(device, name, { keepsBanners = fal
     await applyVariant(page, variant);
     await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${variant}/${name}.png` });
   }
-  await applyVariant(page, ALL_VARIANTS[0]);
+  await applyVariant(page, STANDARD_VARIANTS[0]);
 };

@@ -5,6 +5,7 @@ import ListPromptCard from "./ListPromptCard";
 import ProposalCard from "./ProposalCard";
 import RequestStatusBadge from "./RequestStatusBadge";
 import { SPACING } from "../../../config/theme";
+import useAnnouncement from "../../../hooks/useAnnouncement";
 import useTranslation from "../../../hooks/useTranslation";
 import useUserName from "../../../hooks/useUserName";
 import { selectOwnRequest } from "../../../state/runs/selectors";
@@ -39,6 +40,9 @@ export default function OwnListHeader({ run, acceptsItems }) {
   const items = useSelector((state) => selectOwnItems(state, run.id));
   const { itemCount, checkedCount, totalCents } = getItemTotals(items);
   const noticeKey = getNoticeKey(run, request, items, acceptsItems);
+  const notice = noticeKey && t(`shopping.member.notices.${noticeKey}`, { name });
+
+  useAnnouncement(notice);
 
   return (
     <View style={styles.header}>
@@ -46,13 +50,7 @@ export default function OwnListHeader({ run, acceptsItems }) {
         <RunSummary run={run} />
         <RunStatusSteps status={run.status} />
       </Card>
-      {noticeKey && (
-        <Banner
-          tone="neutral"
-          icon="information-circle-outline"
-          message={t(`shopping.member.notices.${noticeKey}`, { name })}
-        />
-      )}
+      {notice && <Banner tone="neutral" icon="information-circle-outline" message={notice} />}
       <ProposalCard run={run} />
       {itemCount === 0 && acceptsItems && <ListPromptCard runId={run.id} />}
       {itemCount > 0 && (

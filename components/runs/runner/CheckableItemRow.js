@@ -7,6 +7,7 @@ import { useServices } from "../../../contexts/ServicesContext";
 import { useTheme } from "../../../contexts/ThemeContext";
 import useDeferredItemDetails from "../../../hooks/useDeferredItemDetails";
 import useIsCompactLayout from "../../../hooks/useIsCompactLayout";
+import useIsLargeText from "../../../hooks/useIsLargeText";
 import useItemDescription from "../../../hooks/useItemDescription";
 import useTranslation from "../../../hooks/useTranslation";
 import { updateItem } from "../../../state/runs/mutations";
@@ -30,6 +31,7 @@ export default function CheckableItemRow({ item, requesterId, showsRequester, on
   const { colors } = useTheme();
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const isCompact = useIsCompactLayout();
   const { visibleItem, hasDeferredChange, showLatestDetails } = useDeferredItemDetails(item);
   const description = useItemDescription(visibleItem, { requesterId, showsRequester });
@@ -57,7 +59,11 @@ export default function CheckableItemRow({ item, requesterId, showsRequester, on
           accessibilityHint={[details, status?.text].filter(Boolean).join(". ")}
           aria-disabled={item.isRemoved}
           onPress={item.isRemoved ? undefined : handleToggle}
-          style={[styles.checkbox, { flexBasis: MIN_CHECKBOX_WIDTH * fontScale }]}
+          style={[
+            styles.checkbox,
+            isLargeText && styles.fullWidthCheckbox,
+            { flexBasis: MIN_CHECKBOX_WIDTH * fontScale },
+          ]}
         >
           <View>
             {isCompact && (
@@ -129,6 +135,7 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.md,
     paddingVertical: SPACING.sm,
   },
+  fullWidthCheckbox: { paddingRight: SPACING.md },
   emojiInMark: { position: "absolute", inset: 0, alignItems: "center", justifyContent: "center" },
   controls: { flexDirection: "row", alignItems: "center", paddingLeft: 2, paddingVertical: 6 },
   hidden: { opacity: 0, pointerEvents: "none" },

@@ -4,7 +4,7 @@ import Animated, { ZoomIn } from "react-native-reanimated";
 import { shallowEqual, useSelector } from "react-redux";
 
 import { CATEGORIES } from "../../../config/products";
-import { SPACING } from "../../../config/theme";
+import { MAX_FONT_SCALES, SPACING } from "../../../config/theme";
 import useShortUserName from "../../../hooks/useShortUserName";
 import useTranslation from "../../../hooks/useTranslation";
 import { selectItemById, selectRequestById } from "../../../state/runs/selectors";
@@ -59,7 +59,13 @@ function ChecklistSectionHeader({ section, isFirstSection, onOptionsPress }) {
         ) : (
           <UserAvatar userId={requesterId} size={32} />
         )}
-        <ThemedText role="heading" variant="bodyBold" numberOfLines={1} style={styles.title}>
+        <ThemedText
+          role="heading"
+          variant="bodyBold"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.chrome}
+          style={styles.title}
+        >
           {category ? t(`items.categories.${category}`) : name}
         </ThemedText>
         {renderStatus()}
