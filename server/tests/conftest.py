@@ -8,7 +8,10 @@ from sqlalchemy import text
 from dev.databases import create_temporary_settings
 from dev.fakes import create_fake_gateways
 from tests.support.clients import ApiClient, create_client
-from tests.support.factories import UserFactory, create_circle
+from tests.support.factories import MembershipFactory, UserFactory, create_circle
+from tests.support.invites import create_invite
+from tests.support.run_api import post_items
+from tests.support.runs import create_run
 from totealong.app import create_app
 from totealong.core.database import db
 from totealong.core.events import socketio
@@ -87,3 +90,38 @@ def member_client(member):
 @pytest.fixture
 def stranger_client(stranger):
     return create_client(stranger)
+
+
+@pytest.fixture
+def other_member(circle):
+    user = UserFactory(display_name="Dan")
+    MembershipFactory(circle_id=circle.id, user_id=user.id)
+    return user
+
+
+@pytest.fixture
+def other_member_client(other_member):
+    return create_client(other_member)
+
+
+@pytest.fixture
+def invite(owner_client, circle):
+    return create_invite(owner_client, circle)
+
+
+@pytest.fixture
+def run(owner, circle):
+    """A live run of `owner`, posted to `circle`."""
+    return create_run(owner, circle)
+
+
+@pytest.fixture
+def item(member_client, run):
+    """The one item of the list that `member` sent to `run`."""
+    return post_items(member_client, run, "Eggs").json["items"][0]
+
+
+@pytest.fixture
+def run_scheduler(app):
+    """Return the periodic task that starts due runs, with its own transaction."""
+    return app.extensions["celery"].tasks["totealong.runs.tasks.start_due_runs"].run

@@ -38,7 +38,7 @@ def allow_roles(allowed_roles, viewers=(), others=404, status=ALLOWED):
 
 
 def expect_conflict(rule):
-    """Return `rule` for a call whose client-made id is taken."""
+    """Return `rule` for a call whose client-generated id is taken."""
     return {role: 409 if outcome == ALLOWED else outcome for role, outcome in rule.items()}
 
 

@@ -111,6 +111,14 @@ def test_malformed_socket_payload_is_acknowledged_with_422(owner, circle, event_
     assert socket.emit(event_name, payload, callback=True)["status"] == 422
 
 
+@pytest.mark.parametrize("event_name", ["message", "join"])
+@pytest.mark.parametrize("arguments", [(), (1, 2)], ids=len)
+def test_wrong_argument_count_is_acknowledged_with_422(owner, circle, event_name, arguments):
+    socket = ChatClient(owner, "circle", circle.id).socket
+
+    assert socket.emit(event_name, *arguments, callback=True)["status"] == 422
+
+
 def corrupt_bytes(content, seed):
     random = Random(seed)
     corrupted = bytearray(content)

@@ -76,7 +76,7 @@ def test_code_does_not_work_for_another_account(owner_client, member_client):
     assert submit_code(member_client, get_sms_code()).status_code == 400
 
 
-def test_previous_holder_loses_number(owner_client, member_client):
+def test_previous_owner_loses_number(owner_client, member_client):
     verify_number(owner_client)
 
     verify_number(member_client)

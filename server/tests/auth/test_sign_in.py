@@ -123,7 +123,7 @@ def test_lockout_ends_after_fifteen_minutes(client, time_machine):
     assert submit_code(client, request_code(client)).status_code == 200
 
 
-def test_concurrent_guesses_do_not_exceed_attempt_limit(app, client):
+def test_concurrent_attempts_do_not_exceed_attempt_limit(app, client):
     incorrect_code = get_incorrect_code(request_code(client))
 
     with ThreadPoolExecutor(8) as executor:

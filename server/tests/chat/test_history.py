@@ -41,14 +41,14 @@ def test_pages_cover_thread_without_gap_or_duplicate(sender, reader):
     assert [int(message["body"]) for message in messages] == list(range(1, 121))
 
 
-def test_catch_up_returns_only_later_messages(sender, reader):
+def test_after_parameter_returns_only_later_messages(sender, reader):
     sequence = sender.send_message("First")["body"]["sequence"]
     sender.send_message("Second")
 
     assert reader.list_bodies(after=sequence) == ["Second"]
 
 
-def test_catch_up_misses_nothing_during_concurrent_sends(app, owner, circle, reader):
+def test_after_parameter_skips_no_message_during_concurrent_sends(app, owner, circle, reader):
     def commit_message(number):
         with app.app_context():
             store_message(Thread(owner.id, "circle", circle.id), Message(body=str(number)), [])

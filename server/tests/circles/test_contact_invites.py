@@ -1,4 +1,3 @@
-from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 
 import pytest
@@ -9,7 +8,14 @@ from tests.support.circles import list_circle_names, remove_member
 from tests.support.clients import connect_socket, create_client
 from tests.support.codes import get_sms_code
 from tests.support.factories import UserFactory
-from tests.support.invites import accept_invite, create_invite, post_invite, set_verified_number
+from tests.support.invites import (
+    accept_invite,
+    accept_invite_concurrently,
+    create_invite,
+    post_invite,
+    set_verified_number,
+)
+from tests.support.responses import get_synced
 from totealong.circles import limits
 from totealong.circles.models import InviteRecipient
 from totealong.circles.tasks import delete_expired_recipients
@@ -38,7 +44,7 @@ def create_verified_client(*, tour_done):
 
 
 def list_pending_invites(client):
-    return client.get("/sync").json["pendingInvites"]
+    return get_synced(client, "pendingInvites")
 
 
 def list_stored_hashes():
@@ -46,7 +52,7 @@ def list_stored_hashes():
 
 
 @pytest.mark.parametrize("saved_number", ["(415) 555-0134", "415.555.0134", "+1 415 555 0134"])
-def test_verifying_picked_number_at_sign_up_joins_circle(owner_client, circle, saved_number):
+def test_verifying_invited_number_at_sign_up_joins_circle(owner_client, circle, saved_number):
     create_invite(owner_client, circle, phoneNumbers=[saved_number])
 
     client = create_verified_client(tour_done=False)
@@ -54,7 +60,7 @@ def test_verifying_picked_number_at_sign_up_joins_circle(owner_client, circle, s
     assert list_circle_names(client) == ["Maple Street"]
 
 
-def test_existing_user_who_verifies_picked_number_is_asked_first(invite):
+def test_existing_user_who_verifies_invited_number_gets_pending_invite(invite):
     snapshot = create_verified_client(tour_done=True).get("/sync").json
 
     assert snapshot["circles"] == []
@@ -75,7 +81,7 @@ def test_revoked_invite_does_not_join_at_sign_up(owner_client, invite):
     assert list_circle_names(create_verified_client(tour_done=False)) == []
 
 
-def test_verified_recipient_is_told_to_sync(owner_client, recipient_client, circle):
+def test_verified_recipient_receives_sync_required(owner_client, recipient_client, circle):
     socket = connect_socket(recipient_client.token)
 
     create_invite(owner_client, circle, phoneNumbers=[PHONE_NUMBER])
@@ -105,14 +111,10 @@ def test_accepted_invite_is_not_pending_after_leaving(recipient_client, stranger
     assert list_pending_invites(recipient_client) == []
 
 
-def test_invite_admits_no_more_people_than_were_picked(owner_client, circle):
+def test_invite_admits_at_most_one_user_per_number(owner_client, circle):
     invite = create_invite(owner_client, circle, phoneNumbers=[PHONE_NUMBER, "415-555-0135"])
-    clients = [create_client(user) for user in UserFactory.create_batch(4)]
 
-    with ThreadPoolExecutor() as executor:
-        responses = executor.map(lambda client: accept_invite(client, invite), clients)
-
-    assert sorted(response.status_code for response in responses) == [200, 200, 410, 410]
+    assert accept_invite_concurrently(invite, user_count=4) == [200, 200, 410, 410]
 
 
 def test_exhausted_invite_admits_verified_recipient(recipient_client, invite):

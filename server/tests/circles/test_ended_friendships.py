@@ -1,13 +1,13 @@
 """Each test runs once for every way in which a friendship can end."""
 
-from uuid import uuid4
-
 import pytest
 
 from tests.support.circles import find_synced_user, remove_member
 from tests.support.clients import connect_socket
 from tests.support.factories import UserFactory
-from tests.support.run_api import get_synced, patch_item, patch_run, post_items
+from tests.support.lists import post_entries, post_invitation, post_pin
+from tests.support.responses import get_synced
+from tests.support.run_api import patch_item, patch_run, post_items
 from tests.support.runs import create_run
 
 
@@ -67,7 +67,7 @@ def test_handle_is_hidden_once_debt_is_paid(owner, member_client, unpaid_request
     assert (payee["displayName"], payee["venmoHandle"]) == ("Ana", None)
 
 
-def test_payer_is_told_to_sync_without_receiving_profile(
+def test_payer_receives_sync_required_instead_of_profile(
     owner_client, member_client, unpaid_request, end_friendship
 ):
     end_friendship()
@@ -95,18 +95,17 @@ def test_on_me_ends(owner_client, member, end_friendship):
 
 
 def test_list_sharing_ends(owner_client, member, member_client, end_friendship):
-    household = owner_client.post("/households", json={"id": uuid4(), "inviteeId": member.id}).json
+    household = post_invitation(owner_client, member).json
     member_client.post(f"/households/{household['id']}/accept")
 
     end_friendship()
-    owner_client.post("/list", json={"entries": [{"id": uuid4(), "text": "Milk"}]})
+    post_entries(owner_client, "Milk")
 
     assert get_synced(member_client, "listEntries") == []
 
 
 def test_pins_are_hidden(owner_client, member_client, circle, end_friendship):
-    pin = {"id": uuid4(), "circleId": circle.id, "text": "Stamps"}
-    assert member_client.post("/board", json=pin).status_code == 201
+    assert post_pin(member_client, circle).status_code == 201
 
     end_friendship()
 

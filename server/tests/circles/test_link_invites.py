@@ -1,19 +1,18 @@
-from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 
 import pytest
 import time_machine
 
 from tests.support.circles import list_circle_names, remove_member
-from tests.support.clients import connect_socket, create_client
-from tests.support.factories import UserFactory, create_circle
-from tests.support.invites import accept_invite, create_invite, post_invite
+from tests.support.clients import connect_socket
+from tests.support.factories import create_circle
+from tests.support.invites import (
+    accept_invite,
+    accept_invite_concurrently,
+    create_invite,
+    post_invite,
+)
 from totealong.circles import limits
-
-
-@pytest.fixture
-def invite(owner_client, circle):
-    return create_invite(owner_client, circle)
 
 
 def test_accepting_link_joins_circle(stranger_client, invite):
@@ -31,7 +30,7 @@ def test_accepting_twice_counts_one_use(owner_client, stranger_client, circle, i
     assert (response.status_code, listed_invite["useCount"]) == (200, 1)
 
 
-def test_joining_tells_members_to_sync(member_client, stranger_client, invite):
+def test_joining_emits_sync_required_to_members(member_client, stranger_client, invite):
     socket = connect_socket(member_client.token)
 
     accept_invite(stranger_client, invite)
@@ -138,12 +137,8 @@ def test_full_circle_rejection_names_limit(monkeypatch, stranger_client, invite)
 
 def test_concurrent_joins_do_not_exceed_member_limit(monkeypatch, invite):
     monkeypatch.setattr(limits, "MAX_MEMBERS_PER_CIRCLE", 3)
-    clients = [create_client(user) for user in UserFactory.create_batch(4)]
 
-    with ThreadPoolExecutor() as executor:
-        responses = executor.map(lambda client: accept_invite(client, invite), clients)
-
-    assert sorted(response.status_code for response in responses) == [200, 422, 422, 422]
+    assert accept_invite_concurrently(invite, user_count=4) == [200, 422, 422, 422]
 
 
 def test_user_at_circle_limit_cannot_join(stranger, stranger_client, invite):

@@ -2,10 +2,11 @@ from uuid import uuid4
 
 from sqlalchemy import select
 
-from tests.support.circles import list_circle_names, remove_member
+from tests.support.circles import list_circle_names, mute_circle, remove_member
 from tests.support.clients import connect_socket
 from tests.support.factories import UserFactory, create_circle
-from tests.support.statements import record_statements
+from tests.support.responses import get_synced
+from tests.support.statements import count_statements
 from totealong.circles.limits import MAX_CIRCLES_PER_USER
 from totealong.circles.models import Circle
 from totealong.core.database import db
@@ -13,7 +14,7 @@ from totealong.core.database import db
 
 def get_membership_values(client, field_name):
     """Return one field of each synced membership, in order of joining."""
-    return [membership[field_name] for membership in client.get("/sync").json["memberships"]]
+    return [membership[field_name] for membership in get_synced(client, "memberships")]
 
 
 def test_creating_circle_past_limit_names_limit(owner, owner_client):
@@ -62,7 +63,7 @@ def test_leaving_owner_passes_circle_to_longest_standing_member(
 
     remove_member(owner_client, circle, owner)
 
-    assert member_client.get("/sync").json["circles"][0]["ownerId"] == str(member.id)
+    assert get_synced(member_client, "circles")[0]["ownerId"] == str(member.id)
 
 
 def test_last_member_leaving_deletes_circle(owner, owner_client):
@@ -95,7 +96,7 @@ def test_deleted_circle_leaves_members_snapshots(owner_client, member_client, ci
     assert list_circle_names(member_client) == []
 
 
-def test_deleting_circle_tells_members_to_sync(owner_client, member_client, circle):
+def test_deleting_circle_emits_sync_required_to_members(owner_client, member_client, circle):
     socket = connect_socket(member_client.token)
 
     owner_client.delete(f"/circles/{circle.id}")
@@ -104,17 +105,15 @@ def test_deleting_circle_tells_members_to_sync(owner_client, member_client, circ
 
 
 def test_circle_deletion_statement_count_is_independent_of_member_count(owner, owner_client):
-    def count_statements(member_count):
+    def count_statements_for(member_count):
         circle = create_circle(owner, *UserFactory.create_batch(member_count))
-        with record_statements() as statements:
-            owner_client.delete(f"/circles/{circle.id}")
-        return len(statements)
+        return count_statements(owner_client.delete, f"/circles/{circle.id}")
 
-    assert count_statements(20) == count_statements(1)
+    assert count_statements_for(20) == count_statements_for(1)
 
 
 def test_mute_is_visible_only_to_that_member(owner_client, member_client, circle):
-    member_client.patch(f"/circles/{circle.id}/membership", json={"muted": True})
+    mute_circle(member_client, circle)
 
     assert get_membership_values(member_client, "muted") == [False, True]
     assert get_membership_values(owner_client, "muted") == [False, False]
@@ -123,6 +122,6 @@ def test_mute_is_visible_only_to_that_member(owner_client, member_client, circle
 def test_mute_emits_nothing_to_other_members(owner_client, member_client, circle):
     socket = connect_socket(owner_client.token)
 
-    member_client.patch(f"/circles/{circle.id}/membership", json={"muted": True})
+    mute_circle(member_client, circle)
 
     assert socket.pop_events() == []

@@ -3,7 +3,7 @@ from sqlalchemy import select
 from tests.support.chat import ChatClient
 from tests.support.circles import find_synced_user, remove_member
 from tests.support.clients import connect_socket
-from tests.support.run_api import get_synced
+from tests.support.responses import get_synced
 from totealong.circles.models import Report
 from totealong.core.database import db
 from totealong.core.settings import get_settings
@@ -24,7 +24,7 @@ def test_block_is_listed_only_for_blocker(owner_client, member, member_client, c
     assert get_synced(member_client, "blocks") == []
 
 
-def test_block_tells_blocked_user_to_sync(owner_client, member, member_client, circle):
+def test_block_emits_sync_required_to_blocked_user(owner_client, member, member_client, circle):
     socket = connect_socket(member_client.token)
 
     owner_client.put(f"/blocks/{member.id}")

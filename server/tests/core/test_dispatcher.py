@@ -1,5 +1,6 @@
 from queue import Queue
 from threading import Event
+from unittest.mock import Mock
 
 from totealong.core.dispatcher import BackgroundDispatcher
 
@@ -26,7 +27,8 @@ def test_messages_submitted_during_a_blocked_send_form_the_next_batch():
 
 def test_failed_batch_is_reported_as_dropped():
     dropped = Event()
+    dispatcher = BackgroundDispatcher(Mock(side_effect=ConnectionError), on_drop=dropped.set)
 
-    BackgroundDispatcher(lambda _batch: 1 / 0, on_drop=dropped.set).submit_message("first")
+    dispatcher.submit_message("first")
 
     assert dropped.wait(TIMEOUT_SECONDS)

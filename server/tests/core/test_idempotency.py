@@ -1,5 +1,7 @@
 from uuid import uuid4
 
+from tests.support.responses import get_synced
+
 HEADERS = {"Idempotency-Key": "key-1"}
 
 
@@ -19,7 +21,7 @@ def test_replay_writes_nothing(owner_client):
     post_circle(owner_client)
     post_circle(owner_client)
 
-    assert len(owner_client.get("/sync").json["circles"]) == 1
+    assert len(get_synced(owner_client, "circles")) == 1
 
 
 def test_keys_are_scoped_to_the_user(owner_client, member_client):

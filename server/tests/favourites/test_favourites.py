@@ -1,7 +1,7 @@
 import pytest
 
 from tests.support.clients import connect_socket
-from tests.support.run_api import get_error, get_synced
+from tests.support.responses import get_error, get_synced
 from tests.support.stores import StoreFactory
 
 
@@ -61,5 +61,5 @@ def test_unknown_slot_is_rejected(owner_client):
     assert get_error(put_favourite(owner_client, "dessert")) == (422, "validationFailed")
 
 
-def test_store_placed_by_stranger_returns_404(owner_client, stranger):
+def test_store_created_by_stranger_returns_404(owner_client, stranger):
     assert put_favourite(owner_client, creator_id=stranger.id).status_code == 404

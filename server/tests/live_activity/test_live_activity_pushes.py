@@ -43,6 +43,11 @@ def test_new_list_updates_the_activity(run, member_client, pushes):
     post_items(member_client, run, "Eggs", "Bread")
 
     assert list_events(pushes) == [("update", "update")]
+
+
+def test_update_carries_the_state_of_the_run(run, member_client, pushes):
+    post_items(member_client, run, "Eggs", "Bread")
+
     assert pushes[0].props == {
         "buddyUri": "file:///fox.png",
         "caption": "Corner Market · next for Rosa",
@@ -70,7 +75,7 @@ def test_runners_own_change_is_not_pushed(run, owner_client, pushes):
     assert pushes == []
 
 
-def test_surprise_stays_off_the_lock_screen(run, member, owner_client, member_client, pushes):
+def test_surprise_is_excluded_from_the_activity(run, member, owner_client, member_client, pushes):
     post_surprise(owner_client, member, runId=run.id)
 
     post_items(member_client, run, "Eggs")

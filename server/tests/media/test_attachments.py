@@ -1,15 +1,13 @@
-"""Ana runs, Rosa attaches a photo to her item, and Dan is another member of their circle."""
+"""Access to a photo that `member` attaches to an item on the run of `owner`."""
 
 from datetime import timedelta
 from uuid import uuid4
 
 import pytest
 
-from tests.support.clients import connect_socket, create_client
-from tests.support.factories import MembershipFactory, UserFactory
+from tests.support.clients import connect_socket
 from tests.support.media import build_photo, put_media, upload_media
 from tests.support.run_api import patch_item, post_items
-from tests.support.runs import create_run
 from totealong.core.clock import get_current_time
 from totealong.core.transactions import commit_transaction
 from totealong.media.service import erase_user_media
@@ -17,27 +15,10 @@ from totealong.media.tasks import delete_orphaned_media
 
 
 @pytest.fixture
-def run(owner, circle):
-    return create_run(owner, circle)
-
-
-@pytest.fixture
-def item(run, member_client):
-    return post_items(member_client, run, "Oat milk").json["items"][0]
-
-
-@pytest.fixture
 def photo_id(item, member_client):
     photo_id = upload_media(member_client)
     patch_item(member_client, item, photoId=photo_id)
     return photo_id
-
-
-@pytest.fixture
-def other_member_client(circle):
-    user = UserFactory(display_name="Dan")
-    MembershipFactory(circle_id=circle.id, user_id=user.id)
-    return create_client(user)
 
 
 def get_download_status(client, photo_id):
@@ -94,7 +75,7 @@ def test_photo_attached_before_its_upload_appears_afterwards(item, owner_client,
     assert get_download_status(owner_client, photo_id) == 200
 
 
-def test_late_upload_asks_the_viewers_to_sync(item, owner_client, member_client):
+def test_late_upload_emits_sync_required_to_viewers(item, owner_client, member_client):
     photo_id = uuid4()
     patch_item(member_client, item, photoId=photo_id)
     socket = connect_socket(owner_client.token)

@@ -35,7 +35,7 @@ def test_uploaded_photo_becomes_the_buddy(owner_client):
     ("buddy_kind", "buddy_uri"),
     [("builtin", "dragon"), ("photo", "fox"), ("builtin", "00000000-0000-4000-8000-000000000000")],
 )
-def test_uri_that_does_not_fit_the_kind_is_rejected(owner_client, buddy_kind, buddy_uri):
+def test_uri_that_does_not_match_the_kind_is_rejected(owner_client, buddy_kind, buddy_uri):
     assert put_buddy(owner_client, buddy_kind, buddy_uri).status_code == 422
 
 

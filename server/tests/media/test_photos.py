@@ -48,10 +48,15 @@ def test_transparent_pixels_become_white(owner_client):
         pytest.param(build_video, id="video"),
     ],
 )
-def test_unreadable_photo_is_rejected_and_not_stored(owner_client, gateways, build_content):
+def test_unreadable_photo_is_rejected(owner_client, build_content):
     response = put_media(owner_client, uuid4(), "photo", build_content())
 
     assert (response.status_code, response.json["code"]) == (422, "photoUnreadable")
+
+
+def test_rejected_photo_is_not_stored(owner_client, gateways):
+    put_media(owner_client, uuid4(), "photo", b"corrupt")
+
     assert gateways.file_storage.files == {}
 
 

@@ -4,10 +4,9 @@ from uuid import uuid4
 import pytest
 
 from tests.support.clients import connect_socket
-from tests.support.factories import UserFactory
+from tests.support.factories import BlockFactory, UserFactory
 from tests.support.notifications import RUN_LIVE, list_notifications, notify_user
 from tests.support.statements import record_statements
-from totealong.circles.models import Block
 from totealong.core.clock import get_current_time
 from totealong.core.database import db
 from totealong.notifications.contents import ChatMessage, RunScheduled
@@ -17,7 +16,7 @@ from totealong.notifications.tasks import delete_expired_notifications
 
 CONTENT_BY_OPT_IN_SETTING = {
     "push_chat_messages": ChatMessage(thread_type="circle", thread_id=uuid4(), body="Hello"),
-    "push_scheduled_runs": RunScheduled(run_id=uuid4(), store_name="Oak Pharmacy"),
+    "push_scheduled_runs": RunScheduled(run_id=uuid4(), chain_name="Oak Pharmacy"),
 }
 
 
@@ -61,14 +60,20 @@ def test_opt_in_topic_is_not_pushed_by_default(owner, member, gateways, setting_
 
 
 @pytest.mark.parametrize("setting_name", CONTENT_BY_OPT_IN_SETTING)
-def test_enabled_opt_in_topic_is_pushed_as_a_nudge_and_not_listed(
-    owner, member, member_client, gateways, setting_name
-):
+def test_enabled_opt_in_topic_is_pushed_as_a_nudge(owner, member, gateways, setting_name):
     setattr(member, setting_name, True)
 
     notify_user(owner, member, CONTENT_BY_OPT_IN_SETTING[setting_name])
 
     assert [push["kind"] for push in gateways.push.notifications] == ["nudge"]
+
+
+@pytest.mark.parametrize("setting_name", CONTENT_BY_OPT_IN_SETTING)
+def test_enabled_opt_in_topic_is_not_listed(owner, member, member_client, setting_name):
+    setattr(member, setting_name, True)
+
+    notify_user(owner, member, CONTENT_BY_OPT_IN_SETTING[setting_name])
+
     assert list_notifications(member_client) == []
 
 
@@ -94,8 +99,7 @@ def test_another_user_cannot_mark_a_notification_read(owner, member, owner_clien
 def test_notifications_from_a_blocked_user_are_hidden(owner, member, member_client):
     notify_user(owner, member)
 
-    db.session.add(Block(blocker_id=member.id, blocked_id=owner.id))
-    db.session.commit()
+    BlockFactory(blocker_id=member.id, blocked_id=owner.id)
 
     assert list_notifications(member_client) == []
 

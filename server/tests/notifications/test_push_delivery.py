@@ -6,10 +6,10 @@ from werkzeug import Response
 
 from tests.support.notifications import (
     RUN_LIVE,
+    dispatch_after_retry_delay,
     list_notifications,
     notify_user,
     register_device,
-    run_sweep_after_retry_delay,
 )
 from totealong.core.database import db
 from totealong.notifications.devices import list_devices
@@ -23,7 +23,7 @@ def test_delivered_push_is_not_retried(relay, owner, member, time_machine):
     register_device(member, "phone")
     notify_user(owner, member)
 
-    run_sweep_after_retry_delay(time_machine)
+    dispatch_after_retry_delay(time_machine)
 
     assert relay.list_tokens() == ["phone"]
 
@@ -34,7 +34,7 @@ def test_retry_goes_only_to_the_device_that_failed(relay, owner, member, time_ma
     relay.error_by_token = {"tablet": "ServiceUnavailable"}
     notify_user(owner, member)
 
-    run_sweep_after_retry_delay(time_machine)
+    dispatch_after_retry_delay(time_machine)
 
     assert relay.list_tokens() == ["phone", "tablet", "tablet"]
 
@@ -45,7 +45,7 @@ def test_failed_push_is_retried_only_once(relay, owner, member, time_machine):
     notify_user(owner, member)
 
     for _ in range(3):
-        run_sweep_after_retry_delay(time_machine)
+        dispatch_after_retry_delay(time_machine)
 
     assert relay.list_tokens() == ["phone", "phone"]
 
@@ -55,7 +55,7 @@ def test_in_app_item_stays_when_the_push_fails(relay, owner, member, time_machin
     relay.fixed_response = Response(status=503)
     notify_user(owner, member)
 
-    run_sweep_after_retry_delay(time_machine)
+    dispatch_after_retry_delay(time_machine)
 
     assert len(list_notifications(client)) == 1
 
@@ -70,7 +70,7 @@ def test_in_app_item_stays_when_the_push_fails(relay, owner, member, time_machin
         "Requested entity was not found.",
     ],
 )
-def test_dead_token_is_dropped(relay, owner, member, error):
+def test_invalid_token_is_deleted(relay, owner, member, error):
     register_device(member, "phone")
     register_device(member, "tablet")
     relay.error_by_token = {"tablet": error}
@@ -100,13 +100,15 @@ def test_send_to_a_user_without_devices_skips_the_relay(relay, member):
     assert relay.messages == []
 
 
-def test_sweep_sends_a_push_whose_task_was_never_enqueued(owner, member, gateways, time_machine):
+def test_periodic_dispatch_sends_a_push_whose_task_was_never_enqueued(
+    owner, member, gateways, time_machine
+):
     create_notifications(owner, {member.id: RUN_LIVE})
     db.session.commit()
     # Discards the commit callbacks, as a crash right after the commit would.
     db.session.remove()
 
-    run_sweep_after_retry_delay(time_machine)
+    dispatch_after_retry_delay(time_machine)
 
     assert len(gateways.push.notifications) == 1
 

@@ -30,7 +30,7 @@ def send_live_activity(relay, time_machine):
     return send_push
 
 
-def test_ios_payload(relay, owner, member):
+def test_ios_push_is_an_alert_with_its_target(relay, owner, member):
     client = register_device(member, "iphone", "ios")
 
     notify_user(owner, member)
@@ -55,7 +55,7 @@ def test_ios_payload(relay, owner, member):
     ]
 
 
-def test_android_payload(relay, owner, member):
+def test_android_push_is_a_data_message_with_its_target(relay, owner, member):
     client = register_device(member, "pixel", "android")
 
     notify_user(owner, member)
@@ -97,7 +97,7 @@ def test_longest_chat_message_fits_the_payload_limit(relay, owner, member):
     assert len(json.dumps(relay.messages[0], ensure_ascii=False).encode()) < 4096
 
 
-def test_live_activity_update_payload(send_live_activity):
+def test_live_activity_update_carries_props_as_content_state(send_live_activity):
     assert send_live_activity("update") == {
         "tokens": ["activity"],
         "platform": 1,
@@ -132,7 +132,7 @@ def test_live_activity_becomes_stale_when_its_countdown_ends(send_live_activity)
     assert message["stale-date"] == 1_800_000_600
 
 
-def test_android_ongoing_notification_payload(send_live_activity):
+def test_android_activity_update_is_a_sticky_notification(send_live_activity):
     assert send_live_activity("update", "android") == {
         "tokens": ["activity"],
         "platform": 2,

@@ -4,7 +4,7 @@ from types import SimpleNamespace
 
 import pytest
 
-from tests.support.factories import UserFactory, create_circle
+from tests.support.factories import create_circle
 from tests.support.run_api import (
     patch_item,
     patch_request,
@@ -16,14 +16,9 @@ from tests.support.run_api import (
 
 
 @pytest.fixture
-def bystander():
-    return UserFactory(display_name="Dan")
-
-
-@pytest.fixture
-def pop_pushes(gateways, owner, member, bystander):
+def pop_pushes(gateways, owner, member, other_member):
     """Return a function that removes the pushes, as sorted (name, kind, title, body) tuples."""
-    name_by_id = {str(user.id): user.display_name for user in (owner, member, bystander)}
+    name_by_id = {str(user.id): user.display_name for user in (owner, member, other_member)}
 
     def pop_recorded_pushes():
         pushes = [
@@ -42,9 +37,9 @@ def pop_pushes(gateways, owner, member, bystander):
 
 
 @pytest.fixture
-def run(owner, member, bystander, owner_client, member_client):
+def run(owner, member, other_member, circle, owner_client, member_client):
     member_client.patch("/me", json={"language": "es"})
-    circles = [create_circle(owner, member, bystander), create_circle(owner, member, name="Family")]
+    circles = [circle, create_circle(owner, member, name="Family")]
     return SimpleNamespace(id=post_run(owner_client, *circles).json["id"])
 
 

@@ -2,23 +2,20 @@ import re
 from datetime import timedelta
 
 import pytest
-import time_machine
 
 from tests.support.factories import create_circle
 from tests.support.invites import create_invite
 
 
-@pytest.fixture
-def invite(owner_client, circle):
-    return create_invite(owner_client, circle)
-
-
-def test_page_names_circle_and_inviter_but_no_member(anonymous_client, invite):
+def test_page_names_circle_and_inviter(anonymous_client, invite):
     html = anonymous_client.get(invite["url"]).text
 
     assert "<h1>Join Maple Street</h1>" in html
     assert "Ana invited you" in html
-    assert "Rosa" not in html
+
+
+def test_page_names_no_other_member(anonymous_client, invite):
+    assert "Rosa" not in anonymous_client.get(invite["url"]).text
 
 
 def test_page_links_to_app(anonymous_client, invite):
@@ -54,13 +51,19 @@ def test_circle_name_is_escaped(anonymous_client, owner, owner_client):
     assert "Join &#34;&gt;&lt;b&gt;100%&lt;/b&gt; {{ 7 }}" in html
 
 
-def test_expired_page_asks_for_new_invite_without_naming_circle(anonymous_client, invite):
-    with time_machine.travel(timedelta(days=31)):
-        response = anonymous_client.get(invite["url"])
+@pytest.fixture
+def expired_page(anonymous_client, invite, time_machine):
+    time_machine.move_to(timedelta(days=31))
+    return anonymous_client.get(invite["url"])
 
-    assert response.status_code == 410
-    assert "Ask for a new invite" in response.text
-    assert "Maple Street" not in response.text
+
+def test_expired_page_asks_for_new_invite(expired_page):
+    assert expired_page.status_code == 410
+    assert "Ask for a new invite" in expired_page.text
+
+
+def test_expired_page_does_not_name_circle(expired_page):
+    assert "Maple Street" not in expired_page.text
 
 
 def test_page_does_not_leak_token_as_referrer(anonymous_client, invite):

@@ -7,6 +7,7 @@ from tests.support.lists import (
     get_entry_texts,
     get_pins,
 )
+from tests.support.notifications import list_topics
 from tests.support.run_api import patch_item, patch_request, patch_run, post_items
 from tests.support.runs import create_run
 
@@ -56,9 +57,7 @@ def test_two_items_of_one_entry_give_one_item(member_client, run, entry_fields):
     assert len(post_items(member_client, run, entry_fields, entry_fields).json["items"]) == 1
 
 
-def test_fully_skipped_list_notifies_nobody(
-    other_member_client, owner, run, entry_fields, list_topics
-):
+def test_fully_skipped_list_notifies_nobody(other_member_client, owner, run, entry_fields):
     post_items(other_member_client, run, entry_fields)
 
     assert list_topics(owner) == []

@@ -1,45 +1,40 @@
-import pytest
-
+from tests.support.circles import remove_member
 from tests.support.factories import create_circle
 from tests.support.lists import get_entry_texts
-from tests.support.run_api import get_synced, patch_run, post_surprise
+from tests.support.responses import get_synced
+from tests.support.run_api import patch_run, post_surprise
 
 
-@pytest.fixture
-def remove_member(owner_client, circle, member):
-    return lambda: owner_client.delete(f"/circles/{circle.id}/members/{member.id}")
-
-
-def test_removed_member_loses_unfinished_run(member_client, item, remove_member):
-    remove_member()
+def test_removed_member_loses_unfinished_run(owner_client, member_client, item, member, circle):
+    remove_member(owner_client, circle, member)
 
     assert get_synced(member_client, "runs") == []
 
 
 def test_removed_member_gets_items_back_without_surprises(
-    owner_client, member_client, member, item, remove_member
+    owner_client, member_client, member, item, circle
 ):
     post_surprise(owner_client, member)
 
-    remove_member()
+    remove_member(owner_client, circle, member)
 
     assert get_entry_texts(member_client) == ["Eggs"]
 
 
-def test_removed_member_keeps_receipt(owner_client, member_client, run, item, remove_member):
+def test_removed_member_keeps_receipt(owner_client, member_client, run, item, member, circle):
     patch_run(owner_client, run, status="done")
 
-    remove_member()
+    remove_member(owner_client, circle, member)
 
     assert get_synced(member_client, "items") == [item]
 
 
 def test_removed_member_who_is_still_friend_keeps_request(
-    member_client, owner, member, item, remove_member
+    owner_client, member_client, owner, member, item, circle
 ):
     create_circle(owner, member)
 
-    remove_member()
+    remove_member(owner_client, circle, member)
 
     assert get_synced(member_client, "items") == [item]
 

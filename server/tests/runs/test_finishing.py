@@ -2,15 +2,9 @@ import pytest
 
 from tests.support.clients import connect_socket
 from tests.support.lists import get_entry_texts
-from tests.support.run_api import (
-    get_error,
-    get_synced,
-    patch_item,
-    patch_request,
-    patch_run,
-    post_items,
-    post_run,
-)
+from tests.support.notifications import list_topics
+from tests.support.responses import get_error, get_synced
+from tests.support.run_api import patch_item, patch_request, patch_run, post_items, post_run
 
 
 @pytest.mark.parametrize("status", ["done", "cancelled"])
@@ -109,16 +103,14 @@ def test_cancel_returns_checked_items_too(owner_client, member_client, run, item
     assert get_entry_texts(member_client) == ["Eggs"]
 
 
-def test_cancel_notifies_only_requesters(
-    owner_client, member, other_member, run, item, list_topics
-):
+def test_cancel_notifies_only_requesters(owner_client, member, other_member, run, item):
     patch_run(owner_client, run, status="cancelled")
 
     assert (list_topics(member), list_topics(other_member)) == (["runCancelled"], [])
 
 
 def test_cancel_does_not_notify_requester_without_items(
-    owner_client, member, member_client, run, item, list_topics
+    owner_client, member, member_client, run, item
 ):
     member_client.delete(f"/items/{item['id']}")
 
@@ -133,7 +125,7 @@ def test_delivery_before_done_returns_409(owner_client, item):
     assert get_error(response) == (409, "runNotDone")
 
 
-def test_repeated_delivery_notifies_once(owner_client, member, run, item, list_topics):
+def test_repeated_delivery_notifies_once(owner_client, member, run, item):
     patch_run(owner_client, run, status="done")
 
     patch_request(owner_client, item["requestId"], status="delivered")

@@ -2,16 +2,16 @@ from datetime import timedelta
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import update
 
+from tests.support.circles import mute_circle
 from tests.support.clients import connect_socket
 from tests.support.factories import create_circle
 from tests.support.lists import ListEntryFactory
-from tests.support.run_api import get_error, get_synced, post_run
+from tests.support.notifications import list_topics
+from tests.support.responses import get_error, get_synced
+from tests.support.run_api import post_run
 from tests.support.runs import create_run
-from totealong.circles.models import Membership
 from totealong.core.clock import get_current_time
-from totealong.core.database import db
 from totealong.runs.announcements import announce_started_runs
 
 
@@ -35,17 +35,14 @@ def test_going_live_emits_run_to_members(owner_client, member_client, circle):
     assert socket.pop_payloads("run:update") == [synced_run]
 
 
-def test_member_of_two_posted_circles_is_notified_once(
-    owner_client, owner, member, circle, list_topics
-):
+def test_member_of_two_posted_circles_is_notified_once(owner_client, owner, member, circle):
     post_run(owner_client, circle, create_circle(owner, member))
 
     assert list_topics(member) == ["runLive"]
 
 
-def test_muted_circle_sends_no_notification(owner_client, member, circle, list_topics):
-    db.session.execute(update(Membership).filter_by(user_id=member.id).values(muted=True))
-    db.session.commit()
+def test_muted_circle_sends_no_notification(owner_client, member_client, member, circle):
+    mute_circle(member_client, circle)
 
     post_run(owner_client, circle)
 
@@ -60,7 +57,7 @@ def test_notification_counts_tagged_entries(owner_client, member, circle, gatewa
     assert "2 items tagged" in gateways.push.notifications[0]["payload"]["body"]
 
 
-def test_run_received_after_its_eta_notifies_nobody(owner_client, member, circle, list_topics):
+def test_run_received_after_its_eta_notifies_nobody(owner_client, member, circle):
     headers = {"Edited-At": (get_current_time() - timedelta(minutes=31)).isoformat()}
 
     response = post_run(owner_client, circle, etaMinutes=30, headers=headers)
@@ -69,9 +66,7 @@ def test_run_received_after_its_eta_notifies_nobody(owner_client, member, circle
 
 
 @pytest.mark.parametrize("status", ["done", "cancelled"])
-def test_run_finished_before_its_announcement_notifies_nobody(
-    owner, member, circle, list_topics, status
-):
+def test_run_finished_before_its_announcement_notifies_nobody(owner, member, circle, status):
     create_run(owner, circle, status=status, announcement_due=True)
 
     announce_started_runs()

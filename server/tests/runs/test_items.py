@@ -4,7 +4,9 @@ from uuid import uuid4
 import pytest
 
 from tests.support.clients import connect_socket
-from tests.support.run_api import get_error, patch_item
+from tests.support.notifications import list_topics
+from tests.support.responses import get_error
+from tests.support.run_api import patch_item
 from totealong.core.clock import get_current_time
 
 
@@ -94,7 +96,7 @@ def test_photo_of_another_user_returns_404(owner_client, member_client, item):
     [("ask", ["soldOutQuestion"]), ("similar", []), ("skip", []), (None, [])],
 )
 def test_sold_out_notifies_only_requester_who_chose_ask(
-    owner_client, member_client, member, item, list_topics, preference, expected_topics
+    owner_client, member_client, member, item, preference, expected_topics
 ):
     patch_item(member_client, item, soldOutPreference=preference)
 
@@ -103,7 +105,7 @@ def test_sold_out_notifies_only_requester_who_chose_ask(
     assert list_topics(member) == expected_topics
 
 
-def test_unrelated_edit_does_not_repeat_sold_out_question(owner_client, member, item, list_topics):
+def test_unrelated_edit_does_not_repeat_sold_out_question(owner_client, member, item):
     patch_item(owner_client, item, soldOutPreference="ask", soldOut=True)
 
     patch_item(owner_client, item, priceCents=100)

@@ -1,19 +1,15 @@
-from concurrent.futures import ThreadPoolExecutor
-
 import pytest
 
+from tests.support.concurrency import call_concurrently
 from tests.support.lists import get_entry_texts
-from tests.support.run_api import get_synced, patch_item, patch_run, post_items, post_run
+from tests.support.notifications import list_topics
+from tests.support.responses import get_synced
+from tests.support.run_api import patch_item, patch_run, post_items, post_run
 from tests.support.runs import create_run
 from totealong.core.clock import get_current_time
 
 # Each attempt interleaves differently.
 pytestmark = pytest.mark.parametrize("attempt", range(3))
-
-
-def call_concurrently(*functions):
-    with ThreadPoolExecutor(len(functions)) as executor:
-        return list(executor.map(lambda function: function(), functions))
 
 
 def test_concurrent_runs_of_one_runner_give_one_active_run(owner_client, circle, attempt):
@@ -53,7 +49,7 @@ def test_removal_racing_done_agrees_with_settlement(
 
 
 def test_schedulers_racing_manual_start_notify_once(
-    owner_client, owner, member, circle, run_scheduler, list_topics, attempt
+    owner_client, owner, member, circle, run_scheduler, attempt
 ):
     run = create_run(owner, circle, status="scheduled", scheduled_for=get_current_time())
 

@@ -4,7 +4,9 @@ import pytest
 
 from tests.support.clients import connect_socket
 from tests.support.lists import get_entry_texts
-from tests.support.run_api import get_error, get_synced, patch_request, patch_run, post_items
+from tests.support.notifications import list_topics
+from tests.support.responses import get_error, get_synced
+from tests.support.run_api import patch_request, patch_run, post_items
 from tests.support.runs import create_run
 from totealong.core.clock import get_current_time
 
@@ -33,21 +35,21 @@ def test_second_list_joins_existing_request(member_client, run, item):
     assert (request["id"], list_texts(request)) == (item["requestId"], ["Eggs", "Bread"])
 
 
-def test_each_list_notifies_runner_once(member_client, owner, run, list_topics):
+def test_each_list_notifies_runner_once(member_client, owner, run):
     post_items(member_client, run, "Eggs", "Bread")
     post_items(member_client, run, "Milk", "Jam")
 
     assert list_topics(owner) == ["listAdded", "listAdded"]
 
 
-def test_replayed_list_notifies_once(member_client, owner, run, list_topics):
+def test_replayed_list_notifies_once(member_client, owner, run):
     for _ in range(2):
         post_items(member_client, run, "Eggs", headers={"Idempotency-Key": "same-key"})
 
     assert list_topics(owner) == ["listAdded"]
 
 
-def test_runners_own_list_notifies_nobody(owner_client, owner, run, list_topics):
+def test_runners_own_list_notifies_nobody(owner_client, owner, run):
     post_items(owner_client, run, "Limes")
 
     assert list_topics(owner) == []
@@ -111,7 +113,7 @@ def test_decline_moves_items_to_requesters_list(owner_client, member_client, ite
     assert (get_entry_texts(member_client), get_synced(member_client, "items")) == (["Eggs"], [])
 
 
-def test_repeated_decline_notifies_once(owner_client, member, item, list_topics):
+def test_repeated_decline_notifies_once(owner_client, member, item):
     for _ in range(2):
         patch_request(owner_client, item["requestId"], status="declined")
 

@@ -4,7 +4,9 @@ import pytest
 
 from tests.support.clients import connect_socket
 from tests.support.factories import create_circle
-from tests.support.run_api import get_error, get_synced, patch_run, post_items, post_run
+from tests.support.notifications import list_topics
+from tests.support.responses import get_error, get_synced
+from tests.support.run_api import patch_run, post_items, post_run
 from tests.support.runs import create_run
 from totealong.core.clock import get_current_time
 from totealong.runs.service import MAX_SCHEDULED_RUNS_PER_USER
@@ -51,7 +53,7 @@ def test_scheduler_starts_only_due_runs(owner_client, schedule_run, run_schedule
     assert list_statuses(owner_client) == ["scheduled", "live"]
 
 
-def test_repeated_scheduler_pass_notifies_once(member, schedule_run, run_scheduler, list_topics):
+def test_repeated_scheduler_pass_notifies_once(member, schedule_run, run_scheduler):
     schedule_run(seconds=-1)
 
     run_scheduler()
@@ -86,9 +88,7 @@ def test_due_run_starts_after_active_run_ends(owner_client, run, schedule_run, r
     assert list_statuses(owner_client) == ["live"]
 
 
-def test_cancelled_run_is_never_started(
-    owner_client, member, schedule_run, run_scheduler, list_topics
-):
+def test_cancelled_run_is_never_started(owner_client, member, schedule_run, run_scheduler):
     patch_run(owner_client, schedule_run(minutes=-1), status="cancelled")
 
     run_scheduler()
@@ -96,7 +96,7 @@ def test_cancelled_run_is_never_started(
     assert list_topics(member) == []
 
 
-def test_manual_start_notifies_members(owner_client, member, schedule_run, list_topics):
+def test_manual_start_notifies_members(owner_client, member, schedule_run):
     patch_run(owner_client, schedule_run(days=1), status="live")
 
     assert list_topics(member) == ["runLive"]
@@ -125,7 +125,9 @@ def test_circle_change_increments_version(owner_client, owner, schedule_run):
     assert (response.json["circleIds"], response.json["version"]) == ([str(new_circle.id)], 2)
 
 
-def test_dropped_circle_is_only_told_to_sync(owner_client, member_client, owner, schedule_run):
+def test_dropped_circle_receives_only_sync_required(
+    owner_client, member_client, owner, schedule_run
+):
     socket = connect_socket(member_client.token)
 
     patch_run(owner_client, schedule_run(days=1), circleIds=[create_circle(owner).id])

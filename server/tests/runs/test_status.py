@@ -1,7 +1,8 @@
 from datetime import datetime, timedelta
 
 from tests.support.clients import connect_socket
-from tests.support.run_api import get_error, get_synced, patch_item, patch_run
+from tests.support.responses import get_error, get_synced
+from tests.support.run_api import patch_item, patch_run
 from totealong.core.clock import get_current_time
 
 

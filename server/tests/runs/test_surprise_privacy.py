@@ -16,7 +16,7 @@ EMAIL_PATTERN = r"user\d+@example\.com"
 GENERATED_VALUES = re.compile(f"{UUID_PATTERN}|{TIMESTAMP_PATTERN}|{EMAIL_PATTERN}")
 
 
-class Scenario:
+class SurpriseScenario:
     """A live run of the giver, with one item from the recipient."""
 
     def __init__(self):
@@ -67,16 +67,16 @@ class Scenario:
 @pytest.mark.parametrize(
     "apply_change",
     [
-        Scenario.check_item,
-        Scenario.finish_run,
-        Scenario.cancel_run,
-        Scenario.decline_request,
-        Scenario.remove_recipient,
-        Scenario.delete_giver,
+        SurpriseScenario.check_item,
+        SurpriseScenario.finish_run,
+        SurpriseScenario.cancel_run,
+        SurpriseScenario.decline_request,
+        SurpriseScenario.remove_recipient,
+        SurpriseScenario.delete_giver,
     ],
 )
 def test_recipient_data_is_identical_with_and_without_surprise(gateways, apply_change):
-    baseline, scenario = Scenario(), Scenario()
+    baseline, scenario = SurpriseScenario(), SurpriseScenario()
     apply_change(baseline)
     expected_data = baseline.serialize_recipient_data(gateways.push)
     scenario.buy_surprise()

@@ -4,14 +4,9 @@ import pytest
 
 from tests.support.clients import connect_socket
 from tests.support.lists import get_entries
-from tests.support.run_api import (
-    get_error,
-    get_synced,
-    patch_item,
-    patch_request,
-    patch_run,
-    post_surprise,
-)
+from tests.support.notifications import list_topics
+from tests.support.responses import get_error, get_synced
+from tests.support.run_api import patch_item, patch_request, patch_run, post_surprise
 
 
 @pytest.fixture
@@ -53,7 +48,9 @@ def test_finishing_run_emits_only_run_to_recipient(
     assert [name for name, _payload in socket.pop_events()] == ["run:update"]
 
 
-def test_unbought_surprise_stays_off_recipients_list(owner_client, member_client, run, surprise):
+def test_unbought_surprise_is_not_added_to_recipients_list(
+    owner_client, member_client, run, surprise
+):
     patch_run(owner_client, run, status="done")
 
     assert get_entries(member_client) == []
@@ -90,7 +87,7 @@ def test_delivery_reveals_surprise_without_run(owner_client, member_client, memb
     assert [item["text"] for item in get_synced(member_client, "items")] == ["Oat latte"]
 
 
-def test_delivered_surprise_notifies_recipient_once(owner_client, member, surprise, list_topics):
+def test_delivered_surprise_notifies_recipient_once(owner_client, member, surprise):
     patch_request(owner_client, surprise["id"], status="delivered")
 
     assert list_topics(member) == ["surpriseDelivered"]

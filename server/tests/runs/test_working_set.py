@@ -1,4 +1,5 @@
-from tests.support.run_api import get_synced, patch_item, patch_request, patch_run
+from tests.support.responses import get_synced
+from tests.support.run_api import patch_item, patch_request, patch_run
 from tests.support.runs import create_request, create_run
 
 

@@ -40,19 +40,19 @@ def test_page_omits_requests_of_others(owner, member, member_client):
 def test_page_shows_only_the_name_of_a_former_friend(owner, member, member_client):
     create_done_run(owner, {member: [100]})
 
-    assert {"id": str(owner.id), "displayName": "Ana"} in member_client.get("/receipts").json[
-        "users"
-    ]
+    users = member_client.get("/receipts").json["users"]
+
+    assert {"id": str(owner.id), "displayName": "Ana"} in users
 
 
-def test_single_receipt_includes_items_and_settlement(member_client, billed_request):
-    receipt = member_client.get(f"/receipts/{billed_request.id}").json
+def test_single_receipt_includes_items_and_settlement(member_client, unpaid_request):
+    receipt = member_client.get(f"/receipts/{unpaid_request.id}").json
 
     assert (len(receipt["items"]), receipt["settlements"][0]["netCents"]) == (2, 2000)
 
 
-def test_single_receipt_returns_404_for_stranger(stranger_client, billed_request):
-    assert stranger_client.get(f"/receipts/{billed_request.id}").status_code == 404
+def test_single_receipt_returns_404_for_stranger(stranger_client, unpaid_request):
+    assert stranger_client.get(f"/receipts/{unpaid_request.id}").status_code == 404
 
 
 @pytest.mark.usefixtures("circle")

@@ -7,39 +7,33 @@ from tests.support.settlements import (
     create_priced_request,
     post_settlement,
 )
-from tests.support.statements import record_statements
-
-
-def count_statements(send_request):
-    with record_statements() as statements:
-        assert send_request().status_code == 200
-    return len(statements)
+from tests.support.statements import count_statements
 
 
 def test_done_statement_count_is_independent_of_requesters(owner, owner_client):
-    def count_for(requester_count):
+    def count_statements_for(requester_count):
         run = create_run(owner, tax_cents=500)
         for requester in UserFactory.create_batch(requester_count):
             create_priced_request(run, requester, [100])
-        return count_statements(lambda: patch_run(owner_client, run, status="done"))
+        return count_statements(patch_run, owner_client, run, status="done")
 
-    assert count_for(6) == count_for(1)
+    assert count_statements_for(6) == count_statements_for(1)
 
 
 def test_pricing_statement_count_is_independent_of_run_size(owner, owner_client):
-    def count_for(size):
+    def count_statements_for(size):
         prices_by_requester = {UserFactory(): [100] * size for _ in range(size)}
         request, *_ = create_done_run(owner, prices_by_requester, tax_cents=500)
         prices = build_item_prices(request, *[900] * size)
-        return count_statements(lambda: post_settlement(owner_client, request, itemPrices=prices))
+        return count_statements(post_settlement, owner_client, request, itemPrices=prices)
 
-    assert count_for(6) == count_for(1)
+    assert count_statements_for(6) == count_statements_for(1)
 
 
 def test_payment_statement_count_is_independent_of_settlements(owner, owner_client, member):
-    def count_for(run_count):
+    def count_statements_for(run_count):
         requests = [create_done_run(owner, {member: [100]})[0] for _ in range(run_count)]
         body = {"settlements": [{"requestId": row.id, "paidCents": 100} for row in requests]}
-        return count_statements(lambda: owner_client.post("/payments", json=body))
+        return count_statements(owner_client.post, "/payments", json=body)
 
-    assert count_for(6) == count_for(1)
+    assert count_statements_for(6) == count_statements_for(1)

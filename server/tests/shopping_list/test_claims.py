@@ -81,12 +81,17 @@ def test_text_returned_to_both_partners_is_listed_once(owner, member, member_cli
 
 
 @pytest.mark.usefixtures("entry")
-def test_tagged_count_includes_shared_entries_and_ignores_spelling(owner, member):
-    ListEntryFactory(owner_id=member.id, shared_with_id=owner.id, store_tag="trader  joes")
+def test_tagged_count_includes_shared_entries(owner, member):
+    ListEntryFactory(owner_id=member.id, shared_with_id=owner.id, store_tag="Trader Joe's")
 
-    counts = claims.count_tagged_entries([owner.id, member.id], "TRADER JOE'S")
+    counts = claims.count_tagged_entries([owner.id, member.id], "Trader Joe's")
 
     assert counts == {owner.id: 2, member.id: 1}
+
+
+@pytest.mark.usefixtures("entry")
+def test_tagged_count_compares_normalized_names(owner):
+    assert claims.count_tagged_entries([owner.id], "TRADER  JOES")[owner.id] == 1
 
 
 @pytest.mark.parametrize(

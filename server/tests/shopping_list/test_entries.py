@@ -2,6 +2,7 @@ import pytest
 
 from tests.support.clients import connect_socket
 from tests.support.lists import ListEntryFactory, get_entries, get_entry_texts, post_entries
+from tests.support.responses import get_synced
 from tests.support.statements import record_statements
 from totealong.shopping_list.service import MAX_DONE_ENTRIES, MAX_OPEN_ENTRIES
 
@@ -70,7 +71,7 @@ def test_create_entries_prunes_the_oldest_checked_entries(owner_client):
 
 @pytest.mark.usefixtures("circle", "entry")
 def test_list_is_hidden_from_a_friend(member_client):
-    assert member_client.get("/sync").json["listEntries"] == []
+    assert get_synced(member_client, "listEntries") == []
 
 
 @pytest.mark.usefixtures("circle")

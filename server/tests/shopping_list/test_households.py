@@ -1,12 +1,15 @@
-from uuid import uuid4
-
 import pytest
 
 from tests.support.clients import connect_socket
-from tests.support.factories import create_circle
-from tests.support.lists import HouseholdFactory, get_entries, get_entry_texts, post_entries
-from totealong.circles.models import Block
-from totealong.core.database import db
+from tests.support.factories import BlockFactory, create_circle
+from tests.support.lists import (
+    HouseholdFactory,
+    get_entries,
+    get_entry_texts,
+    post_entries,
+    post_invitation,
+)
+from tests.support.responses import get_synced
 from totealong.core.transactions import commit_transaction
 from totealong.shopping_list import households
 
@@ -21,14 +24,6 @@ def invitation(owner, member):
 @pytest.fixture
 def household(owner, member):
     return HouseholdFactory(inviter_id=owner.id, invitee_id=member.id, status="active")
-
-
-def post_invitation(client, invitee):
-    return client.post("/households", json={"id": uuid4(), "inviteeId": invitee.id})
-
-
-def get_households(client):
-    return client.get("/sync").json["households"]
 
 
 def test_invitation_reaches_the_invitee(owner_client, member, member_client):
@@ -54,7 +49,7 @@ def test_second_invitation_replaces_the_first(owner, owner_client, member_client
 
     post_invitation(owner_client, stranger)
 
-    assert get_households(member_client) == []
+    assert get_synced(member_client, "households") == []
 
 
 @pytest.mark.usefixtures("invitation")
@@ -94,7 +89,7 @@ def test_accepting_drops_other_invitations(
 
     member_client.post(f"/households/{invitation.id}/accept")
 
-    assert get_households(stranger_client) == []
+    assert get_synced(stranger_client, "households") == []
 
 
 @pytest.mark.usefixtures("household")
@@ -146,12 +141,12 @@ def test_former_partner_cannot_edit_the_original_entry(owner_client, member_clie
 
 @pytest.mark.usefixtures("household")
 def test_sharing_ends_with_the_friendship(owner, owner_client, member):
-    db.session.add(Block(blocker_id=member.id, blocked_id=owner.id))
+    BlockFactory(blocker_id=member.id, blocked_id=owner.id)
 
     households.end_households_without_friendship([member.id])
     commit_transaction()
 
-    assert get_households(owner_client) == []
+    assert get_synced(owner_client, "households") == []
 
 
 @pytest.mark.usefixtures("household")
@@ -159,14 +154,14 @@ def test_sharing_continues_between_friends(owner_client, member):
     households.end_households_without_friendship([member.id])
     commit_transaction()
 
-    assert len(get_households(owner_client)) == 1
+    assert len(get_synced(owner_client, "households")) == 1
 
 
 @pytest.mark.usefixtures("household")
-def test_erase_list_leaves_only_the_partners_copy(owner, owner_client, member_client):
+def test_erase_user_list_leaves_only_the_partners_copy(owner, owner_client, member_client):
     post_entries(owner_client, "Milk")
 
-    households.erase_list(owner.id)
+    households.erase_user_list(owner.id)
     commit_transaction()
 
     assert (get_entry_texts(owner_client), get_entry_texts(member_client)) == ([], ["Milk"])

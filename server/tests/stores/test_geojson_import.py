@@ -6,7 +6,7 @@ from totealong.stores.models import Store
 
 @pytest.fixture
 def import_features(import_files):
-    return lambda *features: import_files({"places.geojson": build_geojson(*features)})
+    return lambda *features: import_files({"stores.geojson": build_geojson(*features)})
 
 
 @pytest.mark.parametrize(

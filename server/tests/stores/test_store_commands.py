@@ -4,6 +4,7 @@ import pytest
 from sqlalchemy import func, select
 
 from tests.support.branch_files import (
+    COSTCO_CSV,
     COSTCO_ROW,
     COSTCO_TAGS,
     USDA_HEADER,
@@ -18,7 +19,6 @@ from totealong.stores import commands
 from totealong.stores.catalogue import read_catalogue
 from totealong.stores.models import Chain, Store
 
-COSTCO_CSV = build_usda_csv(COSTCO_ROW)
 COSTCO_GEOJSON = build_geojson(build_feature(COSTCO_TAGS))
 
 
@@ -90,12 +90,12 @@ def test_one_branch_in_two_sources_is_one_store(import_files, feature):
     ],
 )
 def test_different_branches_in_two_sources_stay_separate(import_files, feature):
-    import_files({"usda.csv": COSTCO_CSV, "places.geojson": build_geojson(feature)})
+    import_files({"usda.csv": COSTCO_CSV, "stores.geojson": build_geojson(feature)})
 
     assert list_stored_values(Store.source_id) == [("atp:a1",), ("usda:1",)]
 
 
-def test_user_placed_store_does_not_suppress_an_imported_one(import_files, owner):
+def test_user_created_store_does_not_suppress_an_imported_one(import_files, owner):
     StoreFactory(chain_name="Costco", lat=39.79, lon=-89.64, creator_id=owner.id)
 
     result = import_files({"usda.csv": COSTCO_CSV})
@@ -115,8 +115,12 @@ def test_user_placed_store_does_not_suppress_an_imported_one(import_files, owner
         ),
         ("quote.csv", build_usda_csv(COSTCO_ROW, '2,"Oak Deli'), "invalid CSV after record 1"),
         ("latin.csv", build_usda_csv("2,Peña,5 Oak St").encode("cp1252"), "not UTF-8"),
-        ("cut.csv.gz", gzip.compress(COSTCO_CSV.encode(), mtime=0)[:-12], "invalid gzip data"),
-        ("cut.geojson", COSTCO_GEOJSON[:-2], "invalid JSON after record 1"),
+        (
+            "truncated.csv.gz",
+            gzip.compress(COSTCO_CSV.encode(), mtime=0)[:-12],
+            "invalid gzip data",
+        ),
+        ("truncated.geojson", COSTCO_GEOJSON[:-2], "invalid JSON after record 1"),
         ("overpass.json", '{"elements": []}', "no usable rows or GeoJSON features"),
         ("stores.xlsx", "PK", "must end in .csv"),
     ],
@@ -129,6 +133,6 @@ def test_invalid_file_is_rejected_with_its_cause(import_files, file_name, conten
 
 
 def test_invalid_file_prevents_the_import_of_the_others(import_files):
-    import_files({"usda.csv": COSTCO_CSV, "cut.geojson": COSTCO_GEOJSON[:-2]})
+    import_files({"usda.csv": COSTCO_CSV, "truncated.geojson": COSTCO_GEOJSON[:-2]})
 
     assert list_stored_values(Store.id) == []

@@ -44,7 +44,7 @@ def test_independent_with_a_similar_name_matches_no_chain(name, category):
     assert find_chain_name(name, category) is None
 
 
-def test_grocer_does_not_match_a_restaurant_chain_of_the_same_name():
+def test_grocery_store_does_not_match_a_restaurant_chain_of_the_same_name():
     assert find_chain_name("Wendy's Market 12") is None
 
 

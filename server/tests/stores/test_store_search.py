@@ -105,14 +105,14 @@ def test_search_treats_pattern_characters_as_text(owner_client, text):
     assert search_stores(owner_client, text) == []
 
 
-def test_search_finds_a_store_that_a_friend_placed(circle, owner, member_client):
+def test_search_finds_a_store_that_a_friend_created(circle, owner, member_client):
     StoreFactory(chain_name="La Esquina", creator_id=owner.id)
 
     assert search_stores(member_client, "esquina") == ["La Esquina"]
 
 
 @pytest.mark.parametrize("text", ["", "esquina", "esqiuna", "esquina elm"])
-def test_search_omits_a_store_that_a_stranger_placed(owner, stranger_client, text):
+def test_search_omits_a_store_that_a_stranger_created(owner, stranger_client, text):
     StoreFactory(chain_name="La Esquina", creator_id=owner.id)
 
     assert search_stores(stranger_client, text) == []

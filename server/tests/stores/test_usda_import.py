@@ -2,10 +2,9 @@ import gzip
 
 import pytest
 
-from tests.support.branch_files import COSTCO_ROW, build_usda_csv, list_stored_values
+from tests.support.branch_files import COSTCO_CSV, COSTCO_ROW, build_usda_csv, list_stored_values
 from totealong.stores.models import Store
 
-COSTCO_CSV = build_usda_csv(COSTCO_ROW)
 EXPECTED_COSTCO = ("usda:1", "Costco", "12 Elm St, Springfield", 39.79, -89.64)
 HISTORICAL_HEADER = (
     "Record ID,Store Name,Street Number,Street Name,City,Latitude,Longitude,End Date"

@@ -1,6 +1,7 @@
 from uuid import uuid4
 
 from tests.support.clients import connect_socket
+from tests.support.responses import get_synced
 from tests.support.runs import create_run
 from tests.support.stores import StoreFactory
 from totealong.stores import service
@@ -12,22 +13,22 @@ def post_store(client):
 
 
 def list_synced_store_ids(client):
-    return [store["id"] for store in client.get("/sync").json["stores"]]
+    return [store["id"] for store in get_synced(client, "stores")]
 
 
-def test_placed_store_is_synced_to_friends(circle, owner_client, member_client):
+def test_created_store_is_synced_to_friends(circle, owner_client, member_client):
     store = post_store(owner_client).json
 
     assert list_synced_store_ids(member_client) == [store["id"]]
 
 
-def test_placed_store_is_not_synced_to_strangers(circle, owner_client, stranger_client):
+def test_created_store_is_not_synced_to_strangers(circle, owner_client, stranger_client):
     post_store(owner_client)
 
     assert list_synced_store_ids(stranger_client) == []
 
 
-def test_placed_store_is_emitted_to_friends(circle, owner_client, member_client):
+def test_created_store_is_emitted_to_friends(circle, owner_client, member_client):
     socket = connect_socket(member_client.token)
 
     store = post_store(owner_client).json
@@ -35,7 +36,7 @@ def test_placed_store_is_emitted_to_friends(circle, owner_client, member_client)
     assert socket.pop_payloads("store:update") == [store]
 
 
-def test_placing_a_store_past_the_limit_is_rejected(monkeypatch, owner_client):
+def test_creating_a_store_past_the_limit_is_rejected(monkeypatch, owner_client):
     monkeypatch.setattr(service, "MAX_STORES_PER_USER", 1)
     post_store(owner_client)
 

@@ -32,3 +32,6 @@ def build_geojson(*features):
 
 def list_stored_values(*columns):
     return [tuple(row) for row in db.session.execute(select(*columns).order_by(Store.source_id))]
+
+
+COSTCO_CSV = build_usda_csv(COSTCO_ROW)

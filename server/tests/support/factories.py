@@ -2,7 +2,7 @@
 
 import factory
 
-from totealong.circles.models import Circle, Membership
+from totealong.circles.models import Block, Circle, Membership
 from totealong.core.database import db
 from totealong.users.models import User
 
@@ -30,6 +30,11 @@ class CircleFactory(ModelFactory):
 class MembershipFactory(ModelFactory):
     class Meta:
         model = Membership
+
+
+class BlockFactory(ModelFactory):
+    class Meta:
+        model = Block
 
 
 def create_circle(owner, *members, name="Maple Street"):

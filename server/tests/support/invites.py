@@ -1,3 +1,8 @@
+from functools import partial
+
+from tests.support.clients import create_client
+from tests.support.concurrency import call_concurrently
+from tests.support.factories import UserFactory
 from totealong.core.database import db
 from totealong.users.phone_numbers import hash_phone_number
 
@@ -17,3 +22,10 @@ def accept_invite(client, invite):
 def set_verified_number(user, e164_number):
     user.phone_hash = hash_phone_number(e164_number)
     db.session.commit()
+
+
+def accept_invite_concurrently(invite, user_count):
+    """Return the sorted status codes that `user_count` new users get."""
+    clients = [create_client(user) for user in UserFactory.create_batch(user_count)]
+    responses = call_concurrently(*(partial(accept_invite, client, invite) for client in clients))
+    return sorted(response.status_code for response in responses)

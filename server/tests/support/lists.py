@@ -1,4 +1,4 @@
-"""Factories for list entries, households and board pins, and the calls that read them."""
+"""Factories for list entries, households and board pins, and calls to their endpoints."""
 
 from uuid import uuid4
 
@@ -41,3 +41,11 @@ def get_entry_texts(client):
 
 def get_pins(client):
     return client.get("/board").json["pins"]
+
+
+def post_pin(client, circle, text="Stamps"):
+    return client.post("/board", json={"id": uuid4(), "circleId": circle.id, "text": text})
+
+
+def post_invitation(client, invitee):
+    return client.post("/households", json={"id": uuid4(), "inviteeId": invitee.id})

@@ -1,15 +1,20 @@
 from uuid import UUID
 
+from sqlalchemy import select
+
 from tests.support.clients import create_client
+from tests.support.responses import get_synced
 from totealong.core.clock import get_current_time
+from totealong.core.database import db
 from totealong.core.transactions import commit_transaction
 from totealong.notifications.contents import RunLive
+from totealong.notifications.models import Notification
 from totealong.notifications.service import create_notifications
 from totealong.notifications.tasks import RETRY_DELAY, dispatch_due_pushes
 
 RUN_ID = "00000000-0000-4000-8000-000000000001"
 RUN_LIVE = RunLive(
-    run_id=UUID(RUN_ID), store_name="Corner Market", eta_minutes=30, tagged_entry_count=0
+    run_id=UUID(RUN_ID), chain_name="Corner Market", eta_minutes=30, tagged_entry_count=0
 )
 
 
@@ -26,11 +31,17 @@ def notify_user(actor, recipient, content=RUN_LIVE):
     commit_transaction()
 
 
-def run_sweep_after_retry_delay(time_machine):
+def dispatch_after_retry_delay(time_machine):
     time_machine.move_to(get_current_time() + RETRY_DELAY)
     dispatch_due_pushes()
     commit_transaction()
 
 
 def list_notifications(client):
-    return client.get("/sync").json["notifications"]
+    return get_synced(client, "notifications")
+
+
+def list_topics(user):
+    """Return the topics of the user's notifications, oldest first."""
+    statement = select(Notification.topic).filter_by(user_id=user.id)
+    return db.session.scalars(statement.order_by(Notification.created_at)).all()

@@ -1,4 +1,4 @@
-"""Calls to the run endpoints, with defaults for whatever a test does not care about."""
+"""Calls to the run endpoints, with a default for each required field."""
 
 from uuid import uuid4
 
@@ -38,11 +38,3 @@ def patch_item(client, item, headers=None, **changes):
 def post_surprise(client, recipient, **fields):
     body = {"id": uuid4(), "recipientId": recipient.id, "text": "Oat latte"}
     return client.post("/surprises", json=body | fields)
-
-
-def get_synced(client, collection_name):
-    return client.get("/sync").json[collection_name]
-
-
-def get_error(response):
-    return response.status_code, response.json["code"]

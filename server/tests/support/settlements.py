@@ -1,6 +1,6 @@
 """Builds runs that are done, and calls the settlement endpoints."""
 
-from tests.support.run_api import get_synced
+from tests.support.responses import get_synced
 from tests.support.runs import ItemFactory, create_request, create_run
 from totealong.core.transactions import commit_transaction
 from totealong.runs.settlements.run_lifecycle import open_settlements
@@ -41,7 +41,3 @@ def build_item_prices(request, *prices):
 def get_settlement(client, request):
     settlements = {entity["id"]: entity for entity in get_synced(client, "settlements")}
     return settlements[str(request.id)]
-
-
-def pick_fields(entity, *field_names):
-    return tuple(entity[name] for name in field_names)

@@ -1,4 +1,5 @@
 from contextlib import contextmanager
+from uuid import uuid4
 
 from celery import current_task
 from sqlalchemy import event
@@ -21,3 +22,11 @@ def record_statements():
         yield statements
     finally:
         event.remove(db.engine, "before_cursor_execute", record_statement)
+
+
+def count_statements(send_request, *arguments, **fields):
+    """Count the statements of one successful request that has an Idempotency-Key."""
+    with record_statements() as statements:
+        response = send_request(*arguments, headers={"Idempotency-Key": str(uuid4())}, **fields)
+    assert response.status_code < 300, response.text
+    return len(statements)

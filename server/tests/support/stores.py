@@ -5,7 +5,7 @@ from totealong.stores.models import Store
 
 
 class StoreFactory(ModelFactory):
-    """Creates an imported store, or a user-placed one when `creator_id` is given."""
+    """Creates an imported store, or a user-created one when `creator_id` is given."""
 
     class Meta:
         model = Store

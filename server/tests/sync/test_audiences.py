@@ -1,4 +1,4 @@
-"""Who sees what. Each test names every role that receives a value, over REST and the socket."""
+"""Visibility. Each test names every role that receives a value, over REST and the socket."""
 
 from uuid import uuid4
 
@@ -7,7 +7,7 @@ import pytest
 from tests.support.circles import remove_member
 from tests.support.clients import connect_socket, create_client
 from tests.support.factories import UserFactory, create_circle
-from tests.support.lists import post_entries
+from tests.support.lists import post_entries, post_invitation, post_pin
 from tests.support.media import upload_media
 from tests.support.run_api import (
     patch_item,
@@ -178,14 +178,13 @@ def test_circle_message_is_visible_to_current_members(sockets, circle, assert_au
 
 
 def test_pin_is_visible_to_current_members(clients, circle, assert_audience):
-    clients["owner"].post("/board", json={"id": uuid4(), "circleId": circle.id, "text": MARKER})
+    post_pin(clients["owner"], circle, MARKER)
 
     assert_audience(MARKER, CIRCLE_ROLES, [f"/board?circleId={circle.id}"])
 
 
 def test_list_is_visible_to_household(users, clients, assert_audience):
-    household_id = uuid4()
-    clients["owner"].post("/households", json={"id": household_id, "inviteeId": users["member"].id})
+    household_id = post_invitation(clients["owner"], users["member"]).json["id"]
     clients["member"].post(f"/households/{household_id}/accept")
 
     post_entries(clients["owner"], MARKER)

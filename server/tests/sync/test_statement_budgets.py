@@ -1,25 +1,21 @@
 import asyncio
 
+from benchmarks import endpoints
 from benchmarks.clients import create_http_session
 from benchmarks.data_sets import Cohort, seed_data_set
 from benchmarks.databases import Database
-from benchmarks.endpoints import count_statements
 from benchmarks.object_store import run_object_store
 from tests.support.clients import create_client
 from tests.support.factories import UserFactory, create_circle
-from tests.support.statements import record_statements
+from tests.support.statements import count_statements
 
 
 def test_sync_stays_within_budget(member):
     # A verified number adds the statement for pending invites.
     user = UserFactory(phone_hash="verified")
     create_circle(user, member)
-    client = create_client(user)
 
-    with record_statements() as statements:
-        assert client.get("/sync").status_code == 200
-
-    assert len(statements) <= 22
+    assert count_statements(create_client(user).get, "/sync") <= 22
 
 
 def test_no_statement_count_grows_with_circles_members_or_history(app):
@@ -33,7 +29,10 @@ def test_no_statement_count_grows_with_circles_members_or_history(app):
         async with create_http_session() as session, run_object_store() as store_url:
             database = Database(app, store_url)
             return await asyncio.gather(
-                *(count_statements(session, database, cohort) for cohort in (small, large))
+                *(
+                    endpoints.count_statements(session, database, cohort)
+                    for cohort in (small, large)
+                )
             )
 
     expected_counts, large_counts = asyncio.run(count_cohort_statements())

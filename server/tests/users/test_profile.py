@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.clients import connect_socket
+from tests.support.responses import get_synced
 
 
 @pytest.mark.parametrize(
@@ -39,7 +40,7 @@ def test_profile_event_equals_the_user_in_sync(owner_client, member_client, circ
 
     owner_client.patch("/me", json={"displayName": "Ana Torres"})
 
-    assert socket.pop_payloads("user:update") == member_client.get("/sync").json["users"]
+    assert socket.pop_payloads("user:update") == get_synced(member_client, "users")
 
 
 def test_friend_receives_profile_without_contact_details(owner_client, member_client, circle):

@@ -5,6 +5,7 @@ from dev.demo_data import seed_demo_data
 from tests.support.chat import ChatClient
 from tests.support.clients import connect_socket, create_client
 from tests.support.codes import get_emailed_code
+from tests.support.responses import get_synced
 from tests.support.runs import create_run
 from totealong.core.database import db
 from totealong.users.models import User
@@ -42,7 +43,7 @@ def test_deletion_closes_sockets_of_every_session(owner, owner_client):
 def test_deletion_passes_circle_to_remaining_member(owner_client, member, member_client, circle):
     owner_client.delete("/me")
 
-    assert member_client.get("/sync").json["circles"][0]["ownerId"] == str(member.id)
+    assert get_synced(member_client, "circles")[0]["ownerId"] == str(member.id)
 
 
 def test_deletion_cancels_active_run(owner, owner_client, circle):
@@ -66,11 +67,11 @@ def test_deletion_erases_messages(owner, member, circle):
 def test_deletion_invalidates_cached_messages(owner, member_client, circle):
     sender = ChatClient(owner, "circle", circle.id)
     sender.send_message()
-    cache_key = member_client.get("/sync").json["messageCacheKey"]
+    cache_key = get_synced(member_client, "messageCacheKey")
 
     sender.http.delete("/me")
 
-    assert member_client.get("/sync").json["messageCacheKey"] != cache_key
+    assert get_synced(member_client, "messageCacheKey") != cache_key
 
 
 @pytest.mark.parametrize("first_name", ["Ana", "Dan"])
@@ -84,11 +85,11 @@ def test_deletion_leaves_no_identifying_value_in_any_table(demo_clients, first_n
 
 
 def test_other_party_keeps_receipts(demo_clients):
-    settlements = demo_clients["Ana"].get("/sync").json["settlements"]
+    settlements = get_synced(demo_clients["Ana"], "settlements")
 
     demo_clients["Maya"].delete("/me")
 
-    assert demo_clients["Ana"].get("/sync").json["settlements"] == settlements != []
+    assert get_synced(demo_clients["Ana"], "settlements") == settlements != []
 
 
 def test_email_of_deleted_account_starts_new_account(owner, owner_client, anonymous_client):

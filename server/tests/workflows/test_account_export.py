@@ -1,6 +1,6 @@
-from uuid import uuid4
-
 from tests.support.chat import ChatClient
+from tests.support.run_api import post_surprise
+from tests.support.settlements import create_done_run
 
 
 def export_records(client):
@@ -18,13 +18,8 @@ def test_export_contains_only_own_messages(owner, owner_client, member, circle):
     assert [message["body"] for message in export_records(owner_client)["messages"]] == ["From Ana"]
 
 
-def test_export_contains_settlement_amounts(owner_client, member_client, circle):
-    run_id, item_id = str(uuid4()), str(uuid4())
-    run = {"id": run_id, "chainName": "Corner Market", "etaMinutes": 10}
-    owner_client.post("/runs", json={**run, "circleIds": [str(circle.id)]})
-    member_client.post(f"/runs/{run_id}/requests", json={"items": [{"id": item_id, "text": "Tea"}]})
-    owner_client.patch(f"/items/{item_id}", json={"checked": True, "priceCents": 449})
-    owner_client.patch(f"/runs/{run_id}", json={"status": "done"})
+def test_export_contains_settlement_amounts(owner, member, member_client):
+    create_done_run(owner, {member: [449]})
 
     (settlement,) = export_records(member_client)["settlements"]
 
@@ -33,7 +28,6 @@ def test_export_contains_settlement_amounts(owner_client, member_client, circle)
 
 def test_export_does_not_reveal_undelivered_surprise(owner_client, member, member_client, circle):
     records = export_records(member_client)
-    surprise = {"id": str(uuid4()), "recipientId": str(member.id), "text": "Latte"}
 
-    assert owner_client.post("/surprises", json=surprise).status_code == 201
+    assert post_surprise(owner_client, member).status_code == 201
     assert export_records(member_client) == records

@@ -18,7 +18,7 @@ from totealong.core.transactions import commit_transaction
 CODE_LENGTH = 6
 CODE_LIFETIME = timedelta(minutes=10)
 MAX_ATTEMPTS = 5
-# Longer than CODE_LIFETIME, so that no code is ever open to more than MAX_ATTEMPTS guesses.
+# Longer than CODE_LIFETIME, so that no code ever allows more than MAX_ATTEMPTS attempts.
 LOCKOUT_DURATION = timedelta(minutes=15)
 RECIPIENT_RATE_LIMIT = "5 per 15 minutes; 20 per day"
 
@@ -50,7 +50,7 @@ def issue_code(subject: str, recipient: str) -> str:
 
 def consume_code(subject: str, code: str) -> None:
     """Delete the code of `subject` if it equals `code`; otherwise commit a failure and raise."""
-    # The row lock makes concurrent guesses take turns, so each one is counted.
+    # The row lock serializes concurrent attempts, so each one is counted.
     record = db.session.get(VerificationCode, _compute_digest(subject), with_for_update=True)
     current_time = get_current_time()
     if record and record.last_failed_at and current_time > record.last_failed_at + LOCKOUT_DURATION:

@@ -4,11 +4,11 @@ from sqlalchemy import select
 
 from totealong.auth.codes import consume_code, issue_code
 from totealong.auth.service import catalog
-from totealong.auth.tasks import send_sms
 from totealong.core.database import db
 from totealong.core.errors import ApiError
 from totealong.core.tasks import enqueue_after_commit
 from totealong.gateways import get_gateways
+from totealong.gateways.tasks import send_sms
 from totealong.users.models import User
 from totealong.users.phone_numbers import (
     hash_phone_number,
@@ -40,15 +40,15 @@ def send_phone_code(user: User, phone_number_text: str) -> None:
 
 
 def verify_phone_number(user: User, phone_number_text: str, code: str) -> User:
-    """Assign the number to `user`. Carriers reassign numbers, so a previous holder loses it."""
+    """Assign the number to `user`. Carriers reassign numbers, so a previous owner loses it."""
     phone_number = _parse_phone_number(phone_number_text)
     consume_code(f"phone:{user.id}:{phone_number}", code)
     phone_hash = hash_phone_number(phone_number)
-    previous_holder = db.session.scalar(
+    previous_owner = db.session.scalar(
         select(User).where(User.phone_hash == phone_hash, User.id != user.id)
     )
-    if previous_holder:
-        remove_phone_number(previous_holder)
+    if previous_owner:
+        remove_phone_number(previous_owner)
     last_digits = phone_number[-STORED_DIGIT_COUNT:]
     update_profile(user, {"phone_hash": phone_hash, "phone_last_digits": last_digits})
     phone_verified.send(user)

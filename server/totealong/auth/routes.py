@@ -40,17 +40,15 @@ def create_session(json_data: SessionCreate) -> dict[str, object]:
 
 @blueprint.delete("/auth/session")
 @blueprint.output({}, status_code=204)
-def delete_session() -> str:
+def delete_session() -> None:
     """Revoke the caller's token and close its sockets."""
     service.revoke_session(g.session_id)
-    return ""
 
 
 @blueprint.post("/auth/revocations")
 @blueprint.input(SessionRevocation)
 @blueprint.output({}, status_code=204)
 @allow_anonymous
-def create_revocation(json_data: SessionRevocation) -> str:
+def create_revocation(json_data: SessionRevocation) -> None:
     """Revoke the session of a device that signed out offline and has discarded its token."""
     service.revoke_session(json_data.session_id)
-    return ""

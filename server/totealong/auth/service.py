@@ -8,11 +8,11 @@ from sqlalchemy import ColumnElement, delete, select
 from totealong.auth.codes import consume_code, issue_code
 from totealong.auth.models import UserSession
 from totealong.auth.sockets import disconnect_sockets, list_socket_ids
-from totealong.auth.tasks import send_mail
 from totealong.core.database import db
 from totealong.core.localization import Language, MessageCatalog
 from totealong.core.tasks import enqueue_after_commit
 from totealong.core.transactions import call_after_commit
+from totealong.gateways.tasks import send_mail
 from totealong.users.models import User
 from totealong.users.service import find_user_by_email
 

@@ -1,1 +1,1 @@
-"""Needs pinned to a circle's board."""
+"""The pins on a circle's board."""

@@ -18,7 +18,7 @@ PIN_VIEWER_PAIRS = (
 pin_visibility = VisibilityRule(BoardPin, PIN_VIEWER_PAIRS)
 
 
-def get_own_pin(user: User, pin_id: UUID) -> BoardPin:
+def get_owned_pin(user: User, pin_id: UUID) -> BoardPin:
     """Return the pin under a row lock, if `user` is its author."""
     pin = pin_visibility.get_visible(user.id, pin_id, lock=True)
     if pin.user_id != user.id:

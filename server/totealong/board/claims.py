@@ -1,4 +1,4 @@
-"""What a run does to board pins. No function's statement count grows with its input."""
+"""Claims of runs on board pins. No function's statement count grows with its input."""
 
 from collections.abc import Collection
 from uuid import UUID
@@ -15,7 +15,7 @@ def claim_pins(
 ) -> set[UUID]:
     """Claim the unclaimed `pin_ids` that `user_id` may see and that `requester_id` wrote.
 
-    Return the ids claimed. The author condition makes a pin billable only to its author.
+    Return the ids claimed. The author condition keeps a pin off other users' settlements.
     """
     pins = BoardPin.claim_rows(
         pin_ids,

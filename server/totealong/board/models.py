@@ -7,7 +7,7 @@ from totealong.core.claims import ClaimableEntity
 
 
 class BoardPin(ClaimableEntity):
-    """An open need of `user_id`. It is deleted on delivery."""
+    """An item for `user_id` that any run can claim. It is deleted on delivery."""
 
     __tablename__ = "board_pins"
 

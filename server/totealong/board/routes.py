@@ -27,7 +27,7 @@ def list_pins(query_data: BoardQuery) -> dict[str, object]:
 @blueprint.input(BoardPinCreate)
 @blueprint.output(BoardPinResponse, status_code=201)
 def create_pin(json_data: BoardPinCreate) -> BoardPin:
-    """Pin a need to a circle's board."""
+    """Create a pin on a circle's board."""
     return service.create_pin(get_current_user(), json_data)
 
 
@@ -41,7 +41,6 @@ def update_pin(pin_id: UUID, json_data: BoardPinUpdate) -> BoardPin:
 
 @blueprint.delete("/board/<uuid:pin_id>")
 @blueprint.output({}, status_code=204)
-def delete_pin(pin_id: UUID) -> str:
+def delete_pin(pin_id: UUID) -> None:
     """Remove one of the caller's pins."""
     service.delete_pin(get_current_user(), pin_id)
-    return ""

@@ -26,11 +26,11 @@ def list_pins(user: User, circle_id: UUID | None) -> Sequence[BoardPin]:
     return db.session.scalars(statement).all()
 
 
-def create_pin(user: User, pin_input: BoardPinCreate) -> BoardPin:
-    circle = circle_visibility.get_visible(user.id, pin_input.circle_id, lock=True)
+def create_pin(user: User, fields: BoardPinCreate) -> BoardPin:
+    circle = circle_visibility.get_visible(user.id, fields.circle_id, lock=True)
     open_count = count_rows(BoardPin.circle_id == circle.id)
     check_limit("tooManyBoardPins", "open pin count", open_count + 1, MAX_OPEN_PINS)
-    pin = BoardPin(user_id=user.id, **pin_input.model_dump())
+    pin = BoardPin(user_id=user.id, **fields.model_dump())
     db.session.add(pin)
     db.session.flush()
     emit_updated_pins([pin])
@@ -38,7 +38,7 @@ def create_pin(user: User, pin_input: BoardPinCreate) -> BoardPin:
 
 
 def update_pin(user: User, pin_id: UUID, changes: Mapping[str, Any]) -> BoardPin:
-    pin = access.get_own_pin(user, pin_id)
+    pin = access.get_owned_pin(user, pin_id)
     pin.apply_changes(changes)
     db.session.flush()
     emit_updated_pins([pin])
@@ -46,7 +46,7 @@ def update_pin(user: User, pin_id: UUID, changes: Mapping[str, Any]) -> BoardPin
 
 
 def delete_pin(user: User, pin_id: UUID) -> None:
-    delete_matching_pins(BoardPin.id == access.get_own_pin(user, pin_id).id)
+    delete_matching_pins(BoardPin.id == access.get_owned_pin(user, pin_id).id)
 
 
 def delete_pins_of_former_members(user_ids: Collection[UUID]) -> None:

@@ -52,7 +52,7 @@ class Thread:
         return uuid5(NAMESPACE_URL, "/".join([self.type, *map(str, ids)]))
 
 
-def build_audience_condition(message: type[Message]) -> ColumnElement[bool]:
+def match_audience(message: type[Message]) -> ColumnElement[bool]:
     """Return a condition that holds when `VIEWER_ID` is in the audience of `message`."""
     own_circle_ids = func.array(SELECT_OWN_CIRCLE_IDS.scalar_subquery())
     return and_(
@@ -106,7 +106,7 @@ def get_visible_message(user: User, message_id: UUID) -> Message:
     statement = (
         select(Message)
         .join(Conversation)
-        .where(Message.id == message_id, is_thread_visible, build_audience_condition(Message))
+        .where(Message.id == message_id, is_thread_visible, match_audience(Message))
     )
     message = db.session.scalar(statement, {"viewer_id": user.id})
     if message is None:

@@ -7,7 +7,7 @@ from typing import Any
 from sqlalchemy import ColumnElement, Select, bindparam, case, func, or_, select, true
 from sqlalchemy.orm import aliased
 
-from totealong.chat.access import VIEWER_ID, Thread, build_audience_condition
+from totealong.chat.access import VIEWER_ID, Thread, match_audience
 from totealong.chat.models import Conversation, InboxEntry, Message
 from totealong.chat.schemas import ThreadResponse
 from totealong.chat.serialization import serialize_message
@@ -37,9 +37,7 @@ def _select_latest_messages(*conditions: ColumnElement[bool]) -> Select[Message]
         .correlate(InboxEntry)
     )
     message = aliased(Message, scanned_messages.lateral())
-    return (
-        select(message).where(build_audience_condition(message)).order_by(message.sequence.desc())
-    )
+    return select(message).where(match_audience(message)).order_by(message.sequence.desc())
 
 
 def _build_title_column() -> ColumnElement[str | None]:

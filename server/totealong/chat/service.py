@@ -18,7 +18,7 @@ from totealong.chat.serialization import serialize_message
 from totealong.circles.models import Membership
 from totealong.core.clock import get_current_time
 from totealong.core.database import db
-from totealong.core.errors import ApiError, NotFoundError
+from totealong.core.errors import AlreadyExistsError, ApiError, NotFoundError
 from totealong.core.events import emit_after_commit
 from totealong.notifications.contents import ChatMessage
 from totealong.notifications.service import create_notifications
@@ -35,7 +35,7 @@ SELECT_MESSAGES = (
         Message.conversation_id == bindparam("conversation_id"),
         Message.sequence > bindparam("after"),
         Message.sequence < bindparam("before"),
-        access.build_audience_condition(Message),
+        access.match_audience(Message),
     )
     .order_by(Message.sequence.desc())
     .limit(bindparam("limit"))
@@ -45,17 +45,17 @@ COUNT_SENT_MESSAGES = select(func.count()).where(
 )
 
 
-def send_message(user: User, data: MessageCreate) -> MessageResponse:
+def send_message(user: User, fields: MessageCreate) -> MessageResponse:
     """Store and deliver a message. Sending its id again returns the stored message."""
     lock_user(user)
-    message = db.session.get(Message, data.id)
+    message = db.session.get(Message, fields.id)
     # A repeat succeeds even if the sender has lost access to the thread since the first attempt.
-    if message and (message.sender_id, message.body) == (user.id, data.body):
-        return serialize_message(message, data.thread_type, data.thread_id)
-    thread = access.get_thread(user, data.thread_type, data.thread_id)
+    if message and (message.sender_id, message.body) == (user.id, fields.body):
+        return serialize_message(message, fields.thread_type, fields.thread_id)
+    thread = access.get_thread(user, fields.thread_type, fields.thread_id)
     if message:
-        raise ApiError(409, "alreadyExists", "id is already in use")
-    message = Message(id=data.id, body=data.body)
+        raise AlreadyExistsError
+    message = Message(id=fields.id, body=fields.body)
     _deliver_message(user, thread, message)
     return serialize_message(message, thread.type, thread.id)
 
@@ -111,10 +111,10 @@ def list_messages(user: User, query: MessageQuery) -> MessagePage:
     )
 
 
-def mark_thread_read(user: User, data: ReadPositionUpdate) -> ThreadResponse:
-    thread = access.get_thread(user, data.thread_type, data.thread_id)
+def mark_thread_read(user: User, fields: ReadPositionUpdate) -> ThreadResponse:
+    thread = access.get_thread(user, fields.thread_type, fields.thread_id)
     # Taking the position from a stored message keeps future messages from being marked as read.
-    messages = _list_newest_messages(thread, after=0, before=data.sequence + 1, limit=1)
+    messages = _list_newest_messages(thread, after=0, before=fields.sequence + 1, limit=1)
     if not messages:
         raise NotFoundError("Message")
     storage.store_read_position(thread, messages[0].sequence)

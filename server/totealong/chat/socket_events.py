@@ -1,6 +1,5 @@
 """Client-to-server events. Each is acknowledged with `{status, body}`, like an HTTP request."""
 
-import logging
 from collections.abc import Callable
 from contextlib import suppress
 from functools import partial
@@ -9,26 +8,24 @@ from uuid import UUID
 
 from flask import session
 from pydantic import TypeAdapter, ValidationError
-from sqlalchemy.exc import OperationalError
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from totealong.auth.sessions import authenticate_session
 from totealong.chat import access, service
 from totealong.chat.models import ThreadType
 from totealong.chat.schemas import JoinResponse, MessageCreate, MessageResponse
 from totealong.core.errors import (
+    DATABASE_OUTAGE_ERRORS,
     ApiError,
     ErrorResult,
     NotFoundError,
     render_api_error,
     render_database_outage,
+    render_unexpected_error,
 )
 from totealong.core.events import socketio
 from totealong.core.schemas import ResponseSchema
 from totealong.core.transactions import commit_transaction, roll_back_transaction
 from totealong.users.models import User
-
-logger = logging.getLogger(__name__)
 
 UUID_ADAPTER = TypeAdapter(UUID)
 
@@ -55,10 +52,9 @@ def _render_error(error: Exception) -> ErrorResult:
             for detail in error.errors()
         )
         return render_api_error(ApiError(422, "validationFailed", message))
-    if isinstance(error, OperationalError | PoolTimeoutError):
+    if isinstance(error, DATABASE_OUTAGE_ERRORS):
         return render_database_outage(error)
-    logger.error("socket event failed", exc_info=error)
-    return render_api_error(ApiError(500, "serverError", "Internal Server Error"))
+    return render_unexpected_error(error)
 
 
 def _acknowledge_event(

@@ -34,6 +34,12 @@ def select_friend_pairs() -> Select[UUID, UUID]:
     )
 
 
+def exclude_friends(first_id: UserIdExpression, second_id: UserIdExpression) -> ColumnElement[bool]:
+    """Return a condition that holds when the two users are not friends."""
+    pairs = select_friend_pairs().subquery()
+    return ~exists().where(pairs.c.user_id == first_id, pairs.c.friend_id == second_id)
+
+
 circle_visibility = VisibilityRule(Circle, select(Membership.circle_id, Membership.user_id))
 friend_visibility = VisibilityRule(User, select_friend_pairs())
 block_visibility = VisibilityRule(Block, select(Block.id, Block.blocker_id))

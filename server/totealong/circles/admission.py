@@ -1,4 +1,4 @@
-"""Who an invite admits, and joining a circle through one."""
+"""Invite validation, acceptance and rejection."""
 
 from contextlib import suppress
 

@@ -17,7 +17,7 @@ blueprint = Blueprint("invites", __name__)
 
 
 @blueprint.post("/invites")
-@limiter.limit("100/hour", key_func=get_user_rate_limit_key)
+@limiter.limit("100 per hour", key_func=get_user_rate_limit_key)
 @blueprint.input(InviteCreate)
 @blueprint.output(InviteResponse, status_code=201)
 def create_invite(json_data: InviteCreate) -> Invite:
@@ -58,5 +58,5 @@ def accept_invite(token: str) -> Circle:
 @blueprint.post("/invites/<token>/decline")
 @blueprint.output({}, status_code=204)
 def decline_invite(token: str) -> None:
-    """Remove the invite from the caller's pending invites. The inviter is not told."""
+    """Remove the invite from the caller's pending invites. The inviter is not notified."""
     admission.decline_invite(get_current_user(), token)

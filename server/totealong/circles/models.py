@@ -67,7 +67,7 @@ class Invite(Entity):
 
     @property
     def url(self) -> str:
-        return f"{get_settings().public_url.rstrip('/')}/invite/{self.token}"
+        return f"{get_settings().public_url}/invite/{self.token}"
 
     @property
     def status(self) -> InviteStatus:

@@ -1,14 +1,12 @@
-from datetime import timedelta
-
 from sqlalchemy import delete
 
 from totealong.circles.models import Invite, InviteRecipient
 from totealong.core.clock import get_current_time
 from totealong.core.database import db
-from totealong.core.tasks import register_task
+from totealong.core.tasks import CLEANUP_INTERVAL_SECONDS, register_task
 
 
-@register_task(interval_seconds=timedelta(hours=1).total_seconds())
+@register_task(interval_seconds=CLEANUP_INTERVAL_SECONDS)
 def delete_expired_recipients() -> None:
     """Delete the phone hashes of expired invites. The invite row stays, so that it answers 410."""
     db.session.execute(

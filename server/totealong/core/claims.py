@@ -1,4 +1,4 @@
-"""What list entries and board pins share: each can be on one run at a time."""
+"""The base class of list entries and board pins, which one run at a time can claim."""
 
 from collections.abc import Collection, Mapping, Sequence
 from typing import Self

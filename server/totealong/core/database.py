@@ -19,11 +19,11 @@ MIGRATIONS_DIRECTORY = Path(__file__).parents[2] / "migrations"
 MAX_PREPARED_STATEMENTS = 500
 CONNECTION_PARAMETERS = {
     "connect_timeout": 5,
-    # Without these, a statement waits for hours on a database host that has lost power.
+    # Without these, a statement waits for hours on a database host that is unreachable.
     "keepalives_idle": 10,
     "keepalives_interval": 5,
     "tcp_user_timeout": 20_000,
-    # Likewise, PostgreSQL would keep the row locks of an API host that has lost power.
+    # Likewise, PostgreSQL would keep the row locks of an API host that is unreachable.
     "options": "-c timezone=UTC -c jit=off "
     "-c tcp_keepalives_idle=10 -c tcp_keepalives_interval=5 -c tcp_keepalives_count=2",
 }

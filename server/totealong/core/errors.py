@@ -48,6 +48,13 @@ class ForbiddenError(ApiError):
         super().__init__(403, "forbidden", message)
 
 
+class AlreadyExistsError(ApiError):
+    """The client-generated id belongs to another row."""
+
+    def __init__(self) -> None:
+        super().__init__(409, "alreadyExists", "id is already in use")
+
+
 def check_limit(code: str, count_name: str, count: int, limit: int) -> None:
     """Raise a 422 with `code` when `count` exceeds `limit`."""
     if count > limit:
@@ -82,11 +89,11 @@ def render_unexpected_error(error: Exception) -> ErrorResult:
 def render_integrity_error(error: IntegrityError) -> ErrorResult:
     if not isinstance(error.orig, UniqueViolation):
         return render_unexpected_error(error)
-    return render_api_error(ApiError(409, "alreadyExists", "id is already in use"))
+    return render_api_error(AlreadyExistsError())
 
 
 def render_database_outage(error: Exception) -> ErrorResult:
-    # The driver's error tells a lost connection from a deadlock.
+    # The driver's error distinguishes a lost connection from a deadlock.
     logger.warning("database call failed with %s", type(error.__cause__ or error).__name__)
     # 503, unlike 500, does not count towards the app's limit of failed attempts.
     return render_api_error(ApiError(503, "serverError", "database is unavailable"))

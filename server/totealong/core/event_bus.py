@@ -19,10 +19,10 @@ logger = logging.getLogger(__name__)
 
 
 class RedisEventBus(PubSubManager):  # type: ignore[misc]
-    """Unlike `socketio.RedisManager`, publishes in the background and repairs lost messages.
+    """Unlike `socketio.RedisManager`, publishes in the background and handles message loss.
 
     After a loss, every process closes its sockets. Each app then reconnects, which checks its
-    session again, and syncs, which brings whatever it missed.
+    session again, and syncs, which fetches the changes that it missed.
     """
 
     def __init__(self, redis_url: str, channel: str) -> None:

@@ -39,7 +39,7 @@ def emit_after_commit(event: str, payload: ResponseSchema, viewer_ids: Iterable[
 
 
 def emit_sync_required(viewer_ids: Iterable[UUID]) -> None:
-    """Tell `viewer_ids` that the set of rows they may see has changed."""
+    """Notify `viewer_ids` that the set of rows they may see has changed."""
     emit_after_commit("sync:required", ResponseSchema(), viewer_ids)
 
 

@@ -8,6 +8,7 @@ from pydantic.alias_generators import to_camel
 
 MAX_AMOUNT_CENTS = 1_000_000
 MAX_ITEM_TEXT_LENGTH = 120
+MAX_STORE_NAME_LENGTH = 80
 
 
 def constrain_text(max_length: int) -> StringConstraints:
@@ -19,7 +20,7 @@ def constrain_text(max_length: int) -> StringConstraints:
 
 AmountCents = Annotated[int, Field(strict=True, ge=0, le=MAX_AMOUNT_CENTS)]
 ItemText = Annotated[str, constrain_text(MAX_ITEM_TEXT_LENGTH)]
-StoreName = Annotated[str, constrain_text(80)]
+StoreName = Annotated[str, constrain_text(MAX_STORE_NAME_LENGTH)]
 
 
 def declare_optional_field() -> Any:

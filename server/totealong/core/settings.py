@@ -78,8 +78,8 @@ def load_settings() -> Settings:
     try:
         return Settings()
     except ValidationError as error:
-        problems = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
-        sys.exit("\n".join(["Invalid settings:", *problems]))
+        messages = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
+        sys.exit("\n".join(["Invalid settings:", *messages]))
 
 
 def get_settings() -> Settings:

@@ -14,7 +14,8 @@ from totealong.core.transactions import call_after_commit, commit_transaction
 TaskFunction = TypeVar("TaskFunction", bound=Callable[..., None])
 
 # Packages whose `tasks` module is imported at start-up.
-TASK_PACKAGES = ["auth", "chat", "circles", "media", "notifications", "runs", "workflows"]
+TASK_PACKAGES = ["auth", "circles", "gateways", "media", "notifications", "runs"]
+CLEANUP_INTERVAL_SECONDS = 3600
 # Equal calls within this time of the previous batch are published once.
 PUBLISH_INTERVAL_SECONDS = 0.25
 

@@ -1,4 +1,4 @@
-"""One rule per entity decides who reads it, who can address it in a write, and who gets events."""
+"""One rule per entity determines its readers, its possible writers and its event recipients."""
 
 from collections.abc import Sequence
 from typing import Any, Generic, TypeVar

@@ -12,14 +12,13 @@ blueprint = Blueprint("favourites", __name__)
 @blueprint.input(FavouriteUpdate)
 @blueprint.output(FavouriteResponse)
 def set_favourite(slot: str, path_data: FavouritePath, json_data: FavouriteUpdate) -> Favourite:
-    """Fill or replace one of the caller's five slots."""
+    """Set one of the caller's five slots."""
     return service.set_favourite(get_current_user(), path_data.slot, json_data)
 
 
 @blueprint.delete("/favourites/<slot>")
 @blueprint.input(FavouritePath, location="path")
 @blueprint.output({}, status_code=204)
-def delete_favourite(slot: str, path_data: FavouritePath) -> str:
-    """Empty one of the caller's slots."""
+def delete_favourite(slot: str, path_data: FavouritePath) -> None:
+    """Clear one of the caller's slots."""
     service.delete_favourite(get_current_user(), path_data.slot)
-    return ""

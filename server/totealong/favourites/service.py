@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from sqlalchemy import delete, select
 
 from totealong.core.database import db
@@ -11,15 +13,15 @@ from totealong.users.models import User
 from totealong.users.service import lock_user
 
 
-def set_favourite(user: User, slot: FavouriteSlot, update: FavouriteUpdate) -> Favourite:
+def set_favourite(user: User, slot: FavouriteSlot, fields: FavouriteUpdate) -> Favourite:
     lock_user(user)
     favourite = _find_favourite(user, slot) or Favourite(
         user_id=user.id, slot=slot, field_timestamps={}
     )
-    # The current store stays valid even if a former friend placed it.
-    if update.store_id != favourite.store_id:
-        store_visibility.get_visible(user.id, update.store_id)
-    favourite.apply_changes(update.get_changes())
+    # The current store stays valid even if a former friend created it.
+    if fields.store_id != favourite.store_id:
+        store_visibility.get_visible(user.id, fields.store_id)
+    favourite.apply_changes(fields.get_changes())
     db.session.add(favourite)
     db.session.flush()
     db.session.expire(favourite, ["store"])
@@ -37,9 +39,9 @@ def delete_favourite(user: User, slot: FavouriteSlot) -> None:
         db.session.delete(favourite)
 
 
-def erase_favourites(user: User) -> None:
+def erase_user_favourites(user_id: UUID) -> None:
     """For account deletion. Emits nothing: the user's friends sync when the user leaves."""
-    db.session.execute(delete(Favourite).filter_by(user_id=user.id))
+    db.session.execute(delete(Favourite).filter_by(user_id=user_id))
 
 
 def _find_favourite(user: User, slot: FavouriteSlot) -> Favourite | None:

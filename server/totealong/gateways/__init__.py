@@ -1,4 +1,4 @@
-"""External services. Each module holds a Protocol and its production adapter."""
+"""External services. Each has a Protocol and a production adapter."""
 
 from dataclasses import dataclass
 from typing import cast

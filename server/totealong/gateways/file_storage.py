@@ -35,7 +35,7 @@ class FileStorage(Protocol):
 
 
 @contextmanager
-def report_outage() -> Iterator[None]:
+def convert_errors_to_503() -> Iterator[None]:
     try:
         yield
     except (BotoCoreError, ClientError) as error:
@@ -55,16 +55,16 @@ class S3FileStorage:
             config=CLIENT_CONFIG,
         )
 
-    @report_outage()
+    @convert_errors_to_503()
     def write_file(self, key: str, content: bytes, content_type: str) -> None:
         self._client.put_object(
             Bucket=self._bucket, Key=key, Body=content, ContentType=content_type
         )
 
-    @report_outage()
+    @convert_errors_to_503()
     def read_file(self, key: str) -> bytes:
         return self._client.get_object(Bucket=self._bucket, Key=key)["Body"].read()
 
-    @report_outage()
+    @convert_errors_to_503()
     def delete_file(self, key: str) -> None:
         self._client.delete_object(Bucket=self._bucket, Key=key)

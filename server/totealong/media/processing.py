@@ -74,7 +74,7 @@ def _check_pixel_count(width: int, height: int) -> None:
 
 
 def _encode_jpeg(image: Image.Image) -> bytes:
-    # Pasting onto a new image flattens transparency and leaves every kind of metadata behind.
+    # Pasting onto a new image flattens transparency and removes all metadata.
     canvas = Image.new("RGB", image.size, "white")
     pixels = image.convert("RGBA")
     canvas.paste(pixels, mask=pixels)

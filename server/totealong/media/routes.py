@@ -37,9 +37,9 @@ def read_uploaded_file(kind: MediaKind) -> bytes:
 
 @blueprint.put("/media/<uuid:media_id>/<any(photo,video):kind>")
 @blueprint.output({}, status_code=204)
-@limiter.limit(f"{MAX_UPLOADS_PER_HOUR}/hour", key_func=get_user_rate_limit_key)
+@limiter.limit(f"{MAX_UPLOADS_PER_HOUR} per hour", key_func=get_user_rate_limit_key)
 def upload_media(media_id: UUID, kind: MediaKind) -> None:
-    """Upload a `photo` or `video` as the multipart field `file`, under an id of the app's."""
+    """Upload a `photo` or `video` as the multipart field `file`, with a client-generated id."""
     transfers.store_upload(get_current_user(), media_id, kind, read_uploaded_file(kind))
 
 

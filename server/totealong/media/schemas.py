@@ -17,5 +17,5 @@ class BuddyUpdate(InputSchema):
     @model_validator(mode="after")
     def check_uri_matches_kind(self) -> Self:
         if isinstance(self.buddy_uri, UUID) == (self.buddy_kind == "builtin"):
-            raise ValueError(f"buddyUri {self.buddy_uri} does not fit buddyKind {self.buddy_kind}")
+            raise ValueError(f"buddyUri {self.buddy_uri} must match buddyKind {self.buddy_kind}")
         return self

@@ -1,4 +1,3 @@
-from collections.abc import Iterable, Sequence
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, update
@@ -14,32 +13,24 @@ from totealong.users.models import User
 from totealong.users.service import lock_user, update_profile
 
 
-def reserve_photos(owner_id: UUID, photo_ids: Iterable[UUID | None]) -> None:
-    """Call before storing client-supplied `photo_ids`, which may not be uploaded yet.
+def reserve_media(owner_id: UUID, media_id: UUID, kind: MediaKind) -> Media:
+    """Return the row of a client-supplied `media_id` under a row lock, inserting it if missing.
 
-    Raises NotFoundError if one belongs to another user, so attaching an id never grants access.
+    Raise NotFoundError if it belongs to another user, so that attaching an id never grants access.
     """
-    media_ids = {photo_id for photo_id in photo_ids if photo_id is not None}
-    if media_ids:
-        reserve_media(owner_id, media_ids, "photo")
-
-
-def reserve_media(owner_id: UUID, media_ids: set[UUID], kind: MediaKind) -> Sequence[Media]:
-    """Insert the missing rows, and return all of them under a row lock."""
-    rows = [{"id": media_id, "owner_id": owner_id, "kind": kind} for media_id in sorted(media_ids)]
-    reserved_media = db.session.scalars(
+    media = db.session.scalar(
         insert(Media)
-        .values(rows)
+        .values(id=media_id, owner_id=owner_id, kind=kind)
         .on_conflict_do_update(
             index_elements=[Media.id],
             set_={"kind": kind},
             where=(Media.owner_id == owner_id) & (Media.kind == kind) & ~Media.discarded,
         )
         .returning(Media)
-    ).all()
-    if len(reserved_media) < len(media_ids):
+    )
+    if media is None:
         raise NotFoundError("Media")
-    return reserved_media
+    return media
 
 
 def update_buddy(user: User, buddy_kind: str, buddy_uri: str | UUID) -> User:

@@ -4,7 +4,7 @@ from sqlalchemy import delete, select, update
 
 from totealong.core.clock import get_current_time
 from totealong.core.database import db
-from totealong.core.tasks import register_task
+from totealong.core.tasks import CLEANUP_INTERVAL_SECONDS, register_task
 from totealong.core.transactions import commit_transaction
 from totealong.gateways import get_gateways
 from totealong.media.access import exclude_attached_media
@@ -16,7 +16,7 @@ ORPHAN_GRACE_PERIOD = timedelta(days=7)
 
 @register_task()
 def delete_discarded_media() -> None:
-    """Delete each row after its files, so that a storage failure leaves it for the next run."""
+    """Delete each row after its files, so that the next cleanup retries after a storage failure."""
     for media in db.session.scalars(select(Media).where(Media.discarded)).all():
         commit_transaction()
         for file_kind in media.file_kinds:
@@ -24,7 +24,7 @@ def delete_discarded_media() -> None:
         db.session.execute(delete(Media).filter_by(id=media.id))
 
 
-@register_task(interval_seconds=3600)
+@register_task(interval_seconds=CLEANUP_INTERVAL_SECONDS)
 def delete_orphaned_media() -> None:
     db.session.execute(
         update(Media)

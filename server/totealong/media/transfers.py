@@ -17,7 +17,7 @@ from totealong.users.models import User
 
 def store_upload(user: User, media_id: UUID, kind: MediaKind, content: bytes) -> None:
     """Validate and store `content`. Media is immutable, so a repeated upload changes nothing."""
-    (media,) = reserve_media(user.id, {media_id}, kind)
+    media = reserve_media(user.id, media_id, kind)
     commit_transaction()
     if media.uploaded:
         return

@@ -1,4 +1,4 @@
-"""What each notification says, and the entity that a tap on it opens."""
+"""The title, body and navigation target of each notification topic."""
 
 from abc import ABC, abstractmethod
 from dataclasses import dataclass
@@ -30,7 +30,7 @@ class NotificationContent(ABC):
 @dataclass(frozen=True, kw_only=True)
 class RunContent(NotificationContent):
     run_id: UUID
-    store_name: str
+    chain_name: str
 
     def get_target(self) -> dict[str, str]:
         return {"runId": str(self.run_id)}
@@ -45,7 +45,7 @@ class RunLive(RunContent):
 
     def render_title(self, language: str, actor_name: str) -> str:
         return catalog.translate_text(
-            language, "%(name)s is heading to %(store)s", name=actor_name, store=self.store_name
+            language, "%(name)s is heading to %(store)s", name=actor_name, store=self.chain_name
         )
 
     def render_body(self, language: str) -> str:
@@ -67,7 +67,7 @@ class RunScheduled(RunContent):
 
     def render_title(self, language: str, actor_name: str) -> str:
         return catalog.translate_text(
-            language, "%(name)s planned a run to %(store)s", name=actor_name, store=self.store_name
+            language, "%(name)s planned a run to %(store)s", name=actor_name, store=self.chain_name
         )
 
     def render_body(self, language: str) -> str:
@@ -82,7 +82,7 @@ class RunCancelled(RunContent):
             language,
             "%(name)s cancelled the run to %(store)s",
             name=actor_name,
-            store=self.store_name,
+            store=self.chain_name,
         )
 
     def render_body(self, language: str) -> str:
@@ -97,7 +97,7 @@ class ListDeclined(RunContent):
             language,
             "%(name)s can't take your list to %(store)s",
             name=actor_name,
-            store=self.store_name,
+            store=self.chain_name,
         )
 
     def render_body(self, language: str) -> str:
@@ -119,7 +119,7 @@ class ListAdded(RunContent):
             "%(num)d item from %(store)s",
             "%(num)d items from %(store)s",
             self.item_count,
-            store=self.store_name,
+            store=self.chain_name,
         )
 
 
@@ -128,15 +128,15 @@ class SoldOutQuestion(RunContent):
     topic = "soldOutQuestion"
 
     item_text: str
-    proposed_text: str | None = None
+    proposal_text: str | None = None
 
     def render_title(self, language: str, actor_name: str) -> str:
         return catalog.translate_text(
-            language, "%(name)s has a question at %(store)s", name=actor_name, store=self.store_name
+            language, "%(name)s has a question at %(store)s", name=actor_name, store=self.chain_name
         )
 
     def render_body(self, language: str) -> str:
-        if self.proposed_text is None:
+        if self.proposal_text is None:
             return catalog.translate_text(
                 language, "Sold out: %(item)s. Would you like something else?", item=self.item_text
             )
@@ -144,7 +144,7 @@ class SoldOutQuestion(RunContent):
             language,
             "Sold out: %(item)s. Would you like this instead: %(proposal)s?",
             item=self.item_text,
-            proposal=self.proposed_text,
+            proposal=self.proposal_text,
         )
 
 
@@ -160,14 +160,14 @@ class RequestContent(NotificationContent):
 class Delivered(RequestContent):
     topic = "delivered"
 
-    store_name: str
+    chain_name: str
 
     def render_title(self, language: str, actor_name: str) -> str:
         return catalog.translate_text(language, "%(name)s dropped off your things", name=actor_name)
 
     def render_body(self, language: str) -> str:
         return catalog.translate_text(
-            language, "See your receipt from %(store)s.", store=self.store_name
+            language, "See your receipt from %(store)s.", store=self.chain_name
         )
 
 

@@ -22,7 +22,7 @@ from totealong.notifications.relay_messages import (
 
 RELAY_TIMEOUT_SECONDS = 10
 # The relay passes on APNs' reason, and FCM's error code or its message.
-DEAD_TOKEN_PATTERN = re.compile(
+INVALID_TOKEN_PATTERN = re.compile(
     "Unregistered|ExpiredToken|BadDeviceToken|NotRegistered|Requested entity was not found",
     re.IGNORECASE,
 )
@@ -35,7 +35,7 @@ class RelayFailure(BaseModel):
     error: str
 
 
-class RelayReply(BaseModel):
+class RelayResponse(BaseModel):
     """The relay answers 200 even when a delivery fails, and lists the failure in `logs`."""
 
     logs: list[RelayFailure]
@@ -64,29 +64,31 @@ class RelayPushGateway:
             return "failed"
 
         failed_ids = {failure.notif_id for failure in reply.logs}
-        dead_ids = {
-            failure.notif_id for failure in reply.logs if DEAD_TOKEN_PATTERN.search(failure.error)
+        invalid_ids = {
+            failure.notif_id
+            for failure in reply.logs
+            if INVALID_TOKEN_PATTERN.search(failure.error)
         }
-        reached_ids = [device.id for device in devices if device.id not in failed_ids]
-        db.session.execute(delete(Device).where(Device.id.in_(dead_ids)))
+        succeeded_ids = [device.id for device in devices if device.id not in failed_ids]
+        db.session.execute(delete(Device).where(Device.id.in_(invalid_ids)))
         db.session.execute(
             update(Notification)
             .where(is_notification)
-            .values(pushed_device_ids=Notification.pushed_device_ids + reached_ids)
+            .values(pushed_device_ids=Notification.pushed_device_ids + succeeded_ids)
         )
-        return "failed" if failed_ids - dead_ids else "ok"
+        return "failed" if failed_ids - invalid_ids else "ok"
 
     def send_live_activity(self, push: LiveActivityPush) -> PushResult:
         reply = self._post_messages([build_live_activity_message(push, self._bundle_id)])
         return "failed" if reply is None or reply.logs else "ok"
 
-    def _post_messages(self, messages: list[RelayMessage]) -> RelayReply | None:
+    def _post_messages(self, messages: list[RelayMessage]) -> RelayResponse | None:
         """Return the relay's reply, or None if it gave no valid one."""
         # Frees the database connection, so that a stalled relay cannot exhaust the pool.
         commit_transaction()
         try:
             response = self._client.post("/api/push", json={"notifications": messages})
-            reply = RelayReply.model_validate_json(response.raise_for_status().content)
+            reply = RelayResponse.model_validate_json(response.raise_for_status().content)
         except (httpx.HTTPError, ValidationError) as error:
             # The error's own text can hold the relay's credentials or a notification's text.
             logger.warning("push relay request failed with %s", type(error).__name__)

@@ -6,7 +6,7 @@ from sqlalchemy import ColumnElement, Update, delete, or_, select, update
 from totealong.core.clock import get_current_time
 from totealong.core.database import db
 from totealong.core.events import emit_after_commit
-from totealong.core.tasks import enqueue_after_commit, register_task
+from totealong.core.tasks import CLEANUP_INTERVAL_SECONDS, enqueue_after_commit, register_task
 from totealong.gateways import get_gateways
 from totealong.gateways.push import PushResult
 from totealong.notifications.models import Notification
@@ -77,7 +77,7 @@ def _send_push(notification: Notification) -> PushResult:
     return gateway.send(recipient.id, rule.kind, payload)
 
 
-@register_task(interval_seconds=3600)
+@register_task(interval_seconds=CLEANUP_INTERVAL_SECONDS)
 def delete_expired_notifications() -> None:
     db.session.execute(
         delete(Notification).where(

@@ -29,7 +29,7 @@ def show_invite(token: str) -> Response:
         circle_name=invite.circle.name,
         inviter_name=invite.inviter.display_name,
         app_url=f"totealong://invite/{invite.token}",
-        public_url=settings.public_url.rstrip("/"),
+        public_url=settings.public_url,
         app_store_url=settings.app_store_url,
         play_store_url=settings.play_store_url,
     )

@@ -36,7 +36,7 @@ SELECT_IS_MEMBER = select(
 )
 
 
-def get_own_run(user: User, run_id: UUID) -> Run:
+def get_owned_run(user: User, run_id: UUID) -> Run:
     """Return the run under a row lock, if `user` is its runner."""
     run = run_visibility.get_visible(user.id, run_id, lock=True)
     if run.runner_id != user.id:

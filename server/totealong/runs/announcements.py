@@ -56,7 +56,7 @@ def _announce_live_run(runner: User, run: Run) -> None:
     contents = {
         recipient_id: RunLive(
             run_id=run.id,
-            store_name=run.chain_name,
+            chain_name=run.chain_name,
             eta_minutes=run.eta_minutes,
             tagged_entry_count=tagged_entry_counts[recipient_id],
         )
@@ -66,5 +66,5 @@ def _announce_live_run(runner: User, run: Run) -> None:
 
 
 def announce_scheduled_run(runner: User, run: Run) -> None:
-    content = RunScheduled(run_id=run.id, store_name=run.chain_name)
+    content = RunScheduled(run_id=run.id, chain_name=run.chain_name)
     create_notifications(runner, dict.fromkeys(_get_recipient_ids(run), content))

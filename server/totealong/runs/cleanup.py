@@ -1,11 +1,11 @@
-"""What happens to runs when a friendship ends or an account is deleted."""
+"""Cleanup of runs and requests when a friendship ends or an account is deleted."""
 
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, exists, or_, select
+from sqlalchemy import ColumnElement, delete, or_, select
 
-from totealong.circles.access import select_friend_pairs
+from totealong.circles.access import exclude_friends
 from totealong.core.clock import get_current_time
 from totealong.core.database import db
 from totealong.core.events import emit_sync_required
@@ -21,18 +21,14 @@ from totealong.users.models import User
 
 def end_requests_without_friendship(user_ids: Collection[UUID]) -> None:
     """Delete the unfinished lists and surprises between `user_ids` and their former friends."""
-    friend_pairs = select_friend_pairs().subquery()
     _delete_incomplete_requests(
         user_ids,
         Request.runner_id != Request.requester_id,
-        ~exists().where(
-            friend_pairs.c.user_id == Request.runner_id,
-            friend_pairs.c.friend_id == Request.requester_id,
-        ),
+        exclude_friends(Request.runner_id, Request.requester_id),
     )
 
 
-def erase_runs_of_user(user: User) -> None:
+def erase_user_runs(user: User) -> None:
     """Cancel the user's runs and delete their unfinished requests. Receipts stay."""
     unfinished_runs = db.session.scalars(
         select(Run)

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import AwareDatetime, Field, StrictBool
 
+from totealong.circles.limits import MAX_CIRCLES_PER_USER
 from totealong.core.schemas import (
     AmountCents,
     EntityResponse,
@@ -14,7 +15,7 @@ from totealong.core.schemas import (
 from totealong.runs.models import RunStatus
 
 EtaMinutes = Annotated[int, Field(strict=True, ge=5, le=180)]
-CircleIds = Annotated[list[UUID], Field(min_length=1, max_length=50)]
+CircleIds = Annotated[list[UUID], Field(min_length=1, max_length=MAX_CIRCLES_PER_USER)]
 
 
 class RunCreate(InputSchema):

@@ -45,7 +45,7 @@ SELECT_RUNS = (
 def _serialize_run(run: Run, circle_ids: Iterable[UUID], *, is_runner: bool) -> RunResponse:
     response = RunResponse.model_validate(run)
     response.circle_ids = list(circle_ids)
-    # The tax on the whole cart would reveal what other people spent.
+    # The run's total tax would reveal other requesters' subtotals.
     response.tax_cents = run.tax_cents if is_runner else None
     return response
 

@@ -55,7 +55,7 @@ def create_run(user: User, fields: RunCreate) -> RunResponse:
 
 
 def update_run(user: User, run_id: UUID, changes: dict[str, Any]) -> RunResponse:
-    run = access.get_own_run(user, run_id)
+    run = access.get_owned_run(user, run_id)
     status = changes.pop("status", None)
     if changes:
         _apply_run_changes(run, changes)

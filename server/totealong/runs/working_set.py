@@ -10,7 +10,7 @@ from totealong.runs.access import RUN_MEMBER_PAIRS
 from totealong.runs.models import Run, RunCircle
 from totealong.runs.requests.access import IS_VISIBLE_TO_REQUESTER
 from totealong.runs.requests.models import Request
-from totealong.runs.settlements.access import is_outstanding_for
+from totealong.runs.settlements.access import match_outstanding_settlements_of
 from totealong.runs.settlements.models import Settlement
 
 RECENT_RECEIPT_COUNT = 20
@@ -43,7 +43,7 @@ _receipts = union_all(
 _current_requests = union_all(
     select(Request.id, Request.run_id).where(_is_runner, _is_open),
     select(Request.id, Request.run_id).where(_is_requester, _is_open),
-    select(Settlement.id, Settlement.run_id).where(is_outstanding_for(_viewer_id)),
+    select(Settlement.id, Settlement.run_id).where(match_outstanding_settlements_of(_viewer_id)),
     select(_receipts.c.id, _receipts.c.run_id)
     .order_by(_receipts.c.completed_at.desc(), _receipts.c.id)
     .limit(RECENT_RECEIPT_COUNT),

@@ -1,4 +1,4 @@
-"""What a run does to list entries. No function's statement count grows with its input."""
+"""Claims of runs on list entries. No function's statement count grows with its input."""
 
 from collections import Counter
 from collections.abc import Collection, Sequence

@@ -5,7 +5,7 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import case, select
 
-from totealong.circles.access import friend_visibility
+from totealong.circles.access import exclude_friends, friend_visibility
 from totealong.core.database import db
 from totealong.core.errors import ApiError, ForbiddenError
 from totealong.core.events import emit_after_commit, emit_sync_required
@@ -58,15 +58,13 @@ def leave_household(user: User, household_id: UUID) -> None:
 
 def end_households_without_friendship(user_ids: Collection[UUID]) -> None:
     """End the households and invitations of `user_ids` whose two users are no longer friends."""
-    friend_ids = friend_visibility.select_visible_ids(Household.inviter_id.expression)
+    are_not_friends = exclude_friends(Household.inviter_id, Household.invitee_id)
     _delete_households(
-        access.lock_households(
-            access.match_households_of(user_ids), Household.invitee_id.not_in(friend_ids)
-        )
+        access.lock_households(access.match_households_of(user_ids), are_not_friends)
     )
 
 
-def erase_list(user_id: UUID) -> None:
+def erase_user_list(user_id: UUID) -> None:
     """Delete the list and households of `user_id`. A partner keeps a copy of the list."""
     _delete_households(access.lock_households(access.match_households_of([user_id])))
     service.delete_matching_entries(ListEntry.owner_id == user_id)

@@ -42,19 +42,17 @@ def update_entry(entry_id: UUID, json_data: ListEntryUpdate) -> ListEntry:
 
 @blueprint.delete("/list/<uuid:entry_id>")
 @blueprint.output({}, status_code=204)
-def delete_entry(entry_id: UUID) -> str:
+def delete_entry(entry_id: UUID) -> None:
     """Delete an entry."""
     service.delete_entry(get_current_user(), entry_id)
-    return ""
 
 
 @blueprint.post("/list/deletions")
 @blueprint.input(ListEntriesDelete)
 @blueprint.output({}, status_code=204)
-def delete_entries(json_data: ListEntriesDelete) -> str:
+def delete_entries(json_data: ListEntriesDelete) -> None:
     """Delete several entries. Ids that are not on the caller's list are ignored."""
     service.delete_entries(get_current_user(), json_data.ids)
-    return ""
 
 
 @blueprint.post("/households")
@@ -74,7 +72,6 @@ def accept_household(household_id: UUID) -> Household:
 
 @blueprint.delete("/households/<uuid:household_id>")
 @blueprint.output({}, status_code=204)
-def delete_household(household_id: UUID) -> str:
+def delete_household(household_id: UUID) -> None:
     """Withdraw or decline an invitation, or stop sharing. Each partner keeps a copy."""
     households.leave_household(get_current_user(), household_id)
-    return ""

@@ -21,11 +21,11 @@ MAX_OPEN_ENTRIES = 2000
 MAX_DONE_ENTRIES = 500
 
 
-def create_entries(user: User, inputs: Sequence[ListEntryCreate]) -> list[ListEntry]:
+def create_entries(user: User, new_entries: Sequence[ListEntryCreate]) -> list[ListEntry]:
     lock_user(user)
     partner_ids = access.lock_partner_ids([user.id])
     _prune_done_entries(user.id)
-    entries = [ListEntry(owner_id=user.id, **entry_input.model_dump()) for entry_input in inputs]
+    entries = [ListEntry(owner_id=user.id, **fields.model_dump()) for fields in new_entries]
     insert_entries(entries, partner_ids)
     check_open_entry_limit(user.id)
     return entries

@@ -6,12 +6,12 @@ from totealong.stores.models import Store
 from totealong.users.models import User
 
 _friends = select_friend_pairs().subquery()
-_user_placed_pairs = [
+_user_created_pairs = [
     select(Store.id, Store.creator_id).where(Store.creator_id.is_not(None)),
     select(Store.id, _friends.c.friend_id).join(_friends, _friends.c.user_id == Store.creator_id),
 ]
 _imported_pairs = select(Store.id, User.id).join(User, true()).where(Store.creator_id.is_(None))
 
-# A user-placed store is visible to its creator and their friends, an imported one to everyone.
-user_store_visibility = VisibilityRule(Store, union_all(*_user_placed_pairs))
-store_visibility = VisibilityRule(Store, union_all(*_user_placed_pairs, _imported_pairs))
+# A user-created store is visible to its creator and their friends, an imported one to everyone.
+user_store_visibility = VisibilityRule(Store, union_all(*_user_created_pairs))
+store_visibility = VisibilityRule(Store, union_all(*_user_created_pairs, _imported_pairs))

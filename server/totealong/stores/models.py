@@ -34,7 +34,7 @@ class Chain(Base):
 
 
 class Store(Entity):
-    """One branch. An imported store has a `source_id`; a user-placed one has a `creator_id`."""
+    """One branch. An imported store has a `source_id`; a user-created one has a `creator_id`."""
 
     __tablename__ = "stores"
     __table_args__ = (

@@ -3,10 +3,14 @@ from uuid import UUID
 
 from pydantic import BeforeValidator, Field
 
-from totealong.core.schemas import EntityResponse, InputSchema, ResponseSchema, StoreName
+from totealong.core.schemas import (
+    MAX_STORE_NAME_LENGTH,
+    EntityResponse,
+    InputSchema,
+    ResponseSchema,
+    StoreName,
+)
 from totealong.stores.models import StoreCategory
-
-MAX_STORE_NAME_LENGTH = 80
 
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]

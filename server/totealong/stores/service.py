@@ -10,10 +10,10 @@ from totealong.users.models import User
 MAX_STORES_PER_USER = 100
 
 
-def create_store(user: User, data: StoreCreate) -> Store:
+def create_store(user: User, fields: StoreCreate) -> Store:
     store_count = count_rows(Store.creator_id == user.id)
     check_limit("tooManyStores", "store count", store_count + 1, MAX_STORES_PER_USER)
-    store = Store(**data.model_dump(), creator_id=user.id)
+    store = Store(**fields.model_dump(), creator_id=user.id)
     db.session.add(store)
     db.session.flush()
     viewer_ids = store_visibility.get_viewer_ids(store.id)

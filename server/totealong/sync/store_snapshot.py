@@ -1,4 +1,4 @@
-"""The stores in `GET /sync`: those of the synced runs, and the visible user-placed ones."""
+"""The stores in `GET /sync`: those of the synced runs, and the visible user-created ones."""
 
 from sqlalchemy import bindparam, select, union
 

@@ -4,7 +4,6 @@ from sqlalchemy import delete
 
 from totealong.auth.codes import consume_code, issue_code
 from totealong.auth.service import revoke_user_sessions
-from totealong.auth.tasks import send_mail
 from totealong.chat.service import erase_user_messages
 from totealong.core.clock import get_current_time
 from totealong.core.database import db
@@ -12,14 +11,15 @@ from totealong.core.events import emit_sync_required
 from totealong.core.idempotency import IdempotencyKey
 from totealong.core.localization import MessageCatalog
 from totealong.core.tasks import enqueue_after_commit
-from totealong.favourites.service import erase_favourites
+from totealong.favourites.service import erase_user_favourites
+from totealong.gateways.tasks import send_mail
 from totealong.media.service import erase_user_media
 from totealong.notifications.service import erase_user_notifications
-from totealong.runs.cleanup import erase_runs_of_user
-from totealong.shopping_list.households import erase_list
+from totealong.runs.cleanup import erase_user_runs
+from totealong.shopping_list.households import erase_user_list
 from totealong.users.models import User
 from totealong.users.service import find_user_by_email, lock_user
-from totealong.workflows.membership import leave_every_circle
+from totealong.workflows.membership import erase_user_memberships
 
 catalog = MessageCatalog("account_deletion")
 
@@ -27,10 +27,10 @@ catalog = MessageCatalog("account_deletion")
 def delete_account(user: User) -> None:
     lock_user(user)
     revoke_user_sessions(user)
-    erase_runs_of_user(user)
-    leave_every_circle(user)
-    erase_list(user.id)
-    erase_favourites(user)
+    erase_user_runs(user)
+    erase_user_memberships(user)
+    erase_user_list(user.id)
+    erase_user_favourites(user.id)
     erase_user_media(user.id)
     emit_sync_required(erase_user_messages(user.id))
     erase_user_notifications(user.id)

@@ -9,10 +9,9 @@ blueprint = Blueprint("accounts", __name__)
 
 @blueprint.delete("/me")
 @blueprint.output({}, status_code=204)
-def delete_account() -> str:
+def delete_account() -> None:
     """Delete the caller's account and revoke all of its sessions."""
     account_deletion.delete_account(get_current_user())
-    return ""
 
 
 @blueprint.get("/me/export")

@@ -1,4 +1,4 @@
-"""Leaving, removal and circle deletion, and what ends with a friendship."""
+"""Leaving, removal and circle deletion, and the cleanup after a friendship ends."""
 
 from collections.abc import Collection
 from uuid import UUID
@@ -42,7 +42,7 @@ def delete_circle(user: User, circle_id: UUID) -> None:
     emit_sync_required(member_ids)
 
 
-def leave_every_circle(user: User) -> None:
+def erase_user_memberships(user: User) -> None:
     """Erase the memberships, blocks and removal records of an account that is being deleted."""
     circles = db.session.scalars(
         access.circle_visibility.select_visible(user.id)
@@ -86,7 +86,7 @@ def _delete_membership(circle: Circle, membership: Membership) -> None:
 
 
 def _delete_circle_row(circle: Circle) -> None:
-    # Expiring first tells the invitees, whose pending invites the cascade would remove silently.
+    # The cascade alone would remove pending invites without an event to their recipients.
     expire_invites(Invite.circle_id == circle.id)
     db.session.delete(circle)
     db.session.flush()

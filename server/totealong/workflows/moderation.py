@@ -5,7 +5,6 @@ from uuid import UUID
 
 from sqlalchemy import delete, select
 
-from totealong.auth.tasks import send_mail
 from totealong.chat.access import get_visible_message
 from totealong.circles.models import Block, Report
 from totealong.circles.schemas import ReportCreate
@@ -14,6 +13,7 @@ from totealong.core.errors import NotFoundError
 from totealong.core.events import emit_sync_required
 from totealong.core.settings import get_settings
 from totealong.core.tasks import enqueue_after_commit
+from totealong.gateways.tasks import send_mail
 from totealong.users.models import User
 from totealong.users.service import lock_user
 from totealong.workflows.known_users import check_user_known

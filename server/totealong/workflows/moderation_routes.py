@@ -26,7 +26,7 @@ def unblock_user(user_id: UUID) -> None:
 
 
 @blueprint.post("/reports")
-@limiter.limit("20/hour", key_func=get_user_rate_limit_key)
+@limiter.limit("20 per hour", key_func=get_user_rate_limit_key)
 @blueprint.input(ReportCreate)
 @blueprint.output(EntityReference, status_code=201)
 def create_report(json_data: ReportCreate) -> Report:

@@ -1,4 +1,4 @@
-"""Keeps list entries and board pins in step with the items that were made from them."""
+"""Keeps list entries and board pins consistent with the items that were made from them."""
 
 from collections import defaultdict
 from collections.abc import Iterable, Sequence
@@ -8,9 +8,9 @@ from sqlalchemy import ColumnElement, select, update
 
 from totealong.board.claims import claim_pins, complete_pins, release_pins
 from totealong.core.database import db
-from totealong.core.events import BatchEvent, emit_after_commit
+from totealong.runs.items.events import emit_updated_items
 from totealong.runs.items.models import Item
-from totealong.runs.items.schemas import ItemCreate, ItemResponse
+from totealong.runs.items.schemas import ItemCreate
 from totealong.runs.models import Run
 from totealong.runs.requests.access import get_request_viewer_ids
 from totealong.runs.requests.models import Request
@@ -33,12 +33,12 @@ def claim_sources(
     pin_ids = claim_pins(_get_pin_ids(items), requester_id=requester_id, **claim)
     accepted_items = []
     for item in items:
-        # Each id is used up, so that two items that name one source give one item.
+        # Each id is consumed, so that two items that name one source give one item.
         if item.list_entry_id in entry_ids:
             entry_ids.remove(item.list_entry_id)
         elif item.board_pin_id in pin_ids:
             pin_ids.remove(item.board_pin_id)
-        elif item.list_entry_id or item.board_pin_id:
+        elif _has_source(item):
             continue
         accepted_items.append(item)
     return accepted_items
@@ -99,10 +99,8 @@ def _detach_sources(requests: Sequence[Request], items: Sequence[Item]) -> None:
         .returning(Item),
         execution_options={"populate_existing": True},
     )
-    payloads_by_request_id = defaultdict(list)
+    items_by_request_id = defaultdict(list)
     for item in detached_items:
-        payloads_by_request_id[item.request_id].append(ItemResponse.model_validate(item))
+        items_by_request_id[item.request_id].append(item)
     for request in requests:
-        if request.id in payloads_by_request_id:
-            event = BatchEvent(entities=payloads_by_request_id[request.id])
-            emit_after_commit("item:batch", event, get_request_viewer_ids(request))
+        emit_updated_items(items_by_request_id[request.id], get_request_viewer_ids(request))

@@ -42,7 +42,7 @@ class Item(EditableEntity):
     # A replacement that the runner asked the requester about.
     proposal_text: Mapped[str | None]
     proposal_status: Mapped[ProposalStatus | None] = mapped_column(Text)
-    # Claims. Each is cleared when its item is delivered or turns out not to be bought.
+    # Claims. Each is cleared when its item is delivered or is returned to its source.
     list_entry_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("list_entries.id", ondelete="SET NULL")
     )

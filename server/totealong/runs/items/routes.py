@@ -26,7 +26,6 @@ def answer_proposal(item_id: UUID, json_data: ProposalAnswer) -> ItemResponse:
 
 @blueprint.delete("/items/<uuid:item_id>")
 @blueprint.output({}, status_code=204)
-def delete_item(item_id: UUID) -> str:
+def delete_item(item_id: UUID) -> None:
     """Remove an item, checked or not, and reopen its list entry or pin."""
     service.delete_item(get_current_user(), item_id)
-    return ""

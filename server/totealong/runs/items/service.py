@@ -5,7 +5,7 @@ from totealong.core.database import db
 from totealong.core.errors import ApiError, ForbiddenError
 from totealong.core.events import emit_after_commit
 from totealong.core.schemas import EntityReference
-from totealong.media.service import reserve_photos
+from totealong.media.service import reserve_media
 from totealong.notifications.contents import SoldOutQuestion
 from totealong.notifications.service import create_notifications
 from totealong.runs.items.access import get_editable_item
@@ -30,8 +30,8 @@ def update_item(user: User, item_id: UUID, changes: dict[str, Any]) -> ItemRespo
         raise ForbiddenError("only the runner can check, price or substitute an item")
     if item.surprise and changes.get("price_cents") is not None:
         raise ForbiddenError("priceCents cannot be set on a surprise")
-    if changes.get("photo_id") != item.photo_id:
-        reserve_photos(user.id, [changes.get("photo_id")])
+    if changes.get("photo_id") not in (None, item.photo_id):
+        reserve_media(user.id, changes["photo_id"], "photo")
 
     previous_question = _get_sold_out_question(item, run)
     if "proposal_text" in item.apply_changes(changes):
@@ -75,9 +75,9 @@ def _get_sold_out_question(item: Item, run: Run | None) -> SoldOutQuestion | Non
         return None
     return SoldOutQuestion(
         run_id=run.id,
-        store_name=run.chain_name,
+        chain_name=run.chain_name,
         item_text=item.text,
-        proposed_text=item.proposal_text,
+        proposal_text=item.proposal_text,
     )
 
 

@@ -9,6 +9,8 @@ from totealong.core.database import Entity
 
 RequestStatus = Literal["open", "delivered", "declined", "cancelled"]
 
+MAX_REQUEST_ITEMS = 300
+
 
 def get_request_id(run_id: UUID, requester_id: UUID) -> UUID:
     """Return the id of a person's one request on a run. The app derives the same id offline."""

@@ -42,13 +42,12 @@ def update_request(request_id: UUID, json_data: RequestUpdate) -> RequestRespons
 @blueprint.input(SurpriseCreate)
 @blueprint.output(RequestDetailResponse, status_code=201)
 def create_surprise(json_data: SurpriseCreate) -> RequestDetailResponse:
-    """Plan a surprise for a friend, who learns nothing of it until it is delivered."""
+    """Create a surprise, which is hidden from its recipient until it is delivered."""
     return surprises.create_surprise(get_current_user(), json_data)
 
 
 @blueprint.delete("/surprises/<uuid:request_id>")
 @blueprint.output({}, status_code=204)
-def delete_surprise(request_id: UUID) -> str:
+def delete_surprise(request_id: UUID) -> None:
     """Cancel an undelivered surprise."""
     surprises.delete_surprise(get_current_user(), request_id)
-    return ""

@@ -14,7 +14,7 @@ from totealong.runs.items.queries import insert_items, load_item_rows
 from totealong.runs.items.schemas import ItemCreate
 from totealong.runs.models import Run
 from totealong.runs.requests import access, transitions
-from totealong.runs.requests.models import Request, get_request_id
+from totealong.runs.requests.models import MAX_REQUEST_ITEMS, Request, get_request_id
 from totealong.runs.requests.schemas import (
     RequestCreate,
     RequestCreateResponse,
@@ -30,8 +30,6 @@ from totealong.runs.requests.serialization import (
 )
 from totealong.runs.signals import run_items_changed
 from totealong.users.models import User
-
-MAX_REQUEST_ITEMS = 300
 
 UPSERT_REQUEST = (
     insert(Request)
@@ -67,7 +65,7 @@ def add_items(user: User, run_id: UUID, fields: RequestCreate) -> RequestCreateR
     new_item_ids = {item.id for item in new_items}
     emit_new_items(request, [item for item in detail.items if item.id in new_item_ids])
     if new_items:
-        content = ListAdded(run_id=run.id, store_name=run.chain_name, item_count=len(new_items))
+        content = ListAdded(run_id=run.id, chain_name=run.chain_name, item_count=len(new_items))
         create_notifications(user, {run.runner_id: content})
         run_items_changed.send(run, actor_id=user.id)
     skipped_item_ids = [item.id for item in fields.items if item.id not in new_item_ids]

@@ -8,7 +8,7 @@ from totealong.core.errors import NotFoundError, check_limit
 from totealong.core.events import emit_after_commit
 from totealong.core.schemas import EntityReference
 from totealong.core.statements import count_rows
-from totealong.runs.access import check_unfinished, get_own_run
+from totealong.runs.access import check_unfinished, get_owned_run
 from totealong.runs.items.models import Item
 from totealong.runs.requests.access import check_open, get_request_as_runner
 from totealong.runs.requests.models import Request
@@ -24,7 +24,7 @@ def create_surprise(giver: User, fields: SurpriseCreate) -> RequestDetailRespons
     _check_pending_surprise_limit(giver)
     friend_visibility.get_visible(giver.id, fields.recipient_id)
     if fields.run_id:
-        check_unfinished(get_own_run(giver, fields.run_id))
+        check_unfinished(get_owned_run(giver, fields.run_id))
     request = Request(
         id=fields.id,
         run_id=fields.run_id,

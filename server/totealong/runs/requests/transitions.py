@@ -44,7 +44,7 @@ def cancel_requests(runner: User, run: Run) -> None:
     _detach_surprises(run)
     requests = _update_open_requests({"status": "cancelled"}, Request.run_id == run.id)
     return_items(requests)
-    content = RunCancelled(run_id=run.id, store_name=run.chain_name)
+    content = RunCancelled(run_id=run.id, chain_name=run.chain_name)
     create_notifications(runner, {request.requester_id: content for request in requests})
 
 
@@ -55,7 +55,7 @@ def decline_request(runner: User, request: Request, run: Run) -> None:
     event = BatchEvent(deleted_ids=item_ids.all())
     emit_after_commit("item:batch", event, get_request_viewer_ids(request))
     _update_open_requests({"status": "declined"}, Request.id == request.id)
-    content = ListDeclined(run_id=run.id, store_name=run.chain_name)
+    content = ListDeclined(run_id=run.id, chain_name=run.chain_name)
     create_notifications(runner, {request.requester_id: content})
 
 
@@ -67,7 +67,7 @@ def deliver_request(runner: User, request: Request, run: Run) -> None:
     mark_delivered(
         get_edited_at(), Request.run_id == run.id, Request.requester_id == request.requester_id
     )
-    content = Delivered(request_id=request.id, store_name=run.chain_name)
+    content = Delivered(request_id=request.id, chain_name=run.chain_name)
     create_notifications(runner, {request.requester_id: content})
 
 

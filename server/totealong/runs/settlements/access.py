@@ -21,19 +21,19 @@ register_media_viewers(
 )
 
 
-def is_visible_to(user_id: UserIdExpression) -> ColumnElement[bool]:
+def match_settlements_of(user_id: UserIdExpression) -> ColumnElement[bool]:
     return or_(Settlement.runner_id == user_id, Settlement.requester_id == user_id)
 
 
-def is_outstanding_for(user_id: UserIdExpression) -> ColumnElement[bool]:
+def match_outstanding_settlements_of(user_id: UserIdExpression) -> ColumnElement[bool]:
     """Return a condition for the settlements on which `user_id` owes or is owed money."""
-    return is_visible_to(user_id) & Settlement.payee_id.is_not(None)
+    return match_settlements_of(user_id) & Settlement.payee_id.is_not(None)
 
 
 def select_payee_ids(payer_id: UserIdExpression) -> Select[UUID | None]:
     """Select the users to whom `payer_id` owes money."""
     return select(Settlement.payee_id).where(
-        is_outstanding_for(payer_id), Settlement.payee_id != payer_id
+        match_outstanding_settlements_of(payer_id), Settlement.payee_id != payer_id
     )
 
 
@@ -42,7 +42,7 @@ def lock_runs_of_settlements(user_id: UUID, settlement_ids: Collection[UUID]) ->
     runs = db.session.scalars(
         select(Run)
         .join(Settlement, Settlement.run_id == Run.id)
-        .where(Settlement.id.in_(settlement_ids), is_visible_to(user_id))
+        .where(Settlement.id.in_(settlement_ids), match_settlements_of(user_id))
         .order_by(Run.id)
         .with_for_update(of=Run, key_share=True)
     ).all()

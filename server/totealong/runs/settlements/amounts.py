@@ -53,7 +53,7 @@ def _sum_prices(prices: list[int | None]) -> int:
 
 
 def _build_tax_participant(settlement: Settlement, prices: list[int | None]) -> TaxParticipant:
-    """A total override stands in for missing prices, so that others do not pay its tax."""
+    """A total override replaces missing prices, so that others do not pay its tax."""
     spent_cents = _sum_prices(prices)
     if None in prices and settlement.total_override_cents is not None:
         spent_cents = settlement.total_override_cents

@@ -1,10 +1,10 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, exists, or_, select
+from sqlalchemy import ColumnElement, delete, or_, select
 from sqlalchemy.dialects.postgresql import insert
 
-from totealong.circles.access import friend_visibility, select_friend_pairs
+from totealong.circles.access import exclude_friends, friend_visibility
 from totealong.core.database import db
 from totealong.core.events import emit_after_commit
 from totealong.core.schemas import EntityReference
@@ -28,13 +28,9 @@ def disable_on_me(giver: User, receiver_id: UUID) -> None:
 
 def end_on_me_without_friendship(user_ids: Collection[UUID]) -> None:
     """Call after the memberships or blocks of `user_ids` have changed."""
-    pairs = select_friend_pairs().subquery()
-    are_friends = exists().where(
-        pairs.c.user_id == OnMeRelation.giver_id, pairs.c.friend_id == OnMeRelation.receiver_id
-    )
     _delete_relations(
         or_(OnMeRelation.giver_id.in_(user_ids), OnMeRelation.receiver_id.in_(user_ids)),
-        ~are_friends,
+        exclude_friends(OnMeRelation.giver_id, OnMeRelation.receiver_id),
     )
 
 

@@ -56,7 +56,7 @@ def _update_payees(settlements: Iterable[Settlement]) -> None:
 
 
 def _get_payee_id(settlement: Settlement) -> UUID | None:
-    awaits_prices = settlement.state == "open" and settlement.missing_price_count > 0
-    if awaits_prices or settlement.balance_cents > 0:
+    has_missing_prices = settlement.state == "open" and settlement.missing_price_count > 0
+    if has_missing_prices or settlement.balance_cents > 0:
         return settlement.runner_id
     return settlement.requester_id if settlement.balance_cents < 0 else None

@@ -67,7 +67,6 @@ def enable_on_me(user_id: UUID) -> OnMeRelation:
 
 @blueprint.delete("/on-me/<uuid:user_id>")
 @blueprint.output({}, status_code=204)
-def disable_on_me(user_id: UUID) -> str:
+def disable_on_me(user_id: UUID) -> None:
     """Stop waiving a friend's settlements. Those already waived stay waived."""
     on_me.disable_on_me(get_current_user(), user_id)
-    return ""

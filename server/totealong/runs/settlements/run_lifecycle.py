@@ -1,4 +1,4 @@
-"""Keeps settlements in step with their run."""
+"""Keeps settlements consistent with their run."""
 
 from uuid import UUID
 
@@ -14,7 +14,7 @@ from totealong.runs.settlements.transitions import waive_settlement
 
 
 def open_settlements(run: Run) -> None:
-    """Create a settlement for each billable request of a run that is done."""
+    """Create a settlement for each request of a done run that is payable to its runner."""
     requests = db.session.scalars(
         select(Request).where(
             Request.run_id == run.id,

@@ -13,6 +13,7 @@ from totealong.core.schemas import (
     declare_optional_field,
 )
 from totealong.runs.items.schemas import ItemResponse
+from totealong.runs.requests.models import MAX_REQUEST_ITEMS
 from totealong.runs.requests.schemas import RequestResponse
 from totealong.runs.schemas import RunResponse
 from totealong.runs.settlements.models import PaymentMethod, SettlementState
@@ -28,7 +29,7 @@ class ItemPrice(InputSchema):
 
 
 class ItemPricesUpdate(InputSchema):
-    item_prices: list[ItemPrice] = Field(default_factory=list, max_length=300)
+    item_prices: list[ItemPrice] = Field(default_factory=list, max_length=MAX_REQUEST_ITEMS)
 
 
 class SettlementUpdate(ItemPricesUpdate):

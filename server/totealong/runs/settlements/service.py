@@ -3,12 +3,11 @@ from uuid import UUID
 
 from totealong.core.database import db
 from totealong.core.errors import ForbiddenError, NotFoundError
-from totealong.core.events import BatchEvent, emit_after_commit
-from totealong.media.service import reserve_photos
+from totealong.media.service import reserve_media
 from totealong.runs import signals
-from totealong.runs.access import check_unfinished, get_own_run
+from totealong.runs.access import check_unfinished, get_owned_run
+from totealong.runs.items.events import emit_updated_items
 from totealong.runs.items.models import Item
-from totealong.runs.items.schemas import ItemResponse
 from totealong.runs.requests.models import get_request_id
 from totealong.runs.settlements import access, amounts, persistence, run_lifecycle, transitions
 from totealong.runs.settlements.models import Settlement
@@ -24,7 +23,7 @@ from totealong.users.models import User
 PRICE_FIELDS = {"item_prices", "total_override_cents"}
 AMOUNT_FIELDS = PRICE_FIELDS | {"gift_cents", "tip_cents"}
 RUNNER_FIELDS = PRICE_FIELDS | {"gift_cents", "photo_id"}
-COLUMN_NAMES_BY_FIELD = {
+COLUMN_NAME_BY_FIELD = {
     "total_override_cents": "total_override_cents",
     "tip_cents": "entered_tip_cents",
     "gift_cents": "entered_gift_cents",
@@ -36,30 +35,30 @@ signals.run_tax_changed.connect(run_lifecycle.update_tax_shares)
 signals.request_delivered.connect(run_lifecycle.record_delivery)
 
 
-def update_settlement(user: User, update: SettlementUpdate) -> dict[str, object]:
+def update_settlement(user: User, fields: SettlementUpdate) -> dict[str, object]:
     """Reopen first and pay or waive last, so that one call can also change the amounts."""
-    (run,) = access.lock_runs_of_settlements(user.id, [update.request_id])
+    (run,) = access.lock_runs_of_settlements(user.id, [fields.request_id])
     settlements = amounts.load_run_settlements(run)
     items = amounts.load_run_items(run)
-    (settlement,) = (candidate for candidate in settlements if candidate.id == update.request_id)
-    _check_role(user, settlement, update)
-    if update.photo_id != settlement.photo_id:
-        reserve_photos(user.id, [update.photo_id])
+    (settlement,) = (candidate for candidate in settlements if candidate.id == fields.request_id)
+    _check_role(user, settlement, fields)
+    if fields.photo_id and fields.photo_id != settlement.photo_id:
+        reserve_media(user.id, fields.photo_id, "photo")
 
-    if update.state == "open":
+    if fields.state == "open":
         transitions.reopen_settlement(settlement, user.id)
-    _apply_fields(settlement, update)
-    priced_items = _apply_item_prices(items, settlement.id, update)
-    if update.state == "open" or update.model_fields_set & PRICE_FIELDS:
+    _apply_fields(settlement, fields)
+    priced_items = _apply_item_prices(items, settlement.id, fields)
+    if fields.state == "open" or fields.model_fields_set & PRICE_FIELDS:
         amounts.recalculate_amounts(run, settlements, items)
-    if update.state == "paid":
-        transitions.record_payment(settlement, user.id, update.method, update.paid_cents)
-    if update.state == "waived":
+    if fields.state == "paid":
+        transitions.record_payment(settlement, user.id, fields.method, fields.paid_cents)
+    if fields.state == "waived":
         transitions.waive_settlement(settlement)
 
     modified_items = persistence.prepare_batch_update(priced_items)
     modified_settlements = persistence.save_settlements(settlements)
-    _emit_items(modified_items, [settlement.runner_id, settlement.requester_id])
+    emit_updated_items(modified_items, [settlement.runner_id, settlement.requester_id])
     return dict(
         serialize_settlement(settlement, user.id),
         items=priced_items,
@@ -71,16 +70,16 @@ def update_settlement(user: User, update: SettlementUpdate) -> dict[str, object]
     )
 
 
-def update_own_prices(user: User, run_id: UUID, update: ItemPricesUpdate) -> dict[str, object]:
+def update_own_prices(user: User, run_id: UUID, fields: ItemPricesUpdate) -> dict[str, object]:
     """The runner's own items have no settlement, but their prices change everyone's tax share."""
-    run = get_own_run(user, run_id)
+    run = get_owned_run(user, run_id)
     if run.status != "done":
         check_unfinished(run)
     settlements = amounts.load_run_settlements(run)
     items = amounts.load_run_items(run)
-    priced_items = _apply_item_prices(items, get_request_id(run.id, user.id), update)
+    priced_items = _apply_item_prices(items, get_request_id(run.id, user.id), fields)
     amounts.recalculate_amounts(run, settlements, items)
-    _emit_items(persistence.prepare_batch_update(priced_items), [user.id])
+    emit_updated_items(persistence.prepare_batch_update(priced_items), [user.id])
     return {"items": priced_items, "settlements": persistence.save_settlements(settlements)}
 
 
@@ -97,25 +96,25 @@ def create_payment(user: User, payment: PaymentCreate) -> list[SettlementRespons
     return [serialize_settlement(settlement, user.id) for settlement in settlements]
 
 
-def _check_role(user: User, settlement: Settlement, update: SettlementUpdate) -> None:
+def _check_role(user: User, settlement: Settlement, fields: SettlementUpdate) -> None:
     is_runner = user.id == settlement.runner_id
-    if is_runner and "tip_cents" in update.model_fields_set:
+    if is_runner and "tip_cents" in fields.model_fields_set:
         raise ForbiddenError("only the requester can set tipCents")
-    if not is_runner and (update.state == "waived" or update.model_fields_set & RUNNER_FIELDS):
+    if not is_runner and (fields.state == "waived" or fields.model_fields_set & RUNNER_FIELDS):
         raise ForbiddenError("only the runner can waive, or set prices, giftCents or photoId")
 
 
-def _apply_fields(settlement: Settlement, update: SettlementUpdate) -> None:
-    if update.model_fields_set & AMOUNT_FIELDS:
+def _apply_fields(settlement: Settlement, fields: SettlementUpdate) -> None:
+    if fields.model_fields_set & AMOUNT_FIELDS:
         transitions.check_unpaid(settlement)
-    changes = update.model_dump(include=set(COLUMN_NAMES_BY_FIELD), exclude_unset=True)
-    settlement.apply_changes({COLUMN_NAMES_BY_FIELD[name]: changes[name] for name in changes})
+    changes = fields.model_dump(include=set(COLUMN_NAME_BY_FIELD), exclude_unset=True)
+    settlement.apply_changes({COLUMN_NAME_BY_FIELD[name]: changes[name] for name in changes})
 
 
 def _apply_item_prices(
-    run_items: Sequence[Item], request_id: UUID, update: ItemPricesUpdate
+    run_items: Sequence[Item], request_id: UUID, fields: ItemPricesUpdate
 ) -> list[Item]:
-    prices_by_id = {price.id: price.price_cents for price in update.item_prices}
+    prices_by_id = {price.id: price.price_cents for price in fields.item_prices}
     items = [
         item for item in run_items if item.id in prices_by_id and item.request_id == request_id
     ]
@@ -124,9 +123,3 @@ def _apply_item_prices(
     for item in items:
         item.apply_changes({"price_cents": prices_by_id[item.id]})
     return items
-
-
-def _emit_items(items: Sequence[Item], viewer_ids: Sequence[UUID]) -> None:
-    if items:
-        event = BatchEvent(entities=[ItemResponse.model_validate(item) for item in items])
-        emit_after_commit("item:batch", event, viewer_ids)

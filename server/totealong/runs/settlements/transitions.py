@@ -30,7 +30,7 @@ def record_payment(
     settlement: Settlement, actor_id: UUID, method: PaymentMethod, paid_cents: int | None
 ) -> None:
     """Record `paid_cents`, which defaults to the net amount. A difference stays as the balance."""
-    # Both parties can report the same payment; the first complete report stands.
+    # Both parties can report the same payment; the first complete report is kept.
     if settlement.state == "paid" and settlement.balance_cents == 0:
         return
     if settlement.state == "open" and settlement.missing_price_count > 0:
@@ -43,7 +43,7 @@ def record_payment(
     if settlement.state == "waived":
         if paid_cents == 0:
             return
-        # The payer had not seen the waiver. The gift stands, so the payment is owed back.
+        # The payer had not seen the waiver. The gift is kept, so the balance becomes negative.
         settlement.entered_gift_cents = settlement.total_cents
         settlement.entered_tip_cents = 0
     _set_state(settlement, actor_id, "paid", method, paid_cents)

@@ -11,13 +11,13 @@ from totealong.stores.search_text import build_name_key, split_words
 TOKEN_PATTERN = re.compile(r"\d+|[^\d ]+")
 # Matches from the store number onwards, with a prefix such as the "t" of "T-2067".
 STORE_NUMBER_PATTERN = re.compile(r"\b(?:[a-z]{1,3} )?\d.*")
-# An independent's second shop is "#2", whereas a chain's numbers run higher.
+# An independent's second store is "#2", whereas a chain's numbers run higher.
 CHAIN_NUMBER_PATTERN = re.compile(r"\d\d")
 MAX_NAME_TOKEN_COUNT = 8
 # Shorter grocery names, such as "Lucky" and "Giant", also begin the names of independents.
 MIN_UNIQUE_NAME_LENGTH = 7
 FUEL_WORDS = {"express", "fuel", "gas"}
-EATERY_CATEGORIES = {"coffee", "fastFood", "treats"}
+RESTAURANT_CATEGORIES = {"coffee", "fastFood", "treats"}
 
 
 def _build_singular_key(name: str) -> str:
@@ -68,11 +68,11 @@ class ChainMatcher:
         )
 
     def _is_branch(self, record: BranchRecord, chain: CatalogueEntry, remainder: list[str]) -> bool:
-        """Tell a branch from an independent whose name starts alike: "Ralphs Drive-In Liquor"."""
+        """Return False for an independent with the chain's prefix: "Ralphs Drive-In Liquor"."""
         if not _has_plausible_category(record, chain, remainder):
             return False
-        is_grocer = record.is_supermarket and chain.category == "grocery"
-        if not remainder or (is_grocer and len(chain.name) >= MIN_UNIQUE_NAME_LENGTH):
+        is_grocery_chain = record.is_supermarket and chain.category == "grocery"
+        if not remainder or (is_grocery_chain and len(chain.name) >= MIN_UNIQUE_NAME_LENGTH):
             return True
         remaining_text = " ".join(remainder)
         leading_words = STORE_NUMBER_PATTERN.sub("", remaining_text).split()
@@ -87,8 +87,8 @@ def _has_plausible_category(
 ) -> bool:
     if record.category in (chain.category, "other"):
         return True
-    if chain.category in EATERY_CATEGORIES:
-        return record.category in EATERY_CATEGORIES
+    if chain.category in RESTAURANT_CATEGORIES:
+        return record.category in RESTAURANT_CATEGORIES
     if chain.category == "grocery" and record.category == "convenience":
         return not FUEL_WORDS.isdisjoint(remainder)
     return chain.category not in ("hardware", "pet")

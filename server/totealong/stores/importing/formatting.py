@@ -1,8 +1,8 @@
-"""Turns a source's spelling of a name or address into one that is fit to show."""
+"""Formats a source's store names and addresses for display."""
 
 import re
 
-from totealong.stores.schemas import MAX_STORE_NAME_LENGTH
+from totealong.core.schemas import MAX_STORE_NAME_LENGTH
 
 LEGAL_NAME_PATTERN = re.compile(
     r"^.*\b(?:d/?b/?a\b|(?:corp|inc|llc)\.? ?/)[ .:/]*(?=\w)", re.IGNORECASE

@@ -1,4 +1,4 @@
-"""What the readers of all file formats produce."""
+"""The output types of the readers of all file formats."""
 
 import unicodedata
 from dataclasses import dataclass
