@@ -13,7 +13,7 @@ export class ApiError extends Error {
   }
 }
 
-/** Whether the server refused the request for good, so that sending it again cannot help. */
+/** Whether the server rejected the request permanently, so that a retry cannot succeed. */
 export function isRejection({ status }) {
   return status >= 400 && status < 500 && !RETRYABLE_CLIENT_STATUSES.includes(status);
 }

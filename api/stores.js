@@ -3,13 +3,13 @@ import { roundPosition } from "../utils/coordinates";
 /** @typedef {import("./schema").components["schemas"]} Schemas */
 
 /** Responds with `Schemas["StoreSearchResponse"]`. `position` is optional, and is sent rounded. */
-export function fetchStores({ query, position }) {
+export function getStores({ query, position }) {
   const params = { q: query, ...(position && roundPosition(position)) };
   return { method: "GET", url: "/stores", params };
 }
 
 /** Responds with `Schemas["StoreListResponse"]`. `position` is sent rounded. */
-export function fetchNearestBranches({ chainName, position }) {
+export function getNearestBranches({ chainName, position }) {
   const params = { chainName, ...roundPosition(position) };
   return { method: "GET", url: "/stores/branches", params };
 }

@@ -77,7 +77,6 @@ export const THEMES = {
       secondaryText: "#5C665F",
       danger: "#B3261E",
       success: "#14714A",
-      warning: "#8A5200",
     },
     tones: {
       green: { solid: "#14714A", text: "#14714A", tint: "#E0F2E7" },
@@ -103,7 +102,6 @@ export const THEMES = {
       secondaryText: "#A9B4AD",
       danger: "#FF9F94",
       success: "#7FD8A8",
-      warning: "#FFC670",
     },
     tones: {
       green: { solid: "#115C3D", text: "#7FD8A8", tint: "#1D3629" },

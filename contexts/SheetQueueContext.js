@@ -10,13 +10,13 @@ export function SheetQueueProvider({ children }) {
   return <SheetQueueContext value={value}>{children}</SheetQueueContext>;
 }
 
-/** Queues a sheet while `isVisible`. The active sheet calls `releaseTurn` once it has closed. */
-export function useSheetTurn(isVisible) {
+/** Queues a sheet while `isVisible`. The active sheet calls `dequeueSheet` once it has closed. */
+export function useSheetQueue(isVisible) {
   const sheetId = useId();
   const { activeSheetId, setSheetIds } = useContext(SheetQueueContext);
-  const hasTurn = activeSheetId === sheetId;
+  const isActiveSheet = activeSheetId === sheetId;
 
-  const releaseTurn = useCallback(
+  const dequeueSheet = useCallback(
     () => setSheetIds((ids) => (ids.includes(sheetId) ? ids.filter((id) => id !== sheetId) : ids)),
     [setSheetIds, sheetId],
   );
@@ -24,12 +24,12 @@ export function useSheetTurn(isVisible) {
   useEffect(() => {
     if (isVisible) {
       setSheetIds((ids) => (ids.includes(sheetId) ? ids : [...ids, sheetId]));
-    } else if (!hasTurn) {
-      releaseTurn();
+    } else if (!isActiveSheet) {
+      dequeueSheet();
     }
-  }, [isVisible, hasTurn, releaseTurn, setSheetIds, sheetId]);
+  }, [isVisible, isActiveSheet, dequeueSheet, setSheetIds, sheetId]);
 
-  useEffect(() => releaseTurn, [releaseTurn]);
+  useEffect(() => dequeueSheet, [dequeueSheet]);
 
-  return { hasTurn, releaseTurn };
+  return { isActiveSheet, dequeueSheet };
 }

@@ -1,11 +1,11 @@
 import { useState } from "react";
 
 import AccountPanel from "./panels/AccountPanel";
+import DevicePanel from "./panels/DevicePanel";
 import InvitePanel from "./panels/InvitePanel";
 import LocationPanel from "./panels/LocationPanel";
 import LockScreenPanel from "./panels/LockScreenPanel";
 import MediaPanel from "./panels/MediaPanel";
-import NetworkPanel from "./panels/NetworkPanel";
 import NotificationPanel from "./panels/NotificationPanel";
 import ServerMessagePanel from "./panels/ServerMessagePanel";
 
@@ -22,7 +22,7 @@ export default function PreviewPage() {
       {device && (
         <aside>
           <AccountPanel device={device} />
-          <NetworkPanel device={device} />
+          <DevicePanel device={device} />
           <ServerMessagePanel device={device} />
           <LocationPanel device={device} />
           <InvitePanel device={device} />

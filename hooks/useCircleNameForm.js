@@ -2,7 +2,7 @@ import { useState } from "react";
 
 import useTranslation from "./useTranslation";
 import { MAX_NAME_LENGTH } from "../config/limits";
-import { countCharacters } from "../utils/text";
+import { validateLength } from "../utils/text";
 
 /** Returns a TextField's `fieldProps`, and `submitName`, which passes a valid name to `onSubmit`. */
 export default function useCircleNameForm(initialName, onSubmit) {
@@ -10,8 +10,7 @@ export default function useCircleNameForm(initialName, onSubmit) {
   const [text, setText] = useState(initialName);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const name = text.trim();
-  const lengthError =
-    countCharacters(name) > MAX_NAME_LENGTH && t("common.tooLong", { limit: MAX_NAME_LENGTH });
+  const lengthError = validateLength(name, MAX_NAME_LENGTH, t);
 
   function submitName() {
     setHasSubmitted(true);
@@ -24,7 +23,7 @@ export default function useCircleNameForm(initialName, onSubmit) {
     label: t("circles.name.label"),
     placeholder: t("circles.name.placeholder"),
     autoCapitalize: "words",
-    returnKeyType: "done",
+    enterKeyHint: "done",
     value: text,
     error: hasSubmitted && !name ? t("circles.name.required") : lengthError,
     onChangeText: setText,

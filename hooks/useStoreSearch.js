@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 
-import { fetchStores } from "../api/stores";
+import { getStores } from "../api/stores";
 import { sendApiRequest } from "../state/apiRequests";
 import { selectCachedStores, selectRecentStoreChoices } from "../state/stores/selectors";
 import { searchChains } from "../utils/chainCatalogue";
@@ -28,7 +28,7 @@ export default function useStoreSearch(query, position) {
     async function loadResult() {
       const canSearch = query ? !isStoreNameTooLong(query) : Boolean(position);
       const response = canSearch
-        ? await dispatch(sendApiRequest(fetchStores({ query, position }))).catch(() => null)
+        ? await dispatch(sendApiRequest(getStores({ query, position }))).catch(() => null)
         : EMPTY_RESPONSE;
       if (isCurrent) {
         setResult({ ...(response ?? EMPTY_RESPONSE), requestKey, hasFailed: !response });

@@ -5,7 +5,8 @@ import { useSelector } from "react-redux";
 
 import MainTabs from "./MainTabs";
 import navigationRef from "./navigationRef";
-import stackRoutes from "./routes";
+import { selectOnboardingRoutes } from "./onboardingRoutes";
+import stackRoutes from "./stackRoutes";
 import IncomingMessageBanner from "../components/chat/IncomingMessageBanner";
 import JoinPrompt from "../components/circles/JoinPrompt";
 import RejectionSheet from "../components/common/RejectionSheet";
@@ -14,7 +15,6 @@ import NotificationHost from "../components/notifications/NotificationHost";
 import PaymentPrompt from "../components/settlements/PaymentPrompt";
 import TagPrompt from "../components/shoppingList/TagPrompt";
 import { useTheme } from "../contexts/ThemeContext";
-import { selectOnboardingRoutes } from "./routes/onboardingRoutes";
 
 const RootStack = createNativeStackNavigator();
 const MAIN_ROUTES = { MainTabs: { component: MainTabs }, ...stackRoutes };

@@ -1,11 +1,10 @@
 import { useSelector } from "react-redux";
 
-import CardSegment from "../components/common/CardSegment";
+import CardList from "../components/common/CardList";
 import EmptyView from "../components/common/EmptyView";
 import FirstSyncGate from "../components/common/FirstSyncGate";
 import PillButton from "../components/common/PillButton";
 import Screen from "../components/common/Screen";
-import ScreenList from "../components/common/ScreenList";
 import BalanceReceiptRow from "../components/settlements/BalanceReceiptRow";
 import BalanceSummary from "../components/settlements/BalanceSummary";
 import PaymentActions from "../components/settlements/PaymentActions";
@@ -28,14 +27,10 @@ export default function BalanceScreen({ navigation, route }) {
       footer={balance && <PaymentActions settlements={balance.settlements} />}
     >
       {balance ? (
-        <ScreenList
-          data={balance.settlements}
+        <CardList
+          rows={balance.settlements}
           ListHeaderComponent={<BalanceSummary balance={balance} />}
-          renderItem={({ item, index }) => (
-            <CardSegment isFirst={index === 0} isLast={index === balance.settlements.length - 1}>
-              <BalanceReceiptRow settlement={item} />
-            </CardSegment>
-          )}
+          renderRow={(settlement) => <BalanceReceiptRow settlement={settlement} />}
         />
       ) : (
         <FirstSyncGate>

@@ -9,8 +9,8 @@ import PillButton from "../components/common/PillButton";
 import Screen from "../components/common/Screen";
 import SegmentedControl from "../components/common/SegmentedControl";
 import CircleFavourites from "../components/favourites/CircleFavourites";
+import useChatTabOption from "../hooks/useChatTabOption";
 import useTranslation from "../hooks/useTranslation";
-import { selectIsThreadUnread } from "../state/chat/selectors";
 import { selectCircleById, selectIsCircleOwner, selectMemberIds } from "../state/circles/selectors";
 
 export default function CircleScreen({ navigation, route }) {
@@ -19,7 +19,7 @@ export default function CircleScreen({ navigation, route }) {
   const circle = useSelector((state) => selectCircleById(state, circleId));
   const isOwner = useSelector((state) => selectIsCircleOwner(state, circleId));
   const memberCount = useSelector((state) => selectMemberIds(state, circleId).length);
-  const isChatUnread = useSelector((state) => selectIsThreadUnread(state, "circle", circleId));
+  const chatTabOption = useChatTabOption("circle", circleId);
 
   if (!circle) {
     return <CircleUnavailable />;
@@ -28,15 +28,9 @@ export default function CircleScreen({ navigation, route }) {
   const openInvites = () => navigation.navigate("CircleInvite", { circleId });
   const openSettings = () => navigation.navigate("CircleSettings", { circleId });
 
-  const chatLabel = t("circles.tabs.chat");
   const tabOptions = [
     { value: "board", label: t("circles.tabs.board") },
-    {
-      value: "chat",
-      label: chatLabel,
-      hasIndicator: isChatUnread,
-      accessibilityLabel: isChatUnread ? t("common.tabs.unread", { name: chatLabel }) : chatLabel,
-    },
+    chatTabOption,
     { value: "people", label: t("circles.tabs.people") },
   ];
   const headerActionProps = isOwner

@@ -7,9 +7,8 @@ import ContactInviteFooter from "../components/circles/ContactInviteFooter";
 import ContactListPlaceholder from "../components/circles/ContactListPlaceholder";
 import ContactRow from "../components/circles/ContactRow";
 import Banner from "../components/common/Banner";
-import CardSegment from "../components/common/CardSegment";
+import CardList from "../components/common/CardList";
 import Screen from "../components/common/Screen";
-import ScreenList from "../components/common/ScreenList";
 import TextField from "../components/common/TextField";
 import ThemedText from "../components/common/ThemedText";
 import { SPACING } from "../config/theme";
@@ -51,7 +50,7 @@ export default function ContactInviteScreen({ route }) {
       placeholder={t("invites.contacts.search")}
       autoCorrect={false}
       clearButtonMode="always"
-      returnKeyType="search"
+      enterKeyHint="search"
       value={query}
       onChangeText={setQuery}
     />
@@ -85,21 +84,19 @@ export default function ContactInviteScreen({ route }) {
         hasContacts && <ContactInviteFooter circleId={circleId} phoneNumbers={selectedNumbers} />
       }
     >
-      <ScreenList
+      <CardList
         isRefreshable={false}
         keyboardDismissMode="on-drag"
-        data={visibleRows}
+        rows={visibleRows}
         ListHeaderComponent={header}
         ListHeaderComponentStyle={styles.header}
         ListEmptyComponent={<ContactListPlaceholder circleId={circleId} contacts={contacts} />}
-        renderItem={({ item: row, index }) => (
-          <CardSegment isFirst={index === 0} isLast={index === visibleRows.length - 1}>
-            <ContactRow
-              row={row}
-              isSelected={selectedNumbers.includes(row.phoneNumber)}
-              onToggle={toggleNumber}
-            />
-          </CardSegment>
+        renderRow={(row) => (
+          <ContactRow
+            row={row}
+            isSelected={selectedNumbers.includes(row.phoneNumber)}
+            onToggle={toggleNumber}
+          />
         )}
       />
     </Screen>

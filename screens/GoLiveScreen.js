@@ -59,7 +59,7 @@ export default function GoLiveScreen({ navigation, route }) {
       screenProps={screenProps}
       editedRun={editedRun}
       storeName={storeName}
-      // Returns to the edited run's screen, or takes this screen's place if there is none.
+      // Returns to the edited run's screen, or replaces this screen if there is none.
       onSaved={(savedRunId) => navigation.popTo("Run", { runId: savedRunId })}
     />
   );

@@ -3,12 +3,11 @@ import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 
 import Banner from "../components/common/Banner";
-import CardSegment from "../components/common/CardSegment";
+import CardList from "../components/common/CardList";
 import EmptyView from "../components/common/EmptyView";
 import FirstSyncGate from "../components/common/FirstSyncGate";
 import PillButton from "../components/common/PillButton";
 import Screen from "../components/common/Screen";
-import ScreenList from "../components/common/ScreenList";
 import SectionHeading from "../components/common/SectionHeading";
 import ActiveHouseholdCard from "../components/shoppingList/ActiveHouseholdCard";
 import HouseholdCandidateRow from "../components/shoppingList/HouseholdCandidateRow";
@@ -34,14 +33,6 @@ export default function HouseholdScreen() {
   const receivedInvitations = useSelector(selectReceivedInvitations);
   const hasReceivedInvitation = receivedInvitations.length > 0;
   const candidates = household || sentInvitation || hasReceivedInvitation ? [] : friends;
-
-  function renderCandidate({ item: friend, index }) {
-    return (
-      <CardSegment isFirst={index === 0} isLast={index === candidates.length - 1}>
-        <HouseholdCandidateRow friend={friend} />
-      </CardSegment>
-    );
-  }
 
   const header = (
     <View style={styles.header}>
@@ -72,7 +63,11 @@ export default function HouseholdScreen() {
 
   return (
     <Screen section="list" title={t("list.household.title")} isScrollable={false}>
-      <ScreenList data={candidates} renderItem={renderCandidate} ListHeaderComponent={header} />
+      <CardList
+        rows={candidates}
+        renderRow={(friend) => <HouseholdCandidateRow friend={friend} />}
+        ListHeaderComponent={header}
+      />
     </Screen>
   );
 }

@@ -44,7 +44,7 @@ export default function InviteLinkEntryScreen({ navigation }) {
         inputMode="url"
         autoCapitalize="none"
         autoCorrect={false}
-        returnKeyType="go"
+        enterKeyHint="go"
         value={text}
         trailing={
           <PillButton

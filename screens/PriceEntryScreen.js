@@ -31,7 +31,7 @@ export default function PriceEntryScreen({ navigation, route }) {
   const store = useStore();
   const { t } = useTranslation();
   const run = useSelector((state) => selectReceiptEntity(state, "runs", runId));
-  // Captured once, so that a row stays in place after its price is typed.
+  // Captured once, so that a row keeps its index after its price is typed.
   const [itemIds] = useState(() =>
     unpricedOnly ? selectUnpricedItemIds(store.getState(), runId) : null,
   );

@@ -1,13 +1,12 @@
 import { StyleSheet, View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 
-import CardSegment from "../components/common/CardSegment";
+import CardList from "../components/common/CardList";
 import EmptyView from "../components/common/EmptyView";
 import ErrorBanner from "../components/common/ErrorBanner";
 import FirstSyncGate from "../components/common/FirstSyncGate";
 import PillButton from "../components/common/PillButton";
 import Screen from "../components/common/Screen";
-import ScreenList from "../components/common/ScreenList";
 import SectionHeading from "../components/common/SectionHeading";
 import SkeletonRows from "../components/common/SkeletonRows";
 import OpenBalances from "../components/settlements/OpenBalances";
@@ -75,14 +74,10 @@ export default function ReceiptListScreen({ navigation }) {
       subtitle={describeBalanceTotals(balances, t)}
       isScrollable={false}
     >
-      <ScreenList
-        data={groups}
+      <CardList
+        rows={groups}
         keyExtractor={([request]) => request.id}
-        renderItem={({ item, index }) => (
-          <CardSegment isFirst={index === 0} isLast={index === groups.length - 1}>
-            <ReceiptGroupRow requests={item} />
-          </CardSegment>
-        )}
+        renderRow={(requests) => <ReceiptGroupRow requests={requests} />}
         onEndReached={hasOlderReceipts && !paging.error ? paging.runAction : undefined}
         ListHeaderComponent={groups.length > 0 ? header : null}
         ListFooterComponent={hasOlderReceipts ? pagingStatus : null}

@@ -21,7 +21,7 @@ import {
   selectReceiptEntity,
   selectUnsettledRuns,
 } from "../state/settlements/selectors";
-import { formatCalendarDay } from "../utils/dates";
+import { describeDoneRun } from "../utils/receiptText";
 
 export default function SettleScreen({ navigation, route }) {
   const { runId } = route.params;
@@ -46,7 +46,7 @@ export default function SettleScreen({ navigation, route }) {
   }
 
   const ownRequest = requests.find(({ requesterId }) => requesterId === run.runnerId);
-  const billedRequests = requests.filter((request) => request !== ownRequest);
+  const memberRequests = requests.filter((request) => request !== ownRequest);
   const openReceipt = ({ id }) => navigation.navigate("Receipt", { requestId: id });
 
   const emptyView = (
@@ -71,10 +71,10 @@ export default function SettleScreen({ navigation, route }) {
     <Screen
       section="receipts"
       title={t("settlements.title")}
-      subtitle={`${run.chainName} · ${formatCalendarDay(run.doneAt, language)}`}
+      subtitle={describeDoneRun(run, language)}
       isScrollable={false}
       headerAction={
-        billedRequests.length > 0 && (
+        memberRequests.length > 0 && (
           <IconButton
             icon="pricetags-outline"
             color="onSolid"
@@ -94,22 +94,22 @@ export default function SettleScreen({ navigation, route }) {
       }
     >
       <ScreenList
-        data={billedRequests}
+        data={memberRequests}
         initialNumToRender={6}
         contentContainerStyle={styles.stack}
         renderItem={({ item }) => (
           <SettlementCard request={item} onPressHeader={() => openReceipt(item)} />
         )}
         // Tax comes first, because a paid settlement no longer takes a share of it.
-        ListHeaderComponent={billedRequests.length > 0 ? <TaxCard run={run} /> : null}
+        ListHeaderComponent={memberRequests.length > 0 ? <TaxCard run={run} /> : null}
         ListEmptyComponent={surprises.length === 0 ? emptyView : null}
         ListFooterComponent={
           <View style={styles.stack}>
-            <DeliverAllButton requests={billedRequests} />
+            <DeliverAllButton requests={memberRequests} />
             {surprises.map((request) => (
               <PendingSurpriseCard key={request.id} request={request} />
             ))}
-            {billedRequests.length > 0 && (
+            {memberRequests.length > 0 && (
               <RunAmountsCard runId={runId} ownRequestId={ownRequest?.id} />
             )}
           </View>

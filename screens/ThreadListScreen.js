@@ -1,13 +1,12 @@
 import { shallowEqual, useSelector } from "react-redux";
 
 import ThreadRow from "../components/chat/ThreadRow";
-import CardSegment from "../components/common/CardSegment";
+import CardList from "../components/common/CardList";
 import EmptyView from "../components/common/EmptyView";
 import FirstSyncGate from "../components/common/FirstSyncGate";
 import IconButton from "../components/common/IconButton";
 import PillButton from "../components/common/PillButton";
 import Screen from "../components/common/Screen";
-import ScreenList from "../components/common/ScreenList";
 import useCurrentTime from "../hooks/useCurrentTime";
 import useTranslation from "../hooks/useTranslation";
 import { selectInboxThreadKeys } from "../state/chat/selectors";
@@ -29,14 +28,10 @@ export default function ThreadListScreen({ navigation }) {
       isScrollable={false}
       headerAction={threadKeys.length > 0 && <IconButton {...newThreadAction} color="onSolid" />}
     >
-      <ScreenList
-        data={threadKeys}
+      <CardList
+        rows={threadKeys}
         keyExtractor={(threadKey) => threadKey}
-        renderItem={({ item: threadKey, index }) => (
-          <CardSegment isFirst={index === 0} isLast={index === threadKeys.length - 1}>
-            <ThreadRow threadKey={threadKey} currentTime={currentTime} />
-          </CardSegment>
-        )}
+        renderRow={(threadKey) => <ThreadRow threadKey={threadKey} currentTime={currentTime} />}
         ListEmptyComponent={
           <FirstSyncGate>
             <EmptyView

@@ -2,12 +2,11 @@ import { useState } from "react";
 import { useSelector } from "react-redux";
 
 import Avatar from "../components/common/Avatar";
-import CardSegment from "../components/common/CardSegment";
+import CardList from "../components/common/CardList";
 import EmptyView from "../components/common/EmptyView";
 import ListRow from "../components/common/ListRow";
 import PillButton from "../components/common/PillButton";
 import Screen from "../components/common/Screen";
-import ScreenList from "../components/common/ScreenList";
 import TextField from "../components/common/TextField";
 import Tile from "../components/common/Tile";
 import useTranslation from "../hooks/useTranslation";
@@ -27,17 +26,15 @@ export default function ThreadPickerScreen({ navigation }) {
     ...friends.map((user) => ({ threadType: "direct", threadId: user.id, name: user.displayName })),
   ].filter(({ name }) => normalizeForMatching(name).includes(normalizeForMatching(query)));
 
-  function renderOption({ item: { name, ...thread }, index }) {
+  function renderOption({ name, ...thread }) {
     return (
-      <CardSegment isFirst={index === 0} isLast={index === options.length - 1}>
-        <ListRow
-          leading={
-            thread.threadType === "circle" ? <Tile emoji=":houses:" /> : <Avatar name={name} />
-          }
-          title={name}
-          onPress={() => navigation.replace("MessageThread", thread)}
-        />
-      </CardSegment>
+      <ListRow
+        leading={
+          thread.threadType === "circle" ? <Tile emoji=":houses:" /> : <Avatar name={name} />
+        }
+        title={name}
+        onPress={() => navigation.replace("MessageThread", thread)}
+      />
     );
   }
 
@@ -60,10 +57,10 @@ export default function ThreadPickerScreen({ navigation }) {
         )
       }
     >
-      <ScreenList
-        data={options}
+      <CardList
+        rows={options}
         keyExtractor={getThreadKey}
-        renderItem={renderOption}
+        renderRow={renderOption}
         ListEmptyComponent={
           <EmptyView
             emoji=":magnifying-glass-tilted-left:"

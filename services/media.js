@@ -23,7 +23,7 @@ function prepareFile(fileName) {
   return new File(mediaDirectory, fileName);
 }
 
-/** Returns the URI of a JPEG that is small enough to upload on a weak signal. */
+/** Returns the URI of a JPEG that is small enough to upload on a slow connection. */
 async function compressPhoto({ uri, width, height }) {
   const context = ImageManipulator.manipulate(uri);
   if (Math.max(width, height) > PHOTO_EDGE_PIXELS) {

@@ -32,11 +32,11 @@ export default {
     return { platform: Platform.OS, token: data };
   },
 
-  async configureChannel({ id, name, isQuiet }) {
+  async configureChannel({ id, name, isSilent }) {
     if (Platform.OS === "android") {
       const { HIGH, DEFAULT } = Notifications.AndroidImportance;
-      // Android hides LOW channels from the Lock Screen, so a quiet channel is DEFAULT without sound.
-      const options = isQuiet
+      // Android hides LOW channels from the Lock Screen, so isSilent uses DEFAULT without sound.
+      const options = isSilent
         ? { importance: DEFAULT, sound: null, enableVibrate: false, showBadge: false }
         : { importance: HIGH };
       await Notifications.setNotificationChannelAsync(id, { name, ...options });

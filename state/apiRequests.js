@@ -7,3 +7,20 @@ export function sendApiRequest(request) {
 export function requestSync() {
   return (_dispatch, _getState, { syncEngine }) => syncEngine.requestSync();
 }
+
+/** Sends the queue first, since `request` may depend on, or invalidate, a queued change. */
+export function sendRequestAfterQueue(request) {
+  return async (dispatch, _getState, { syncEngine }) => {
+    await syncEngine.flushQueue();
+    return dispatch(sendApiRequest(request));
+  };
+}
+
+/** Sends a request that changes what the user may see. Resolves with its body after a sync. */
+export function sendRequestAndSync(request) {
+  return async (dispatch) => {
+    const body = await dispatch(sendRequestAfterQueue(request));
+    await dispatch(requestSync());
+    return body;
+  };
+}

@@ -1,9 +1,9 @@
-import { combineReducers, isAnyOf } from "@reduxjs/toolkit";
+import { combineReducers } from "@reduxjs/toolkit";
 import { createMigrate, persistReducer } from "redux-persist";
 
 import FEATURES from "./features";
 import preferencesReducer from "./preferences";
-import sessionReducer, { sessionEnded, sessionReplaced } from "./session";
+import sessionReducer, { isAccountRemoved } from "./session";
 import { COLLECTIONS } from "../config/collections";
 import cacheSizeLimit from "./sync/cacheSizeLimit";
 import clockReducer from "./sync/clock";
@@ -15,8 +15,6 @@ const STORAGE_VERSION = 1;
 
 /** redux-persist migrations, keyed by storage key and then by the STORAGE_VERSION they produce. */
 const STORAGE_MIGRATIONS = {};
-
-const isAccountRemoved = isAnyOf(sessionEnded, sessionReplaced);
 
 function scopeToAccount(reducer) {
   return (state, action) => reducer(isAccountRemoved(action) ? undefined : state, action);

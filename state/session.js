@@ -1,4 +1,4 @@
-import { createSlice } from "@reduxjs/toolkit";
+import { createSlice, isAnyOf } from "@reduxjs/toolkit";
 
 const SIGNED_OUT_STATE = { userId: null, isSignedIn: false, hasExpired: false };
 
@@ -21,6 +21,9 @@ const sessionSlice = createSlice({
 
 export const { sessionStarted, sessionExpired, sessionReplaced, sessionEnded } =
   sessionSlice.actions;
+
+/** Matches the actions after which no data of the previous account may remain. */
+export const isAccountRemoved = isAnyOf(sessionEnded, sessionReplaced);
 
 export const selectUserId = (state) => state.session.userId;
 export const selectIsSignedIn = (state) => state.session.isSignedIn;

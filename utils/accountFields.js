@@ -1,4 +1,4 @@
-/** Parsers for what people type or paste into account forms. Each returns null for invalid text. */
+/** Parsers for the text input of account forms. Each returns null for invalid text. */
 
 // Contacts and mail apps wrap copied text in invisible direction and zero-width marks.
 const INVISIBLE_CHARACTERS = /[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;

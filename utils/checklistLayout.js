@@ -1,5 +1,5 @@
 import { getItemCategory } from "./itemCategory";
-import { CATEGORIES } from "../config/products";
+import { CATEGORY_ORDER } from "../config/products";
 
 /**
  * An item's slot in the runner's checklist. It outlives the item, so a removal shifts no rows.
@@ -13,8 +13,6 @@ import { CATEGORIES } from "../config/products";
  * @property {boolean} isNew The runner had not seen the item when the entry was created.
  * @property {number} batchIndex 0 for sorted entries, then one more for each later addition.
  */
-
-const CATEGORY_ORDER = Object.keys(CATEGORIES);
 
 /** Returns `entries` followed by one new batch with the `items` that have no entry yet. */
 export function appendEntries(entries, items, requests) {

@@ -1,9 +1,5 @@
-import { countCharacters } from "./text";
+import { validateLength } from "./text";
 import { MAX_ITEM_TEXT_LENGTH, MAX_NOTE_LENGTH } from "../config/limits";
-
-function validateLength(text, limit, t) {
-  return countCharacters(text.trim()) > limit ? t("common.tooLong", { limit }) : null;
-}
 
 export function validateItemLength(text, t) {
   return validateLength(text, MAX_ITEM_TEXT_LENGTH, t);

@@ -2,9 +2,7 @@ import { weakMapMemoize } from "@reduxjs/toolkit";
 
 import { getItemCategory } from "./itemCategory";
 import { normalizeForMatching } from "./text";
-import { CATEGORIES } from "../config/products";
-
-const CATEGORY_ORDER = Object.keys(CATEGORIES);
+import { CATEGORY_ORDER } from "../config/products";
 
 // Memoized per entry object, so that checking one entry does not classify the whole list again.
 const getSortKeys = weakMapMemoize((entry) => ({

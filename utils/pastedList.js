@@ -2,7 +2,7 @@ import { parsePastedLine } from "./pastedLine";
 import { countCharacters } from "./text";
 import { MAX_ITEM_TEXT_LENGTH, MAX_PASTED_ITEMS } from "../config/limits";
 
-const LINE_BREAK = /\r*\n|[\r\v\f\u0085\u2028\u2029]/;
+export const LINE_BREAK = /\r*\n|[\r\v\f\u0085\u2028\u2029]/;
 const HEADING_TEXT = /[:：]$|^ingrediente?s$|^(for the|para (el|la|los|las)) [^\d:,]+$/i;
 const SERVING_COUNT =
   /^((serves|yields?|rinde) \d[\d -]*(people|personas)?|\d+ (servings?|porciones))$/i;

@@ -1,6 +1,12 @@
 /** The wording of a receipt, shared by its screens and its plain-text form. */
+import { formatCalendarDay } from "./dates";
 import { formatCents, sumCents } from "./money";
 import { isAwaitingPrices } from "./settlements";
+
+/** Returns the store and the day on which `run` was done. */
+export function describeDoneRun(run, language) {
+  return `${run.chainName} · ${formatCalendarDay(run.doneAt, language)}`;
+}
 
 /** Returns `{title, subtitle, amountText}` for one item. */
 export function describeReceiptItem(item, t) {
@@ -10,7 +16,7 @@ export function describeReceiptItem(item, t) {
   }
   return {
     title: item.substituteText ?? item.text,
-    subtitle: item.substituteText && t("receipts.item.substituted", { text: item.text }),
+    subtitle: item.substituteText && t("items.status.substituted", { text: item.text }),
     amountText: item.priceCents === null ? undefined : formatCents(item.priceCents),
   };
 }

@@ -1,9 +1,10 @@
 import { v5 as createNamespacedId } from "uuid";
 
+import { HOUR_MS, MINUTE_MS } from "./dates";
+
 /** @typedef {import("../api/schema").components["schemas"]["RunResponse"]} Run */
 
-const MINUTE_MS = 60_000;
-const MAX_RUN_AGE_MS = 12 * 60 * MINUTE_MS;
+const MAX_RUN_AGE_MS = 12 * HOUR_MS;
 const ACTIVE_STATUSES = ["live", "arrived", "shopping"];
 const FINISHED_STATUSES = ["done", "cancelled"];
 const STATUS_ORDER = ["scheduled", ...ACTIVE_STATUSES, ...FINISHED_STATUSES];

@@ -3,6 +3,11 @@ export function countCharacters(text) {
   return [...text].length;
 }
 
+/** Returns the translated error if the trimmed `text` exceeds `limit` characters, or null. */
+export function validateLength(text, limit, t) {
+  return countCharacters(text.trim()) > limit ? t("common.tooLong", { limit }) : null;
+}
+
 /** Returns a comparison key that ignores case, accents, apostrophes and extra whitespace. */
 export function normalizeForMatching(text) {
   return text

@@ -13,9 +13,8 @@ import { selectCirclePins } from "../../state/board/selectors";
 import { addPin } from "../../state/board/thunks";
 import { selectOwnActiveRun } from "../../state/runs/selectors";
 import Card from "../common/Card";
-import CardSegment from "../common/CardSegment";
+import CardList from "../common/CardList";
 import EmptyView from "../common/EmptyView";
-import ScreenList from "../common/ScreenList";
 import SectionHeading from "../common/SectionHeading";
 import DraftSheet from "../shoppingList/DraftSheet";
 
@@ -35,23 +34,17 @@ export default function CircleBoard({ circleId, footer }) {
   const isLongBoard = pins.length > MAX_PINS_ABOVE_BUTTON;
   const newPinButton = <NewPinButton onPress={() => setIsCreatingPin(true)} />;
 
-  function renderPin({ item: pin, index }) {
+  function renderPin(pin) {
     return (
-      <CardSegment isFirst={index === 0} isLast={index === pins.length - 1}>
-        <PinRow
-          pinId={pin.id}
-          onClaim={runId ? claimPin : setPinWithoutRun}
-          onEdit={setEditedPin}
-        />
-      </CardSegment>
+      <PinRow pinId={pin.id} onClaim={runId ? claimPin : setPinWithoutRun} onEdit={setEditedPin} />
     );
   }
 
   return (
     <>
-      <ScreenList
-        data={pins}
-        renderItem={renderPin}
+      <CardList
+        rows={pins}
+        renderRow={renderPin}
         ListHeaderComponent={
           <View style={styles.header}>
             {isLongBoard && newPinButton}

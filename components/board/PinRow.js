@@ -1,8 +1,8 @@
 import { memo } from "react";
 import { useSelector } from "react-redux";
 
+import useShortUserName from "../../hooks/useShortUserName";
 import useTranslation from "../../hooks/useTranslation";
-import useUserName from "../../hooks/useUserName";
 import { selectPinById } from "../../state/board/selectors";
 import { selectUserId } from "../../state/session";
 import Icon from "../common/Icon";
@@ -16,7 +16,7 @@ function PinRow({ pinId, onClaim, onEdit }) {
   const { t } = useTranslation();
   const pin = useSelector((state) => selectPinById(state, pinId));
   const isOwnPin = useSelector(selectUserId) === pin?.userId;
-  const { firstName } = useUserName(pin?.userId);
+  const authorName = useShortUserName(pin?.userId);
   const isEditable = isOwnPin && Boolean(onEdit);
 
   if (!pin) {
@@ -25,7 +25,7 @@ function PinRow({ pinId, onClaim, onEdit }) {
   return (
     <ItemSummaryRow
       text={pin.text}
-      caption={`${isOwnPin ? t("common.you") : firstName} · ${pin.storeTag ?? t("board.anyStore")}`}
+      caption={`${authorName} · ${pin.storeTag ?? t("board.anyStore")}`}
       accessory={
         isEditable && !pin.claimedById && <Icon name="create-outline" color="secondaryText" />
       }

@@ -36,7 +36,7 @@ function BuddyMedia({ buddy, size, isPlaying }) {
   );
 }
 
-/** A round picture of `buddy`, by default the user's own. A video moves only with `isPlaying`. */
+/** A round image of `buddy`, by default the user's own. A video plays only with `isPlaying`. */
 export default function BuddyAvatar({ buddy, size, isPlaying = false }) {
   const shownBuddy = useSelector((state) => buddy ?? selectBuddy(state));
 

@@ -7,7 +7,7 @@ import ThemedText from "../common/ThemedText";
 const { colors } = THEMES.dark;
 const LINE_PROPS = { numberOfLines: 1, allowFontScaling: false };
 
-/** A likeness of the Live Activity's Lock Screen layout, from the same props. */
+/** A preview of the Live Activity's Lock Screen layout, from the same props. */
 export default function LiveActivityCard({
   caption,
   headline,

@@ -3,8 +3,8 @@ import { useNavigation } from "@react-navigation/native";
 import useThreadTitle from "../../hooks/useThreadTitle";
 import useUserName from "../../hooks/useUserName";
 import { getThreadKey } from "../../utils/messages";
+import SlideInBanner from "../common/SlideInBanner";
 import UserAvatar from "../common/UserAvatar";
-import SlideInBanner from "../notifications/SlideInBanner";
 
 export default function MessageAlert({ message, onDismiss }) {
   const { threadType, threadId, senderId, body } = message;

@@ -7,7 +7,7 @@ import { SCREEN_CONTENT_PADDING, SPACING } from "../../config/theme";
 import { useTheme } from "../../contexts/ThemeContext";
 import useAsyncAction from "../../hooks/useAsyncAction";
 import useTranslation from "../../hooks/useTranslation";
-import { loadEarlierMessages } from "../../state/chat/paging";
+import { loadOlderMessages } from "../../state/chat/paging";
 import { selectHistory, selectThreadMessages } from "../../state/chat/selectors";
 import { buildMessageRows } from "../../utils/messages";
 import ErrorBanner from "../common/ErrorBanner";
@@ -21,12 +21,12 @@ export default function MessageList({ ref, threadKey, onSelect }) {
   const { t } = useTranslation();
   const messages = useSelector((state) => selectThreadMessages(state, threadKey));
   const hasOlder = useSelector((state) => selectHistory(state, threadKey).hasOlder);
-  const paging = useAsyncAction(() => dispatch(loadEarlierMessages(threadKey)));
+  const paging = useAsyncAction(() => dispatch(loadOlderMessages(threadKey)));
   const rows = useMemo(() => buildMessageRows(messages), [messages]);
 
   const pagingStatus = paging.error ? (
     <ErrorBanner
-      message={t("chat.loadEarlierFailed")}
+      message={t("chat.loadOlderFailed")}
       actionLabel={t("common.retry")}
       onAction={paging.runAction}
     />

@@ -14,7 +14,7 @@ import PendingSyncIcon from "../common/PendingSyncIcon";
 import ThemedText from "../common/ThemedText";
 import Touchable from "../common/Touchable";
 
-const AVATAR_SIZE = 32;
+const SENDER_AVATAR_SIZE = 32;
 
 function MessageRow({ message, startsDay, startsGroup, endsGroup, onSelect }) {
   const { colors, tones } = useTheme();
@@ -47,7 +47,7 @@ function MessageRow({ message, startsDay, startsGroup, endsGroup, onSelect }) {
         )}
         <View style={styles.bubbleFrame}>
           {showsSender && endsGroup && (
-            <Avatar name={displayName} size={AVATAR_SIZE} style={styles.avatar} />
+            <Avatar name={displayName} size={SENDER_AVATAR_SIZE} style={styles.avatar} />
           )}
           <Touchable
             aria-label={label}
@@ -79,10 +79,10 @@ const styles = StyleSheet.create({
   day: { alignItems: "center", paddingBottom: SPACING.md },
   own: { alignItems: "flex-end", paddingLeft: 48 },
   received: { alignItems: "flex-start", paddingRight: SPACING.xxl },
-  besideAvatar: { paddingLeft: AVATAR_SIZE + SPACING.sm },
+  besideAvatar: { paddingLeft: SENDER_AVATAR_SIZE + SPACING.sm },
   sender: { paddingHorizontal: SPACING.xs, paddingBottom: 2 },
   bubbleFrame: { maxWidth: "100%" },
-  avatar: { position: "absolute", bottom: 0, left: -AVATAR_SIZE - SPACING.sm },
+  avatar: { position: "absolute", bottom: 0, left: -SENDER_AVATAR_SIZE - SPACING.sm },
   bubble: {
     minWidth: MIN_TARGET_SIZE,
     paddingHorizontal: 14,

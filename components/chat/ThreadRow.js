@@ -5,9 +5,9 @@ import { useSelector } from "react-redux";
 
 import UnreadCount from "./UnreadCount";
 import { SPACING } from "../../config/theme";
+import useShortUserName from "../../hooks/useShortUserName";
 import useThreadTitle from "../../hooks/useThreadTitle";
 import useTranslation from "../../hooks/useTranslation";
-import useUserName from "../../hooks/useUserName";
 import { selectThreadMessages, selectUnreadCount } from "../../state/chat/selectors";
 import { selectUserId } from "../../state/session";
 import { formatCalendarDay, formatClockTime, getDayOffset } from "../../utils/dates";
@@ -18,7 +18,7 @@ import ThemedText from "../common/ThemedText";
 import Tile from "../common/Tile";
 import Touchable from "../common/Touchable";
 
-const ICON_SIZE = 48;
+const THREAD_ICON_SIZE = 48;
 const TILE_BY_THREAD_TYPE = {
   circle: { emoji: ":houses:", tone: "purple" },
   run: { emoji: ":shopping-cart:", tone: "green" },
@@ -31,12 +31,11 @@ function ThreadRow({ threadKey, currentTime }) {
   const userId = useSelector(selectUserId);
   const message = useSelector((state) => selectThreadMessages(state, threadKey).at(-1));
   const unreadCount = useSelector((state) => selectUnreadCount(state, threadKey));
-  const { firstName } = useUserName(message.senderId);
+  const senderName = useShortUserName(message.senderId);
 
   const thread = parseThreadKey(threadKey);
   const tile = TILE_BY_THREAD_TYPE[thread.threadType];
   const isOwn = message.senderId === userId;
-  const senderName = isOwn ? t("common.you") : firstName;
   const preview = tile || isOwn ? `${senderName}: ${message.body}` : message.body;
   const time =
     getDayOffset(message.sentAt, currentTime) === 0
@@ -51,7 +50,11 @@ function ThreadRow({ threadKey, currentTime }) {
       onPress={() => navigation.navigate("MessageThread", thread)}
       style={styles.row}
     >
-      {tile ? <Tile {...tile} size={ICON_SIZE} /> : <Avatar name={title} size={ICON_SIZE} />}
+      {tile ? (
+        <Tile {...tile} size={THREAD_ICON_SIZE} />
+      ) : (
+        <Avatar name={title} size={THREAD_ICON_SIZE} />
+      )}
       <View style={styles.fill}>
         <View style={styles.line}>
           <ThemedText variant="bodyBold" numberOfLines={2} style={styles.fill}>

@@ -4,7 +4,7 @@ import useTranslation from "../../hooks/useTranslation";
 import { selectInviteToken } from "../../state/circles/inviteLink";
 import Banner from "../common/Banner";
 
-/** Tells a signed-out user that the invite link they opened is kept until they sign in. */
+/** Notifies a signed-out user that the invite link they opened is kept until they sign in. */
 export default function InviteWaitingNotice() {
   const { t } = useTranslation();
   const token = useSelector(selectInviteToken);

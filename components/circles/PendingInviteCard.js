@@ -6,7 +6,7 @@ import { SPACING } from "../../config/theme";
 import useAsyncAction from "../../hooks/useAsyncAction";
 import useJoinedSnackbar from "../../hooks/useJoinedSnackbar";
 import useTranslation from "../../hooks/useTranslation";
-import { sendRequestAndSync } from "../../state/circles/requests";
+import { sendRequestAndSync } from "../../state/apiRequests";
 import Card from "../common/Card";
 import ErrorBanner from "../common/ErrorBanner";
 import PillButton from "../common/PillButton";

@@ -1,22 +1,17 @@
 import { StyleSheet } from "react-native";
 
 import { SPACING } from "../../config/theme";
-import CardSegment from "../common/CardSegment";
-import ScreenList from "../common/ScreenList";
+import CardList from "../common/CardList";
 
-/** A ScreenList that draws `renderRow(userId)` for each of `userIds` as one card. */
+/** A CardList of `userIds` below `header`. */
 export default function PersonList({ userIds, renderRow, header }) {
   return (
-    <ScreenList
-      data={userIds}
+    <CardList
+      rows={userIds}
       keyExtractor={(userId) => userId}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
-      renderItem={({ item: userId, index }) => (
-        <CardSegment isFirst={index === 0} isLast={index === userIds.length - 1}>
-          {renderRow(userId)}
-        </CardSegment>
-      )}
+      renderRow={renderRow}
     />
   );
 }

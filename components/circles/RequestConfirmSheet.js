@@ -1,7 +1,7 @@
 import { useDispatch } from "react-redux";
 
 import useAsyncAction from "../../hooks/useAsyncAction";
-import { sendRequestAndSync } from "../../state/circles/requests";
+import { sendRequestAndSync } from "../../state/apiRequests";
 import ConfirmSheet from "../common/ConfirmSheet";
 
 /** A ConfirmSheet that sends `request`, and stays open with the reason if that fails. */

@@ -9,7 +9,7 @@ import IconButton from "./IconButton";
 import ThemedText from "./ThemedText";
 import Tile from "./Tile";
 import { RADIUS, SPACING } from "../../config/theme";
-import { useSheetTurn } from "../../contexts/SheetQueueContext";
+import { useSheetQueue } from "../../contexts/SheetQueueContext";
 import { useTheme } from "../../contexts/ThemeContext";
 import useTranslation from "../../hooks/useTranslation";
 
@@ -34,15 +34,15 @@ export default function Sheet({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
-  const { hasTurn, releaseTurn } = useSheetTurn(isVisible);
+  const { isActiveSheet, dequeueSheet } = useSheetQueue(isVisible);
   const bottomPadding = { paddingBottom: insets.bottom + SPACING.lg };
 
   function handleHide() {
-    releaseTurn();
+    dequeueSheet();
     onHidden?.();
   }
 
-  if (!hasTurn) {
+  if (!isActiveSheet) {
     return null;
   }
 

@@ -14,7 +14,7 @@ import { selectFailedMutationCount, selectQueuedMutations } from "../../state/sy
 const selectHasOfflineChanges = (state) =>
   selectIsOffline(state) && selectQueuedMutations(state).length > 0;
 
-/** Sits below the content, so that no row moves under the finger when the signal drops. */
+/** Rendered below the content, so that losing the connection causes no layout shift. */
 export default function SyncStatusBanner() {
   const dispatch = useDispatch();
   const { t } = useTranslation();

@@ -17,8 +17,6 @@ export default function TextField({
   error,
   style,
   inputStyle,
-  onFocus,
-  onBlur,
   ...inputProps
 }) {
   const { colors, isDark } = useTheme();
@@ -27,16 +25,6 @@ export default function TextField({
   const borderColor = error ? colors.danger : neutralBorderColor;
 
   useAnnouncement(error);
-
-  function handleFocus(event) {
-    setIsFocused(true);
-    onFocus?.(event);
-  }
-
-  function handleBlur(event) {
-    setIsFocused(false);
-    onBlur?.(event);
-  }
 
   return (
     <View style={[styles.field, style]}>
@@ -50,8 +38,8 @@ export default function TextField({
           textAlignVertical={inputProps.multiline ? "top" : "center"}
           maxFontSizeMultiplier={MAX_FONT_SCALES.content}
           {...inputProps}
-          onFocus={handleFocus}
-          onBlur={handleBlur}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
           style={[
             styles.input,
             !trailing && styles.inputWithoutTrailing,

@@ -19,7 +19,10 @@ export default function RunFormFooter({ draft, isEditing, errorCode, onSubmit })
     if (draft.isScheduled) {
       return { icon: "calendar", label: t("goLive.schedule.submit") };
     }
-    const label = t("goLive.tell", { count: draft.circleIds.length, name: firstCircle?.name });
+    const label = t("goLive.notifyCircles", {
+      count: draft.circleIds.length,
+      name: firstCircle?.name,
+    });
     return { icon: "megaphone", label };
   }
 

@@ -4,7 +4,7 @@ import { useSelector } from "react-redux";
 import useTranslation from "../../hooks/useTranslation";
 import useUserName from "../../hooks/useUserName";
 import { selectRunById } from "../../state/runs/selectors";
-import { formatCalendarDay } from "../../utils/dates";
+import { describeDoneRun } from "../../utils/receiptText";
 import ListRow from "../common/ListRow";
 import Tile from "../common/Tile";
 
@@ -18,7 +18,7 @@ export default function IncomingDeliveryRow({ request }) {
     <ListRow
       leading={<Tile emoji=":shopping-bags:" tone="amber" />}
       title={t("home.incomingDelivery", { name: firstName })}
-      subtitle={`${run.chainName} · ${formatCalendarDay(run.doneAt, language)}`}
+      subtitle={describeDoneRun(run, language)}
       onPress={() => navigation.navigate("Receipt", { requestId: request.id })}
     />
   );

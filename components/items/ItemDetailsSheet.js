@@ -64,7 +64,7 @@ export default function ItemDetailsSheet({ item, isVisible, onSave, onRemove, on
         label={t("items.details.text")}
         value={text}
         error={textError}
-        returnKeyType="done"
+        enterKeyHint="done"
         onChangeText={createFieldSetter("text")}
       />
       <TextField
@@ -72,7 +72,7 @@ export default function ItemDetailsSheet({ item, isVisible, onSave, onRemove, on
         placeholder={t("items.details.notePlaceholder")}
         value={note ?? ""}
         error={noteError}
-        returnKeyType="done"
+        enterKeyHint="done"
         onChangeText={createFieldSetter("note")}
       />
       <View style={styles.field}>

@@ -20,7 +20,7 @@ export default function ArrivalModeBanner({ chainName }) {
     if (status === "granted") {
       return { tone: "neutral", message: t("location.unknownStore", { store: chainName }) };
     }
-    // Go Live asks only for foreground location, so "foregroundOnly" alone is not a refusal.
+    // Go Live asks only for foreground location, so "foregroundOnly" alone is not a denial.
     const isOffer = canRequest && status !== "denied";
     return {
       tone: isOffer ? "amber" : "neutral",

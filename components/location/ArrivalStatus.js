@@ -7,7 +7,7 @@ import { selectMonitoredRun } from "../../state/location/regions";
 import { canAdvanceStatus } from "../../utils/runs";
 import Banner from "../common/Banner";
 
-/** Tells the runner how their arrival is detected. Renders nothing for anyone else's run. */
+/** Shows the runner how their arrival is detected. Renders nothing for anyone else's run. */
 export default function ArrivalStatus({ runId }) {
   const { t } = useTranslation();
   const run = useSelector(selectMonitoredRun);

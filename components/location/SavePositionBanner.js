@@ -7,10 +7,11 @@ import { savedPositionDeleted, selectSavedPosition } from "../../state/location/
 import { selectLocationPermission } from "../../state/location/permission";
 import { saveStorePosition } from "../../state/location/positions";
 import { selectRunRegions } from "../../state/location/regions";
+import { MINUTE_MS } from "../../utils/dates";
 import Banner from "../common/Banner";
 
 // Later than this after arriving, the runner is unlikely to still be at the store.
-const OFFER_DURATION_MS = 30 * 60_000;
+const OFFER_DURATION_MS = 30 * MINUTE_MS;
 const STATUSES_WITH_OFFER = ["undetermined", "foregroundOnly", "granted"];
 
 /** After a manual arrival at a store with no known branch, offers to save the position. */

@@ -10,7 +10,7 @@ import Animated, {
 import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SPACING } from "../../config/theme";
-import { useSheetTurn } from "../../contexts/SheetQueueContext";
+import { useSheetQueue } from "../../contexts/SheetQueueContext";
 import useTranslation from "../../hooks/useTranslation";
 import IconButton from "../common/IconButton";
 import ThemedText from "../common/ThemedText";
@@ -27,7 +27,7 @@ export default function PhotoViewer({ uri, title, onClose }) {
   // The point that stays still while zooming, from -0.5 to 0.5 of the screen on each axis.
   const anchor = useSharedValue({ x: 0, y: 0 });
   // Makes other sheets wait, since iOS would drop one that is presented over this modal.
-  useSheetTurn(true);
+  useSheetQueue(true);
 
   const gesture = Gesture.Simultaneous(
     Gesture.Pinch().onChange(({ scaleChange }) => {

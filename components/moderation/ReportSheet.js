@@ -9,7 +9,7 @@ import useAsyncAction from "../../hooks/useAsyncAction";
 import useTranslation from "../../hooks/useTranslation";
 import useUserName from "../../hooks/useUserName";
 import { sendApiRequest } from "../../state/apiRequests";
-import { countCharacters } from "../../utils/text";
+import { validateLength } from "../../utils/text";
 import Card from "../common/Card";
 import CheckMark from "../common/CheckMark";
 import ErrorBanner from "../common/ErrorBanner";
@@ -28,7 +28,7 @@ export default function ReportSheet({ userId, messageId, isVisible, onClose }) {
   const { firstName } = useUserName(userId);
   const [reason, setReason] = useState(null);
   const [details, setDetails] = useState("");
-  const isTooLong = countCharacters(details.trim()) > MAX_MESSAGE_LENGTH;
+  const lengthError = validateLength(details, MAX_MESSAGE_LENGTH, t);
 
   const { runAction, isRunning, errorMessage } = useAsyncAction(async () => {
     const report = { userId, messageId, reason, details: details.trim() || null };
@@ -44,7 +44,7 @@ export default function ReportSheet({ userId, messageId, isVisible, onClose }) {
       <ErrorBanner message={errorMessage} />
       <PillButton
         label={t("moderation.report.confirm")}
-        disabled={!reason || isTooLong}
+        disabled={!reason || Boolean(lengthError)}
         isLoading={isRunning}
         onPress={runAction}
       />
@@ -81,7 +81,7 @@ export default function ReportSheet({ userId, messageId, isVisible, onClose }) {
         multiline
         label={t("moderation.report.details")}
         value={details}
-        error={isTooLong && t("common.tooLong", { limit: MAX_MESSAGE_LENGTH })}
+        error={lengthError}
         onChangeText={setDetails}
       />
     </Sheet>

@@ -3,7 +3,6 @@ import { useEffect, useSyncExternalStore } from "react";
 import { useDispatch, useSelector } from "react-redux";
 
 import NotificationAvatar from "./NotificationAvatar";
-import SlideInBanner from "./SlideInBanner";
 import useOpenNotification from "../../hooks/useOpenNotification";
 import useTranslation from "../../hooks/useTranslation";
 import {
@@ -11,6 +10,7 @@ import {
   selectIncomingNotification,
 } from "../../state/notifications/incoming";
 import { isShownOnRoute } from "../../utils/notificationRoutes";
+import SlideInBanner from "../common/SlideInBanner";
 
 export default function IncomingNotificationBanner() {
   const dispatch = useDispatch();

@@ -32,7 +32,7 @@ export default function NotificationHost() {
   });
 
   const handleTap = useEffectEvent(async (data) => {
-    // A push can announce a run that the cache lacks, which its screen would report as gone.
+    // A push can refer to an uncached run, which its screen would report as unavailable.
     if (data.target?.runId && !selectRunById(store.getState(), data.target.runId)) {
       await store.dispatch(requestSync());
     }

@@ -1,8 +1,7 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
-import { useSelector } from "react-redux";
 
+import useChatTabOption from "../../hooks/useChatTabOption";
 import useTranslation from "../../hooks/useTranslation";
-import { selectIsThreadUnread } from "../../state/chat/selectors";
 import ThreadView from "../chat/ThreadView";
 import Screen from "../common/Screen";
 import SegmentedControl from "../common/SegmentedControl";
@@ -24,16 +23,10 @@ export default function RunFrame({
   const navigation = useNavigation();
   const { t } = useTranslation();
   const isChatOpen = useRoute().params.tab === "chat";
-  const isUnread = useSelector((state) => selectIsThreadUnread(state, "run", run.id));
-  const chatLabel = t("shopping.tabs.chat");
+  const chatTabOption = useChatTabOption("run", run.id);
   const options = [
     ...tabNames.map((name) => ({ value: name, label: t(`shopping.tabs.${name}`) })),
-    {
-      value: "chat",
-      label: chatLabel,
-      hasIndicator: isUnread,
-      accessibilityLabel: isUnread ? t("common.tabs.unread", { name: chatLabel }) : chatLabel,
-    },
+    chatTabOption,
   ];
 
   function handleTabChange(tab) {

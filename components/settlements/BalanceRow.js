@@ -7,9 +7,8 @@ import { useTheme } from "../../contexts/ThemeContext";
 import useTranslation from "../../hooks/useTranslation";
 import useUserName from "../../hooks/useUserName";
 import { selectReceiptEntity } from "../../state/settlements/selectors";
-import { formatCalendarDay } from "../../utils/dates";
 import { formatCents } from "../../utils/money";
-import { describeCredit } from "../../utils/receiptText";
+import { describeCredit, describeDoneRun } from "../../utils/receiptText";
 import ListRow from "../common/ListRow";
 import ThemedText from "../common/ThemedText";
 import UserAvatar from "../common/UserAvatar";
@@ -46,7 +45,7 @@ export default function BalanceRow({ balance: { userId, settlements, creditCents
       title={creditCents === 0 ? label : `${label} ${formatCents(Math.abs(creditCents))}`}
       subtitle={
         isSingle
-          ? `${run.chainName} · ${formatCalendarDay(run.doneAt, language)}`
+          ? describeDoneRun(run, language)
           : t("receipts.receiptCount", { count: settlements.length })
       }
       trailing={creditCents < 0 ? payLabel : undefined}

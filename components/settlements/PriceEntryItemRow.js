@@ -24,7 +24,7 @@ function PriceEntryItemRow({ itemId, isLast, autoFocus, registerInput, onNext })
         trailing={
           <PriceField
             ref={(input) => registerInput(itemId, input)}
-            label={t("settlements.prices.itemLabel", { text })}
+            label={t("items.priceLabel", { text })}
             valueCents={item.priceCents}
             autoFocus={autoFocus && item.priceCents === null}
             onChange={(priceCents) => dispatch(setItemPrice(item, priceCents))}

@@ -60,7 +60,7 @@ export default function PriceField({ label, valueCents = null, onChange, onNext,
         placeholderTextColor={colors.secondaryText}
         keyboardType="decimal-pad"
         keyboardAppearance={isDark ? "dark" : "light"}
-        returnKeyType={onNext ? "next" : "done"}
+        enterKeyHint={onNext ? "next" : "done"}
         // The iOS number pad has no return key, so React Native adds a button with this label.
         inputAccessoryViewButtonLabel={t(onNext ? "settlements.price.next" : "common.done")}
         submitBehavior={onNext ? "submit" : "blurAndSubmit"}

@@ -1,4 +1,3 @@
-import DoubleTapGuard from "./DoubleTapGuard";
 import RunnerActions from "./RunnerActions";
 import RunnerToolbar from "./RunnerToolbar";
 import SettlementHeader from "./SettlementHeader";
@@ -6,6 +5,7 @@ import SettlementHistory from "./SettlementHistory";
 import SettlementSummary from "./SettlementSummary";
 import useReceipt from "../../hooks/useReceipt";
 import Card from "../common/Card";
+import DoubleTapGuard from "../common/DoubleTapGuard";
 
 export default function SettlementCard({ request, onPressHeader }) {
   const receipt = useReceipt(request);

@@ -29,7 +29,7 @@ export default function SettlementHeader({ receipt, onPress }) {
   const { t } = useTranslation();
   const { items, isRunner, counterpartyId, counterpartyName } = receipt;
   const address = useSelector((state) => selectUserById(state, counterpartyId)?.address);
-  const itemCount = t("receipts.itemCount", { count: items.filter((item) => item.checked).length });
+  const itemCount = t("items.count", { count: items.filter((item) => item.checked).length });
   const Container = onPress ? Touchable : View;
 
   return (

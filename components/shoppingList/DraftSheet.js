@@ -4,7 +4,7 @@ import { useSelector } from "react-redux";
 import StoreTagSuggestions from "./StoreTagSuggestions";
 import useTranslation from "../../hooks/useTranslation";
 import { selectStoreTagNames } from "../../state/shoppingList/selectors";
-import { validateDraft } from "../../utils/listDrafts";
+import { validateDraft } from "../../utils/entryDrafts";
 import { parseStoreTag, resolveStoreTag } from "../../utils/storeTag";
 import Banner from "../common/Banner";
 import PillButton from "../common/PillButton";
@@ -85,7 +85,7 @@ export default function DraftSheet({
       {original.claimedRunId && <Banner icon="cart-outline" message={t("list.claim.editNotice")} />}
       <TextField
         autoFocus={!original.text}
-        returnKeyType="done"
+        enterKeyHint="done"
         label={t("list.draft.text")}
         value={text}
         error={error?.field !== "storeTag" && errorMessage}
@@ -95,7 +95,7 @@ export default function DraftSheet({
       <TextField
         autoCapitalize="words"
         autoCorrect={false}
-        returnKeyType="done"
+        enterKeyHint="done"
         icon="storefront-outline"
         label={t("list.draft.store")}
         placeholder={t("list.anyStore")}

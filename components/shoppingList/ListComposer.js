@@ -92,7 +92,7 @@ export default function ListComposer({ inputRef }) {
         multiline
         numberOfLines={SINGLE_LINE_TEXT.test(text) ? 1 : 2}
         submitBehavior="submit"
-        returnKeyType="done"
+        enterKeyHint="done"
         icon="add-circle"
         label={t("list.composer.label")}
         placeholder={t(isLargeText ? "list.composer.label" : "list.composer.placeholder")}

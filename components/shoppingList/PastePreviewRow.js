@@ -24,7 +24,7 @@ export default function PastePreviewRow({ row, onChange }) {
         <TextField
           multiline
           submitBehavior="blurAndSubmit"
-          returnKeyType="done"
+          enterKeyHint="done"
           label={t("list.paste.shorten")}
           value={row.text}
           error={

@@ -10,7 +10,7 @@ import { SPACING } from "../../config/theme";
 import useCurrentPosition from "../../hooks/useCurrentPosition";
 import useStoreSearch from "../../hooks/useStoreSearch";
 import useTranslation from "../../hooks/useTranslation";
-import { isStoreNameTooLong } from "../../utils/storeChoices";
+import { validateLength } from "../../utils/text";
 import Banner from "../common/Banner";
 import Card from "../common/Card";
 import IconButton from "../common/IconButton";
@@ -80,7 +80,7 @@ export default function StorePicker({ value, onChange, initialQuery = "", requir
         autoCorrect={false}
         autoCapitalize="words"
         enterKeyHint="search"
-        error={isStoreNameTooLong(query) && t("common.tooLong", { limit: MAX_STORE_NAME_LENGTH })}
+        error={validateLength(query, MAX_STORE_NAME_LENGTH, t)}
         trailing={
           Boolean(query) && (
             <IconButton

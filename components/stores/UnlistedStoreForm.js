@@ -2,13 +2,14 @@ import { useState } from "react";
 import { Keyboard } from "react-native";
 import { useDispatch } from "react-redux";
 
-import MapPlacement from "./MapPlacement";
+import PositionPicker from "./PositionPicker";
 import { MAX_STORE_NAME_LENGTH } from "../../config/limits";
 import { useServices } from "../../contexts/ServicesContext";
 import useTranslation from "../../hooks/useTranslation";
 import { buildUserStore, createStore } from "../../state/stores/mutations";
 import { findChain } from "../../utils/chainCatalogue";
-import { buildBranchChoice, buildNameChoice, isStoreNameTooLong } from "../../utils/storeChoices";
+import { buildBranchChoice, buildNameChoice } from "../../utils/storeChoices";
+import { validateLength } from "../../utils/text";
 import Card from "../common/Card";
 import PillButton from "../common/PillButton";
 import TextField from "../common/TextField";
@@ -27,7 +28,7 @@ export default function UnlistedStoreForm({
   const { t } = useTranslation();
   const [isMapOpen, setIsMapOpen] = useState(requiresPosition);
   const [storePosition, setStorePosition] = useState(null);
-  const isTooLong = isStoreNameTooLong(name);
+  const lengthError = validateLength(name, MAX_STORE_NAME_LENGTH, t);
 
   function handleOpenMap() {
     Keyboard.dismiss();
@@ -55,10 +56,14 @@ export default function UnlistedStoreForm({
         autoCorrect={false}
         autoCapitalize="words"
         enterKeyHint="done"
-        error={isTooLong && t("common.tooLong", { limit: MAX_STORE_NAME_LENGTH })}
+        error={lengthError}
       />
       {isMapOpen && (
-        <MapPlacement devicePosition={position} value={storePosition} onChange={setStorePosition} />
+        <PositionPicker
+          devicePosition={position}
+          value={storePosition}
+          onChange={setStorePosition}
+        />
       )}
       {!isMapOpen && StoreMap && (
         <PillButton
@@ -74,7 +79,7 @@ export default function UnlistedStoreForm({
         label={t(
           storePosition || requiresPosition ? "goLive.unlisted.save" : "goLive.unlisted.useName",
         )}
-        disabled={!name.trim() || isTooLong || (requiresPosition && !storePosition)}
+        disabled={!name.trim() || Boolean(lengthError) || (requiresPosition && !storePosition)}
         onPress={handleSubmit}
       />
       <PillButton isCompact variant="plain" label={t("goLive.unlisted.back")} onPress={onCancel} />

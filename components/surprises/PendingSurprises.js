@@ -13,11 +13,11 @@ import { selectPendingSurprises } from "../../state/runs/selectors";
 import { selectUnrevealedSurprises } from "../../state/settlements/revealedSurprises";
 import { DAY_MS, HOUR_MS } from "../../utils/dates";
 import Card from "../common/Card";
+import DoubleTapGuard from "../common/DoubleTapGuard";
 import ListRow from "../common/ListRow";
 import SectionHeading from "../common/SectionHeading";
-import DoubleTapGuard from "../settlements/DoubleTapGuard";
 
-// Unwrapping is recorded per device, so without a limit a new one would announce old surprises.
+// Reveals are recorded per device, so without a limit a new device would list old surprises.
 const MAX_ANNOUNCEMENT_AGE_MS = 7 * DAY_MS;
 
 function ReceivedSurpriseCard({ request }) {
@@ -38,7 +38,7 @@ function ReceivedSurpriseCard({ request }) {
   );
 }
 
-/** Surprises that wait to be unwrapped, and those that the user has yet to deliver. */
+/** Received surprises that are not yet revealed, and those that the user has yet to deliver. */
 export default function PendingSurprises() {
   const { t } = useTranslation();
   const currentTime = useCurrentTime(HOUR_MS);

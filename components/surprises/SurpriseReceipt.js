@@ -13,10 +13,10 @@ import {
   surpriseRevealed,
 } from "../../state/settlements/revealedSurprises";
 import { findProduct } from "../../utils/productSearch";
+import DoubleTapGuard from "../common/DoubleTapGuard";
 import PillButton from "../common/PillButton";
 import Screen from "../common/Screen";
 import ThemedText from "../common/ThemedText";
-import DoubleTapGuard from "../settlements/DoubleTapGuard";
 
 /** A delivered surprise. Its recipient first sees it wrapped. */
 export default function SurpriseReceipt({ request }) {
@@ -26,24 +26,26 @@ export default function SurpriseReceipt({ request }) {
   const { t } = useTranslation();
   const { items, isRunner, counterpartyId, counterpartyName: name, dayLabel } = useReceipt(request);
   const isFriend = useSelector((state) => selectIsFriend(state, counterpartyId));
-  const isWrapped = useSelector(selectUnrevealedSurprises).some(({ id }) => id === request.id);
+  const isUnrevealed = useSelector(selectUnrevealedSurprises).some(({ id }) => id === request.id);
   const text = items[0]?.substituteText ?? items[0]?.text ?? "";
 
-  function handleUnwrap() {
+  function handleReveal() {
     dispatch(surpriseRevealed(request.id));
     system.playSuccessHaptic();
     AccessibilityInfo.announceForAccessibility(text);
   }
 
-  function openChat() {
+  function openGiverThread() {
     navigation.navigate("MessageThread", { threadType: "direct", threadId: counterpartyId });
   }
 
-  const footer = isWrapped ? (
-    <PillButton icon="gift" label={t("surprises.received.unwrap")} onPress={handleUnwrap} />
+  const footer = isUnrevealed ? (
+    <PillButton icon="gift" label={t("surprises.received.unwrap")} onPress={handleReveal} />
   ) : (
     !isRunner &&
-    isFriend && <PillButton icon="heart" label={t("surprises.received.thank")} onPress={openChat} />
+    isFriend && (
+      <PillButton icon="heart" label={t("surprises.received.thank")} onPress={openGiverThread} />
+    )
   );
   const revealedMessage = t(isRunner ? "surprises.given" : "surprises.received.message", { name });
 
@@ -52,20 +54,20 @@ export default function SurpriseReceipt({ request }) {
       section="profile"
       title={t("surprises.name")}
       subtitle={dayLabel}
-      footer={footer && <DoubleTapGuard layoutKey={isWrapped}>{footer}</DoubleTapGuard>}
+      footer={footer && <DoubleTapGuard layoutKey={isUnrevealed}>{footer}</DoubleTapGuard>}
     >
       <View style={styles.content}>
-        <Pressable accessible={false} disabled={!isWrapped} onPress={handleUnwrap}>
+        <Pressable accessible={false} disabled={!isUnrevealed} onPress={handleReveal}>
           <SurpriseIllustration
             emoji={findProduct(text)?.emoji ?? ":heart-with-ribbon:"}
-            isRevealed={!isWrapped}
+            isRevealed={!isUnrevealed}
           />
         </Pressable>
         <ThemedText role="heading" variant="title" align="center">
-          {isWrapped ? t("surprises.received.title", { name }) : text}
+          {isUnrevealed ? t("surprises.received.title", { name }) : text}
         </ThemedText>
         <ThemedText color="secondaryText" align="center">
-          {isWrapped ? t("surprises.received.hint") : revealedMessage}
+          {isUnrevealed ? t("surprises.received.hint") : revealedMessage}
         </ThemedText>
       </View>
     </Screen>

@@ -39,6 +39,8 @@ export const CATEGORIES = {
   other: { emoji: ":shopping-bags:", tone: "neutral", productsByEmoji: {} },
 };
 
+export const CATEGORY_ORDER = Object.keys(CATEGORIES);
+
 /** @type {{category: string, emoji: string, names: {en: string[], es: string[]}}[]} */
 export const PRODUCTS = Object.entries(CATEGORIES).flatMap(([category, { productsByEmoji }]) =>
   Object.entries(productsByEmoji).flatMap(([emoji, translations]) =>

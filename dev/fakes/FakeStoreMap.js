@@ -7,7 +7,7 @@ const STREETS =
   "M0 48H400M0 186H400M52 0V240M128 0V240M282 0V240M352 0V186M128 88H282M205 124V240M0 86H52";
 const AVENUES = "M0 132L400 116M232 0L226 122";
 
-/** A drawing in place of map tiles. A press reports `center`, where the marker is always drawn. */
+/** A static drawing, without tiles. A press reports `center`, where the marker is always drawn. */
 export default function FakeStoreMap({ label, center, isDark, markerPosition, marker, onPress }) {
   const colors = isDark ? DARK_COLORS : LIGHT_COLORS;
 

@@ -10,7 +10,7 @@ export default function createFakeLocation() {
     // A LocationPermission status.
     permission: "undetermined",
     // The status that the user ends up with after answering the system's prompts.
-    promptAnswer: "granted",
+    promptResult: "granted",
     position: TOWN_CENTER,
     regions: [],
   });
@@ -36,13 +36,13 @@ export default function createFakeLocation() {
       return { status, canAskAgain: ["undetermined", "foregroundOnly"].includes(status) };
     },
     async requestForegroundPermission() {
-      const { permission, promptAnswer } = getState();
+      const { permission, promptResult } = getState();
       if (permission === "undetermined") {
-        setState({ permission: promptAnswer === "granted" ? "foregroundOnly" : promptAnswer });
+        setState({ permission: promptResult === "granted" ? "foregroundOnly" : promptResult });
       }
     },
     async requestBackgroundPermission() {
-      if (getState().promptAnswer === "granted") {
+      if (getState().promptResult === "granted") {
         setState({ permission: "granted" });
       }
     },

@@ -1,7 +1,7 @@
 import { useEffect, useState, useSyncExternalStore } from "react";
 
 import StateSelect from "./StateSelect";
-import { fetchStores } from "../../api/stores";
+import { getStores } from "../../api/stores";
 import { refreshLocationPermission } from "../../state/location/permission";
 import { selectIsSignedIn } from "../../state/session";
 import { TOWN_CENTER } from "../fakes/location";
@@ -21,7 +21,7 @@ export default function LocationPanel({ device }) {
   useEffect(() => {
     if (isSignedIn) {
       device
-        .sendRequest(fetchStores({ position: TOWN_CENTER }))
+        .sendRequest(getStores({ position: TOWN_CENTER }))
         .then(({ stores }) => setBranches(stores))
         .catch(() => setBranches([]));
     }
@@ -49,7 +49,7 @@ export default function LocationPanel({ device }) {
       <StateSelect
         label="Answer to the prompt"
         service={location}
-        name="promptAnswer"
+        name="promptResult"
         options={PROMPT_ANSWERS}
       />
       <label>

@@ -27,7 +27,7 @@ test("goes live at a nearby store in three taps", async ({ openDevice }) => {
   });
 });
 
-test("sends a run scheduled offline to a newly placed store", async ({ openDevice }) => {
+test("sends a run scheduled offline to a newly created store", async ({ openDevice }) => {
   const device = await openGoLive(openDevice);
   await device.setNetwork("offline");
 

@@ -47,7 +47,7 @@ async function resolveItems(runner) {
   }
 }
 
-test("a 60-item run for five people is shopped offline and settled", async ({ openDevice }) => {
+test("a 60-item run for five requesters is shopped offline and settled", async ({ openDevice }) => {
   test.slow();
   const [runner, rosa, ...venmoPayers] = await startLargeRun(openDevice);
 

@@ -1,7 +1,6 @@
-const { randomUUID } = require("node:crypto");
-
 const createSharedCircle = require("../support/createSharedCircle");
 const { test, expect } = require("../support/fixtures");
+const { postRun } = require("../support/shoppingRuns");
 
 const openList = (device) => device.navigateTo("MainTabs", { screen: "MyList" }, { pop: true });
 
@@ -19,12 +18,7 @@ test("a tagged entry prompts once, and can be requested after a restart", async 
   const circle = await createSharedCircle([ana, dan]);
   await addEntry(ana, "milk @Corner Market");
 
-  await dan.sendRequest("POST", "/runs", {
-    id: randomUUID(),
-    chainName: "Corner Market",
-    circleIds: [circle.id],
-    etaMinutes: 30,
-  });
+  await postRun(dan, circle);
   await ana.pressButton("Not now");
   await expect(ana.getByRole("button", "Not now")).toBeHidden();
   await ana.launchApp();

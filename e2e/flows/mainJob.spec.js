@@ -35,7 +35,7 @@ async function listPushKinds(device) {
 
 const selectTab = (device, name) => device.getByRole("tab", name).click();
 
-test("two people go from sign-up to a paid receipt", async ({ openDevice }) => {
+test("two users go from sign-up to a paid receipt", async ({ openDevice }) => {
   test.slow();
   const dan = await openDevice();
   const rosa = await openDevice();
@@ -55,7 +55,7 @@ test("two people go from sign-up to a paid receipt", async ({ openDevice }) => {
     await selectTab(dan, "Home");
   });
 
-  await test.step("Dan creates a circle, and a link that he turns off is refused", async () => {
+  await test.step("Dan creates a circle, and a link that he revokes is rejected", async () => {
     await dan.pressButton("Start a circle");
     await dan.fillField("Circle name", "Maple Street");
     await dan.pressButton("Create circle");

@@ -30,7 +30,7 @@ test("favourites", async ({ openDevice }) => {
   await captureScreen(ana, "surprise-form");
 });
 
-test("giving and unwrapping a surprise", async ({ openDevice }) => {
+test("giving and revealing a surprise", async ({ openDevice }) => {
   const ana = await openDevice({ displayName: "Ana Torres" });
   const rosa = await openDevice({ displayName: "Rosa García" });
   await createSharedCircle([ana, rosa]);

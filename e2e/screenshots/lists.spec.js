@@ -3,21 +3,13 @@ const { randomUUID } = require("node:crypto");
 const captureScreen = require("../support/captureScreen");
 const createSharedCircle = require("../support/createSharedCircle");
 const { test, expect } = require("../support/fixtures");
+const { postRun } = require("../support/shoppingRuns");
 
 const LONG_NAME = "Maximiliana-Guadalupe Villaseñor-Quirós";
 const LONG_LINE =
   "A whole chicken of about four pounds, from the butcher counter if they have one, or else two packs of bone-in thighs with skin";
 
 const openList = (device) => device.navigateTo("MainTabs", { screen: "MyList" }, { pop: true });
-
-function startRun(runner, circle) {
-  return runner.sendRequest("POST", "/runs", {
-    id: randomUUID(),
-    chainName: "Corner Market",
-    circleIds: [circle.id],
-    etaMinutes: 20,
-  });
-}
 
 test("My List", async ({ openDevice }) => {
   const ana = await openDevice({ email: "ana@example.com" });
@@ -75,7 +67,7 @@ test("household invitation and claims with a long name", async ({ openDevice }) 
   await openList(ana);
   await ana.fillField("Add to My List", "Milk @Corner Market");
   await ana.pressButton("Add");
-  await startRun(friend, circle);
+  await postRun(friend, circle);
   await expect(ana.getByRole("button", "Ask for 1 item")).toBeVisible();
   await captureScreen(ana, "list-tag-prompt");
   await ana.pressButton("Ask for 1 item");
@@ -116,7 +108,7 @@ test("pins that fit the runner's store", async ({ openDevice }) => {
   for (const text of ["Stamps", "AA batteries", "Dish soap", "Birthday candles", "Coffee"]) {
     await rosa.sendRequest("POST", "/board", { id: randomUUID(), circleId: circle.id, text });
   }
-  const run = await startRun(ana, circle);
+  const run = await postRun(ana, circle);
   await ana.navigateTo("Run", { runId: run.id });
 
   await ana.pressButton("I’ll grab it: Stamps");

@@ -3,6 +3,7 @@ const { randomUUID } = require("node:crypto");
 const captureScreen = require("../support/captureScreen");
 const createSharedCircle = require("../support/createSharedCircle");
 const { test, expect } = require("../support/fixtures");
+const { postList, postRun } = require("../support/shoppingRuns");
 
 test("notification banner, list and settings", async ({ openDevice }) => {
   const member = await openDevice({ displayName: "Ana Torres" });
@@ -10,16 +11,8 @@ test("notification banner, list and settings", async ({ openDevice }) => {
   const circle = await createSharedCircle([runner, member]);
 
   async function startRunWithList(chainName) {
-    const id = randomUUID();
-    await runner.sendRequest("POST", "/runs", {
-      id,
-      chainName,
-      circleIds: [circle.id],
-      etaMinutes: 15,
-    });
-    return member.sendRequest("POST", `/runs/${id}/requests`, {
-      items: [{ id: randomUUID(), text: "Eggs" }],
-    });
+    const run = await postRun(runner, circle, { chainName });
+    return postList(member, run, ["Eggs"]);
   }
 
   await member.navigateTo("NotificationList");

@@ -1,6 +1,5 @@
-const { randomUUID } = require("node:crypto");
-
 const createSharedCircle = require("./createSharedCircle");
+const { postRun } = require("./shoppingRuns");
 
 const TOWN_CENTER = { lat: 39.78, lon: -89.65 };
 
@@ -22,13 +21,7 @@ async function openLiveRun(devices, chainName) {
   const [runner] = devices;
   const circle = await createSharedCircle(devices);
   const store = await findStore(runner, chainName);
-  const run = await runner.sendRequest("POST", "/runs", {
-    id: randomUUID(),
-    chainName,
-    storeId: store?.id,
-    circleIds: [circle.id],
-    etaMinutes: 10,
-  });
+  const run = await postRun(runner, circle, { chainName, storeId: store?.id });
   await runner.requestSync();
   await runner.navigateTo("Run", { runId: run.id });
   return store;

@@ -2,7 +2,7 @@ import * as Notifications from "expo-notifications";
 
 import { ACTIVE_RUN_URL, ONGOING_NOTIFICATION_ID } from "../../config/liveActivity";
 
-/** The active run as a quiet ongoing notification, which has neither an image nor its own token. */
+/** The active run as a silent ongoing notification, which has no image and no token of its own. */
 export default {
   saveBuddyImage: async () => "",
   subscribeToTokens: () => () => {},

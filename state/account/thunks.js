@@ -29,7 +29,7 @@ export function signInWithCode(email, code) {
   };
 }
 
-/** Always signs the device out. If the server cannot be reached, it is told once it can. */
+/** Always signs the device out. If the server is unreachable, the revocation is retried. */
 export function signOut() {
   return async (dispatch, _getState, { tokenCache }) => {
     const token = await tokenCache.getToken();

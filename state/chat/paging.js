@@ -26,7 +26,7 @@ export function loadLatestMessages(threadKey) {
   );
 }
 
-export function loadEarlierMessages(threadKey) {
+export function loadOlderMessages(threadKey) {
   return loadPage(
     threadKey,
     ({ messages }) => ({ before: messages[0].sequence }),

@@ -4,10 +4,10 @@ import {
   selectInvitePreview,
   selectInviteToken,
 } from "./inviteLink";
-import { sendRequestAndSync } from "./requests";
 import { getInvitePreview, postInviteAcceptance } from "../../api/invites";
 import { parseInviteToken } from "../../utils/inviteLinks";
-import { sendApiRequest } from "../apiRequests";
+import { sendApiRequest, sendRequestAndSync } from "../apiRequests";
+import matchChange from "../matchChange";
 import { selectIsSignedIn } from "../session";
 import { selectProfile } from "../users";
 
@@ -66,8 +66,7 @@ export function startInviteLinkEffects({ store, services, startListening }) {
   }
 
   startListening({
-    predicate: (_action, state, previousState) =>
-      selectUnresolvedToken(state) !== selectUnresolvedToken(previousState),
+    predicate: matchChange(selectUnresolvedToken),
     effect: () => store.dispatch(resolveInviteLink()),
   });
   store.dispatch(resolveInviteLink());

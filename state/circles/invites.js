@@ -1,9 +1,8 @@
-import { sendRequestAfterQueue } from "./requests";
 import { selectCircleById } from "./selectors";
 import { deleteInvite, getCircleInvites, postInvite } from "../../api/invites";
 import { getTranslator } from "../../locales";
 import { findSharedInvite } from "../../utils/inviteLinks";
-import { sendApiRequest } from "../apiRequests";
+import { sendApiRequest, sendRequestAfterQueue } from "../apiRequests";
 import { selectLanguage } from "../users";
 
 function buildInviteMessage(state, { circleId, url }) {

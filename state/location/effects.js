@@ -7,15 +7,11 @@ import {
 import { loadNearestBranches, refreshOrigin } from "./positions";
 import { dismissPrompt } from "./prompts";
 import { selectMonitoredRun, selectRankedRegions } from "./regions";
+import matchChange from "../matchChange";
 import { selectOwnActiveRun } from "../runs/selectors";
 import { selectUserId, sessionStarted } from "../session";
 import { syncCompleted } from "../sync/actions";
 import { selectIsForeground } from "../sync/connection";
-
-/** Creates a listener predicate that holds when an action changed the selected value. */
-function matchChange(selectValue) {
-  return (_action, state, previousState) => selectValue(state) !== selectValue(previousState);
-}
 
 /** Keeps the system's geofences equal to the selected regions. */
 function startRegionRegistration({ store, services: { location }, startListening }) {

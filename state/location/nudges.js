@@ -1,6 +1,7 @@
 import { createSlice } from "@reduxjs/toolkit";
 
 import { presentPrompt } from "./prompts";
+import { DAY_MS } from "../../utils/dates";
 import { getFirstName } from "../../utils/text";
 import { selectIsFriend } from "../circles/selectors";
 import { selectPendingSurprises } from "../runs/selectors";
@@ -9,7 +10,7 @@ import { getServerTime } from "../sync/clock";
 import { selectEntities } from "../sync/selectors";
 import { selectUserById } from "../users";
 
-const NUDGE_INTERVAL_MS = 24 * 60 * 60 * 1000;
+const NUDGE_INTERVAL_MS = DAY_MS;
 
 function filterRecentNudges(log, currentTime) {
   return log.filter(({ sentAt }) => currentTime - sentAt < NUDGE_INTERVAL_MS);

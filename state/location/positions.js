@@ -1,6 +1,6 @@
 import { branchesReceived, originChanged, storePositionSaved } from "./geofences";
 import { refreshLocationPermission } from "./permission";
-import { fetchNearestBranches } from "../../api/stores";
+import { getNearestBranches } from "../../api/stores";
 import { roundPosition } from "../../utils/coordinates";
 import { sendApiRequest } from "../apiRequests";
 
@@ -19,9 +19,7 @@ export function refreshOrigin() {
 export function loadNearestBranches(chainName, branchKey) {
   return async (dispatch) => {
     const position = await dispatch(refreshOrigin());
-    const { stores } = await dispatch(
-      sendApiRequest(fetchNearestBranches({ chainName, position })),
-    );
+    const { stores } = await dispatch(sendApiRequest(getNearestBranches({ chainName, position })));
     dispatch(branchesReceived({ chainName, stores, branchKey }));
   };
 }

@@ -4,12 +4,13 @@ import { selectSavedBuddy } from "./buddy";
 import { downloadMediaFile, selectDownloadStatus } from "./downloads";
 import { fileSaved, filesRemoved, selectMediaFile, selectMediaFiles } from "./files";
 import { getMediaFileName } from "../../utils/mediaFiles";
+import matchChange from "../matchChange";
 import { socketEventReceived, syncCompleted } from "../sync/actions";
 import { selectEntities } from "../sync/selectors";
 
 const MAX_UNUSED_FILE_COUNT = 30;
 
-/** The files that must be on the device before the signal drops: item photos and the buddy. */
+/** The files that must be available offline: item photos and the buddy. */
 const selectRequiredFiles = createSelector(
   [(state) => selectEntities(state, "items"), selectSavedBuddy],
   (items, buddy) => [
@@ -62,7 +63,7 @@ export function startOfflineFileEffects({ store, services, startListening }) {
   });
   startListening({ actionCreator: fileSaved, effect: removeUnusedFiles });
   startListening({
-    predicate: (_action, state, previousState) => state.mediaFiles !== previousState.mediaFiles,
+    predicate: matchChange((state) => state.mediaFiles),
     effect: deleteRemovedFiles,
   });
 }

@@ -1,11 +1,9 @@
-import { isAnyOf } from "@reduxjs/toolkit";
-
 import { refreshNotificationPermission } from "./permission";
 import { startRegistration } from "./registration";
 import { putDevice } from "../../api/notifications";
 import { ONGOING_NOTIFICATION_ID } from "../../config/liveActivity";
 import { getTranslator } from "../../locales";
-import { selectUserId, sessionEnded, sessionReplaced } from "../session";
+import { isAccountRemoved, selectUserId } from "../session";
 import { syncCompleted } from "../sync/actions";
 import { selectIsForeground } from "../sync/connection";
 import { selectLanguage } from "../users";
@@ -24,7 +22,7 @@ function startChannelEffects({ store, services, startListening }) {
       services.notifications.configureChannel({
         id,
         name,
-        isQuiet: id === ONGOING_NOTIFICATION_ID,
+        isSilent: id === ONGOING_NOTIFICATION_ID,
       });
     }
   }
@@ -56,7 +54,7 @@ export function startNotificationEffects(context) {
   });
   startListening({
     predicate: (action, _state, previousState) =>
-      isAnyOf(sessionEnded, sessionReplaced)(action) && selectUserId(previousState) !== null,
+      isAccountRemoved(action) && selectUserId(previousState) !== null,
     effect: () => services.notifications.dismissAllNotifications(),
   });
 }

@@ -126,3 +126,6 @@ export const selectPendingSurprises = createSelector(
   (requests) => requests.filter((request) => request.surprise && request.status === "open"),
   STABLE_RESULT,
 );
+
+export const selectOwnItems = (state, runId) =>
+  selectRequestItems(state, selectOwnRequest(state, runId)?.id);

@@ -20,7 +20,7 @@ function addEntities(archive, { payload }) {
   }
 }
 
-const slice = createSlice({
+const archiveSlice = createSlice({
   name: "receiptArchive",
   initialState: INITIAL_STATE,
   reducers: {
@@ -33,8 +33,8 @@ const slice = createSlice({
   },
 });
 
-export default slice.reducer;
-export const { receiptsArchived, archiveCleared } = slice.actions;
+export default archiveSlice.reducer;
+export const { receiptsArchived, archiveCleared } = archiveSlice.actions;
 
 export const selectArchivedCollection = (state, name) => state.receiptArchive.collections[name];
 export const selectIsArchiveComplete = (state) => state.receiptArchive.nextBefore === null;
@@ -64,7 +64,7 @@ export function loadNextReceiptPage() {
       return;
     }
     const isRedundant = page.requests.every(({ id }) => isRequestCached(getState(), id));
-    dispatch(slice.actions.pageReceived(page));
+    dispatch(archiveSlice.actions.pageReceived(page));
     if (isRedundant && page.nextBefore) {
       await dispatch(loadNextReceiptPage());
     }

@@ -6,7 +6,7 @@ import { createSlice } from "@reduxjs/toolkit";
 
 import { buildVenmoUrls, buildZelleUrl } from "../../utils/paymentLinks";
 
-const slice = createSlice({
+const externalPaymentSlice = createSlice({
   name: "externalPayment",
   initialState: { current: null },
   reducers: {
@@ -15,8 +15,8 @@ const slice = createSlice({
   },
 });
 
-export default slice.reducer;
-export const { externalPaymentEnded } = slice.actions;
+export default externalPaymentSlice.reducer;
+export const { externalPaymentEnded } = externalPaymentSlice.actions;
 
 export const selectExternalPayment = (state) => state.externalPayment.current;
 
@@ -33,7 +33,12 @@ export function startExternalPayment({ payee, amountCents, note, payment }) {
   return async (dispatch, _getState, { services, flushStorage }) => {
     const handle = payment.method === "venmo" ? payee.venmoHandle : payee.zelleHandle;
     dispatch(
-      slice.actions.externalPaymentStarted({ payeeId: payee.id, handle, amountCents, payment }),
+      externalPaymentSlice.actions.externalPaymentStarted({
+        payeeId: payee.id,
+        handle,
+        amountCents,
+        payment,
+      }),
     );
     await flushStorage();
     try {

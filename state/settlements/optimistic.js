@@ -64,14 +64,14 @@ export function applyOnMe(overlay, requestId, mutation) {
   }
 }
 
-function isBillable({ surprise, requesterId, runnerId, status }) {
+function needsSettlement({ surprise, requesterId, runnerId, status }) {
   return !surprise && requesterId !== runnerId && ["open", "delivered"].includes(status);
 }
 
 export function openSettlements(overlay, runId, mutation) {
   const requests = overlay
     .findEntities("requests", "runId", runId)
-    .filter(isBillable)
+    .filter(needsSettlement)
     .filter(({ id }) => !overlay.getEntity("settlements", id));
   if (requests.length === 0) {
     return;

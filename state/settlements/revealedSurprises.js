@@ -5,7 +5,7 @@ import { selectEntities } from "../sync/selectors";
 
 const MAX_STORED_IDS = 100;
 
-const slice = createSlice({
+const revealedSurprisesSlice = createSlice({
   name: "revealedSurprises",
   initialState: { ids: [] },
   reducers: {
@@ -13,10 +13,10 @@ const slice = createSlice({
   },
 });
 
-export default slice.reducer;
-export const { surpriseRevealed } = slice.actions;
+export default revealedSurprisesSlice.reducer;
+export const { surpriseRevealed } = revealedSurprisesSlice.actions;
 
-/** Selects the delivered surprises that the user has not unwrapped on this device. */
+/** Selects the delivered surprises that the user has not revealed on this device. */
 export const selectUnrevealedSurprises = createSelector(
   [
     (state) => selectEntities(state, "requests"),

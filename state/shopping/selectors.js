@@ -1,17 +1,9 @@
 import { createSelector } from "@reduxjs/toolkit";
 
 import { selectFriends, selectMemberIdsByCircleId } from "../circles/selectors";
-import {
-  selectOwnRequest,
-  selectRequestItems,
-  selectRunById,
-  selectRunItems,
-} from "../runs/selectors";
+import { selectRunById, selectRunItems } from "../runs/selectors";
 import { selectUserId } from "../session";
 import { selectCollection, selectEntities } from "../sync/selectors";
-
-export const selectOwnItems = (state, runId) =>
-  selectRequestItems(state, selectOwnRequest(state, runId)?.id);
 
 /** Returns a new array on each call, so pass `shallowEqual` to useSelector. */
 export const selectRunItemIds = (state, runId) => selectRunItems(state, runId).map(({ id }) => id);

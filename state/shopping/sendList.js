@@ -1,4 +1,4 @@
-import { linkItemSources } from "../../utils/listDrafts";
+import { linkItemSources } from "../../utils/itemSources";
 import { addItems, updateItem } from "../runs/mutations";
 import { selectRunOffers } from "../shoppingList/offers";
 

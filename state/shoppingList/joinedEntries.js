@@ -5,7 +5,7 @@ import { addEntriesToRun } from "./thunks";
 import { MAX_REQUEST_ITEMS } from "../../config/limits";
 import { isRunStale } from "../../utils/runs";
 import { normalizeForMatching } from "../../utils/text";
-import { selectOwnActiveRun, selectOwnRequest, selectRequestItems } from "../runs/selectors";
+import { selectOwnActiveRun, selectOwnItems } from "../runs/selectors";
 import { getServerTime } from "../sync/clock";
 
 /** The entries that have been on the user's own run, so that a removed one does not join again. */
@@ -34,7 +34,7 @@ export function joinTaggedEntries(_action, { dispatch, getState }) {
     return;
   }
   const storedIds = state.joinedEntries.runId === run.id ? state.joinedEntries.entryIds : [];
-  const ownItems = selectRequestItems(state, selectOwnRequest(state, run.id)?.id);
+  const ownItems = selectOwnItems(state, run.id);
   const claimedIds = ownItems.map((item) => item.listEntryId).filter(Boolean);
   const joinedIds = new Set([...storedIds, ...claimedIds]);
   const entries = findJoiningEntries(state, run, ownItems, joinedIds);

@@ -2,8 +2,8 @@ import { createListEntries, deleteListEntries, updateListEntry } from "./mutatio
 import { selectListEntries, selectOpenEntries } from "./selectors";
 import { deleteHousehold, postHousehold, postHouseholdAcceptance } from "../../api/shoppingList";
 import { MAX_OPEN_LIST_ENTRIES } from "../../config/limits";
-import { planListAdditions, validateDraft } from "../../utils/listDrafts";
-import { requestSync, sendApiRequest } from "../apiRequests";
+import { planListAdditions, validateDraft } from "../../utils/entryDrafts";
+import { sendRequestAndSync } from "../apiRequests";
 import { addItems } from "../runs/mutations";
 
 /** Creates an entry for each of `drafts`. Undo passes deleted entries, which get new ids. */
@@ -59,25 +59,16 @@ export function addEntriesToRun(runId, entries) {
   };
 }
 
-// Queued edits go first, because a household change can replace the entries that they refer to.
-function sendHouseholdRequest(request) {
-  return async (dispatch, _getState, { syncEngine }) => {
-    await syncEngine.flushQueue();
-    await dispatch(sendApiRequest(request));
-    await dispatch(requestSync());
-  };
-}
-
 export function inviteHouseholdPartner(inviteeId) {
   return (dispatch, _getState, { services }) =>
-    dispatch(sendHouseholdRequest(postHousehold({ id: services.system.createId(), inviteeId })));
+    dispatch(sendRequestAndSync(postHousehold({ id: services.system.createId(), inviteeId })));
 }
 
 export function acceptHouseholdInvitation(householdId) {
-  return sendHouseholdRequest(postHouseholdAcceptance(householdId));
+  return sendRequestAndSync(postHouseholdAcceptance(householdId));
 }
 
 /** Withdraws or declines an invitation, or stops sharing. */
 export function leaveHousehold(householdId) {
-  return sendHouseholdRequest(deleteHousehold(householdId));
+  return sendRequestAndSync(deleteHousehold(householdId));
 }

@@ -19,6 +19,6 @@ function keepLatestEntities(byId) {
 
 /**
  * Leaves the oldest entities of an oversized collection out of storage; the next sync restores them.
- * The working set grows that far only when years of bills are never marked paid.
+ * The working set grows that far only when years of settlements are never marked paid.
  */
 export default createTransform(keepLatestEntities, null, { whitelist: ["byId"] });

@@ -1,5 +1,3 @@
-import { screen } from "@testing-library/react-native";
-
 import { ANA, CIRCLE, CIRCLE_SNAPSHOT } from "./people";
 import { advanceTime, renderApp } from "./renderApp";
 import { ELM_STORE, grantLocationPermission, STORE_SEARCH_RESPONSES } from "./stores";
@@ -41,14 +39,6 @@ export async function renderGoLive({ params, snapshot, ...options } = {}) {
 
   return {
     ...app,
-    async pressControl(role, name) {
-      await app.user.press(screen.getByRole(role, { name }));
-      await advanceTime();
-    },
-    async fillField(label, text) {
-      await app.user.paste(screen.getByLabelText(label), text);
-      await advanceTime();
-    },
     getPayloads: (type) =>
       app
         .getQueuedMutations()

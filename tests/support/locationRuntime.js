@@ -1,5 +1,5 @@
-import { ELM_BRANCH, LAKE_BRANCH } from "./locations";
 import { ANA, CIRCLE_SNAPSHOT } from "./people";
+import { ELM_STORE, LAKE_STORE } from "./stores";
 import { createStubRuntime } from "./stubRuntime";
 import { handleGeofenceEvent } from "../../state/location/geofenceEvents";
 import { selectIsSignedIn, startSession } from "../../state/session";
@@ -9,8 +9,8 @@ export async function startLocationRuntime({ snapshot, responses, storage, locat
   const runtime = createStubRuntime({
     storage,
     responses: {
-      "GET /sync": { data: { me: ANA, ...CIRCLE_SNAPSHOT, stores: [ELM_BRANCH], ...snapshot } },
-      "GET /stores/branches": { data: { stores: [ELM_BRANCH, LAKE_BRANCH] } },
+      "GET /sync": { data: { me: ANA, ...CIRCLE_SNAPSHOT, stores: [ELM_STORE], ...snapshot } },
+      "GET /stores/branches": { data: { stores: [ELM_STORE, LAKE_STORE] } },
       ...responses,
     },
   });

@@ -1,30 +1,25 @@
 import { screen } from "@testing-library/react-native";
 
-import { ANA, CIRCLE, CIRCLE_SNAPSHOT } from "./people";
-import { advanceTime, renderApp } from "./renderApp";
+import { buildLiveRun } from "./liveRun";
+import { ANA, CIRCLE_SNAPSHOT } from "./people";
+import { renderApp } from "./renderApp";
 import { getRequestId } from "../../utils/runs";
 
 export const RUN_ID = "00000000-0000-4000-8000-000000000020";
 
 export function buildRun(fields) {
-  return {
+  return buildLiveRun(ANA, {
     id: RUN_ID,
-    version: 1,
-    runnerId: ANA.id,
-    chainName: "Corner Market",
     storeId: null,
-    circleIds: [CIRCLE.id],
     etaMinutes: 20,
     status: "shopping",
-    acceptsRequests: true,
     taxCents: 0,
     scheduledFor: null,
-    startedAt: new Date().toISOString(),
     arrivedAt: null,
     departedAt: null,
     doneAt: fields?.status === "done" ? new Date().toISOString() : null,
     ...fields,
-  };
+  });
 }
 
 /** Builds a request with its `items`. Each element of `itemFields` is a text or an object. */
@@ -83,12 +78,6 @@ export async function renderRun({ run, lists = [], routeName = "Run", snapshot, 
 
   return {
     ...app,
-    async pressButton(name) {
-      await app.user.press(screen.getByRole("button", { name }));
-      // One sheet may close, and the next opens only after that has rendered.
-      await advanceTime();
-      await advanceTime();
-    },
     async receiveList({ request, items }) {
       await app.receiveEvent("request:new", { ...request, items });
     },

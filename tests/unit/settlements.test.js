@@ -65,7 +65,7 @@ test("the net amount is never negative", () => {
   );
 });
 
-test("two people's balances with each other cancel out", () => {
+test("two users' balances with each other cancel out", () => {
   assert(
     property(array(anySettlement), (settlements) => {
       expect(sumCreditCents(settlements, "ana") + sumCreditCents(settlements, "rosa")).toBe(0);

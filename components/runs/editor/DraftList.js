@@ -22,8 +22,8 @@ function buildSectionRows(sectionName, values) {
 }
 
 /** Lists the typed items, newest first to stay above the keyboard, and then the offers. */
-export default function DraftList({ draftList }) {
-  const { drafts, offerGroups, updateDraft, removeDraft, toggleOffer } = draftList;
+export default function DraftList({ listDraft }) {
+  const { drafts, offerGroups, updateDraft, removeDraft, toggleOffer } = listDraft;
   const { t } = useTranslation();
   const draftEditor = useSheetTarget();
   const rows = [

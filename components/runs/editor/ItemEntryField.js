@@ -5,13 +5,12 @@ import { useSelector } from "react-redux";
 import useIsLargeText from "../../../hooks/useIsLargeText";
 import useTranslation from "../../../hooks/useTranslation";
 import { selectHistoryTexts } from "../../../state/shoppingList/history";
-import { parsePastedList } from "../../../utils/pastedList";
+import { LINE_BREAK, parsePastedList } from "../../../utils/pastedList";
 import { normalizeForMatching } from "../../../utils/text";
 import IconButton from "../../common/IconButton";
 import TextField from "../../common/TextField";
 import ProductSuggestions from "../../items/ProductSuggestions";
 
-const LINE_BREAK = /[\r\n\u2028\u2029]/;
 const SHORT_TEXT_LENGTH = 26;
 
 /** The field is multiline because a single-line input drops the line breaks of a paste. */
@@ -67,7 +66,7 @@ export default function ItemEntryField({
         error={
           Boolean(text) && text === rejectedText && translateError({ code: "listTextMissing" })
         }
-        returnKeyType="next"
+        enterKeyHint="next"
         submitBehavior="submit"
         onChangeText={handleChangeText}
         onSubmitEditing={() => submitText(text)}

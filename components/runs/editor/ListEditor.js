@@ -5,7 +5,7 @@ import ItemEntryField from "./ItemEntryField";
 import SaveToListButton from "./SaveToListButton";
 import SendListButton from "./SendListButton";
 import useCanAddItems from "../../../hooks/useCanAddItems";
-import useDraftList from "../../../hooks/useDraftList";
+import useListDraft from "../../../hooks/useListDraft";
 import useTranslation from "../../../hooks/useTranslation";
 import useUserName from "../../../hooks/useUserName";
 import { parsePastedList } from "../../../utils/pastedList";
@@ -18,8 +18,8 @@ import PastePreview from "../../shoppingList/PastePreview";
 export default function ListEditor({ run, requesterId }) {
   const { t } = useTranslation();
   const { firstName: requesterName } = useUserName(requesterId);
-  const draftList = useDraftList(run.id, requesterId);
-  const { text, setText, clearDraft } = draftList;
+  const listDraft = useListDraft(run.id, requesterId);
+  const { text, setText, clearDraft } = listDraft;
   const acceptsItems = useCanAddItems(run);
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
 
@@ -29,7 +29,7 @@ export default function ListEditor({ run, requesterId }) {
   const typedItems = typedLines.map((line) => ({ text: line.text }));
 
   function addTexts(texts, remainingText = "") {
-    draftList.addDrafts(texts);
+    listDraft.addDrafts(texts);
     setText(remainingText);
   }
 
@@ -43,7 +43,7 @@ export default function ListEditor({ run, requesterId }) {
       return (
         <SaveToListButton
           run={run}
-          draftItems={[...draftList.drafts, ...typedItems]}
+          draftItems={[...listDraft.drafts, ...typedItems]}
           onSaved={clearDraft}
         />
       );
@@ -52,7 +52,7 @@ export default function ListEditor({ run, requesterId }) {
       <SendListButton
         run={run}
         requesterId={requesterId}
-        draftItems={[...draftList.items, ...typedItems]}
+        draftItems={[...listDraft.items, ...typedItems]}
         onSent={clearDraft}
       />
     );
@@ -72,9 +72,9 @@ export default function ListEditor({ run, requesterId }) {
       toolbar={
         <ItemEntryField
           text={text}
-          autoFocus={draftList.items.length === 0}
+          autoFocus={listDraft.items.length === 0}
           showsHistory={!requesterId}
-          addedItems={draftList.items}
+          addedItems={listDraft.items}
           onChangeText={setText}
           onAdd={(itemText) => addTexts([itemText])}
           onPreviewRequest={() => setIsPreviewOpen(true)}
@@ -82,12 +82,12 @@ export default function ListEditor({ run, requesterId }) {
       }
       footer={renderAction()}
     >
-      <DraftList draftList={draftList} />
+      <DraftList listDraft={listDraft} />
       {isPreviewOpen && (
         <PastePreview text={text} onConfirm={addTexts} onClose={() => setIsPreviewOpen(false)} />
       )}
       <DiscardGuard
-        hasUnsavedText={draftList.drafts.length + typedLines.length > 0}
+        hasUnsavedText={listDraft.drafts.length + typedLines.length > 0}
         onDiscard={clearDraft}
       />
     </Screen>

@@ -5,8 +5,7 @@ import OwnItemList from "./OwnItemList";
 import useCanAddItems from "../../../hooks/useCanAddItems";
 import useTranslation from "../../../hooks/useTranslation";
 import useUserName from "../../../hooks/useUserName";
-import { selectOwnRequest } from "../../../state/runs/selectors";
-import { selectOwnItems } from "../../../state/shopping/selectors";
+import { selectOwnItems, selectOwnRequest } from "../../../state/runs/selectors";
 import PillButton from "../../common/PillButton";
 import RunFrame from "../RunFrame";
 

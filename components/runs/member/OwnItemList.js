@@ -5,7 +5,7 @@ import OwnItemRow from "./OwnItemRow";
 import OwnListHeader from "./OwnListHeader";
 import { SPACING } from "../../../config/theme";
 import useSheetTarget from "../../../hooks/useSheetTarget";
-import { selectOwnItems } from "../../../state/shopping/selectors";
+import { selectOwnItems } from "../../../state/runs/selectors";
 import { isRunFinished } from "../../../utils/runs";
 import ScreenList from "../../common/ScreenList";
 import ItemEditSheet from "../../items/ItemEditSheet";

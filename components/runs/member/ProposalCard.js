@@ -9,7 +9,7 @@ import useAnnouncement from "../../../hooks/useAnnouncement";
 import useTranslation from "../../../hooks/useTranslation";
 import useUserName from "../../../hooks/useUserName";
 import { answerProposal } from "../../../state/runs/mutations";
-import { selectOwnItems } from "../../../state/shopping/selectors";
+import { selectOwnItems } from "../../../state/runs/selectors";
 import { getItemEmoji } from "../../../utils/itemCategory";
 import { isRunFinished } from "../../../utils/runs";
 import Emoji from "../../common/Emoji";

@@ -92,7 +92,7 @@ export default function ItemOptionsSheet({ itemId, isVisible, onEdit, onClose })
         placeholder={t("items.options.replacementPlaceholder")}
         value={replacementText}
         error={errorMessage}
-        returnKeyType="done"
+        enterKeyHint="done"
         onChangeText={setReplacementText}
       />
       <View style={styles.buttons}>

@@ -8,7 +8,7 @@ import useUserName from "../../../hooks/useUserName";
 import { removalNoticeDismissed, selectRemovalNotices } from "../../../state/runs/removalNotices";
 import Banner from "../../common/Banner";
 
-/** Tells the runner to put back a checked item that its requester removed, one item at a time. */
+/** Notifies the runner of each checked item that its requester removed, one at a time. */
 export default function RemovalNotice({ runId }) {
   const dispatch = useDispatch();
   const { system } = useServices();

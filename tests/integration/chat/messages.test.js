@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { eraseAccount } from "../../../state/account/thunks";
 import { createMessage } from "../../../state/chat/mutations";
-import { loadEarlierMessages, loadLatestMessages } from "../../../state/chat/paging";
+import { loadOlderMessages, loadLatestMessages } from "../../../state/chat/paging";
 import { selectThreadMessages } from "../../../state/chat/selectors";
 import { selectQueuedMutations } from "../../../state/sync/selectors";
 import { getThreadKey, parseThreadKey } from "../../../utils/messages";
@@ -50,7 +50,7 @@ test("catching up on four concurrent senders leaves no gap or duplicate", async 
 
   ana.setNetwork("online");
   await ana.dispatch(loadLatestMessages(threadKey));
-  await ana.dispatch(loadEarlierMessages(threadKey));
+  await ana.dispatch(loadOlderMessages(threadKey));
 
   expect(listBodies(ana, threadKey).sort()).toEqual(bodies);
 });

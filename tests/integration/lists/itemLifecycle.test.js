@@ -78,12 +78,19 @@ function addTypedItem(runId, text) {
   return addItems({ runId, items: [{ id: randomUUID(), text }] });
 }
 
-test("an entry stays claimed until it is delivered, and is then checked", async () => {
+test("a bought entry stays claimed until it is delivered", async () => {
   const runId = await requestMilkFromDan();
+
   await checkItemsAndFinish(runId);
+
   expect(ana.listEntities("listEntries")).toMatchObject([
     { done: false, claimedById: dan.user.id },
   ]);
+});
+
+test("a delivered entry is checked", async () => {
+  const runId = await requestMilkFromDan();
+  await checkItemsAndFinish(runId);
 
   await deliverToAna(runId);
 
@@ -166,8 +173,16 @@ test("an unbought pin reopens", async () => {
 test("tagged entries join the user's own run while offline", async () => {
   ana.setNetwork("offline");
   ana.dispatch(addToList([MILK, { text: "Tea" }, { text: "Nails", storeTag: "Hill Hardware" }]));
+
   await startRun(ana);
+
   expect(ana.listEntities("items")).toMatchObject([{ text: "Milk", pendingSync: true }]);
+});
+
+test("an entry that joined a run offline is sent once after a restart", async () => {
+  ana.setNetwork("offline");
+  ana.dispatch(addToList([MILK]));
+  await startRun(ana);
 
   await ana.restartApp({ network: "online" });
   await ana.requestSync();
@@ -204,7 +219,7 @@ test("a tag prompt is not due again after a restart", async () => {
   expect(selectDueTagPromptRun(ana.getState(), Date.now())).toBeUndefined();
 });
 
-test("the second partner to request an entry is told that it is claimed", async () => {
+test("rejects the second partner's request for a claimed entry", async () => {
   await dispatchAndSync(ana, addToList([MILK]), inviteHouseholdPartner(june.user.id));
   await dispatchAndSync(june, acceptHouseholdInvitation(june.listEntities("households")[0].id));
   const runId = await startRun(dan);

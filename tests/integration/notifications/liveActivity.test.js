@@ -96,7 +96,7 @@ test("follows an item that is checked offline", async () => {
   });
 });
 
-test("recovers after an app restart with no signal", async () => {
+test("recovers after an app restart while offline", async () => {
   await sendList(await goLive(), ["Eggs"]);
   const expectedProps = getActivityProps();
 
@@ -130,7 +130,7 @@ test.each([
   ["Done", (id) => finishRun({ id })],
   ["cancel", (id) => cancelRun({ id })],
   ["sign-out", () => endSession()],
-])("ends on %s with no signal", async (_name, createAction) => {
+])("ends on %s while offline", async (_name, createAction) => {
   const runId = await goLive();
   runner.setNetwork("offline");
 

@@ -25,7 +25,7 @@ async function removeItemFrom(device) {
   await device.requestSync();
 }
 
-test("the runner is told when the requester removes a checked item", async () => {
+test("the runner is notified when the requester removes a checked item", async () => {
   await checkItem();
 
   await removeItemFrom(member);
@@ -34,7 +34,7 @@ test("the runner is told when the requester removes a checked item", async () =>
   expect(listNoticeTexts()).toEqual(["Eggs"]);
 });
 
-test("the runner is told when an item that they checked offline was removed", async () => {
+test("the runner is notified when an item that they checked offline was removed", async () => {
   runner.setNetwork("offline");
   await checkItem();
   await removeItemFrom(member);

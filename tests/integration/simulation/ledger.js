@@ -10,7 +10,7 @@ export default function createLedger() {
   const storedMessageKeys = new Set();
   const pendingRequests = new Set();
 
-  /** Lets the people in `names` receive `secret`, an id or a text. Anyone else is a violation. */
+  /** Lets the users in `names` receive `secret`, an id or a text. Anyone else is a violation. */
   function allowAudience(secret, names) {
     audiencesBySecret.set(secret, new Set([...(audiencesBySecret.get(secret) ?? []), ...names]));
   }

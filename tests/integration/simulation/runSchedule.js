@@ -3,7 +3,6 @@ import { setTimeout as sleep } from "node:timers/promises";
 
 import { addListener } from "@reduxjs/toolkit";
 
-import everydayActions from "./everydayActions";
 import createFaultyTransport from "./faultyTransport";
 import {
   checkApplicationCounts,
@@ -12,6 +11,7 @@ import {
   checkOrder,
 } from "./invariants";
 import createLedger from "./ledger";
+import nonRunActions from "./nonRunActions";
 import { DEVICE_OWNERS, getFriendNames, HOUSEHOLD, MEMBERS_BY_CIRCLE } from "./people";
 import createRandom from "./random";
 import runActions from "./runActions";
@@ -26,7 +26,7 @@ const STEP_COUNT = 40;
 const DISRUPTION_PROBABILITY = 0.1;
 const RECONNECTION_PROBABILITY = 0.4;
 const MAX_STEP_INTERVAL_MS = 30;
-const ACTIONS = Object.values({ ...runActions, ...settlementActions, ...everydayActions });
+const ACTIONS = Object.values({ ...runActions, ...settlementActions, ...nonRunActions });
 
 function observeQueue(device, ledger) {
   // Read from the queue: a mutation that an effect enqueues reaches this listener before its cause.
@@ -61,7 +61,7 @@ async function startDevices(seed, transportOptions) {
 }
 
 /** Creates the circles and the household. Returns the member names by circle id. */
-async function connectPeople(devices) {
+async function createRelationships(devices) {
   const findDevice = (name) => devices.find(({ user }) => user.displayName === name);
   const memberNamesByCircleId = {};
   for (const [circleName, names] of Object.entries(MEMBERS_BY_CIRCLE)) {
@@ -77,7 +77,7 @@ async function connectPeople(devices) {
 }
 
 /** Ana removes Maya, who may receive nothing that is written in the circle from then on. */
-async function removeMaya({ devices, memberNamesByCircleId }) {
+async function removeCircleMember({ devices, memberNamesByCircleId }) {
   const [owner, member] = ["Ana", "Maya"].map((name) => devices[DEVICE_OWNERS.indexOf(name)]);
   const [[circleId, names]] = Object.entries(memberNamesByCircleId);
   owner.setNetwork("online");
@@ -126,7 +126,7 @@ async function disruptDevice({ device, random, ledger }) {
 }
 
 /** Syncs until a whole round passes in which no device sends a mutation or receives an event. */
-function settleDevices(devices, ledger) {
+function waitForConvergence(devices, ledger) {
   devices.forEach((device) => device.setNetwork("online"));
   return waitUntil(async () => {
     const activityCount = ledger.mutationsById.size + ledger.eventCount;
@@ -149,12 +149,12 @@ export default async function runSchedule(seed, { sendsIdempotencyKeys = true } 
   // Each join would make every device sync again, so events start after the set-up.
   const network = { isFaulty: false, deliversEvents: false };
   const devices = await startDevices(seed, { network, ledger, sendsIdempotencyKeys });
-  const memberNamesByCircleId = await connectPeople(devices);
+  const memberNamesByCircleId = await createRelationships(devices);
   Object.entries(memberNamesByCircleId).forEach(([id, names]) => ledger.allowAudience(id, names));
   const simulation = { random, ledger, devices, memberNamesByCircleId, surpriseTexts: [] };
   const contexts = devices.map((device) => createActionContext(device, simulation));
 
-  // One run exists from the start, and its runner acts most, so that most schedules reach a bill.
+  // One run exists from the start and its runner acts most, so most schedules reach a settlement.
   const runnerContext = random.drawElement(contexts);
   runnerContext.device.dispatch(runActions.createRun.buildAction(runnerContext));
   await runnerContext.device.runtime.syncEngine.flushQueue();
@@ -166,7 +166,7 @@ export default async function runSchedule(seed, { sendsIdempotencyKeys = true } 
   for (let step = 0; step < STEP_COUNT; step += 1) {
     network.isFaulty = step !== removalStep;
     if (step === removalStep) {
-      await removeMaya(simulation);
+      await removeCircleMember(simulation);
     }
     const context = random.drawElement([...contexts, runnerContext, runnerContext]);
     await disruptDevice(context);
@@ -178,7 +178,7 @@ export default async function runSchedule(seed, { sendsIdempotencyKeys = true } 
   }
   network.isFaulty = false;
 
-  await settleDevices(devices, ledger);
+  await waitForConvergence(devices, ledger);
   await Promise.all(devices.map((device) => checkConvergence(device, ledger)));
   checkApplicationCounts(ledger);
   checkOrder(ledger);

@@ -1,11 +1,12 @@
 import { setTimeout as sleep } from "node:timers/promises";
 
-import { buildItems, fetchSnapshot, reconnectDevice, startLiveRun } from "./liveRun";
+import { buildItems, fetchSnapshot, startLiveRun } from "./liveRun";
 import { translateError } from "../../../locales";
 import { addItems, updateItem } from "../../../state/runs/itemMutations";
 import { finishRun } from "../../../state/runs/runMutations";
 import { selectRejections } from "../../../state/sync/selectors";
 import { DAY_MS } from "../../../utils/dates";
+import { reconnectDevice } from "../../support/runDevices";
 
 // The Date header corrects a clock to within one second.
 const CLOCK_PRECISION_MS = 1100;

@@ -1,4 +1,4 @@
-import { buildItems, fetchSnapshot, reconnectDevice, startCircle, startLiveRun } from "./liveRun";
+import { buildItems, fetchSnapshot, startLiveRun } from "./liveRun";
 import { addItems, removeItem, updateItem } from "../../../state/runs/itemMutations";
 import { deliverRequest } from "../../../state/runs/requestMutations";
 import { createRun, finishRun } from "../../../state/runs/runMutations";
@@ -6,9 +6,10 @@ import { selectIsSignedIn } from "../../../state/session";
 import { updateSettlement } from "../../../state/settlements/mutations";
 import { selectQueuedMutations } from "../../../state/sync/selectors";
 import { waitUntil } from "../../support/devices";
+import { reconnectDevice, startCircleDevices } from "../../support/runDevices";
 
 test.each(["offline", "stalled"])("stays signed in when the network is %s", async (network) => {
-  const { runner } = await startCircle();
+  const { runner } = await startCircleDevices();
 
   await runner.restartApp({ network });
 
@@ -16,7 +17,7 @@ test.each(["offline", "stalled"])("stays signed in when the network is %s", asyn
 });
 
 test("a run started offline reaches the circle when coverage returns", async () => {
-  const { runner, member, run } = await startCircle();
+  const { runner, member, run } = await startCircleDevices();
   runner.setNetwork("offline");
   runner.dispatch(createRun(run));
 
@@ -68,7 +69,7 @@ describe("40 priced items, Done, Delivered and a gift, offline and across restar
     expect(sentKeys.filter(Boolean)).toEqual(queuedIds);
   });
 
-  test("give the member the right bill", async () => {
+  test("produce the expected settlement for the member", async () => {
     await reconnectDevice(liveRun.runner);
 
     expect(await fetchSnapshot(liveRun.member)).toMatchObject({

@@ -1,15 +1,12 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { sessionExpired } from "../../../state/session";
+import { getButton } from "../../support/interactions";
 import { ANA, CIRCLE_SNAPSHOT } from "../../support/people";
 import { advanceTime, renderApp } from "../../support/renderApp";
 
 const NEW_USER = { ...ANA, displayName: "", tourDone: false };
 const CODE_SENT = { status: 202, data: {} };
-
-function getButton(name) {
-  return screen.getByRole("button", { name });
-}
 
 function renderCodeScreen(sessionResponse) {
   return renderApp({

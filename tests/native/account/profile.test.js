@@ -1,12 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
 import { THEMES } from "../../../config/theme";
+import { getButton } from "../../support/interactions";
 import { ANA } from "../../support/people";
 import { advanceTime, renderApp } from "../../support/renderApp";
-
-function getButton(name) {
-  return screen.getByRole("button", { name });
-}
 
 function renderProfile(options) {
   return renderApp({ route: ["MainTabs", { screen: "OwnProfile" }], ...options });

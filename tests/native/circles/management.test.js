@@ -102,7 +102,7 @@ describe("circle settings", () => {
     ]);
   });
 
-  test("tells a leaving owner who takes over", async () => {
+  test("shows a leaving owner their successor", async () => {
     const { user } = await renderCircleRoute("CircleSettings");
 
     await user.press(screen.getByRole("button", { name: "Leave circle" }));

@@ -5,16 +5,17 @@ import { DAY_MS } from "../../../utils/dates";
 import { buildInboxThread, buildMessage } from "../../support/chat";
 import { buildEntry, buildPin } from "../../support/lists";
 import { buildLiveRun } from "../../support/liveRun";
-import { buildFavourite, buildOwnRun, COFFEE_SHOP, ELM_BRANCH } from "../../support/locations";
+import { buildFavourite, buildOwnRun, COFFEE_SHOP } from "../../support/locations";
 import { ANA, DAN, ROSA } from "../../support/people";
 import { buildReceipt, buildReceiptSnapshot } from "../../support/receipts";
 import { advanceTime, renderApp } from "../../support/renderApp";
+import { ELM_STORE } from "../../support/stores";
 
 const RECEIPT = buildReceipt({ runner: DAN, requester: ANA });
 const SNAPSHOT = {
   ...buildReceiptSnapshot(RECEIPT),
   runs: [...RECEIPT.runs, buildOwnRun(), buildLiveRun(DAN, { chainName: "Oak Pharmacy" })],
-  stores: [ELM_BRANCH],
+  stores: [ELM_STORE],
   listEntries: [buildEntry("Milk")],
   boardPins: [buildPin("Stamps")],
   favourites: [buildFavourite(ROSA, "Latte", COFFEE_SHOP)],
@@ -27,7 +28,7 @@ async function launchApp({ storage, responses, pushToken = "push-token" } = {}) 
     snapshot: SNAPSHOT,
     storage,
     responses: {
-      "GET /stores/branches": { data: { stores: [ELM_BRANCH] } },
+      "GET /stores/branches": { data: { stores: [ELM_STORE] } },
       "PUT /me/device": { status: 204 },
       "PUT /me/live-activity": { status: 204 },
       ...responses,

@@ -1,7 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
+import { pressButton } from "../../support/interactions";
 import { ANA, CIRCLE_SNAPSHOT, ROSA } from "../../support/people";
-import { advanceTime, renderApp } from "../../support/renderApp";
+import { renderApp } from "../../support/renderApp";
 
 const STORE = {
   id: "store-1",
@@ -17,17 +18,12 @@ function renderWithFavourite(owner, route) {
   return renderApp({ snapshot: { ...CIRCLE_SNAPSHOT, favourites }, route, isOnline: false });
 }
 
-async function pressButton(user, name) {
-  await user.press(screen.getByRole("button", { name }));
-  await advanceTime();
-}
-
 test("shows an edited favourite while offline", async () => {
   const { user } = await renderWithFavourite(ANA, ["Favourites"]);
-  await pressButton(user, /Latte/);
+  await pressButton(/Latte/);
 
   await user.type(screen.getByLabelText("What’s your usual?"), ", iced");
-  await pressButton(user, "Save");
+  await pressButton("Save");
 
   expect(screen.getByText("Latte, iced")).toBeOnTheScreen();
 });
@@ -36,27 +32,27 @@ test("asks for a store before saving", async () => {
   const { user } = await renderWithFavourite(ANA, ["FavouriteEditor", { slot: "food" }]);
 
   await user.type(screen.getByLabelText("What’s your usual?"), "Tacos");
-  await pressButton(user, "Save");
+  await pressButton("Save");
 
   expect(screen.getByText("Pick the place it comes from.")).toBeOnTheScreen();
 });
 
 test("Undo restores a removed favourite", async () => {
-  const { user } = await renderWithFavourite(ANA, ["Favourites"]);
-  await pressButton(user, /Latte/);
-  await pressButton(user, "Remove favourite");
+  await renderWithFavourite(ANA, ["Favourites"]);
+  await pressButton(/Latte/);
+  await pressButton("Remove favourite");
 
-  await pressButton(user, "Undo");
+  await pressButton("Undo");
 
   expect(screen.getByText("Latte")).toBeOnTheScreen();
 });
 
 test("a friend's favourite becomes a surprise", async () => {
   const route = ["FriendProfile", { userId: ROSA.id }];
-  const { user, getQueuedMutations } = await renderWithFavourite(ROSA, route);
+  const { getQueuedMutations } = await renderWithFavourite(ROSA, route);
 
-  await pressButton(user, /Latte/);
-  await pressButton(user, "Plan the surprise");
+  await pressButton(/Latte/);
+  await pressButton("Plan the surprise");
 
   expect(getQueuedMutations()).toMatchObject([
     { payload: { recipientId: ROSA.id, text: "Latte" } },

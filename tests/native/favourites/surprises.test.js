@@ -1,12 +1,10 @@
 import { screen } from "@testing-library/react-native";
 
-import { pressButton } from "../../support/lists";
+import { getButton, pressButton } from "../../support/interactions";
 import { buildLiveRun } from "../../support/liveRun";
 import { ANA, CIRCLE_SNAPSHOT, DAN, ROSA } from "../../support/people";
 import { buildReceipt, buildReceiptSnapshot } from "../../support/receipts";
 import { advanceTime, renderApp } from "../../support/renderApp";
-
-const getButton = (name) => screen.getByRole("button", { name });
 
 async function renderSurpriseForm(text) {
   const app = await renderApp({
@@ -107,13 +105,13 @@ test("names the limit for a text that is too long", async () => {
   expect(screen.getByRole("alert")).toHaveTextContent("Keep it to 120 characters or fewer.");
 });
 
-test("hides a received surprise until it is unwrapped", async () => {
+test("hides a received surprise until it is revealed", async () => {
   await renderReceivedSurprise();
 
   expect(screen.queryByText("Tulips")).not.toBeOnTheScreen();
 });
 
-test("unwrapping reveals the surprise", async () => {
+test("the reveal button shows the surprise", async () => {
   const { user } = await renderReceivedSurprise();
 
   await user.press(getButton("Unwrap it"));
@@ -121,7 +119,7 @@ test("unwrapping reveals the surprise", async () => {
   expect(screen.getByText("Tulips")).toBeOnTheScreen();
 });
 
-test("unwrapping reveals the substitute that the giver bought", async () => {
+test("the reveal button shows the substitute that the giver bought", async () => {
   await renderReceivedSurprise({ substituteText: "Daisies" });
 
   await pressButton("Unwrap it");

@@ -1,5 +1,6 @@
 import { selectListEntries } from "../../../state/shoppingList/selectors";
-import { buildEntry, pressButton } from "../../support/lists";
+import { pressButton } from "../../support/interactions";
+import { buildEntry } from "../../support/lists";
 import { ANA, DAN } from "../../support/people";
 import { buildReceipt, buildReceiptSnapshot, REQUEST_ID } from "../../support/receipts";
 import { renderApp } from "../../support/renderApp";

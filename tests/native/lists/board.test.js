@@ -1,6 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { buildPin, pressButton } from "../../support/lists";
+import { pressButton } from "../../support/interactions";
+import { buildPin } from "../../support/lists";
 import { buildLiveRun } from "../../support/liveRun";
 import { ANA, CIRCLE, CIRCLE_SNAPSHOT, DAN, ROSA } from "../../support/people";
 import { renderApp } from "../../support/renderApp";

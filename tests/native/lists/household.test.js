@@ -1,11 +1,10 @@
 import { screen } from "@testing-library/react-native";
 
+import { getButton } from "../../support/interactions";
 import { ANA, CIRCLE_SNAPSHOT, ROSA } from "../../support/people";
 import { advanceTime, renderApp } from "../../support/renderApp";
 
 const INVITATION = { id: "household", inviterId: ROSA.id, inviteeId: ANA.id, status: "pending" };
-
-const getButton = (name) => screen.getByRole("button", { name });
 
 function renderHousehold(households, options) {
   return renderApp({

@@ -2,7 +2,8 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
-import { buildEntry, pressButton } from "../../support/lists";
+import { getButton, pressButton } from "../../support/interactions";
+import { buildEntry } from "../../support/lists";
 import { buildLiveRun } from "../../support/liveRun";
 import { CIRCLE_SNAPSHOT, DAN, ROSA } from "../../support/people";
 import { advanceTime, renderApp } from "../../support/renderApp";
@@ -16,7 +17,6 @@ function renderList(listEntries = [], runs = []) {
 }
 
 const getInput = () => screen.getByLabelText("Add to My List");
-const getButton = (name) => screen.getByRole("button", { name });
 const queryCheckbox = (name) => screen.queryByRole("checkbox", { name });
 
 function submitText(text) {

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { buildEntry, pressButton } from "../../support/lists";
+import { pressButton } from "../../support/interactions";
+import { buildEntry } from "../../support/lists";
 import { buildLiveRun } from "../../support/liveRun";
 import { CIRCLE_SNAPSHOT, DAN } from "../../support/people";
 import { advanceTime, renderApp } from "../../support/renderApp";

@@ -1,24 +1,25 @@
 import { act, screen } from "@testing-library/react-native";
 
 import { TOWN_CENTER } from "../../../dev/fakes/location";
-import { ELM_BRANCH } from "../../support/locations";
+import { pressButton } from "../../support/interactions";
 import { advanceTime } from "../../support/renderApp";
 import { renderRun } from "../../support/shopping";
+import { ELM_STORE } from "../../support/stores";
 
 const AUTOMATIC_MESSAGE = "We’ll tell your circle when you get to Corner Market.";
 
 function renderRunWithLocation(locationState, run) {
   return renderRun({
-    run: { status: "live", storeId: ELM_BRANCH.id, ...run },
-    snapshot: { stores: [ELM_BRANCH] },
+    run: { status: "live", storeId: ELM_STORE.id, ...run },
+    snapshot: { stores: [ELM_STORE] },
     configureServices: ({ location }) => location.setState(locationState),
   });
 }
 
 async function declineBackgroundLocation() {
-  const app = await renderRunWithLocation({ promptAnswer: "foregroundOnly" });
-  await app.pressButton("Turn on");
-  await app.pressButton("Continue");
+  const app = await renderRunWithLocation({ promptResult: "foregroundOnly" });
+  await pressButton("Turn on");
+  await pressButton("Continue");
   return app;
 }
 
@@ -27,12 +28,12 @@ async function arriveAtUnlistedStore(locationState) {
     chainName: "La Esquina",
     storeId: null,
   });
-  await app.pressButton("I’ve arrived");
+  await pressButton("I’ve arrived");
   return app;
 }
 
 test("explains the use of location before asking for permission", async () => {
-  const { pressButton, services } = await renderRunWithLocation();
+  const { services } = await renderRunWithLocation();
 
   await pressButton("Turn on");
 
@@ -41,7 +42,7 @@ test("explains the use of location before asking for permission", async () => {
 });
 
 test("granting permission makes arrival automatic", async () => {
-  const { pressButton } = await renderRunWithLocation();
+  await renderRunWithLocation();
 
   await pressButton("Turn on");
   await pressButton("Continue");
@@ -73,7 +74,7 @@ test("says why arrival is manual after background location is declined", async (
 });
 
 test("offers Settings instead of a second background prompt", async () => {
-  const { pressButton } = await declineBackgroundLocation();
+  await declineBackgroundLocation();
 
   await pressButton("Change");
 
@@ -81,7 +82,7 @@ test("offers Settings instead of a second background prompt", async () => {
 });
 
 test("opens Settings when the system no longer asks", async () => {
-  const { pressButton, services } = await renderRunWithLocation({ permission: "denied" });
+  const { services } = await renderRunWithLocation({ permission: "denied" });
   const openSettings = jest.spyOn(services.linking, "openSettings");
 
   await pressButton("Change");
@@ -102,7 +103,7 @@ test("reads a permission granted in Settings on return", async () => {
 
 test("prompts in the app when the runner leaves with it open", async () => {
   const { services } = await renderRunWithLocation(
-    { permission: "granted", position: ELM_BRANCH },
+    { permission: "granted", position: ELM_STORE },
     { status: "shopping" },
   );
   await act(async () => services.system.setState({ network: "offline" }));
@@ -114,7 +115,7 @@ test("prompts in the app when the runner leaves with it open", async () => {
 });
 
 test("remembers the position of an unlisted store after a manual arrival", async () => {
-  const { pressButton, services } = await arriveAtUnlistedStore({ permission: "granted" });
+  const { services } = await arriveAtUnlistedStore({ permission: "granted" });
 
   await pressButton("Remember");
 
@@ -122,7 +123,7 @@ test("remembers the position of an unlisted store after a manual arrival", async
 });
 
 test("forgets a remembered position", async () => {
-  const { pressButton, services } = await arriveAtUnlistedStore({ permission: "granted" });
+  const { services } = await arriveAtUnlistedStore({ permission: "granted" });
   await pressButton("Remember");
 
   await pressButton("Forget");
@@ -131,7 +132,7 @@ test("forgets a remembered position", async () => {
 });
 
 test("does not remember an approximate position", async () => {
-  const { pressButton } = await arriveAtUnlistedStore({ promptAnswer: "approximate" });
+  await arriveAtUnlistedStore({ promptResult: "approximate" });
 
   await pressButton("Remember");
 
@@ -139,7 +140,7 @@ test("does not remember an approximate position", async () => {
 });
 
 test("does not offer to remember a known branch", async () => {
-  const { pressButton } = await renderRunWithLocation({ permission: "granted" });
+  await renderRunWithLocation({ permission: "granted" });
 
   await pressButton("I’ve arrived");
 

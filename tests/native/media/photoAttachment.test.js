@@ -1,4 +1,4 @@
-import { render, screen, userEvent } from "@testing-library/react-native";
+import { render, screen } from "@testing-library/react-native";
 import { useState } from "react";
 import { Provider } from "react-redux";
 
@@ -7,6 +7,7 @@ import { ServicesContext } from "../../../contexts/ServicesContext";
 import { SheetQueueProvider } from "../../../contexts/SheetQueueContext";
 import { ThemeProvider } from "../../../contexts/ThemeContext";
 import FakeSafeAreaProvider from "../../../dev/fakes/FakeSafeAreaProvider";
+import { pressButton } from "../../support/interactions";
 import { advanceTime } from "../../support/renderApp";
 import { startStubRuntime } from "../../support/stubRuntime";
 
@@ -32,11 +33,6 @@ async function renderPhotoField({ initialPhotoId = null, responses } = {}) {
   );
   await advanceTime(0);
   return runtime;
-}
-
-function pressButton(name) {
-  const user = userEvent.setup({ advanceTimers: jest.advanceTimersByTime });
-  return user.press(screen.getByRole("button", { name }));
 }
 
 test("a picked photo can be enlarged before it is uploaded", async () => {

@@ -78,7 +78,7 @@ describe("iOS", () => {
   });
 });
 
-test("Android shows the same content in a quiet ongoing notification", async () => {
+test("Android shows the same content in a silent ongoing notification", async () => {
   await androidService.showActivity(PROPS, { etaText: "" });
 
   expect(Notifications.scheduleNotificationAsync.mock.lastCall[0]).toMatchObject({

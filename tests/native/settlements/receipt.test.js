@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
+import { pressButton } from "../../support/interactions";
 import { ANA, DAN, ROSA } from "../../support/people";
 import { buildReceipt, buildReceiptSnapshot, REQUEST_ID } from "../../support/receipts";
 import { advanceTime, renderApp } from "../../support/renderApp";
@@ -12,16 +13,11 @@ async function renderReceipt(receiptOptions) {
     route: ["Receipt", { requestId: REQUEST_ID }],
   });
 
-  async function pressButton(name) {
-    await app.user.press(screen.getByRole("button", { name }));
-    await advanceTime();
-  }
-
-  return { ...app, pressButton, getOpenedUrls: () => app.services.linking.getState().openedUrls };
+  return { ...app, getOpenedUrls: () => app.services.linking.getState().openedUrls };
 }
 
 test("opens Venmo with the tip included", async () => {
-  const { user, pressButton, getOpenedUrls } = await renderReceipt();
+  const { user, getOpenedUrls } = await renderReceipt();
   await user.press(screen.getByRole("radio", { name: "$3" }));
 
   await pressButton("Pay with Venmo");
@@ -30,7 +26,7 @@ test("opens Venmo with the tip included", async () => {
 });
 
 test("opens Venmo's website when its app is missing", async () => {
-  const { services, pressButton, getOpenedUrls } = await renderReceipt();
+  const { services, getOpenedUrls } = await renderReceipt();
   services.linking.setState({ unsupportedSchemes: ["venmo"] });
 
   await pressButton("Pay with Venmo");
@@ -39,7 +35,7 @@ test("opens Venmo's website when its app is missing", async () => {
 });
 
 test("copies the handle when opening Zelle", async () => {
-  const { services, pressButton } = await renderReceipt();
+  const { services } = await renderReceipt();
 
   await pressButton("Pay with Zelle");
 
@@ -47,7 +43,7 @@ test("copies the handle when opening Zelle", async () => {
 });
 
 test("changes nothing unless the user confirms the payment", async () => {
-  const { pressButton, getQueuedMutations } = await renderReceipt();
+  const { getQueuedMutations } = await renderReceipt();
 
   await pressButton("Pay with Venmo");
   await pressButton("Not yet");
@@ -56,7 +52,7 @@ test("changes nothing unless the user confirms the payment", async () => {
 });
 
 test("shows a refund when the settlement changed during the payment", async () => {
-  const { pressButton, receiveEvent } = await renderReceipt();
+  const { receiveEvent } = await renderReceipt();
   await pressButton("Pay with Venmo");
   const { settlements } = buildDebt({ settlement: { version: 2, enteredGiftCents: 500 } });
   await receiveEvent("settlement:batch", { entities: settlements });
@@ -75,7 +71,7 @@ test("offers no method for which the payee has no handle", async () => {
 });
 
 test("shares the receipt as text that names both people", async () => {
-  const { services, pressButton } = await renderReceipt({ pricesByText: { Eggs: 449 } });
+  const { services } = await renderReceipt({ pricesByText: { Eggs: 449 } });
 
   await pressButton("Share receipt");
 

@@ -1,9 +1,10 @@
 import { act, screen } from "@testing-library/react-native";
 
 import { enableOnMe, setRunTax } from "../../../state/settlements/mutations";
+import { pressButton } from "../../support/interactions";
 import { ANA, DAN, ROSA } from "../../support/people";
 import { buildReceipt, buildReceiptSnapshot, RUN_ID } from "../../support/receipts";
-import { advanceTime, renderApp } from "../../support/renderApp";
+import { renderApp } from "../../support/renderApp";
 
 async function renderSettle(receiptOptions, ...otherReceipts) {
   const app = await renderApp({
@@ -12,12 +13,7 @@ async function renderSettle(receiptOptions, ...otherReceipts) {
     isOnline: false,
   });
 
-  async function pressButton(name) {
-    await app.user.press(screen.getByRole("button", { name }));
-    await advanceTime();
-  }
-
-  return { ...app, pressButton, getOpenedUrls: () => app.services.linking.getState().openedUrls };
+  return { ...app, getOpenedUrls: () => app.services.linking.getState().openedUrls };
 }
 
 test("shows a net of $18.00 for $20.00 of items, a $3.00 tip and a $5.00 gift", async () => {
@@ -27,7 +23,7 @@ test("shows a net of $18.00 for $20.00 of items, a $3.00 tip and a $5.00 gift", 
 });
 
 test("subtracts a gift visibly", async () => {
-  const { user, pressButton } = await renderSettle();
+  const { user } = await renderSettle();
 
   await pressButton("A gift for Rosa");
   await user.type(screen.getByLabelText("Your gift"), "5");
@@ -46,7 +42,7 @@ test("asks for the runner's own prices once there is tax to share", async () => 
 });
 
 test("shows nothing owed after waiving", async () => {
-  const { pressButton } = await renderSettle();
+  await renderSettle();
 
   await pressButton("Taking care of this one");
 
@@ -54,7 +50,7 @@ test("shows nothing owed after waiving", async () => {
 });
 
 test("says who marked a settlement paid", async () => {
-  const { pressButton } = await renderSettle();
+  await renderSettle();
 
   await pressButton("Mark paid");
 
@@ -62,7 +58,7 @@ test("says who marked a settlement paid", async () => {
 });
 
 test("Reopen makes a paid settlement owed again", async () => {
-  const { pressButton } = await renderSettle();
+  await renderSettle();
   await pressButton("Mark paid");
 
   await pressButton("Reopen");
@@ -78,7 +74,7 @@ test("offers no payment while a price is missing", async () => {
 });
 
 test("marks a request delivered", async () => {
-  const { pressButton } = await renderSettle();
+  await renderSettle();
 
   await pressButton("Mark delivered");
 
@@ -87,7 +83,7 @@ test("marks a request delivered", async () => {
 
 test("marks every request delivered after one confirmation", async () => {
   const otherReceipts = [2, 3].map((index) => buildReceipt({ index, runId: RUN_ID }));
-  const { pressButton } = await renderSettle({}, ...otherReceipts);
+  await renderSettle({}, ...otherReceipts);
 
   await pressButton("Mark all delivered");
   await pressButton("Yes, all delivered");
@@ -96,7 +92,7 @@ test("marks every request delivered after one confirmation", async () => {
 });
 
 test("delivery waives the settlement of an On me receiver", async () => {
-  const { store, pressButton } = await renderSettle();
+  const { store } = await renderSettle();
   await act(async () => store.dispatch(enableOnMe({ receiverId: ROSA.id })));
 
   await pressButton("Mark delivered");
@@ -105,7 +101,7 @@ test("delivery waives the settlement of an On me receiver", async () => {
 });
 
 test("opens the drop-off address in the maps app", async () => {
-  const { pressButton, getOpenedUrls } = await renderSettle();
+  const { getOpenedUrls } = await renderSettle();
 
   await pressButton("Open Rosa’s address in Maps");
 
@@ -113,7 +109,7 @@ test("opens the drop-off address in the maps app", async () => {
 });
 
 test("requests the net amount through Venmo", async () => {
-  const { pressButton, getOpenedUrls } = await renderSettle({ requester: DAN });
+  const { getOpenedUrls } = await renderSettle({ requester: DAN });
 
   await pressButton("Request from Dan with Venmo");
 

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
+import { pressButton } from "../../support/interactions";
 import { DAN, ROSA } from "../../support/people";
 import { advanceTime } from "../../support/renderApp";
 import { buildList, getCheckboxNames, renderRun } from "../../support/shopping";
@@ -53,7 +54,7 @@ describe("checking items", () => {
 
   test("does not check an item when its photo is pressed", async () => {
     const lists = [buildList(ROSA, [{ text: "Eggs", photoId: "photo-1" }])];
-    const { pressButton } = await renderRun({ lists });
+    await renderRun({ lists });
 
     await pressButton("Photo: Eggs");
 
@@ -100,7 +101,7 @@ describe("row order", () => {
   });
 
   test("sorts appended items into their section on request", async () => {
-    const { receiveList, pressButton } = await renderChecklist();
+    const { receiveList } = await renderChecklist();
     await receiveList(extendedList);
 
     await pressButton("Tidy up the list");
@@ -137,7 +138,7 @@ describe("a requester's new note", () => {
   });
 
   test("appears in the row on request", async () => {
-    const { pressButton } = await renderWithNewNote();
+    await renderWithNewNote();
 
     await pressButton("Show what changed in Eggs");
 
@@ -145,7 +146,7 @@ describe("a requester's new note", () => {
   });
 });
 
-test("tells the runner to put back a checked item that was removed", async () => {
+test("notifies the runner of a checked item that was removed", async () => {
   const lists = [buildList(ROSA, [{ text: "Eggs", checked: true }])];
   const { receiveEvent } = await renderRun({ lists });
 
@@ -156,7 +157,7 @@ test("tells the runner to put back a checked item that was removed", async () =>
 
 test("checks an accepted replacement from its notice", async () => {
   const proposal = { soldOut: true, proposalText: "Soy milk", proposalStatus: "accepted" };
-  const { pressButton } = await renderRun({
+  await renderRun({
     lists: [buildList(ROSA, [{ text: "Oat milk", ...proposal }])],
   });
 
@@ -192,7 +193,7 @@ test("does not mark a list as seen while the chat is open", async () => {
 });
 
 test("keeps the screen awake only while the run is shown", async () => {
-  const { services, pressButton } = await renderChecklist();
+  const { services } = await renderChecklist();
   expect(services.system.getState().isKeptAwake).toBe(true);
 
   await pressButton("Back");

@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { DAY_MS, HOUR_MS } from "../../../utils/dates";
+import { pressButton } from "../../support/interactions";
 import { ANA, CIRCLE_SNAPSHOT, DAN } from "../../support/people";
 import { advanceTime, renderApp } from "../../support/renderApp";
 import { buildList, renderRun } from "../../support/shopping";
@@ -34,7 +35,7 @@ test("shows a friend's live run with its circle and ETA", async () => {
 });
 
 test("opens the list editor from a friend's run", async () => {
-  const { pressButton, getRouteName } = await renderHome({ runnerId: DAN.id });
+  const { getRouteName } = await renderHome({ runnerId: DAN.id });
 
   await pressButton("Add my list");
 
@@ -63,13 +64,13 @@ test("hides a friend's run twelve hours after it started", async () => {
 test("lets the runner cancel a stale run", async () => {
   const app = await renderHome({ startedAt: getTimestamp(-13 * HOUR_MS) });
 
-  await app.pressButton("Cancel run");
-  await app.pressButton("Yes, cancel it");
+  await pressButton("Cancel run");
+  await pressButton("Yes, cancel it");
 
   expect(app.getLastRequest().data).toEqual({ status: "cancelled" });
 });
 
-test("tells a requester that their list is on its way", async () => {
+test("shows a requester their incoming delivery", async () => {
   await renderHome({ runnerId: DAN.id, status: "done" }, [buildList(ANA, ["Eggs"])]);
 
   expect(screen.getByText("Dan is bringing your things")).toBeOnTheScreen();

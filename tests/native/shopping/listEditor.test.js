@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { getRuntime } from "../../../state/runtime";
+import { pressButton } from "../../support/interactions";
 import { ANA, CIRCLE, DAN } from "../../support/people";
 import { advanceTime } from "../../support/renderApp";
 import { buildList, buildRun, renderRun } from "../../support/shopping";
@@ -18,7 +19,7 @@ async function renderEditor(options) {
 }
 
 test("creates one item for each non-empty pasted line", async () => {
-  const { pasteText, pressButton, getSentTexts } = await renderEditor();
+  const { pasteText, getSentTexts } = await renderEditor();
 
   await pasteText("eggs\n- bread\n\nmilk");
   await pressButton("Add 3 items");
@@ -28,7 +29,7 @@ test("creates one item for each non-empty pasted line", async () => {
 });
 
 test("leaves pasted lines past the 50th in the field", async () => {
-  const { pasteText, pressButton } = await renderEditor();
+  const { pasteText } = await renderEditor();
 
   await pasteText(Array.from({ length: 52 }, (_, index) => `item ${index + 1}`).join("\n"));
   await pressButton("Add 50 items");
@@ -37,7 +38,7 @@ test("leaves pasted lines past the 50th in the field", async () => {
 });
 
 test("sends submitted items together with the text still in the field", async () => {
-  const { user, pasteText, pressButton, getSentTexts } = await renderEditor();
+  const { user, pasteText, getSentTexts } = await renderEditor();
 
   await user.type(screen.getByLabelText("Add an item"), "jam", { submitEditing: true });
   await pasteText("rice");
@@ -47,7 +48,7 @@ test("sends submitted items together with the text still in the field", async ()
 });
 
 test("explains why text with no letter or digit is not added", async () => {
-  const { pasteText, pressButton } = await renderEditor();
+  const { pasteText } = await renderEditor();
 
   await pasteText("---");
   await pressButton("Add");
@@ -56,7 +57,7 @@ test("explains why text with no letter or digit is not added", async () => {
 });
 
 test("attaches a draft's photo after creating its item", async () => {
-  const { pasteText, pressButton, getQueuedMutations } = await renderEditor();
+  const { pasteText, getQueuedMutations } = await renderEditor();
   await pasteText("rice\n");
   await pressButton(/^rice/);
   await pressButton("Choose a photo");
@@ -72,7 +73,7 @@ test("attaches a draft's photo after creating its item", async () => {
 });
 
 test("adds a suggested product", async () => {
-  const { pasteText, pressButton, getSentTexts } = await renderEditor();
+  const { pasteText, getSentTexts } = await renderEditor();
 
   await pasteText("3 avo");
   await pressButton("Add 3 Avocados");
@@ -96,7 +97,7 @@ test("sends once on a double tap", async () => {
 
 test("includes list entries that are tagged for the store", async () => {
   const entry = { id: "entry-1", version: 1, text: "Milk", storeTag: "Corner Market" };
-  const { pressButton, getLastRequest } = await renderEditor({
+  const { getLastRequest } = await renderEditor({
     run: { runnerId: DAN.id, status: "scheduled", scheduledFor: new Date().toISOString() },
     snapshot: { listEntries: [entry] },
   });
@@ -111,7 +112,7 @@ test("includes a pin once it is selected", async () => {
   const app = await renderEditor({ snapshot: { boardPins: [pin] } });
 
   await app.user.press(screen.getByRole("checkbox", { name: "Stamps" }));
-  await app.pressButton("Send 1 item to Dan");
+  await pressButton("Send 1 item to Dan");
 
   expect(app.getLastRequest().data.items).toMatchObject([{ boardPinId: pin.id }]);
 });
@@ -126,7 +127,7 @@ test("names the limit when the list would exceed 300 items", async () => {
 });
 
 test("saves the typed items to My List when the run finishes first", async () => {
-  const { pasteText, pressButton, receiveEvent, getLastRequest } = await renderEditor();
+  const { pasteText, receiveEvent, getLastRequest } = await renderEditor();
   await pasteText("rice");
 
   await receiveEvent("run:update", buildRun({ runnerId: DAN.id, status: "done", version: 2 }));
@@ -136,7 +137,7 @@ test("saves the typed items to My List when the run finishes first", async () =>
 });
 
 test("asks before discarding typed text", async () => {
-  const { pasteText, pressButton } = await renderEditor();
+  const { pasteText } = await renderEditor();
 
   await pasteText("rice");
   await pressButton("Close");
@@ -161,7 +162,7 @@ describe("after the app is killed", () => {
     await app.pasteText("jam\n");
     await app.pasteText("rice");
 
-    const { pressButton, getSentTexts } = await restartEditor(app);
+    const { getSentTexts } = await restartEditor(app);
     await pressButton("Send 2 items to Dan");
 
     expect(getSentTexts()).toEqual(["jam", "rice"]);
@@ -174,7 +175,7 @@ describe("after the app is killed", () => {
     const app = await renderEditor();
     await app.pasteText("rice");
     for (const name of buttonNames) {
-      await app.pressButton(name);
+      await pressButton(name);
     }
 
     await restartEditor(app);

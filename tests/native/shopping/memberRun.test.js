@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
+import { pressButton } from "../../support/interactions";
 import { ANA, DAN } from "../../support/people";
 import { buildList, renderRun } from "../../support/shopping";
 
@@ -30,13 +31,13 @@ test.each([
   const proposal = { soldOut: true, proposalText: "Soy milk", proposalStatus: "pending" };
   const app = await renderFriendRun(buildList(ANA, [{ text: "Oat milk", ...proposal }]));
 
-  await app.pressButton(buttonName);
+  await pressButton(buttonName);
 
   expect(app.getLastRequest().data).toEqual({ proposalText: "Soy milk", proposalStatus });
 });
 
 test("sends only the edited fields of an item", async () => {
-  const { user, pressButton, getLastRequest } = await renderFriendRun(EGGS_LIST);
+  const { user, getLastRequest } = await renderFriendRun(EGGS_LIST);
 
   await pressButton("Eggs");
   await user.press(screen.getByRole("radio", { name: "Ask me" }));
@@ -46,7 +47,7 @@ test("sends only the edited fields of an item", async () => {
 });
 
 test("saves a typed note when the sheet is dismissed", async () => {
-  const { user, pressButton, getLastRequest } = await renderFriendRun(EGGS_LIST);
+  const { user, getLastRequest } = await renderFriendRun(EGGS_LIST);
 
   await pressButton("Eggs");
   await user.paste(screen.getByLabelText("Note"), "Brown ones ");
@@ -56,7 +57,7 @@ test("saves a typed note when the sheet is dismissed", async () => {
 });
 
 test("names the limit of an overlong note", async () => {
-  const { user, pressButton } = await renderFriendRun(EGGS_LIST);
+  const { user } = await renderFriendRun(EGGS_LIST);
 
   await pressButton("Eggs");
   await user.paste(screen.getByLabelText("Note"), "a".repeat(201));
@@ -65,7 +66,7 @@ test("names the limit of an overlong note", async () => {
 });
 
 test("restores a removed item on Undo", async () => {
-  const { pressButton } = await renderFriendRun(EGGS_LIST);
+  await renderFriendRun(EGGS_LIST);
   await pressButton("Eggs");
   await pressButton("Remove");
 

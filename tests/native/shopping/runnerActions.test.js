@@ -1,6 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { DAY_MS } from "../../../utils/dates";
+import { pressButton } from "../../support/interactions";
 import { DAN, ROSA } from "../../support/people";
 import { buildList, buildRun, getCheckboxNames, renderRun } from "../../support/shopping";
 
@@ -8,7 +9,7 @@ const UNCHECKED_LIST = buildList(ROSA, ["Oat milk"]);
 const CHECKED_LIST = buildList(ROSA, [{ text: "Oat milk", checked: true }]);
 
 test("reports a manual arrival", async () => {
-  const { pressButton, getLastRequest } = await renderRun({ run: { status: "live" } });
+  const { getLastRequest } = await renderRun({ run: { status: "live" } });
 
   await pressButton("I’ve arrived");
 
@@ -16,7 +17,7 @@ test("reports a manual arrival", async () => {
 });
 
 test("stops taking lists", async () => {
-  const { user, pressButton, getLastRequest } = await renderRun();
+  const { user, getLastRequest } = await renderRun();
 
   await pressButton("Run options");
   await user.press(screen.getByRole("switch", { name: "Taking lists" }));
@@ -25,7 +26,7 @@ test("stops taking lists", async () => {
 });
 
 test("returns to Home after cancelling the run", async () => {
-  const { pressButton, getRouteName } = await renderRun();
+  const { getRouteName } = await renderRun();
 
   await pressButton("Run options");
   await pressButton("Cancel run");
@@ -35,7 +36,7 @@ test("returns to Home after cancelling the run", async () => {
 });
 
 test("removes a declined list from the checklist", async () => {
-  const { pressButton } = await renderRun({ lists: [UNCHECKED_LIST, buildList(DAN, ["Bread"])] });
+  await renderRun({ lists: [UNCHECKED_LIST, buildList(DAN, ["Bread"])] });
 
   await pressButton("Rosa’s list");
   await pressButton("Decline this list");
@@ -45,7 +46,7 @@ test("removes a declined list from the checklist", async () => {
 });
 
 test("adds items on behalf of a member", async () => {
-  const { user, pressButton, getLastRequest } = await renderRun();
+  const { user, getLastRequest } = await renderRun();
 
   await pressButton("Add a phoned-in order");
   await pressButton("Rosa García");
@@ -57,7 +58,7 @@ test("adds items on behalf of a member", async () => {
 
 describe("Done shopping", () => {
   test("opens Settle at once when every item is checked", async () => {
-    const { pressButton, getRouteName } = await renderRun({ lists: [CHECKED_LIST] });
+    const { getRouteName } = await renderRun({ lists: [CHECKED_LIST] });
 
     await pressButton("Done shopping");
 
@@ -65,7 +66,7 @@ describe("Done shopping", () => {
   });
 
   test("asks first when an item is unchecked", async () => {
-    const { pressButton, getQueuedMutations } = await renderRun({ lists: [UNCHECKED_LIST] });
+    const { getQueuedMutations } = await renderRun({ lists: [UNCHECKED_LIST] });
 
     await pressButton("Done shopping");
 
@@ -74,7 +75,7 @@ describe("Done shopping", () => {
   });
 
   test("finishes with unchecked items after confirmation", async () => {
-    const { pressButton, getLastRequest } = await renderRun({ lists: [UNCHECKED_LIST] });
+    const { getLastRequest } = await renderRun({ lists: [UNCHECKED_LIST] });
 
     await pressButton("Done shopping");
     await pressButton("Finish the run");
@@ -83,7 +84,7 @@ describe("Done shopping", () => {
   });
 
   test("first saves a price that is still being typed", async () => {
-    const { pressButton, getQueuedMutations } = await renderRun({ lists: [CHECKED_LIST] });
+    const { getQueuedMutations } = await renderRun({ lists: [CHECKED_LIST] });
 
     fireEvent.changeText(screen.getByLabelText("Price of Oat milk"), "3.99");
     await pressButton("Done shopping");
@@ -92,7 +93,7 @@ describe("Done shopping", () => {
   });
 
   test("explains why an invalid price keeps the run open", async () => {
-    const { pressButton } = await renderRun({ lists: [CHECKED_LIST] });
+    await renderRun({ lists: [CHECKED_LIST] });
 
     fireEvent.changeText(screen.getByLabelText("Price of Oat milk"), "1.2345");
     await pressButton("Done shopping");
@@ -104,12 +105,12 @@ describe("Done shopping", () => {
 describe("a sold-out item", () => {
   async function openItemOptions() {
     const app = await renderRun({ lists: [UNCHECKED_LIST] });
-    await app.pressButton("Options for Oat milk");
+    await pressButton("Options for Oat milk");
     return app;
   }
 
   test("is labelled as sold out", async () => {
-    const { pressButton } = await openItemOptions();
+    await openItemOptions();
 
     await pressButton("It’s sold out");
 
@@ -117,7 +118,7 @@ describe("a sold-out item", () => {
   });
 
   test("is replaced by a checked substitute", async () => {
-    const { user, pressButton } = await openItemOptions();
+    const { user } = await openItemOptions();
 
     await user.paste(screen.getByLabelText("Found something else?"), "Soy milk");
     await pressButton("Get this instead");
@@ -126,7 +127,7 @@ describe("a sold-out item", () => {
   });
 
   test("shows that a replacement was proposed", async () => {
-    const { user, pressButton } = await openItemOptions();
+    const { user } = await openItemOptions();
 
     await user.paste(screen.getByLabelText("Found something else?"), "Soy milk");
     await pressButton("Ask Rosa");
@@ -135,7 +136,7 @@ describe("a sold-out item", () => {
   });
 
   test("needs the replacement's name before it is proposed", async () => {
-    const { pressButton } = await openItemOptions();
+    await openItemOptions();
 
     await pressButton("Ask Rosa");
 
@@ -148,7 +149,7 @@ describe("a scheduled run", () => {
   const run = { status: "scheduled", scheduledFor, startedAt: null };
 
   test("starts early after confirmation", async () => {
-    const { pressButton, getLastRequest } = await renderRun({ run });
+    const { getLastRequest } = await renderRun({ run });
 
     await pressButton("Start now");
     await pressButton("Go live");
@@ -163,7 +164,7 @@ describe("a scheduled run", () => {
   });
 
   test("opens Go live for editing", async () => {
-    const { pressButton, getRouteName } = await renderRun({ run });
+    const { getRouteName } = await renderRun({ run });
 
     await pressButton("Edit");
 

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import navigationRef from "../../../navigation/navigationRef";
 import { LIVE_RUN, renderGoLive } from "../../support/goLive";
+import { pressButton, pressControl, fillField } from "../../support/interactions";
 import { CIRCLE } from "../../support/people";
 import { advanceTime } from "../../support/renderApp";
 import { ELM_STORE } from "../../support/stores";
@@ -9,10 +10,10 @@ import { ELM_STORE } from "../../support/stores";
 const FAMILY = { ...CIRCLE, id: "family", name: "Family" };
 
 test("goes live with a nearby store and the only circle", async () => {
-  const { pressControl, getPayloads } = await renderGoLive();
+  const { getPayloads } = await renderGoLive();
 
   await pressControl("radio", /12 Elm St/);
-  await pressControl("button", "Tell Maple Street");
+  await pressButton("Tell Maple Street");
 
   expect(getPayloads("runs/create")).toEqual([
     {
@@ -26,9 +27,9 @@ test("goes live with a nearby store and the only circle", async () => {
 });
 
 test("replaces the form with the run", async () => {
-  const { pressControl } = await renderGoLive({ params: { storeName: "Costco" } });
+  await renderGoLive({ params: { storeName: "Costco" } });
 
-  await pressControl("button", "Tell Maple Street");
+  await pressButton("Tell Maple Street");
 
   expect(navigationRef.getRootState().routes.map(({ name }) => name)).toEqual(["MainTabs", "Run"]);
 });
@@ -46,7 +47,7 @@ test("creates one run on a double tap", async () => {
 });
 
 test("defaults the ETA from the store's distance", async () => {
-  const { pressControl } = await renderGoLive();
+  await renderGoLive();
 
   await pressControl("radio", /Valley Wholesale/);
 
@@ -54,7 +55,7 @@ test("defaults the ETA from the store's distance", async () => {
 });
 
 test("keeps a chosen ETA when the store changes", async () => {
-  const { pressControl } = await renderGoLive();
+  await renderGoLive();
 
   await pressControl("radio", "5 min");
   await pressControl("radio", /Valley Wholesale/);
@@ -63,31 +64,31 @@ test("keeps a chosen ETA when the store changes", async () => {
 });
 
 test("names the range when a typed ETA is outside it", async () => {
-  const { pressControl, fillField } = await renderGoLive({ params: { storeName: "Costco" } });
+  await renderGoLive({ params: { storeName: "Costco" } });
 
   await pressControl("radio", "Other");
   await fillField("Minutes", "240");
-  await pressControl("button", "Tell Maple Street");
+  await pressButton("Tell Maple Street");
 
   expect(screen.getByText("Enter whole minutes, from 5 to 180.")).toBeOnTheScreen();
 });
 
 test("asks for a store when none is chosen", async () => {
-  const { pressControl } = await renderGoLive();
+  await renderGoLive();
 
-  await pressControl("button", "Tell Maple Street");
+  await pressButton("Tell Maple Street");
 
   expect(screen.getByText("Choose a store first.")).toBeOnTheScreen();
 });
 
 describe("reopened offline after a run", () => {
   beforeEach(async () => {
-    const { pressControl, services } = await renderGoLive({
+    const { services } = await renderGoLive({
       snapshot: { circles: [CIRCLE, FAMILY] },
     });
     await pressControl("radio", /Valley Wholesale/);
     await pressControl("checkbox", /Family/);
-    await pressControl("button", "Tell Family");
+    await pressButton("Tell Family");
     await act(async () => {
       services.system.setState({ network: "offline" });
       navigationRef.navigate("GoLive");
@@ -111,9 +112,9 @@ test("opens on Schedule during the user's own run", async () => {
 });
 
 test("sends a user without circles to create one", async () => {
-  const { pressControl, getRouteName } = await renderGoLive({ snapshot: { circles: [] } });
+  const { getRouteName } = await renderGoLive({ snapshot: { circles: [] } });
 
-  await pressControl("button", "Start a circle");
+  await pressButton("Start a circle");
 
   expect(getRouteName()).toBe("CircleCreation");
 });

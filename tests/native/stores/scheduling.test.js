@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { LIVE_RUN, renderGoLive, SCHEDULED_RUN } from "../../support/goLive";
+import { pressButton, pressControl } from "../../support/interactions";
 import { ELM_STORE } from "../../support/stores";
 
 function renderRunEditor() {
@@ -11,24 +12,24 @@ function renderRunEditor() {
 }
 
 test("schedules a run for the picked local day and time", async () => {
-  const { pressControl, getPayloads } = await renderGoLive({ params: { storeName: "Costco" } });
+  const { getPayloads } = await renderGoLive({ params: { storeName: "Costco" } });
 
   await pressControl("tab", "Schedule");
-  await pressControl("button", /Leaving at/);
+  await pressButton(/Leaving at/);
   await pressControl("radio", /^3:00\sPM/);
-  await pressControl("button", "Day, Tomorrow");
+  await pressButton("Day, Tomorrow");
   await pressControl("radio", "Tuesday");
-  await pressControl("button", "Schedule run");
+  await pressButton("Schedule run");
 
   expect(getPayloads("runs/create")[0].scheduledFor).toBe(new Date(2027, 0, 12, 15).toISOString());
 });
 
 test("editing a scheduled run keeps the fields that were not changed", async () => {
-  const { pressControl, getPayloads } = await renderRunEditor();
+  const { getPayloads } = await renderRunEditor();
   const { id, chainName, storeId, circleIds, scheduledFor } = SCHEDULED_RUN;
 
   await pressControl("radio", "30 min");
-  await pressControl("button", "Save changes");
+  await pressButton("Save changes");
 
   expect(getPayloads("runs/update")).toEqual([
     { id, chainName, storeId, circleIds, scheduledFor, etaMinutes: 30 },

@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { renderGoLive } from "../../support/goLive";
+import { pressButton, pressControl, fillField } from "../../support/interactions";
 
 const SEARCH_LABEL = "Search for a store";
 
@@ -29,9 +30,9 @@ test("sends only a rounded position", async () => {
 });
 
 test("shows distances once the user allows location", async () => {
-  const { pressControl } = await renderGoLive({ configureServices: undefined });
+  await renderGoLive({ configureServices: undefined });
 
-  await pressControl("button", "Show nearby");
+  await pressButton("Show nearby");
 
   expect(screen.getByText("12 Elm St · 0.8 mi")).toBeOnTheScreen();
 });
@@ -45,7 +46,7 @@ test("offers Settings when location is denied", async () => {
 });
 
 test("finds a chain by its alias offline", async () => {
-  const { fillField } = await renderGoLive({ isOnline: false });
+  await renderGoLive({ isOnline: false });
 
   await fillField(SEARCH_LABEL, "home dep");
 
@@ -53,16 +54,16 @@ test("finds a chain by its alias offline", async () => {
 });
 
 test("returns to the list to choose another store", async () => {
-  const { pressControl } = await renderGoLive();
+  await renderGoLive();
   await pressControl("radio", /12 Elm St/);
 
-  await pressControl("button", "Choose another store");
+  await pressButton("Choose another store");
 
   expect(screen.getByRole("radio", { name: /12 Elm St/ })).not.toBeChecked();
 });
 
 test("names the limit when the search text is too long", async () => {
-  const { fillField } = await renderGoLive();
+  await renderGoLive();
 
   await fillField(SEARCH_LABEL, "a".repeat(81));
 
@@ -72,27 +73,27 @@ test("names the limit when the search text is too long", async () => {
 describe("an unlisted store", () => {
   async function openUnlistedForm() {
     const app = await renderGoLive();
-    await app.fillField(SEARCH_LABEL, " La Esquina ");
-    await app.pressControl("button", "Add a store that isn’t listed");
+    await fillField(SEARCH_LABEL, " La Esquina ");
+    await pressButton("Add a store that isn’t listed");
     return app;
   }
 
   test("can be used by name", async () => {
-    const { pressControl, getPayloads } = await openUnlistedForm();
+    const { getPayloads } = await openUnlistedForm();
 
-    await pressControl("button", "Use this name");
-    await pressControl("button", "Tell Maple Street");
+    await pressButton("Use this name");
+    await pressButton("Tell Maple Street");
 
     expect(getPayloads("runs/create")).toMatchObject([{ chainName: "La Esquina", storeId: null }]);
   });
 
-  test("becomes the run's store when placed on the map", async () => {
-    const { pressControl, getPayloads } = await openUnlistedForm();
+  test("becomes the run's store when it is given a position", async () => {
+    const { getPayloads } = await openUnlistedForm();
 
-    await pressControl("button", "Place it on the map");
-    await pressControl("button", "Map. Tap where the store is.");
-    await pressControl("button", "Save this store");
-    await pressControl("button", "Tell Maple Street");
+    await pressButton("Place it on the map");
+    await pressButton("Map. Tap where the store is.");
+    await pressButton("Save this store");
+    await pressButton("Tell Maple Street");
 
     const [{ storeId }] = getPayloads("runs/create");
     expect(getPayloads("stores/create")).toEqual([

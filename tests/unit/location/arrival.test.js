@@ -2,11 +2,11 @@ import { TOWN_CENTER } from "../../../dev/fakes/location";
 import { saveStorePosition } from "../../../state/location/positions";
 import { createRun, finishRun } from "../../../state/runs/mutations";
 import { selectOwnActiveRun } from "../../../state/runs/selectors";
+import { HOUR_MS } from "../../../utils/dates";
 import { startLocationRuntime } from "../../support/locationRuntime";
-import { BAKERY, ELM_BRANCH, buildFavourite, buildOwnRun } from "../../support/locations";
+import { BAKERY, buildFavourite, buildOwnRun } from "../../support/locations";
 import { ANA, CIRCLE } from "../../support/people";
-
-const HOUR_MS = 3_600_000;
+import { ELM_STORE } from "../../support/stores";
 
 const getTimeAfter = (durationMs) => new Date(Date.now() + durationMs).toISOString();
 
@@ -27,11 +27,11 @@ test("the exits reported at registration send nothing", async () => {
 });
 
 test("going live inside an already monitored store arrives at once", async () => {
-  const favourites = [buildFavourite(ANA, "Mango", ELM_BRANCH)];
+  const favourites = [buildFavourite(ANA, "Mango", ELM_STORE)];
   const runtime = await startLocationRuntime({
     snapshot: { favourites },
-    responses: { "GET /stores/branches": { data: { stores: [ELM_BRANCH] } } },
-    locationState: { position: ELM_BRANCH },
+    responses: { "GET /stores/branches": { data: { stores: [ELM_STORE] } } },
+    locationState: { position: ELM_STORE },
   });
 
   await goLive(runtime, "Corner Market");
@@ -45,7 +45,7 @@ test.each([
 ])("coming within %i m of the store sends %j", async (distanceMeters, expectedChanges) => {
   const runtime = await startWithRun();
 
-  await runtime.moveThrough({ ...ELM_BRANCH, lat: ELM_BRANCH.lat + distanceMeters / 111_200 });
+  await runtime.moveThrough({ ...ELM_STORE, lat: ELM_STORE.lat + distanceMeters / 111_200 });
 
   expect(runtime.getRunChanges()).toEqual(expectedChanges);
 });
@@ -53,7 +53,7 @@ test.each([
 test("leaving and returning are each sent once", async () => {
   const runtime = await startWithRun({ status: "shopping" });
 
-  await runtime.moveThrough(ELM_BRANCH, TOWN_CENTER, ELM_BRANCH);
+  await runtime.moveThrough(ELM_STORE, TOWN_CENTER, ELM_STORE);
 
   expect(runtime.getRunChanges()).toEqual([{ departed: true }, { departed: false }]);
 });
@@ -61,7 +61,7 @@ test("leaving and returning are each sent once", async () => {
 test("leaving without Done prompts the runner", async () => {
   const runtime = await startWithRun();
 
-  await runtime.moveThrough(ELM_BRANCH, TOWN_CENTER);
+  await runtime.moveThrough(ELM_STORE, TOWN_CENTER);
 
   expect(runtime.listPrompts("departure")).toMatchObject([
     { title: "Done at Corner Market?", route: { name: "Run" } },
@@ -70,7 +70,7 @@ test("leaving without Done prompts the runner", async () => {
 
 test("finishing the run dismisses the departure prompt", async () => {
   const runtime = await startWithRun();
-  await runtime.moveThrough(ELM_BRANCH, TOWN_CENTER);
+  await runtime.moveThrough(ELM_STORE, TOWN_CENTER);
 
   await runtime.dispatchAndSettle(finishRun({ id: selectOwnActiveRun(runtime.getState()).id }));
 
@@ -80,7 +80,7 @@ test("finishing the run dismisses the departure prompt", async () => {
 test("a stale run does not arrive", async () => {
   const runtime = await startWithRun({ startedAt: getTimeAfter(-13 * HOUR_MS) });
 
-  await runtime.moveThrough(ELM_BRANCH);
+  await runtime.moveThrough(ELM_STORE);
 
   expect(runtime.getRunChanges()).toEqual([]);
 });
@@ -92,7 +92,7 @@ test.each([
   const scheduledFor = getTimeAfter(offsetMs);
   const runtime = await startWithRun({ status: "scheduled", startedAt: null, scheduledFor });
 
-  await runtime.moveThrough(ELM_BRANCH);
+  await runtime.moveThrough(ELM_STORE);
 
   expect(runtime.getRunChanges()).toEqual(expectedChanges);
 });

@@ -2,17 +2,12 @@ import { TOWN_CENTER } from "../../../dev/fakes/location";
 import createFakeStorage from "../../../dev/fakes/storage";
 import { handleGeofenceEvent } from "../../../state/location/geofenceEvents";
 import { createSurprise, finishRun } from "../../../state/runs/mutations";
+import { HOUR_MS } from "../../../utils/dates";
 import { startLocationRuntime } from "../../support/locationRuntime";
-import {
-  BAKERY,
-  COFFEE_SHOP,
-  ELM_BRANCH,
-  buildFavourite,
-  buildOwnRun,
-} from "../../support/locations";
+import { BAKERY, COFFEE_SHOP, buildFavourite, buildOwnRun } from "../../support/locations";
 import { ANA, ROSA } from "../../support/people";
+import { ELM_STORE } from "../../support/stores";
 
-const HOUR_MS = 3_600_000;
 const OWN_FAVOURITES = [
   buildFavourite(ANA, "Oat latte", COFFEE_SHOP),
   buildFavourite(ANA, "Concha", BAKERY),
@@ -104,9 +99,9 @@ test("a late event of a favourite store sends no nudge during a run", async () =
 
 test("finishing a run inside a favourite store sends no nudge", async () => {
   const run = buildOwnRun();
-  const favourites = [buildFavourite(ANA, "Mango", ELM_BRANCH)];
+  const favourites = [buildFavourite(ANA, "Mango", ELM_STORE)];
   const runtime = await startLocationRuntime({ snapshot: { runs: [run], favourites } });
-  await runtime.moveThrough(ELM_BRANCH);
+  await runtime.moveThrough(ELM_STORE);
 
   await runtime.dispatchAndSettle(finishRun({ id: run.id }));
 

@@ -4,13 +4,12 @@ import { endSession } from "../../../state/session";
 import { startLocationRuntime } from "../../support/locationRuntime";
 import {
   COFFEE_SHOP,
-  ELM_BRANCH,
-  LAKE_BRANCH,
   buildDistantBranches,
   buildFavourite,
   buildOwnRun,
 } from "../../support/locations";
 import { ANA, DAN } from "../../support/people";
+import { ELM_STORE, LAKE_STORE } from "../../support/stores";
 
 const FAVOURITES = [buildFavourite(ANA, "Oat latte", COFFEE_SHOP)];
 
@@ -21,7 +20,7 @@ test("a run monitors its chain's branches instead of favourites", async () => {
 
   const runtime = await startLocationRuntime({ snapshot });
 
-  expect(runtime.getRegionIds()).toEqual([ELM_BRANCH.id, LAKE_BRANCH.id]);
+  expect(runtime.getRegionIds()).toEqual([ELM_STORE.id, LAKE_STORE.id]);
 });
 
 test("a friend's run monitors nothing", async () => {
@@ -60,11 +59,11 @@ test("branches that failed to load are loaded after the next sync", async () => 
     snapshot: { runs: [buildOwnRun()] },
     responses: { "GET /stores/branches": { status: 503 } },
   });
-  runtime.responses["GET /stores/branches"] = { data: { stores: [LAKE_BRANCH] } };
+  runtime.responses["GET /stores/branches"] = { data: { stores: [LAKE_STORE] } };
 
   await runtime.dispatchAndSettle(runtime.syncEngine.requestSync);
 
-  expect(runtime.getRegionIds()).toContain(LAKE_BRANCH.id);
+  expect(runtime.getRegionIds()).toContain(LAKE_STORE.id);
 });
 
 test("monitoring stops when the run ends", async () => {

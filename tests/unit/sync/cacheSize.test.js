@@ -18,7 +18,7 @@ function buildEntities(schemaName, count) {
   return Array.from({ length: count }, () => ({ ...template, id: randomUUID() }));
 }
 
-describe("after five years in which no bill was marked paid", () => {
+describe("after five years in which no settlement was marked paid", () => {
   const snapshot = {
     me: ANA,
     runs: buildEntities("RunResponse", RUN_COUNT),

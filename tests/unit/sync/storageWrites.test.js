@@ -29,11 +29,11 @@ function checkItem({ store }) {
   store.dispatch(updateItem({ id: ITEM.id, checked: true }));
 }
 
-test("a pending tick writes no collection", async () => {
+test("a pending item update writes no collection", async () => {
   expect(await listWrittenKeys(checkItem)).toEqual(["persist:clock", "persist:queue"]);
 });
 
-test("a confirmed tick writes no collection but the items", async () => {
+test("a confirmed item update writes no collection but the items", async () => {
   const responses = {
     [`PATCH /items/${ITEM.id}`]: { data: { ...ITEM, checked: true, version: 2 } },
   };

@@ -14,7 +14,7 @@ const COUNTRY_CAMERA = { center: { lat: 39.82, lon: -98.58 }, zoomLevel: 2 };
 const TOWN_ZOOM_LEVEL = 12.5;
 
 /** Sets a store's position, `value`, by a tap on the map. */
-export default function MapPlacement({ devicePosition, value, onChange }) {
+export default function PositionPicker({ devicePosition, value, onChange }) {
   const { StoreMap } = useServices();
   const { isDark } = useTheme();
   const { t } = useTranslation();

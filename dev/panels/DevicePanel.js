@@ -2,7 +2,7 @@ import { useSyncExternalStore } from "react";
 
 import StateSelect from "./StateSelect";
 
-export default function NetworkPanel({ device }) {
+export default function DevicePanel({ device }) {
   const { system, linking } = device.services;
   const { sharedTexts, clipboardText } = useSyncExternalStore(system.subscribe, system.getState);
   const { openedUrls } = useSyncExternalStore(linking.subscribe, linking.getState);

@@ -1,10 +1,10 @@
-import EmailCodeScreen from "../../screens/EmailCodeScreen";
-import EmailEntryScreen from "../../screens/EmailEntryScreen";
-import PhoneVerificationScreen from "../../screens/PhoneVerificationScreen";
-import ProfileSetupScreen from "../../screens/ProfileSetupScreen";
-import TourScreen from "../../screens/TourScreen";
-import WelcomeScreen from "../../screens/WelcomeScreen";
-import { selectOnboardingStep } from "../../state/account/signUp";
+import EmailCodeScreen from "../screens/EmailCodeScreen";
+import EmailEntryScreen from "../screens/EmailEntryScreen";
+import PhoneVerificationScreen from "../screens/PhoneVerificationScreen";
+import ProfileSetupScreen from "../screens/ProfileSetupScreen";
+import TourScreen from "../screens/TourScreen";
+import WelcomeScreen from "../screens/WelcomeScreen";
+import { selectOnboardingStep } from "../state/account/signUp";
 
 // The stack keeps a route whose name stays registered, so no name is shared with the main routes.
 const ROUTES_BY_STEP = {

@@ -3,12 +3,12 @@ import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import Animated, { FadeInUp, FadeOutUp } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import IconButton from "./IconButton";
+import ThemedText from "./ThemedText";
+import Touchable from "./Touchable";
 import { MAX_FONT_SCALES, RADIUS, SPACING } from "../../config/theme";
 import { useTheme } from "../../contexts/ThemeContext";
 import useTranslation from "../../hooks/useTranslation";
-import IconButton from "../common/IconButton";
-import ThemedText from "../common/ThemedText";
-import Touchable from "../common/Touchable";
 
 const DISPLAY_DURATION_MS = 5000;
 

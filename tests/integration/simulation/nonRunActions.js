@@ -1,4 +1,4 @@
-/** What a user can do when nobody is shopping. See runActions.js for the format. */
+/** The actions that need no run. See runActions.js for the format. */
 import { randomUUID } from "node:crypto";
 
 import { getFriendNames, getListViewerNames } from "./people";

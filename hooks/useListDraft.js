@@ -13,7 +13,7 @@ const OFFER_GROUPS = [
 ];
 
 /** Holds a list before it is sent: typed items, plus the selected list entries and pins. */
-export default function useDraftList(runId, requesterId) {
+export default function useListDraft(runId, requesterId) {
   const dispatch = useDispatch();
   const { system } = useServices();
   const sourcesByGroup = useSelector((state) => selectRunOffers(state, runId));

@@ -1,3 +1,0 @@
-import RunBuddyScreen from "../../screens/RunBuddyScreen";
-
-export default { RunBuddy: { component: RunBuddyScreen } };

@@ -1,3 +1,0 @@
-import HouseholdScreen from "../../screens/HouseholdScreen";
-
-export default { Household: { component: HouseholdScreen } };
