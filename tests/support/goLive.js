@@ -2,7 +2,7 @@ import { ANA, CIRCLE, CIRCLE_SNAPSHOT } from "./people";
 import { advanceTime, renderApp } from "./renderApp";
 import { ELM_STORE, grantLocationPermission, STORE_SEARCH_RESPONSES } from "./stores";
 
-export const CURRENT_TIME = new Date(2027, 0, 9, 9, 30);
+const CURRENT_TIME = new Date(2027, 0, 9, 9, 30);
 
 export const SCHEDULED_RUN = {
   id: "00000000-0000-4000-8000-000000000020",

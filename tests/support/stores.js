@@ -6,7 +6,7 @@ export function buildStore(id, chainName, branchName, [lat, lon]) {
 
 export const ELM_STORE = buildStore("elm", "Corner Market", "12 Elm St", [39.79, -89.6425]);
 export const LAKE_STORE = buildStore("lake", "Corner Market", "480 Lake Ave", [39.752, -89.6232]);
-export const VALLEY_STORE = buildStore(
+const VALLEY_STORE = buildStore(
   "valley",
   "Valley Wholesale",
   "2100 Commerce Dr",
