@@ -15,6 +15,12 @@ export default function SectionHeading({ title, trailing, style }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: SPACING.sm, marginTop: SPACING.xs },
-  title: { flex: 1 },
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: SPACING.sm,
+    marginTop: SPACING.xs,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

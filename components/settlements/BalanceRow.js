@@ -41,6 +41,7 @@ export default function BalanceRow({ balance: { userId, settlements, creditCents
 
   return (
     <ListRow
+      hasWideTrailing
       leading={<UserAvatar userId={userId} />}
       title={creditCents === 0 ? label : `${label} ${formatCents(Math.abs(creditCents))}`}
       subtitle={

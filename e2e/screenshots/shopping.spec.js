@@ -60,7 +60,7 @@ test("a run from going live to the drop-off", async ({ openDevice }) => {
   await postList(member, run, ["Strawberries", "Cheddar"]);
   await expect(runner.getByText("Rosa added 2 items")).toBeVisible();
   await captureScreen(runner, "checklist-addition");
-  await runner.pressButton("Show");
+  await runner.getByText("Add a phoned-in order").scrollIntoViewIfNeeded();
   await captureScreen(runner, "checklist-footer");
   await runner.setNetwork("offline");
   await runner.fillField("Price of Sourdough", "3.99");
