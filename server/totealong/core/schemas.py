@@ -43,10 +43,14 @@ class ResponseSchema(BaseModel):
         validate_by_alias=False,
         serialize_by_alias=True,
         from_attributes=True,
-        # APIFlask asks for the validation schema, which has attribute names and optional defaults.
-        json_schema_mode_override="serialization",
         json_schema_serialization_defaults_required=True,
     )
+
+    @classmethod
+    def model_json_schema(cls, *arguments: Any, **options: Any) -> dict[str, Any]:
+        # APIFlask asks for the validation schema, which has attribute names and optional defaults.
+        options["mode"] = "serialization"
+        return super().model_json_schema(*arguments, **options)
 
 
 class EntityReference(ResponseSchema):

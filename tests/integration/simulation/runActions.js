@@ -90,7 +90,7 @@ export default {
     ...OWN_RUN,
     weight: 2,
     buildAction({ device, ledger, random, name, getName }, run) {
-      const requesterId = random.drawElement(device.listEntities("users")).id;
+      const requesterId = random.drawElement([device.user, ...device.listEntities("users")]).id;
       const text = ledger.createSecretText([name, ...getListViewerNames(getName(requesterId))]);
       return addItems({ runId: run.id, requesterId, items: [{ id: randomUUID(), text }] });
     },

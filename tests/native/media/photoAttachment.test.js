@@ -1,3 +1,4 @@
+import { NavigationContainer } from "@react-navigation/native";
 import { render, screen } from "@testing-library/react-native";
 import { useState } from "react";
 import { Provider } from "react-redux";
@@ -24,7 +25,9 @@ async function renderPhotoField({ initialPhotoId = null, responses } = {}) {
         <Provider store={runtime.store}>
           <ThemeProvider>
             <SheetQueueProvider>
-              <PhotoField initialPhotoId={initialPhotoId} />
+              <NavigationContainer>
+                <PhotoField initialPhotoId={initialPhotoId} />
+              </NavigationContainer>
             </SheetQueueProvider>
           </ThemeProvider>
         </Provider>
