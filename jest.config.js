@@ -39,6 +39,9 @@ function createNativeProject(platform) {
 module.exports = {
   // With an empty cache, a worker's first test also transforms the modules that it loads.
   testTimeout: 180_000,
+  // On two cores Jest would otherwise run every file in one process, whose heap grows with each.
+  maxWorkers: "100%",
+  workerIdleMemoryLimit: "1GB",
   projects: [
     createNodeProject("unit"),
     createNodeProject("build"),
