@@ -15,6 +15,7 @@ export default function SettlementHistory({ receipt }) {
   const { settlement, isRunner, counterpartyId, counterpartyName } = receipt;
   const { id, state, stateChangedById, stateChangedAt } = settlement;
   const actor = stateChangedById === counterpartyId ? "counterparty" : "self";
+  const description = t(`settlements.history.${state}.${actor}`, { name: counterpartyName });
   const canReopen = state === "paid" || (state === "waived" && isRunner);
 
   function handleReopen() {
@@ -27,9 +28,7 @@ export default function SettlementHistory({ receipt }) {
   return (
     <View style={styles.row}>
       <ThemedText variant="caption" color="secondaryText" style={styles.text}>
-        {t(`settlements.history.${state}.${actor}`, { name: counterpartyName })}
-        {" · "}
-        {formatCalendarDay(stateChangedAt, language)}
+        {description} · {formatCalendarDay(stateChangedAt, language)}
       </ThemedText>
       {canReopen && (
         <Touchable onPress={handleReopen} style={styles.button}>
