@@ -4,13 +4,24 @@ import { getSnapshot } from "../../../api/sync";
 import { COLLECTIONS } from "../../../config/collections";
 import { selectCollection } from "../../../state/sync/selectors";
 
+/** The worker can write notifications at any time, so this repeats until the snapshot is stable. */
+async function captureStateAndSnapshot(device) {
+  const earlierSnapshot = await device.sendRequest(getSnapshot());
+  await device.requestSync();
+  const state = device.getState();
+  const snapshot = await device.sendRequest(getSnapshot());
+  return isDeepStrictEqual(snapshot, earlierSnapshot)
+    ? { state, snapshot }
+    : captureStateAndSnapshot(device);
+}
+
 /** Reports each collection in which `device` differs from a fresh `GET /sync`. */
 export async function checkConvergence(device, ledger) {
-  const snapshot = await device.sendRequest(getSnapshot());
+  const { state, snapshot } = await captureStateAndSnapshot(device);
   for (const name of COLLECTIONS) {
     const entities = name === "profiles" ? [snapshot.me] : snapshot[name];
     const expected = Object.fromEntries(entities.map((entity) => [entity.id, entity]));
-    if (!isDeepStrictEqual(selectCollection(device.getState(), name), expected)) {
+    if (!isDeepStrictEqual(selectCollection(state, name), expected)) {
       ledger.violations.add(`${name} on ${device.user.displayName}'s device differ from GET /sync`);
     }
   }
