@@ -1,6 +1,7 @@
 """One module, so that all of its tests share two API processes and a worker."""
 
 import json
+import logging
 import re
 from queue import Queue
 from uuid import uuid4
@@ -16,7 +17,9 @@ from totealong.core.events import MAX_SOCKET_PAYLOAD_BYTES
 
 class Socket(Client):
     def __init__(self, server, account):
-        super().__init__(reconnection=False, handle_sigint=False)
+        # The default logger keeps a stream that pytest closes when the first test ends.
+        logger = logging.getLogger(__name__)
+        super().__init__(reconnection=False, handle_sigint=False, engineio_logger=logger)
         self.events = Queue()
         self.on("*", lambda name, payload: self.events.put((name, payload)))
         options = {"transports": ["websocket"], "wait_timeout": TIMEOUT_SECONDS}
