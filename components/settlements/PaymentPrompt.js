@@ -20,9 +20,10 @@ export default function PaymentPrompt() {
   const dispatch = useDispatch();
   const { system } = useServices();
   const { t } = useTranslation();
-  const externalPayment = useSelector(selectExternalPayment);
+  // The answer is stored at once; this copy keeps the sheet's content while it closes.
+  const [answeredPayment, setAnsweredPayment] = useState(null);
+  const externalPayment = useSelector(selectExternalPayment) ?? answeredPayment;
   const { firstName } = useUserName(externalPayment?.payeeId);
-  const [isClosing, setIsClosing] = useState(false);
 
   if (!externalPayment) {
     return null;
@@ -32,25 +33,25 @@ export default function PaymentPrompt() {
   function handleConfirm() {
     dispatch(createPayment(payment));
     system.playSuccessHaptic();
-    setIsClosing(true);
+    handleClose();
   }
 
-  function handleHidden() {
+  function handleClose() {
+    setAnsweredPayment(externalPayment);
     dispatch(externalPaymentEnded());
-    setIsClosing(false);
   }
 
   return (
     <ThemeProvider section="receipts">
       <ConfirmSheet
-        isVisible={!isClosing}
+        isVisible={!answeredPayment}
         emoji=":money-with-wings:"
         title={t("settlements.prompt.title")}
         confirmLabel={t("settlements.prompt.confirm")}
         cancelLabel={t("settlements.prompt.cancel")}
         onConfirm={handleConfirm}
-        onClose={() => setIsClosing(true)}
-        onHidden={handleHidden}
+        onClose={handleClose}
+        onHidden={() => setAnsweredPayment(null)}
       >
         <Card>
           <LargeAmount cents={amountCents} />

@@ -148,6 +148,7 @@ test("two users go from sign-up to a paid receipt", async ({ openDevice }) => {
     await expect(rosa.getByRole("button", "Pay with Zelle")).toBeVisible();
     await rosa.pressButton("Pay with Venmo");
     await rosa.pressButton("Yes, I paid");
+    await expect(rosa.getByRole("button", "Yes, I paid")).toBeHidden();
     const { openedUrls } = await rosa.getServiceState("linking");
     expect(openedUrls).toEqual([expect.stringMatching(/^venmo:.*dan-kim.*amount=18\.00/)]);
     await expect(dan.getByText("Paid with Venmo")).toBeVisible();
