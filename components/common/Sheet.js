@@ -1,4 +1,4 @@
-import { FlatList, ScrollView, StyleSheet, View } from "react-native";
+import { FlatList, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { ReactNativeModal } from "react-native-modal";
 import { useReducedMotion } from "react-native-reanimated";
@@ -70,7 +70,7 @@ export default function Sheet({
       animationOutTiming={180}
       backdropOpacity={0.5}
       backdropTransitionOutTiming={1}
-      onBackdropPress={onClose}
+      customBackdrop={<Pressable accessible={false} onPress={onClose} style={styles.backdrop} />}
       onBackButtonPress={onClose}
       onModalHide={handleHide}
       style={styles.modal}
@@ -120,6 +120,7 @@ export default function Sheet({
 }
 
 const styles = StyleSheet.create({
+  backdrop: { flex: 1, backgroundColor: "black" },
   modal: { margin: 0 },
   container: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
   sheet: {

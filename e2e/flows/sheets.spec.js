@@ -1,0 +1,12 @@
+const { test, expect } = require("../support/fixtures");
+
+test("pressing the backdrop closes a sheet", async ({ openDevice }) => {
+  const device = await openDevice({ displayName: "Ana Torres" });
+  await device.getByRole("tab", "Profile").click();
+  await device.pressButton("Sign out");
+  await expect(device.getByRole("button", "Cancel")).toBeVisible();
+
+  await device.page.mouse.click(195, 30);
+
+  await expect(device.getByRole("button", "Cancel")).toBeHidden();
+});
