@@ -11,9 +11,9 @@ const sessionSlice = createSlice({
       isSignedIn: true,
       hasExpired: false,
     }),
-    // Keeps userId, so that mounted screens and background tasks can still add to that queue.
+    // Keeps userId: the account's data stays until it, or another account, signs in.
     sessionExpired: (state) => ({ ...state, isSignedIn: false, hasExpired: true }),
-    // Precedes sessionStarted. Payload: the incoming user's id, whose queue alone is kept.
+    // Precedes sessionStarted when userId changes. Payload: the new userId.
     sessionReplaced: () => SIGNED_OUT_STATE,
     sessionEnded: () => SIGNED_OUT_STATE,
   },
@@ -31,10 +31,12 @@ export const selectHasSessionExpired = (state) => state.session.hasExpired;
 
 /** Signs in with the response of `POST /auth/session`. */
 export function startSession({ token, user }) {
-  return async (dispatch, _getState, { tokenCache, flushStorage }) => {
-    // The previous account's data leaves storage before this account's token enters it.
-    dispatch(sessionReplaced(user.id));
-    await flushStorage();
+  return async (dispatch, getState, { tokenCache, flushStorage }) => {
+    if (user.id !== selectUserId(getState())) {
+      // The previous account's data leaves storage before this account's token enters it.
+      dispatch(sessionReplaced(user.id));
+      await flushStorage();
+    }
     await tokenCache.setToken(token);
     dispatch(sessionStarted(user));
     await flushStorage();

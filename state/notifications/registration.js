@@ -2,7 +2,7 @@ import { createSlice } from "@reduxjs/toolkit";
 import { shallowEqual } from "react-redux";
 
 import { DAY_MS } from "../../utils/dates";
-import { selectIsSignedIn } from "../session";
+import { selectIsSignedIn, sessionStarted } from "../session";
 import { syncCompleted } from "../sync/actions";
 import { getServerTime } from "../sync/clock";
 
@@ -17,6 +17,10 @@ const registrationsSlice = createSlice({
     tokensRegistered(state, { payload: { name, ...registration } }) {
       state[name] = registration;
     },
+  },
+  extraReducers(builder) {
+    // The server deletes tokens with their session, so a new session registers them again.
+    builder.addCase(sessionStarted, () => ({}));
   },
 });
 

@@ -1,13 +1,33 @@
+import { draftChanged, selectDraft } from "../../../state/chat/drafts";
 import { renameCircle } from "../../../state/circles/mutations";
+import { selectMediaFiles } from "../../../state/media/files";
+import { pickMedia } from "../../../state/media/picking";
 import { endSession, sessionExpired, startSession } from "../../../state/session";
 import { ANA, CIRCLE } from "../../support/people";
 import { deferResponse, startStubRuntime } from "../../support/stubRuntime";
 
 const SAM = { ...ANA, id: "sam", displayName: "Sam", email: "sam@example.com" };
+const THREAD_KEY = `circle:${CIRCLE.id}`;
+const UPLOAD_ENDPOINT = "PUT /media/photo-1/photo";
 
 async function startWithQueuedRename(responses) {
   const runtime = await startStubRuntime({ responses });
   await runtime.dispatchAndSettle(renameCircle({ id: CIRCLE.id, name: "Book club" }));
+  return runtime;
+}
+
+async function expireSessionWithDraft() {
+  const runtime = await startStubRuntime();
+  await runtime.dispatchAndSettle(draftChanged({ threadKey: THREAD_KEY, text: "On my way" }));
+  await runtime.dispatchAndSettle(sessionExpired());
+  return runtime;
+}
+
+async function expireSessionDuringUpload() {
+  const runtime = await startStubRuntime({ responses: { [UPLOAD_ENDPOINT]: { status: 401 } } });
+  jest.spyOn(runtime.services.system, "createId").mockReturnValueOnce("photo-1");
+  await runtime.dispatchAndSettle(pickMedia({ kind: "photo" }));
+  runtime.responses[UPLOAD_ENDPOINT] = { status: 204 };
   return runtime;
 }
 
@@ -64,4 +84,45 @@ test("an expired session does not pass the queue to another account", async () =
   await signIn(runtime, SAM);
 
   expect(runtime.getQueue()).toEqual([]);
+});
+
+test("an expired session keeps a draft for the same account", async () => {
+  const runtime = await expireSessionWithDraft();
+
+  await signIn(runtime, ANA);
+
+  expect(selectDraft(runtime.getState(), THREAD_KEY)).toBe("On my way");
+});
+
+test("an expired session does not pass a draft to another account", async () => {
+  const runtime = await expireSessionWithDraft();
+
+  await signIn(runtime, SAM);
+
+  expect(selectDraft(runtime.getState(), THREAD_KEY)).toBe("");
+});
+
+test("a pending photo is uploaded once the same account signs in again", async () => {
+  const runtime = await expireSessionDuringUpload();
+
+  await signIn(runtime, ANA);
+
+  expect(selectMediaFiles(runtime.getState())).toMatchObject([{ status: "synced" }]);
+});
+
+test("a pending photo is deleted when another account signs in", async () => {
+  const runtime = await expireSessionDuringUpload();
+
+  await signIn(runtime, SAM);
+
+  expect(runtime.services.media.getState().base64ByFileName).toEqual({});
+});
+
+test("a new session of the same account registers the push token again", async () => {
+  const runtime = await startStubRuntime({ responses: { "PUT /me/device": { status: 204 } } });
+  await runtime.dispatchAndSettle(sessionExpired());
+
+  await signIn(runtime, ANA);
+
+  expect(runtime.countRequests("/me/device")).toBe(2);
 });
