@@ -1,7 +1,7 @@
 import AccountDeletionScreen from "../screens/AccountDeletionScreen";
 import AddItemsScreen from "../screens/AddItemsScreen";
 import BalanceScreen from "../screens/BalanceScreen";
-import BlockedPeopleScreen from "../screens/BlockedPeopleScreen";
+import BlockListScreen from "../screens/BlockListScreen";
 import CircleCreationScreen from "../screens/CircleCreationScreen";
 import CircleInviteScreen from "../screens/CircleInviteScreen";
 import CircleScreen from "../screens/CircleScreen";
@@ -44,7 +44,7 @@ export default {
 
   Household: { component: HouseholdScreen },
 
-  BlockedPeople: { component: BlockedPeopleScreen },
+  BlockList: { component: BlockListScreen },
   Circle: { component: CircleScreen },
   CircleCreation: { component: CircleCreationScreen },
   CircleInvite: { component: CircleInviteScreen },

@@ -4,7 +4,7 @@ import ThreadListButton from "../components/chat/ThreadListButton";
 import CircleRow from "../components/circles/CircleRow";
 import FriendRow from "../components/circles/FriendRow";
 import PendingInvites from "../components/circles/PendingInvites";
-import PersonList from "../components/circles/PersonList";
+import UserList from "../components/circles/UserList";
 import Card from "../components/common/Card";
 import EmptyView from "../components/common/EmptyView";
 import FirstSyncGate from "../components/common/FirstSyncGate";
@@ -81,7 +81,7 @@ export default function CircleListScreen({ navigation }) {
 
   return (
     <Screen {...screenProps} isScrollable={false}>
-      <PersonList
+      <UserList
         userIds={friends.map((friend) => friend.id)}
         header={header}
         renderRow={(userId) => <FriendRow userId={userId} />}

@@ -67,7 +67,7 @@ export default function OwnProfileScreen() {
           />
         )}
         <RouteRow
-          routeName="BlockedPeople"
+          routeName="BlockList"
           icon="ban-outline"
           tone="neutral"
           title={t("account.rows.blocked")}

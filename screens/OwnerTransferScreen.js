@@ -2,9 +2,9 @@ import { useSelector } from "react-redux";
 
 import { putCircleOwner } from "../api/circles";
 import CircleUnavailable from "../components/circles/CircleUnavailable";
-import PersonList from "../components/circles/PersonList";
-import PersonRow from "../components/circles/PersonRow";
 import RequestConfirmSheet from "../components/circles/RequestConfirmSheet";
+import UserList from "../components/circles/UserList";
+import UserRow from "../components/circles/UserRow";
 import Screen from "../components/common/Screen";
 import ThemedText from "../components/common/ThemedText";
 import useSheetTarget from "../hooks/useSheetTarget";
@@ -31,10 +31,10 @@ export default function OwnerTransferScreen({ navigation, route }) {
       subtitle={circle.name}
       isScrollable={false}
     >
-      <PersonList
+      <UserList
         userIds={memberIds.filter((userId) => userId !== circle.ownerId)}
         header={<ThemedText color="secondaryText">{t("circles.transfer.hint")}</ThemedText>}
-        renderRow={(userId) => <PersonRow userId={userId} onPress={() => openSheet(userId)} />}
+        renderRow={(userId) => <UserRow userId={userId} onPress={() => openSheet(userId)} />}
       />
       <RequestConfirmSheet
         {...sheetProps}

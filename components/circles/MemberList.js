@@ -2,8 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { useSelector } from "react-redux";
 
 import MemberRow from "./MemberRow";
-import PersonList from "./PersonList";
 import RequestConfirmSheet from "./RequestConfirmSheet";
+import UserList from "./UserList";
 import { deleteMembership } from "../../api/circles";
 import useSheetTarget from "../../hooks/useSheetTarget";
 import useTranslation from "../../hooks/useTranslation";
@@ -45,7 +45,7 @@ export default function MemberList({ circle }) {
 
   return (
     <>
-      <PersonList
+      <UserList
         userIds={memberIds}
         header={header}
         renderRow={(userId) => (

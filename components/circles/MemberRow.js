@@ -1,7 +1,7 @@
 import { memo } from "react";
 import { useSelector } from "react-redux";
 
-import PersonRow from "./PersonRow";
+import UserRow from "./UserRow";
 import useTranslation from "../../hooks/useTranslation";
 import useUserName from "../../hooks/useUserName";
 import { selectIsBlocked } from "../../state/circles/selectors";
@@ -25,7 +25,7 @@ function MemberRow({ userId, ownerId, onRemove }) {
     .join(" · ");
 
   if (userId === viewerId) {
-    return <PersonRow userId={userId} subtitle={subtitle} onPress={undefined} />;
+    return <UserRow userId={userId} subtitle={subtitle} onPress={undefined} />;
   }
 
   const removeButton = viewerId === ownerId && (
@@ -36,7 +36,7 @@ function MemberRow({ userId, ownerId, onRemove }) {
       onPress={() => onRemove({ userId, displayName })}
     />
   );
-  return <PersonRow userId={userId} subtitle={subtitle} action={removeButton} />;
+  return <UserRow userId={userId} subtitle={subtitle} action={removeButton} />;
 }
 
 export default memo(MemberRow);

@@ -97,7 +97,7 @@ test("joining, blocking and removal, with long names", async ({ openDevice }) =>
   await device.getByRole("tab", "People").click();
   await captureScreen(device, "friend-member-view");
 
-  await device.navigateTo("BlockedPeople");
+  await device.navigateTo("BlockList");
   await captureScreen(device, "friend-blocked-empty");
   await device.sendRequest("PUT", `/blocks/${owner.user.id}`);
   await device.requestSync();

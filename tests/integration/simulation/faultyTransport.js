@@ -43,7 +43,7 @@ export default function createFaultyTransport({
   random,
   network,
   ledger,
-  personName,
+  userName,
   sendsIdempotencyKeys,
 }) {
   const drawFault = () => network.isFaulty && random.drawBoolean(FAULT_PROBABILITY);
@@ -66,7 +66,7 @@ export default function createFaultyTransport({
       return sendWithFault(async () => {
         const response = await sendRequest(config);
         ledger.recordResponse(mutationId, `${config.method} ${config.url}`, response);
-        ledger.recordReceivedText(personName, String(response.data));
+        ledger.recordReceivedText(userName, String(response.data));
         return response;
       });
     },
@@ -80,7 +80,7 @@ export default function createFaultyTransport({
     },
     interceptEvent(_event, data, deliverEvent) {
       ledger.eventCount += 1;
-      ledger.recordReceivedText(personName, JSON.stringify(data));
+      ledger.recordReceivedText(userName, JSON.stringify(data));
       if (drawFault()) {
         const applyFault = random.drawElement(Object.values(EVENT_FAULTS));
         ledger.trackRequest(applyFault(deliverEvent, random.drawInteger(MAX_EVENT_DELAY_MS)));

@@ -1,7 +1,7 @@
 /** The actions that need no run. See runActions.js for the format. */
 import { randomUUID } from "node:crypto";
 
-import { getFriendNames, getListViewerNames } from "./people";
+import { getFriendNames, getListViewerNames } from "./relationships";
 import { updateProfile } from "../../../state/account/mutations";
 import { createPin, deletePin, updatePin } from "../../../state/board/mutations";
 import { createMessage, markThreadRead } from "../../../state/chat/mutations";

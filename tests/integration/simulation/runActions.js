@@ -4,7 +4,7 @@
  */
 import { randomUUID } from "node:crypto";
 
-import { getListViewerNames } from "./people";
+import { getListViewerNames } from "./relationships";
 import { claimPin } from "../../../state/board/thunks";
 import {
   addItems,

@@ -12,8 +12,8 @@ import {
 } from "./invariants";
 import createLedger from "./ledger";
 import nonRunActions from "./nonRunActions";
-import { DEVICE_OWNERS, getFriendNames, HOUSEHOLD, MEMBERS_BY_CIRCLE } from "./people";
 import createRandom from "./random";
+import { DEVICE_OWNERS, getFriendNames, HOUSEHOLD, MEMBERS_BY_CIRCLE } from "./relationships";
 import runActions from "./runActions";
 import settlementActions from "./settlementActions";
 import { postHousehold, postHouseholdAcceptance } from "../../../api/shoppingList";
@@ -45,14 +45,14 @@ function observeQueue(device, ledger) {
 async function startDevices(seed, transportOptions) {
   const emailDomain = `${randomUUID()}.example.com`;
   const devices = [];
-  for (const [index, personName] of DEVICE_OWNERS.entries()) {
+  for (const [index, userName] of DEVICE_OWNERS.entries()) {
     const random = createRandom(`${seed}:device${index}`);
-    const transport = createFaultyTransport({ ...transportOptions, random, personName });
-    const device = await startDevice(personName, {
-      email: `${personName}@${emailDomain}`,
+    const transport = createFaultyTransport({ ...transportOptions, random, userName });
+    const device = await startDevice(userName, {
+      email: `${userName}@${emailDomain}`,
       transport,
     });
-    transportOptions.ledger.allowAudience(device.user.id, getFriendNames(personName));
+    transportOptions.ledger.allowAudience(device.user.id, getFriendNames(userName));
     device.index = index;
     observeQueue(device, transportOptions.ledger);
     devices.push(device);

@@ -53,7 +53,7 @@ test("offers no chat with a blocked person", async () => {
 test("unblocks from the list of blocked people", async () => {
   const { user, requests } = await renderApp({
     snapshot: BLOCKED_SNAPSHOT,
-    route: ["BlockedPeople"],
+    route: ["BlockList"],
   });
 
   await user.press(screen.getByRole("button", { name: "Unblock Rosa" }));

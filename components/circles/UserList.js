@@ -4,7 +4,7 @@ import { SPACING } from "../../config/theme";
 import CardList from "../common/CardList";
 
 /** A CardList of `userIds` below `header`. */
-export default function PersonList({ userIds, renderRow, header }) {
+export default function UserList({ userIds, renderRow, header }) {
   return (
     <CardList
       rows={userIds}

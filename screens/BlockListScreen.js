@@ -1,17 +1,17 @@
 import { useSelector } from "react-redux";
 
-import PersonList from "../components/circles/PersonList";
+import UserList from "../components/circles/UserList";
 import EmptyView from "../components/common/EmptyView";
 import FirstSyncGate from "../components/common/FirstSyncGate";
 import Screen from "../components/common/Screen";
 import ThemedText from "../components/common/ThemedText";
-import BlockedPersonRow from "../components/moderation/BlockedPersonRow";
+import BlockedUserRow from "../components/moderation/BlockedUserRow";
 import UnblockSheet from "../components/moderation/UnblockSheet";
 import useSheetTarget from "../hooks/useSheetTarget";
 import useTranslation from "../hooks/useTranslation";
 import { selectBlockedUserIds } from "../state/circles/selectors";
 
-export default function BlockedPeopleScreen() {
+export default function BlockListScreen() {
   const { t } = useTranslation();
   const userIds = useSelector(selectBlockedUserIds);
   const { target, openSheet, sheetProps } = useSheetTarget();
@@ -29,10 +29,10 @@ export default function BlockedPeopleScreen() {
           />
         </FirstSyncGate>
       ) : (
-        <PersonList
+        <UserList
           userIds={userIds}
           header={<ThemedText color="secondaryText">{t("moderation.blocked.hint")}</ThemedText>}
-          renderRow={(userId) => <BlockedPersonRow userId={userId} onUnblock={openSheet} />}
+          renderRow={(userId) => <BlockedUserRow userId={userId} onUnblock={openSheet} />}
         />
       )}
       {target && <UnblockSheet {...sheetProps} {...target} />}

@@ -1,9 +1,9 @@
 import useTranslation from "../../hooks/useTranslation";
 import useUserName from "../../hooks/useUserName";
-import PersonRow from "../circles/PersonRow";
+import UserRow from "../circles/UserRow";
 import IconButton from "../common/IconButton";
 
-export default function BlockedPersonRow({ userId, onUnblock }) {
+export default function BlockedUserRow({ userId, onUnblock }) {
   const { t } = useTranslation();
   const { firstName: name } = useUserName(userId);
 
@@ -15,5 +15,5 @@ export default function BlockedPersonRow({ userId, onUnblock }) {
       onPress={() => onUnblock({ userId, name })}
     />
   );
-  return <PersonRow userId={userId} action={unblockButton} />;
+  return <UserRow userId={userId} action={unblockButton} />;
 }

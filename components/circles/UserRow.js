@@ -7,13 +7,13 @@ import ListRow from "../common/ListRow";
 import UserAvatar from "../common/UserAvatar";
 
 /** A ListRow that opens a profile. `action` sits beside it, where a screen reader can reach it. */
-export default function PersonRow({ userId, action, ...rowProps }) {
+export default function UserRow({ userId, action, ...rowProps }) {
   const navigation = useNavigation();
   const { displayName } = useUserName(userId);
 
   return (
     <View style={styles.row}>
-      <View style={styles.person}>
+      <View style={styles.summary}>
         <ListRow
           leading={<UserAvatar userId={userId} />}
           title={displayName}
@@ -29,6 +29,6 @@ export default function PersonRow({ userId, action, ...rowProps }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },
-  person: { flex: 1 },
+  summary: { flex: 1 },
   action: { maxWidth: "50%", padding: SPACING.xs },
 });
