@@ -11,7 +11,7 @@ from totealong.blueprints import BLUEPRINTS
 from totealong.core.database import init_database
 from totealong.core.errors import init_error_handling
 from totealong.core.events import init_socketio
-from totealong.core.idempotency import claim_idempotency_key
+from totealong.core.idempotency import claim_request_key, store_request_rejection
 from totealong.core.openapi import init_openapi
 from totealong.core.rate_limits import init_rate_limits
 from totealong.core.request_body import JsonRequest, read_json_body
@@ -57,7 +57,9 @@ def create_app(settings: Settings, gateways: Gateways) -> APIFlask:
 
     app.before_request(read_json_body)
     app.before_request(authenticate_request)
-    app.before_request(claim_idempotency_key)
+    app.before_request(claim_request_key)
+    # Flask runs `after_request` hooks in reverse order.
+    app.after_request(store_request_rejection)
     app.after_request(finish_request_transaction)
     init_rate_limits(app, settings)
 

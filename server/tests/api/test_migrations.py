@@ -1,7 +1,7 @@
 import flask_migrate
 from alembic.autogenerate import compare_metadata
 from alembic.migration import MigrationContext
-from sqlalchemy import inspect, text
+from sqlalchemy import MetaData, inspect, select
 
 from totealong.core.database import db
 
@@ -12,11 +12,22 @@ def list_table_names():
     return sorted(set(inspect(db.engine).get_table_names()) - {"alembic_version"})
 
 
-def count_rows(table_names):
+def reflect_tables():
+    metadata = MetaData()
+    metadata.reflect(db.engine, only=list_table_names())
+    return metadata.tables.values()
+
+
+def read_rows(tables):
     with db.engine.connect() as connection:
         return {
-            name: connection.scalar(text(f"SELECT count(*) FROM {name}")) for name in table_names
+            table.name: connection.execute(select(table).order_by(*table.primary_key)).all()
+            for table in tables
         }
+
+
+def patch_profile(client):
+    return client.patch("/me", json={"displayName": "Pat"}, headers={"Idempotency-Key": "key-1"})
 
 
 def test_upgrade_of_an_empty_database_creates_every_table():
@@ -35,8 +46,18 @@ def test_migrated_schema_matches_the_models():
 
 def test_upgrade_from_the_first_release_keeps_existing_rows(scenario):
     flask_migrate.downgrade(revision=FIRST_RELEASED_REVISION)
-    expected = count_rows(list_table_names())
+    released_tables = reflect_tables()
+    expected = read_rows(released_tables)
 
     flask_migrate.upgrade()
 
-    assert count_rows(expected) == expected
+    assert read_rows(released_tables) == expected
+
+
+def test_upgraded_idempotency_key_still_counts_as_applied(owner_client):
+    patch_profile(owner_client)
+    flask_migrate.downgrade(revision=FIRST_RELEASED_REVISION)
+
+    flask_migrate.upgrade()
+
+    assert patch_profile(owner_client).headers["Idempotent-Replayed"] == "true"

@@ -119,3 +119,12 @@ def test_profile_reports_missing_sms_gateway(owner_client, no_sms_gateway):
 
 def test_code_request_returns_409_without_sms_gateway(owner_client, no_sms_gateway):
     assert request_code(owner_client).status_code == 409
+
+
+def test_copy_of_an_incorrect_attempt_is_not_reported_as_applied(owner_client):
+    request_code(owner_client)
+    incorrect_code = get_incorrect_code(get_sms_code())
+    owner_client.environ_base["HTTP_IDEMPOTENCY_KEY"] = "same-key"
+    submit_code(owner_client, incorrect_code)
+
+    assert submit_code(owner_client, incorrect_code).json["code"] == "codeIncorrect"

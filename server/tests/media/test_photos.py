@@ -1,8 +1,10 @@
+from unittest.mock import patch
 from uuid import uuid4
 
 import pytest
 
 from tests.support.media import build_photo, build_video, download_photo, put_media, upload_media
+from totealong.core.errors import ApiError
 from totealong.media.routes import MAX_UPLOADS_PER_HOUR
 
 
@@ -91,10 +93,12 @@ def test_repeated_upload_keeps_the_first_content(owner_client):
     assert download_photo(owner_client, photo_id).size == (60, 40)
 
 
-def test_retry_of_failed_upload_with_same_idempotency_key_is_stored(owner_client):
+def test_retry_of_failed_upload_with_same_idempotency_key_is_stored(owner_client, gateways):
     owner_client.environ_base["HTTP_IDEMPOTENCY_KEY"] = "same-key"
     photo_id = uuid4()
-    put_media(owner_client, photo_id, "photo", b"truncated")
+    outage_error = ApiError(503, "serverError", "file storage is unavailable")
+    with patch.object(gateways.file_storage, "write_file", side_effect=outage_error):
+        put_media(owner_client, photo_id, "photo", build_photo())
 
     put_media(owner_client, photo_id, "photo", build_photo())
 

@@ -11,6 +11,7 @@ from totealong.auth.models import VerificationCode
 from totealong.core.clock import get_current_time
 from totealong.core.database import db
 from totealong.core.errors import ApiError
+from totealong.core.idempotency import release_request_key
 from totealong.core.rate_limits import limiter
 from totealong.core.settings import get_settings
 from totealong.core.transactions import commit_transaction
@@ -64,6 +65,7 @@ def consume_code(subject: str, code: str) -> None:
     if not hmac.compare_digest(record.code_hash, _compute_digest(f"{subject}:{code}")):
         record.failure_count += 1
         record.last_failed_at = current_time
+        release_request_key()
         commit_transaction()
         raise ApiError(400, "codeIncorrect", "code does not match")
     db.session.delete(record)

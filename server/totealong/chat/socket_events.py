@@ -23,6 +23,7 @@ from totealong.core.errors import (
     render_unexpected_error,
 )
 from totealong.core.events import socketio
+from totealong.core.idempotency import Rejection, claim_key, is_rejection_status, store_rejection
 from totealong.core.schemas import ResponseSchema
 from totealong.core.transactions import commit_transaction, roll_back_transaction
 from totealong.users.models import User
@@ -31,7 +32,19 @@ UUID_ADAPTER = TypeAdapter(UUID)
 
 
 def handle_message(user: User, payload: object) -> MessageResponse:
-    return service.send_message(user, MessageCreate.model_validate(payload))
+    """The message's id serves as its idempotency key."""
+    fields = MessageCreate.model_validate(payload)
+    key = f"message:{fields.id}"
+    claim_key(key)
+    try:
+        return service.send_message(user, fields)
+    except ApiError as error:
+        body, status = render_api_error(error)
+        rejection = Rejection(status=status, body=body)
+        if not is_rejection_status(status) or store_rejection(key, rejection):
+            raise
+    # A concurrent copy was applied, so this returns the stored message.
+    return service.send_message(user, fields)
 
 
 def handle_join(user: User, payload: object) -> JoinResponse:
