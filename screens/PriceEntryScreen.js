@@ -19,6 +19,7 @@ import useTranslation from "../hooks/useTranslation";
 import { setRunTax } from "../state/settlements/mutations";
 import {
   areRowsEqual,
+  selectIsTaxAwaitingPrices,
   selectPriceEntryRows,
   selectUnpricedItemIds,
 } from "../state/settlements/priceEntryRows";
@@ -39,6 +40,7 @@ export default function PriceEntryScreen({ navigation, route }) {
     (state) => selectPriceEntryRows(state, { runId, requestId, itemIds }),
     areRowsEqual,
   );
+  const isTaxAwaitingPrices = useSelector((state) => selectIsTaxAwaitingPrices(state, runId));
   const listRef = useRef(null);
   const itemInputsRef = useRef({});
   const taxInputRef = useRef(null);
@@ -123,7 +125,7 @@ export default function PriceEntryScreen({ navigation, route }) {
               hasWideTrailing
               leading={<Tile emoji=":abacus:" tone="amber" />}
               title={t("settlements.tax.label")}
-              subtitle={t("settlements.tax.subtitle")}
+              subtitle={t(`settlements.tax.${isTaxAwaitingPrices ? "notShared" : "subtitle"}`)}
               trailing={
                 <PriceField
                   ref={taxInputRef}

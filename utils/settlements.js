@@ -77,13 +77,12 @@ export function deriveTotals(settlement) {
   return { ...settlement, totalCents, tipCents, giftCents, netCents, balanceCents, payeeId };
 }
 
-/** A total override stands in for missing prices, so that others do not pay its tax. */
-function buildTaxParticipant({ totalOverrideCents, state, taxCents }, prices) {
-  const usesOverride = prices.includes(null) && totalOverrideCents !== null;
-  return {
-    spentCents: usesOverride ? totalOverrideCents : sumCents(prices),
-    fixedShareCents: state === "paid" ? taxCents : null,
-  };
+/** Returns null if a price is missing and no total override replaces it. */
+function getSpentCents(prices, overrideCents = null) {
+  if (!prices.includes(null)) {
+    return sumCents(prices);
+  }
+  return overrideCents === null ? null : Math.max(overrideCents, sumCents(prices));
 }
 
 /**
@@ -98,8 +97,11 @@ export function recalculateAmounts({ settlements, items, runnerRequestId, taxCen
     .sort((first, second) => (first.id < second.id ? -1 : 1))
     .map((settlement) => ({ settlement, prices: getPrices(settlement.id) }));
   const [, ...taxShares] = calculateTaxShares(taxCents, [
-    { spentCents: sumCents(getPrices(runnerRequestId)), fixedShareCents: null },
-    ...entries.map(({ settlement, prices }) => buildTaxParticipant(settlement, prices)),
+    { spentCents: getSpentCents(getPrices(runnerRequestId)), fixedShareCents: null },
+    ...entries.map(({ settlement, prices }) => ({
+      spentCents: getSpentCents(prices, settlement.totalOverrideCents),
+      fixedShareCents: settlement.state === "paid" ? settlement.taxCents : null,
+    })),
   ]);
 
   return entries.map(({ settlement, prices }, index) => {

@@ -16,15 +16,16 @@ function allocateCents(totalCents, weights) {
 
 /**
  * Returns each participant's share of `taxCents`. `participants[0]` is the runner. Fixed shares
- * stay. No other requester exceeds their proportional share, so the runner covers what the fixed
- * shares fall short by. Mirrors server/totealong/runs/settlements/tax_shares.py.
+ * stay. No other requester exceeds their proportional share, which is zero until every `spentCents`
+ * is known. The runner covers the remainder. Mirrors server/totealong/runs/settlements/tax_shares.py.
  *
  * @param {number} taxCents
- * @param {{spentCents: number, fixedShareCents: number | null}[]} participants
+ * @param {{spentCents: number | null, fixedShareCents: number | null}[]} participants
  */
 export function calculateTaxShares(taxCents, participants) {
   const fixedShares = participants.map(({ fixedShareCents }) => fixedShareCents);
-  const weights = participants.map(({ spentCents }) => spentCents);
+  const isFullyPriced = participants.every(({ spentCents }) => spentCents !== null);
+  const weights = participants.map(({ spentCents }) => (isFullyPriced ? spentCents : 0));
   const maxShares = allocateCents(taxCents, weights).map((share, index) =>
     fixedShares[index] === null ? share : 0,
   );

@@ -7,7 +7,7 @@ import AmountSheet from "./AmountSheet";
 import { SPACING } from "../../config/theme";
 import useTranslation from "../../hooks/useTranslation";
 import { setRunTax } from "../../state/settlements/mutations";
-import { selectUnpricedItemIds } from "../../state/settlements/priceEntryRows";
+import { selectIsTaxAwaitingPrices } from "../../state/settlements/priceEntryRows";
 import { formatCents } from "../../utils/money";
 import Banner from "../common/Banner";
 import Card from "../common/Card";
@@ -19,7 +19,7 @@ export default function TaxCard({ run: { id: runId, taxCents } }) {
   const navigation = useNavigation();
   const { t } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const hasUnpricedItem = useSelector((state) => selectUnpricedItemIds(state, runId).size > 0);
+  const isAwaitingPrices = useSelector((state) => selectIsTaxAwaitingPrices(state, runId));
 
   return (
     <>
@@ -30,11 +30,13 @@ export default function TaxCard({ run: { id: runId, taxCents } }) {
             title={t(taxCents ? "settlements.tax.amount" : "settlements.tax.add", {
               amount: formatCents(taxCents),
             })}
-            subtitle={t("settlements.tax.subtitle")}
+            subtitle={t(
+              isAwaitingPrices ? "settlements.tax.notShared" : "settlements.tax.subtitle",
+            )}
             onPress={() => setIsSheetVisible(true)}
           />
         </Card>
-        {taxCents > 0 && hasUnpricedItem && (
+        {isAwaitingPrices && (
           <Banner
             icon="pricetags-outline"
             message={t("settlements.tax.pricesMissing")}

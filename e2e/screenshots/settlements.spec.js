@@ -77,12 +77,16 @@ test("settling a run", async ({ openDevice }) => {
   await captureScreen(ana, "settle-photo");
   await ana.pressButton("Close");
 
+  await ana.getByText("Add tax").click();
+  await ana.fillField("Tax for this run", "2.10");
+  await ana.pressButton("Save");
+  await captureScreen(ana, "settle-tax-not-shared");
+
   await ana.pressButton("Add 2 missing prices");
   await ana.fillField("Price of Cheddar", "5.4.9");
   await ana.fillField("Price of Bananas", "1,92");
   await captureScreen(ana, "settle-prices");
   await ana.fillField("Price of Cheddar", "5.49");
-  await ana.fillField("Tax for this run", "2.10");
   await ana.pressButton("Done");
 
   await ana.setNetwork("offline");

@@ -21,13 +21,30 @@ export function areRowsEqual(first, second) {
   return first.length === second.length && first.every(({ id }, index) => id === second[index].id);
 }
 
-/** Selects a Set of the items whose missing price blocks a payment or skews the runner's tax share. */
+const selectHasTax = (state, runId) => selectReceiptEntity(state, "runs", runId)?.taxCents > 0;
+
+/** Selects a Set of the items whose missing price blocks a payment or the sharing of tax. */
 export function selectUnpricedItemIds(state, runId) {
+  const hasTax = selectHasTax(state, runId);
   const requests = selectCompletedRunRequests(state, runId).filter(({ id }) => {
     const settlement = selectReceiptEntity(state, "settlements", id);
-    return !settlement || isAwaitingPrices(settlement);
+    return (
+      !settlement || (hasTax ? settlement.missingPriceCount > 0 : isAwaitingPrices(settlement))
+    );
   });
   const items = requests.flatMap(({ id }) => selectReceiptItems(state, id));
   const unpricedItems = items.filter(({ checked, priceCents }) => checked && priceCents === null);
   return new Set(unpricedItems.map(({ id }) => id));
+}
+
+/** Selects whether missing prices keep the run's tax off a settlement that would include it. */
+export function selectIsTaxAwaitingPrices(state, runId) {
+  const hasItemizedOpenSettlement = selectCompletedRunRequests(state, runId)
+    .map(({ id }) => selectReceiptEntity(state, "settlements", id))
+    .some((settlement) => settlement?.state === "open" && settlement.totalOverrideCents === null);
+  return (
+    hasItemizedOpenSettlement &&
+    selectHasTax(state, runId) &&
+    selectUnpricedItemIds(state, runId).size > 0
+  );
 }

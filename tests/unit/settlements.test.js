@@ -35,6 +35,10 @@ test("the runner covers the share of a requester who paid before tax was entered
   expect(calculateTaxShares(120, participants)).toEqual([60, 0, 60]);
 });
 
+test("the runner covers all tax while what anyone spent is unknown", () => {
+  expect(calculateTaxShares(400, [0, 1000, null].map(buildParticipant))).toEqual([400, 0, 0]);
+});
+
 test("tax shares add up to the cent", () => {
   assert(
     property(amount, amount, requesterList, (unfixedCents, runnerCents, requesters) => {

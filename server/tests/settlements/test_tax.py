@@ -31,7 +31,7 @@ def test_tax_is_shared_in_proportion(tax_cents, subtotals, expected_shares):
 
 
 @settings(deadline=None)
-@given(AMOUNTS, AMOUNTS, REQUESTERS)
+@given(AMOUNTS, st.none() | AMOUNTS, REQUESTERS)
 def test_shares_add_up_to_the_tax(unfixed_cents, runner_cents, requesters):
     tax_cents = unfixed_cents + sum(fixed_share or 0 for _, fixed_share in requesters)
 
@@ -41,7 +41,7 @@ def test_shares_add_up_to_the_tax(unfixed_cents, runner_cents, requesters):
 
 
 @settings(deadline=None)
-@given(AMOUNTS, AMOUNTS, REQUESTERS)
+@given(AMOUNTS, st.none() | AMOUNTS, REQUESTERS)
 def test_no_share_is_negative(tax_cents, runner_cents, requesters):
     assert min(calculate_tax_shares(tax_cents, [TaxParticipant(runner_cents), *requesters])) >= 0
 
@@ -63,6 +63,44 @@ def test_runner_items_take_a_share(owner, owner_client, member):
     assert get_tax_shares(owner_client, [request]) == [100]
 
 
+def test_tax_is_not_shared_while_runner_price_is_missing(owner, owner_client, member):
+    request, _ = create_done_run(owner, {member: [1000], owner: [500, None]}, tax_cents=400)
+
+    assert get_tax_shares(owner_client, [request]) == [0]
+
+
+@pytest.mark.parametrize("state", ["open", "waived"])
+def test_payment_includes_no_tax_while_another_settlement_is_unpriced(
+    owner, owner_client, member, member_client, state
+):
+    requests = create_done_run(owner, {member: [1000], UserFactory(): [None]}, tax_cents=400)
+    post_settlement(owner_client, requests[1], state=state)
+
+    response = post_settlement(member_client, requests[0], state="paid")
+
+    assert response.json["paidCents"] == 1000
+
+
+def test_prices_completed_after_a_payment_overcharge_no_other_requester(
+    owner, owner_client, member
+):
+    requests = create_done_run(owner, {member: [1000], UserFactory(): [None]}, tax_cents=400)
+    post_settlement(owner_client, requests[0], state="paid")
+
+    post_settlement(owner_client, requests[1], itemPrices=build_item_prices(requests[1], 3000))
+
+    assert get_tax_shares(owner_client, requests) == [0, 300]
+
+
+def test_cleared_price_leaves_a_paid_share_unchanged(owner, owner_client, member):
+    requests = create_done_run(owner, {member: [1000], UserFactory(): [3000]}, tax_cents=400)
+    post_settlement(owner_client, requests[0], state="paid")
+
+    post_settlement(owner_client, requests[1], itemPrices=build_item_prices(requests[1], None))
+
+    assert get_tax_shares(owner_client, requests) == [100, 0]
+
+
 def test_own_prices_typed_after_done_take_a_share(owner, owner_client, member):
     request, own_request = create_done_run(owner, {member: [1000], owner: [None]}, tax_cents=400)
 
@@ -72,10 +110,20 @@ def test_own_prices_typed_after_done_take_a_share(owner, owner_client, member):
     assert get_tax_shares(owner_client, [request]) == [100]
 
 
-def test_total_override_takes_the_share_of_missing_prices(owner, owner_client, member):
+@pytest.mark.parametrize("state", ["open", "waived"])
+def test_total_override_takes_the_share_of_missing_prices(owner, owner_client, member, state):
     requests = create_done_run(owner, {member: [1000], UserFactory(): [None]}, tax_cents=400)
+    post_settlement(owner_client, requests[1], state=state)
 
     post_settlement(owner_client, requests[1], totalOverrideCents=3000)
+
+    assert get_tax_shares(owner_client, requests) == [100, 300]
+
+
+def test_total_override_below_known_prices_moves_no_tax_to_others(owner, owner_client, member):
+    requests = create_done_run(owner, {member: [1000], UserFactory(): [3000, None]}, tax_cents=400)
+
+    post_settlement(owner_client, requests[1], totalOverrideCents=100)
 
     assert get_tax_shares(owner_client, requests) == [100, 300]
 

@@ -83,8 +83,9 @@ test("one total replaces a person's prices", async () => {
 
 test("tax is added to the total", async () => {
   const { typeText, getTotalCents } = await renderPriceEntry();
+  await typeText("Price of Eggs", "2");
 
   await typeText("Tax for this run", ".56");
 
-  expect(getTotalCents()).toBe(856);
+  expect(getTotalCents()).toBe(1056);
 });

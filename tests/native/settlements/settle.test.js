@@ -6,6 +6,8 @@ import { ANA, DAN, ROSA } from "../../support/people";
 import { buildReceipt, buildReceiptSnapshot, RUN_ID } from "../../support/receipts";
 import { renderApp } from "../../support/renderApp";
 
+const UNPRICED_LIST = { index: 2, runId: RUN_ID, pricesByText: { Wine: null } };
+
 async function renderSettle(receiptOptions, ...otherReceipts) {
   const app = await renderApp({
     snapshot: buildReceiptSnapshot(buildReceipt(receiptOptions), ...otherReceipts),
@@ -32,13 +34,37 @@ test("subtracts a gift visibly", async () => {
   expect(screen.getByText("−$5.00")).toBeOnTheScreen();
 });
 
-test("asks for the runner's own prices once there is tax to share", async () => {
-  const ownList = { index: 2, runId: RUN_ID, requester: ANA, pricesByText: { Wine: null } };
-  const { store } = await renderSettle({}, { ...buildReceipt(ownList), settlements: [] });
+describe.each([
+  [
+    "the runner's own item",
+    { ...buildReceipt({ ...UNPRICED_LIST, requester: ANA }), settlements: [] },
+  ],
+  [
+    "a waived item",
+    buildReceipt({ ...UNPRICED_LIST, requester: DAN, settlement: { state: "waived" } }),
+  ],
+])("with tax and no price for %s", (_description, unpricedReceipt) => {
+  async function renderSettleWithTax() {
+    const app = await renderSettle({}, unpricedReceipt);
+    await act(async () => app.store.dispatch(setRunTax({ runId: RUN_ID, taxCents: 300 })));
+    return app;
+  }
 
-  await act(async () => store.dispatch(setRunTax({ runId: RUN_ID, taxCents: 300 })));
+  test("says that the tax is not shared yet", async () => {
+    await renderSettleWithTax();
 
-  expect(screen.getByText(/^Tax is only shared fairly/)).toBeOnTheScreen();
+    expect(screen.getByText("Not shared yet: prices missing")).toBeOnTheScreen();
+  });
+
+  test("shares the tax once the price is added", async () => {
+    const { user } = await renderSettleWithTax();
+
+    await pressButton("Add prices");
+    await user.type(screen.getByLabelText("Price of Wine"), "10");
+    await pressButton("Done");
+
+    expect(screen.getByText("$22.00")).toBeOnTheScreen();
+  });
 });
 
 test("shows nothing owed after waiving", async () => {

@@ -31,13 +31,16 @@ def recalculate_amounts(run: Run, settlements: Sequence[Settlement], items: Sequ
 
     # The app uses the same order, so both give a tied cent to the same person.
     settlements = sorted(settlements, key=lambda settlement: settlement.id)
+    runner_prices = prices_by_request_id[get_request_id(run.id, run.runner_id)]
     participants = [
-        _build_tax_participant(settlement, prices_by_request_id[settlement.id])
+        TaxParticipant(
+            _get_spent_cents(prices_by_request_id[settlement.id], settlement.total_override_cents),
+            settlement.tax_cents if settlement.state == "paid" else None,
+        )
         for settlement in settlements
     ]
-    runner_prices = prices_by_request_id[get_request_id(run.id, run.runner_id)]
     _, *tax_shares = calculate_tax_shares(
-        run.tax_cents, [TaxParticipant(_sum_prices(runner_prices)), *participants]
+        run.tax_cents, [TaxParticipant(_get_spent_cents(runner_prices)), *participants]
     )
 
     for settlement, tax_share in zip(settlements, tax_shares, strict=True):
@@ -52,9 +55,8 @@ def _sum_prices(prices: list[int | None]) -> int:
     return sum(price or 0 for price in prices)
 
 
-def _build_tax_participant(settlement: Settlement, prices: list[int | None]) -> TaxParticipant:
-    """A total override replaces missing prices, so that others do not pay its tax."""
-    spent_cents = _sum_prices(prices)
-    if None in prices and settlement.total_override_cents is not None:
-        spent_cents = settlement.total_override_cents
-    return TaxParticipant(spent_cents, settlement.tax_cents if settlement.state == "paid" else None)
+def _get_spent_cents(prices: list[int | None], override_cents: int | None = None) -> int | None:
+    """Return None if a price is missing and no total override replaces it."""
+    if None not in prices:
+        return _sum_prices(prices)
+    return None if override_cents is None else max(override_cents, _sum_prices(prices))

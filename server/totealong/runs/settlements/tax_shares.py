@@ -5,17 +5,21 @@ from typing import NamedTuple
 
 
 class TaxParticipant(NamedTuple):
-    spent_cents: int
+    # None while one of their prices is missing.
+    spent_cents: int | None
     fixed_share_cents: int | None = None
 
 
 def calculate_tax_shares(tax_cents: int, participants: Sequence[TaxParticipant]) -> list[int]:
     """Return each participant's share. `participants[0]` is the runner.
 
-    Fixed shares stay. No other requester exceeds their proportional share, so the runner covers
-    what the fixed shares fall short by.
+    Fixed shares stay. No other requester exceeds their proportional share, which is zero until
+    every `spent_cents` is known. The runner covers the remainder.
     """
-    proportional_shares = _allocate_cents(tax_cents, [spent for spent, _ in participants])
+    weights = [spent for spent, _ in participants if spent is not None]
+    if len(weights) < len(participants):
+        weights = [0] * len(participants)
+    proportional_shares = _allocate_cents(tax_cents, weights)
     max_shares = [
         share if participant.fixed_share_cents is None else 0
         for participant, share in zip(participants, proportional_shares, strict=True)
