@@ -1,31 +1,52 @@
-import { createContext, useContext, useEffect, useState } from "react";
+import { createContext, useContext, useEffect, useMemo, useState } from "react";
 import { AccessibilityInfo } from "react-native";
+
+import useTranslation from "../hooks/useTranslation";
 
 const SNACKBAR_DURATION_MS = 6000;
 
 const CurrentSnackbarContext = createContext(null);
 const ShowSnackbarContext = createContext(null);
 
+function translateSnackbar(
+  { messageKey, values, error, actionKey, onAction },
+  { t, translateError },
+) {
+  return {
+    message: error ? translateError(error) : t(messageKey, values),
+    actionLabel: actionKey && t(actionKey),
+    onAction,
+  };
+}
+
 export function SnackbarProvider({ children }) {
-  const [snackbar, setSnackbar] = useState(null);
+  const translation = useTranslation();
+  const [options, setOptions] = useState(null);
+  const snackbar = useMemo(
+    () => options && translateSnackbar(options, translation),
+    [options, translation],
+  );
 
   useEffect(() => {
     if (!snackbar) {
       return undefined;
     }
     AccessibilityInfo.announceForAccessibility(snackbar.message);
-    const timer = setTimeout(() => setSnackbar(null), SNACKBAR_DURATION_MS);
+    const timer = setTimeout(() => setOptions(null), SNACKBAR_DURATION_MS);
     return () => clearTimeout(timer);
   }, [snackbar]);
 
   return (
-    <ShowSnackbarContext value={setSnackbar}>
+    <ShowSnackbarContext value={setOptions}>
       <CurrentSnackbarContext value={snackbar}>{children}</CurrentSnackbarContext>
     </ShowSnackbarContext>
   );
 }
 
-/** Returns `showSnackbar({message, actionLabel?, onAction?})`. Passing null hides the snackbar. */
+/**
+ * Returns `showSnackbar({messageKey, values?, actionKey?, onAction?})`, which takes locale keys so
+ * that the text follows the current language. `{error}` shows an API error; null hides the snackbar.
+ */
 export function useShowSnackbar() {
   return useContext(ShowSnackbarContext);
 }

@@ -1,6 +1,5 @@
 import { useEffect, useEffectEvent } from "react";
 
-import useTranslation from "./useTranslation";
 import useUserName from "./useUserName";
 import { useServices } from "../contexts/ServicesContext";
 import { useShowSnackbar } from "../contexts/SnackbarContext";
@@ -8,7 +7,6 @@ import { useShowSnackbar } from "../contexts/SnackbarContext";
 /** Announces the latest batch of checklist `entries`, which may be appended out of view. */
 export default function useAdditionAnnouncement(entries, onShow) {
   const { system } = useServices();
-  const { t } = useTranslation();
   const showSnackbar = useShowSnackbar();
   const lastEntry = entries.at(-1);
   const { firstName } = useUserName(lastEntry?.requesterId);
@@ -19,8 +17,9 @@ export default function useAdditionAnnouncement(entries, onShow) {
     ).length;
     system.playSuccessHaptic();
     showSnackbar({
-      message: t("shopping.checklist.added", { name: firstName, count }),
-      actionLabel: t("shopping.checklist.show"),
+      messageKey: "shopping.checklist.added",
+      values: { name: firstName, count },
+      actionKey: "shopping.checklist.show",
       onAction: onShow,
     });
   });

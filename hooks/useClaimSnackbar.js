@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useStore } from "react-redux";
 
-import useTranslation from "./useTranslation";
 import { useShowSnackbar } from "../contexts/SnackbarContext";
 import { selectRunById } from "../state/runs/selectors";
 
@@ -13,13 +12,13 @@ export default function useClaimSnackbar() {
   const navigation = useNavigation();
   const store = useStore();
   const showSnackbar = useShowSnackbar();
-  const { t } = useTranslation();
 
   return function showClaimSnackbar(messageKey, { text, claimedRunId }) {
     const run = selectRunById(store.getState(), claimedRunId);
     showSnackbar({
-      message: t(messageKey, { text }),
-      actionLabel: t("list.claim.openRun"),
+      messageKey,
+      values: { text },
+      actionKey: "list.claim.openRun",
       onAction: run && (() => navigation.navigate("Run", { runId: run.id })),
     });
   };

@@ -1,7 +1,6 @@
 import { useDispatch } from "react-redux";
 
 import useClaimSnackbar from "./useClaimSnackbar";
-import useTranslation from "./useTranslation";
 import { useServices } from "../contexts/ServicesContext";
 import { useShowSnackbar } from "../contexts/SnackbarContext";
 import { deleteListEntries } from "../state/shoppingList/mutations";
@@ -13,7 +12,6 @@ export default function useListActions() {
   const showSnackbar = useShowSnackbar();
   const showClaimSnackbar = useClaimSnackbar();
   const { system } = useServices();
-  const { t } = useTranslation();
 
   /** Returns the error of a limit that `drafts` exceed, or null once they are on the list. */
   function addDrafts(drafts) {
@@ -22,12 +20,12 @@ export default function useListActions() {
       return error;
     }
     const result = addedCount === 0 ? "duplicate" : "added";
-    const message =
-      drafts.length === 1
-        ? t(`list.${result}Text`, { text: drafts[0].text.trim() })
-        : t(`list.${result}Count`, { count: addedCount });
     system.playTapHaptic();
-    showSnackbar({ message });
+    showSnackbar(
+      drafts.length === 1
+        ? { messageKey: `list.${result}Text`, values: { text: drafts[0].text.trim() } }
+        : { messageKey: `list.${result}Count`, values: { count: addedCount } },
+    );
     return null;
   }
 
@@ -38,8 +36,9 @@ export default function useListActions() {
       return;
     }
     showSnackbar({
-      message: t("list.deleted", { count: entries.length, text: entries[0].text }),
-      actionLabel: t("common.undo"),
+      messageKey: "list.deleted",
+      values: { count: entries.length, text: entries[0].text },
+      actionKey: "common.undo",
       onAction: () => dispatch(createEntriesFromDrafts(entries)),
     });
   }

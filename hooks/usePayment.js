@@ -27,7 +27,7 @@ export default function usePayment(settlements) {
   const note = t("settlements.payment.note");
 
   const { runAction: openPaymentApp } = useAsyncAction((thunk) =>
-    dispatch(thunk).catch(() => showSnackbar({ message: t("settlements.payment.openFailed") })),
+    dispatch(thunk).catch(() => showSnackbar({ messageKey: "settlements.payment.openFailed" })),
   );
 
   function reopenSettlements() {
@@ -37,12 +37,13 @@ export default function usePayment(settlements) {
   function markPaid() {
     dispatch(createPayment(buildPayment(settlements, "other")));
     system.playSuccessHaptic();
-    const message = t("settlements.payment.recorded", { amount: formatCents(amountCents) });
+    const messageKey = "settlements.payment.recorded";
+    const values = { amount: formatCents(amountCents) };
     // A single settlement has its own Reopen, and reopening would erase an earlier partial payment.
     if (settlements.length > 1 && settlements.every(({ state }) => state === "open")) {
-      showSnackbar({ message, actionLabel: t("common.undo"), onAction: reopenSettlements });
+      showSnackbar({ messageKey, values, actionKey: "common.undo", onAction: reopenSettlements });
     } else {
-      AccessibilityInfo.announceForAccessibility(message);
+      AccessibilityInfo.announceForAccessibility(t(messageKey, values));
     }
   }
 

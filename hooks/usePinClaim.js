@@ -1,7 +1,6 @@
 import { useCallback } from "react";
 import { useDispatch } from "react-redux";
 
-import useTranslation from "./useTranslation";
 import { useServices } from "../contexts/ServicesContext";
 import { useShowSnackbar } from "../contexts/SnackbarContext";
 import { claimPin } from "../state/board/thunks";
@@ -12,7 +11,6 @@ export default function usePinClaim(runId) {
   const dispatch = useDispatch();
   const showSnackbar = useShowSnackbar();
   const { system } = useServices();
-  const { t } = useTranslation();
 
   return useCallback(
     (pin) => {
@@ -20,12 +18,13 @@ export default function usePinClaim(runId) {
       if (itemId) {
         system.playSuccessHaptic();
         showSnackbar({
-          message: t("board.claimed", { text: pin.text }),
-          actionLabel: t("common.undo"),
+          messageKey: "board.claimed",
+          values: { text: pin.text },
+          actionKey: "common.undo",
           onAction: () => dispatch(removeItem({ id: itemId })),
         });
       }
     },
-    [dispatch, runId, showSnackbar, system, t],
+    [dispatch, runId, showSnackbar, system],
   );
 }

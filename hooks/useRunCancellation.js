@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import { useDispatch } from "react-redux";
 
 import useConfirmation from "./useConfirmation";
-import useTranslation from "./useTranslation";
 import { useShowSnackbar } from "../contexts/SnackbarContext";
 import { cancelRun } from "../state/runs/mutations";
 
@@ -11,11 +10,10 @@ export default function useRunCancellation(runId) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const showSnackbar = useShowSnackbar();
-  const { t } = useTranslation();
 
   return useConfirmation(() => {
     dispatch(cancelRun({ id: runId }));
     navigation.navigate("MainTabs", { screen: "Home" }, { pop: true });
-    showSnackbar({ message: t("shopping.cancel.done") });
+    showSnackbar({ messageKey: "shopping.cancel.done" });
   });
 }

@@ -28,7 +28,7 @@ export default function AccountDeletionScreen() {
   const [isConfirming, setIsConfirming] = useState(false);
   const deletion = useAsyncAction(async () => {
     await dispatch(eraseAccount());
-    showSnackbar({ message: t("account.deletion.done") });
+    showSnackbar({ messageKey: "account.deletion.done" });
   });
 
   return (

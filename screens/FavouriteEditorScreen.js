@@ -42,8 +42,9 @@ export default function FavouriteEditorScreen({ navigation, route }) {
   function handleRemove() {
     dispatch(removeFavourite({ slot }));
     showSnackbar({
-      message: t("favourites.editor.removed", { item: favourite.item }),
-      actionLabel: t("common.undo"),
+      messageKey: "favourites.editor.removed",
+      values: { item: favourite.item },
+      actionKey: "common.undo",
       onAction: () =>
         dispatch(setFavourite({ slot, item: favourite.item, store: favourite.store })),
     });

@@ -53,7 +53,7 @@ export default function SurpriseScreen({ navigation, route }) {
     const runId = joinsRun ? run?.id : undefined;
     dispatch(createSurprise({ id: system.createId(), recipientId: userId, text, runId }));
     system.playSuccessHaptic();
-    showSnackbar({ message: t("surprises.form.created") });
+    showSnackbar({ messageKey: "surprises.form.created" });
     navigation.popTo("MainTabs", { screen: "Home" });
   }
 

@@ -12,12 +12,10 @@ import Tile from "../common/Tile";
 export default function ExportRow() {
   const dispatch = useDispatch();
   const { colors } = useTheme();
-  const { t, translateError } = useTranslation();
+  const { t } = useTranslation();
   const showSnackbar = useShowSnackbar();
   const { runAction, isRunning } = useAsyncAction(() =>
-    dispatch(shareAccountExport()).catch((error) =>
-      showSnackbar({ message: translateError(error) }),
-    ),
+    dispatch(shareAccountExport()).catch((error) => showSnackbar({ error })),
   );
 
   return (

@@ -20,8 +20,9 @@ export default function PinEditSheet({ pin, onClose }) {
       return;
     }
     showSnackbar({
-      message: t("board.deleted", { text: pin.text }),
-      actionLabel: t("common.undo"),
+      messageKey: "board.deleted",
+      values: { text: pin.text },
+      actionKey: "common.undo",
       onAction: () => dispatch(addPin(pin)),
     });
   }

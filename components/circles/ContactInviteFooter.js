@@ -21,7 +21,7 @@ export default function ContactInviteFooter({ circleId, phoneNumbers }) {
     const isSent = await dispatch(inviteContacts(circleId, phoneNumbers));
     if (isSent) {
       navigation.popTo("Circle", { circleId, tab: "people" });
-      showSnackbar({ message: t("invites.contacts.sent") });
+      showSnackbar({ messageKey: "invites.contacts.sent" });
     }
   });
 

@@ -27,7 +27,7 @@ export default function FriendDetails({ userId }) {
 
   async function copyText(text) {
     await system.copyText(text);
-    showSnackbar({ message: t("circles.friend.copied") });
+    showSnackbar({ messageKey: "circles.friend.copied" });
   }
 
   function renderField({ name, icon, tone }) {

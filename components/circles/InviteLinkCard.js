@@ -26,7 +26,7 @@ export default function InviteLinkCard({ invite }) {
 
   async function handleCopy() {
     await system.copyText(invite.url);
-    showSnackbar({ message: t("invites.link.copied") });
+    showSnackbar({ messageKey: "invites.link.copied" });
   }
 
   return (

@@ -36,7 +36,7 @@ export default function ReportSheet({ userId, messageId, isVisible, onClose }) {
     setReason(null);
     setDetails("");
     onClose();
-    showSnackbar({ message: t("moderation.report.sent") });
+    showSnackbar({ messageKey: "moderation.report.sent" });
   });
 
   const footer = (

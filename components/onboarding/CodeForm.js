@@ -29,7 +29,7 @@ export default function CodeForm({ onSubmit, onResend }) {
     await onResend();
     setCode("");
     setSentAt(currentTime);
-    showSnackbar({ message: t("onboarding.code.resent") });
+    showSnackbar({ messageKey: "onboarding.code.resent" });
   });
   const waitSeconds = RESEND_DELAY_SECONDS - Math.round((currentTime - sentAt) / 1000);
   const isRejected = CODE_REJECTIONS.includes(submission.error?.code);

@@ -55,7 +55,7 @@ export default function RunnerToolbar({ receipt }) {
   function openMap() {
     linking
       .openUrl(buildMapUrl(address, Platform.OS))
-      .catch(() => showSnackbar({ message: t("settlements.toolbar.map.openFailed") }));
+      .catch(() => showSnackbar({ messageKey: "settlements.toolbar.map.openFailed" }));
   }
 
   return (

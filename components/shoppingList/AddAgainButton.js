@@ -12,7 +12,7 @@ import PillButton from "../common/PillButton";
 export default function AddAgainButton({ texts, isIconOnly = false }) {
   const showSnackbar = useShowSnackbar();
   const { addDrafts } = useListActions();
-  const { t, translateError } = useTranslation();
+  const { t } = useTranslation();
   const isListed = useSelector((state) =>
     texts.every((text) => selectOpenTextKeys(state).has(normalizeForMatching(text))),
   );
@@ -20,7 +20,7 @@ export default function AddAgainButton({ texts, isIconOnly = false }) {
   function handlePress() {
     const error = addDrafts(texts.map((text) => ({ text })));
     if (error) {
-      showSnackbar({ message: translateError(error) });
+      showSnackbar({ error });
     }
   }
 

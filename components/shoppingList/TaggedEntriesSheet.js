@@ -45,7 +45,7 @@ export default function TaggedEntriesSheet({ run, onClose }) {
   function handleSend() {
     closeSheet();
     dispatch(addEntriesToRun(run.id, selectedEntries));
-    showSnackbar({ message: t("list.request.sent", { name, count }) });
+    showSnackbar({ messageKey: "list.request.sent", values: { name, count } });
   }
 
   const buttons = (

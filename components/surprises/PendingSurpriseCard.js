@@ -32,7 +32,7 @@ export default function PendingSurpriseCard({ request: { id, runId, requesterId,
   function handleDeliver() {
     dispatch(deliverRequest({ id }));
     system.playSuccessHaptic();
-    showSnackbar({ message: t("surprises.pending.delivered", { name }) });
+    showSnackbar({ messageKey: "surprises.pending.delivered", values: { name } });
   }
 
   function restoreSurprise() {
@@ -43,8 +43,9 @@ export default function PendingSurpriseCard({ request: { id, runId, requesterId,
   function handleCancel() {
     dispatch(cancelSurprise({ id }));
     showSnackbar({
-      message: t("surprises.pending.cancelled", { name }),
-      actionLabel: t("common.undo"),
+      messageKey: "surprises.pending.cancelled",
+      values: { name },
+      actionKey: "common.undo",
       onAction: restoreSurprise,
     });
   }

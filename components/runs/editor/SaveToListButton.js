@@ -14,14 +14,14 @@ export default function SaveToListButton({ run, draftItems, onSaved }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const showSnackbar = useShowSnackbar();
-  const { t, translateError } = useTranslation();
+  const { t } = useTranslation();
   const { firstName: name } = useUserName(run.runnerId);
   const noticeKey = isRunFinished(run) ? "finished" : "closed";
 
   function handlePress() {
     const { error } = dispatch(addToList(draftItems.map(({ text }) => ({ text }))));
     if (error) {
-      showSnackbar({ message: translateError(error) });
+      showSnackbar({ error });
     } else {
       onSaved();
       navigation.popTo("MainTabs", { screen: "MyList" });

@@ -36,7 +36,7 @@ export default function FinishRunButton({ runId, ...buttonProps }) {
 
   function handlePress() {
     if (!commitPriceDrafts()) {
-      showSnackbar({ message: t("shopping.finish.invalidPrice") });
+      showSnackbar({ messageKey: "shopping.finish.invalidPrice" });
     } else if (items.length > 0 && unresolvedItems.length === 0) {
       handleFinish();
     } else {

@@ -16,8 +16,9 @@ export default function ItemChangeButton({ itemText, requesterId, onPress, onOpe
   const announceChange = useEffectEvent(() => {
     system.playSuccessHaptic();
     showSnackbar({
-      message: t("items.changed", { name: firstName, text: itemText }),
-      actionLabel: t("shopping.checklist.show"),
+      messageKey: "items.changed",
+      values: { name: firstName, text: itemText },
+      actionKey: "shopping.checklist.show",
       onAction: onOpenOptions,
     });
   });

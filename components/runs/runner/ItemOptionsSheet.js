@@ -28,7 +28,7 @@ export default function ItemOptionsSheet({ itemId, isVisible, onEdit, onClose })
   const [replacementText, setReplacementText] = useState(
     item?.substituteText ?? item?.proposalText ?? "",
   );
-  const [errorMessage, setErrorMessage] = useState(null);
+  const [showsError, setShowsError] = useState(false);
 
   if (!request) {
     return null;
@@ -36,6 +36,7 @@ export default function ItemOptionsSheet({ itemId, isVisible, onEdit, onClose })
   const canAskRequester = request.requesterId !== request.runnerId && !request.surprise;
   const shouldAsk =
     canAskRequester && item.soldOutPreference === "ask" && item.proposalStatus !== "accepted";
+  const validationMessage = validateItemText(replacementText, t);
 
   function saveChanges(changes) {
     if (isVisible) {
@@ -45,8 +46,7 @@ export default function ItemOptionsSheet({ itemId, isVisible, onEdit, onClose })
   }
 
   function saveReplacement(fieldName) {
-    const validationMessage = validateItemText(replacementText, t);
-    setErrorMessage(validationMessage);
+    setShowsError(true);
     if (!validationMessage) {
       saveChanges({ [fieldName]: replacementText.trim() });
     }
@@ -91,7 +91,7 @@ export default function ItemOptionsSheet({ itemId, isVisible, onEdit, onClose })
         label={t("items.options.replacement")}
         placeholder={t("items.options.replacementPlaceholder")}
         value={replacementText}
-        error={errorMessage}
+        error={showsError ? validationMessage : null}
         enterKeyHint="done"
         onChangeText={setReplacementText}
       />
