@@ -35,7 +35,7 @@ export default function usePriceDraft(valueCents, onChange) {
     }
     const { cents, errorMessage } = validatePriceText(text, t);
     if (errorMessage) {
-      setDraft({ text, errorMessage });
+      setDraft({ text, isInvalid: true });
       return false;
     }
     uncommittedTextRef.current = null;
@@ -71,7 +71,7 @@ export default function usePriceDraft(valueCents, onChange) {
 
   return {
     text: draft?.text ?? (valueCents === null ? "" : formatCents(valueCents)),
-    errorMessage: draft?.errorMessage,
+    errorMessage: draft?.isInvalid ? validatePriceText(draft.text, t).errorMessage : undefined,
     changeText,
     commitDraft,
   };

@@ -10,11 +10,11 @@ export default function AmountSheet({ label, valueCents, onSave, onClose, ...she
   const { t } = useTranslation();
   const [draft, setDraft] = useState(null);
   const text = draft?.text ?? (valueCents ? formatDecimalAmount(valueCents) : "");
+  const { cents, errorMessage } = validatePriceText(text, t);
 
   function handleSave() {
-    const { cents, errorMessage } = validatePriceText(text, t);
     if (errorMessage) {
-      setDraft({ text, errorMessage });
+      setDraft({ text, isInvalid: true });
       return;
     }
     if ((cents ?? 0) !== valueCents) {
@@ -39,7 +39,7 @@ export default function AmountSheet({ label, valueCents, onSave, onClose, ...she
         autoFocus
         selectTextOnFocus={valueCents > 0}
         value={text}
-        error={draft?.errorMessage}
+        error={draft?.isInvalid ? errorMessage : undefined}
         onChangeText={(newText) => setDraft({ text: newText })}
         onSubmitEditing={handleSave}
       />
