@@ -1,17 +1,15 @@
-import { StyleSheet, View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 
-import CardList from "../components/common/CardList";
 import EmptyView from "../components/common/EmptyView";
 import ErrorBanner from "../components/common/ErrorBanner";
 import FirstSyncGate from "../components/common/FirstSyncGate";
 import PillButton from "../components/common/PillButton";
 import Screen from "../components/common/Screen";
-import SectionHeading from "../components/common/SectionHeading";
+import SectionedList from "../components/common/SectionedList";
 import SkeletonRows from "../components/common/SkeletonRows";
-import OpenBalances from "../components/settlements/OpenBalances";
+import BalanceRow from "../components/settlements/BalanceRow";
 import ReceiptGroupRow from "../components/settlements/ReceiptGroupRow";
-import { SPACING } from "../config/theme";
+import UnsettledRunRow from "../components/settlements/UnsettledRunRow";
 import useAsyncAction from "../hooks/useAsyncAction";
 import useTranslation from "../hooks/useTranslation";
 import { loadNextReceiptPage } from "../state/settlements/archive";
@@ -19,6 +17,7 @@ import {
   selectBalances,
   selectHasOlderReceipts,
   selectReceiptGroups,
+  selectUnsettledRuns,
 } from "../state/settlements/selectors";
 import { describeBalanceTotals } from "../utils/receiptText";
 
@@ -26,31 +25,33 @@ export default function ReceiptListScreen({ navigation }) {
   const dispatch = useDispatch();
   const { t } = useTranslation();
   const groups = useSelector(selectReceiptGroups);
+  const unsettledRuns = useSelector(selectUnsettledRuns);
   const balances = useSelector(selectBalances);
   const hasOlderReceipts = useSelector(selectHasOlderReceipts);
   const paging = useAsyncAction(() => dispatch(loadNextReceiptPage()));
 
-  const header = (
-    <View style={styles.header}>
-      <OpenBalances />
-      <SectionHeading title={t("receipts.history")} />
-    </View>
+  const sections = [
+    {
+      title: t("receipts.outstanding"),
+      rows: [
+        ...unsettledRuns.map((run) => <UnsettledRunRow key={run.runId} {...run} />),
+        ...balances.map((balance) => <BalanceRow key={balance.userId} balance={balance} />),
+      ],
+    },
+    {
+      title: t("receipts.history"),
+      rows: groups.map((requests) => <ReceiptGroupRow key={requests[0].id} requests={requests} />),
+    },
+  ];
+  const pagingStatus = paging.error ? (
+    <ErrorBanner
+      message={paging.errorMessage}
+      actionLabel={t("common.retry")}
+      onAction={paging.runAction}
+    />
+  ) : (
+    <SkeletonRows rowCount={2} />
   );
-
-  const pagingStatus = (
-    <View style={styles.footer}>
-      {paging.error ? (
-        <ErrorBanner
-          message={paging.errorMessage}
-          actionLabel={t("common.retry")}
-          onAction={paging.runAction}
-        />
-      ) : (
-        <SkeletonRows rowCount={2} />
-      )}
-    </View>
-  );
-
   const emptyView = (
     <FirstSyncGate>
       <EmptyView
@@ -74,20 +75,12 @@ export default function ReceiptListScreen({ navigation }) {
       subtitle={describeBalanceTotals(balances, t)}
       isScrollable={false}
     >
-      <CardList
-        rows={groups}
-        keyExtractor={([request]) => request.id}
-        renderRow={(requests) => <ReceiptGroupRow requests={requests} />}
+      <SectionedList
+        sections={sections}
         onEndReached={hasOlderReceipts && !paging.error ? paging.runAction : undefined}
-        ListHeaderComponent={groups.length > 0 ? header : null}
         ListFooterComponent={hasOlderReceipts ? pagingStatus : null}
         ListEmptyComponent={emptyView}
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { gap: SPACING.md, marginBottom: SPACING.sm },
-  footer: { marginTop: SPACING.md },
-});

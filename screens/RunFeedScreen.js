@@ -1,3 +1,4 @@
+import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 
 import ThreadListButton from "../components/chat/ThreadListButton";
@@ -9,9 +10,8 @@ import GoLiveButton from "../components/home/GoLiveButton";
 import RunFeed from "../components/home/RunFeed";
 import NotificationsButton from "../components/notifications/NotificationsButton";
 import PermissionBanner from "../components/notifications/PermissionBanner";
-import OpenBalances from "../components/settlements/OpenBalances";
 import InvitationBanner from "../components/shoppingList/InvitationBanner";
-import PendingSurprises from "../components/surprises/PendingSurprises";
+import { SPACING } from "../config/theme";
 import useCurrentTime from "../hooks/useCurrentTime";
 import usePeriodicSync from "../hooks/usePeriodicSync";
 import useTranslation from "../hooks/useTranslation";
@@ -21,6 +21,8 @@ import { selectUnfinishedRuns } from "../state/runs/selectors";
 import { selectUserId } from "../state/session";
 import { selectIncomingRequests } from "../state/shopping/selectors";
 import { isRunActive, isRunStale } from "../utils/runs";
+
+const GO_LIVE_BUTTON_CLEARANCE = 76;
 
 function getDayPeriod(time) {
   const hour = new Date(time).getHours();
@@ -40,30 +42,47 @@ export default function RunFeedScreen() {
   const unfinishedRuns = useSelector(selectUnfinishedRuns).filter(
     (run) => run.runnerId === userId || !isRunStale(run, currentTime),
   );
+  const hasRuns = unfinishedRuns.length + incomingRequests.length > 0;
   const greeting = hasCircles ? getDayPeriod(currentTime) : "welcome";
   usePeriodicSync(unfinishedRuns.some(isRunActive));
+
+  const banners = (
+    <>
+      <PermissionBanner style={styles.banner} />
+      <PendingInvites cardStyle={styles.banner} />
+      <InvitationBanner style={styles.banner} />
+    </>
+  );
+  const emptyView = (
+    <FirstSyncGate>
+      <EmptyFeed hasCircles={hasCircles} />
+    </FirstSyncGate>
+  );
 
   return (
     <Screen
       section="home"
-      isRefreshable
+      isScrollable={false}
       title={t("common.appName")}
       subtitle={t(`home.greeting.${greeting}`, { name: firstName })}
       leadingAction={<NotificationsButton />}
       headerAction={<ThreadListButton />}
       floatingAction={hasCircles && <GoLiveButton />}
     >
-      <PermissionBanner />
-      <PendingInvites />
-      <InvitationBanner />
-      <RunFeed unfinishedRuns={unfinishedRuns} incomingRequests={incomingRequests} />
-      <PendingSurprises />
-      <OpenBalances />
-      {unfinishedRuns.length + incomingRequests.length === 0 && (
-        <FirstSyncGate>
-          <EmptyFeed hasCircles={hasCircles} />
-        </FirstSyncGate>
-      )}
+      <RunFeed
+        unfinishedRuns={unfinishedRuns}
+        incomingRequests={incomingRequests}
+        ListHeaderComponent={banners}
+        ListFooterComponent={hasRuns ? null : emptyView}
+        ListFooterComponentStyle={styles.emptyView}
+        contentContainerStyle={hasCircles && styles.contentAboveButton}
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  banner: { marginBottom: SPACING.md },
+  emptyView: { flexGrow: 1 },
+  contentAboveButton: { paddingBottom: GO_LIVE_BUTTON_CLEARANCE },
+});

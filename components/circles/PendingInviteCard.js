@@ -13,7 +13,7 @@ import PillButton from "../common/PillButton";
 import ThemedText from "../common/ThemedText";
 import Tile from "../common/Tile";
 
-export default function PendingInviteCard({ invite }) {
+export default function PendingInviteCard({ invite, style }) {
   const dispatch = useDispatch();
   const { t } = useTranslation();
   const showJoinedSnackbar = useJoinedSnackbar();
@@ -27,7 +27,7 @@ export default function PendingInviteCard({ invite }) {
   );
 
   return (
-    <Card>
+    <Card style={style}>
       <View style={styles.summary}>
         <Tile emoji=":love-letter:" tone="purple" size={48} />
         <View style={styles.text}>

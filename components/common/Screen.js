@@ -31,7 +31,7 @@ import useTranslation from "../../hooks/useTranslation";
  * @param {React.ReactNode} [props.headerContent] Inside the header, below the title.
  * @param {React.ReactNode} [props.toolbar] Fixed below the header.
  * @param {React.ReactNode} [props.footer] Fixed at the bottom, above the keyboard.
- * @param {React.ReactNode} [props.floatingAction] Floats over the bottom of the content.
+ * @param {React.ReactNode} [props.floatingAction] Floats over the bottom of a ScreenList.
  * @param {boolean} [props.isScrollable] Pass false when the child is a ScreenList.
  * @param {boolean} [props.isRefreshable] Enables pull to refresh.
  */
@@ -91,7 +91,7 @@ export default function Screen({
               bottomOffset={footer ? FOOTER_KEYBOARD_OFFSET : SPACING.xl}
               keyboardShouldPersistTaps="handled"
               refreshControl={isRefreshable ? <SyncRefreshControl /> : undefined}
-              contentContainerStyle={[styles.content, floatingAction && styles.contentAboveAction]}
+              contentContainerStyle={styles.content}
             >
               {children}
             </KeyboardAwareScrollView>
@@ -131,7 +131,6 @@ const styles = StyleSheet.create({
     marginBottom: -HEADER_CURVE_HEIGHT - SPACING.sm,
   },
   content: { ...SCREEN_CONTENT_PADDING, flexGrow: 1, gap: SPACING.md },
-  contentAboveAction: { paddingBottom: 88 },
   overlay: {
     position: "absolute",
     left: SPACING.lg,

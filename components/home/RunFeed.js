@@ -5,52 +5,81 @@ import FriendRunCard from "./FriendRunCard";
 import IncomingDeliveryRow from "./IncomingDeliveryRow";
 import OwnRunCard from "./OwnRunCard";
 import ScheduledRunRow from "./ScheduledRunRow";
+import useCurrentTime from "../../hooks/useCurrentTime";
 import useTranslation from "../../hooks/useTranslation";
-import { selectOwnActiveRun } from "../../state/runs/selectors";
+import { selectOwnActiveRun, selectPendingSurprises } from "../../state/runs/selectors";
+import { selectUnrevealedSurprises } from "../../state/settlements/revealedSurprises";
+import { selectBalances, selectUnsettledRuns } from "../../state/settlements/selectors";
+import { DAY_MS, HOUR_MS } from "../../utils/dates";
 import { isRunActive } from "../../utils/runs";
-import Card from "../common/Card";
-import SectionHeading from "../common/SectionHeading";
+import DoubleTapGuard from "../common/DoubleTapGuard";
+import SectionedList from "../common/SectionedList";
+import BalanceRow from "../settlements/BalanceRow";
+import UnsettledRunRow from "../settlements/UnsettledRunRow";
+import PendingSurpriseCard from "../surprises/PendingSurpriseCard";
+import ReceivedSurpriseCard from "../surprises/ReceivedSurpriseCard";
 
-export default function RunFeed({ unfinishedRuns, incomingRequests }) {
+// Reveals are recorded per device, so without a limit a new device would list old surprises.
+const MAX_SURPRISE_AGE_MS = 7 * DAY_MS;
+
+/** The sections of Home. Other props go to the SectionedList. */
+export default function RunFeed({ unfinishedRuns, incomingRequests, ...listProps }) {
   const { t } = useTranslation();
+  const currentTime = useCurrentTime(HOUR_MS);
   const ownRun = useSelector(selectOwnActiveRun);
+  const pendingSurprises = useSelector(selectPendingSurprises);
+  const receivedSurprises = useSelector(selectUnrevealedSurprises).filter(
+    ({ deliveredAt }) => currentTime - Date.parse(deliveredAt) < MAX_SURPRISE_AGE_MS,
+  );
+  const unsettledRuns = useSelector(selectUnsettledRuns);
+  const balances = useSelector(selectBalances);
   const friendRuns = unfinishedRuns.filter((run) => isRunActive(run) && run.id !== ownRun?.id);
   const scheduledRuns = unfinishedRuns.filter((run) => run.status === "scheduled");
 
-  return (
-    <>
-      {ownRun && (
-        <>
-          <SectionHeading title={t("home.sections.ownRun")} />
-          <OwnRunCard run={ownRun} />
-        </>
-      )}
-      {friendRuns.length > 0 && <SectionHeading title={t("home.sections.active")} />}
-      {friendRuns.map((run) => (
+  const sections = [
+    {
+      title: t("home.sections.ownRun"),
+      cards: ownRun ? [<OwnRunCard key={ownRun.id} run={ownRun} />] : [],
+    },
+    {
+      title: t("home.sections.active"),
+      cards: friendRuns.map((run) => (
         <Animated.View key={run.id} entering={FadeInDown}>
           <FriendRunCard run={run} />
         </Animated.View>
-      ))}
-      {incomingRequests.length > 0 && (
-        <>
-          <SectionHeading title={t("home.sections.deliveries")} />
-          <Card hasRows>
-            {incomingRequests.map((request) => (
-              <IncomingDeliveryRow key={request.id} request={request} />
-            ))}
-          </Card>
-        </>
-      )}
-      {scheduledRuns.length > 0 && (
-        <>
-          <SectionHeading title={t("home.sections.scheduled")} />
-          <Card hasRows>
-            {scheduledRuns.map((run) => (
-              <ScheduledRunRow key={run.id} run={run} />
-            ))}
-          </Card>
-        </>
-      )}
-    </>
-  );
+      )),
+    },
+    {
+      title: t("home.sections.deliveries"),
+      rows: incomingRequests.map((request) => (
+        <IncomingDeliveryRow key={request.id} request={request} />
+      )),
+    },
+    {
+      title: t("surprises.heading"),
+      cards: [
+        ...receivedSurprises.map((request) => (
+          <ReceivedSurpriseCard key={request.id} request={request} />
+        )),
+        ...pendingSurprises.map((request) => (
+          <DoubleTapGuard key={request.id} layoutKey={pendingSurprises.length}>
+            <PendingSurpriseCard request={request} />
+          </DoubleTapGuard>
+        )),
+      ],
+    },
+    {
+      title: t("home.sections.scheduled"),
+      rows: scheduledRuns.map((run) => <ScheduledRunRow key={run.id} run={run} />),
+    },
+    {
+      title: t("receipts.outstanding"),
+      rows: [
+        ...unsettledRuns.map((run) => <UnsettledRunRow key={run.runId} {...run} />),
+        ...balances.map((balance) => <BalanceRow key={balance.userId} balance={balance} />),
+      ],
+    },
+  ];
+
+  return <SectionedList {...listProps} sections={sections} />;
 }
