@@ -1,5 +1,3 @@
-/** @typedef {import("./schema").components["schemas"]["SyncResponse"]} Snapshot */
-
 export function getSnapshot(etag) {
   return { method: "GET", url: "/sync", headers: etag ? { "If-None-Match": etag } : {} };
 }

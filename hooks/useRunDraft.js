@@ -12,7 +12,7 @@ import {
   buildRunFields,
   DEFAULT_ETA_MINUTES,
   estimateEtaMinutes,
-  findDraftError,
+  findRunDraftError,
   getDefaultScheduledTime,
 } from "../utils/runDraft";
 import { buildNameChoice } from "../utils/storeChoices";
@@ -70,7 +70,7 @@ export default function useRunDraft({ editedRun, storeName, onSaved }) {
   }
 
   function submitDraft() {
-    const draftError = findDraftError(draft, { hasActiveRun: Boolean(otherActiveRun) });
+    const draftError = findRunDraftError(draft, { hasActiveRun: Boolean(otherActiveRun) });
     setErrorCode(draftError);
     if (!draftError && !isSavedRef.current) {
       isSavedRef.current = true;

@@ -4,6 +4,7 @@ import { useDispatch, useSelector } from "react-redux";
 import { loadLatestMessages } from "../state/chat/paging";
 import {
   selectHistory,
+  selectHistoryCacheKey,
   selectReportedSequence,
   selectThreadSubject,
 } from "../state/chat/selectors";
@@ -26,7 +27,7 @@ export default function useThreadCatchUp(threadKey) {
   const canLoad = useSelector((state) => selectCanLoad(state, threadKey));
   const isLoaded = useSelector((state) => selectHistory(state, threadKey).isLoaded);
   const reportedSequence = useSelector((state) => selectReportedSequence(state, threadKey));
-  const cacheKey = useSelector((state) => state.messageHistories.cacheKey);
+  const cacheKey = useSelector(selectHistoryCacheKey);
   const isSocketConnected = useSelector(selectIsSocketConnected);
   const [error, setError] = useState(null);
   const [retryCount, setRetryCount] = useState(0);

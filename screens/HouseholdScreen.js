@@ -20,7 +20,7 @@ import {
   selectActiveHousehold,
   selectReceivedInvitations,
   selectSentInvitation,
-} from "../state/shoppingList/selectors";
+} from "../state/shoppingList/households";
 
 const SATELLITES = [":glass-of-milk:", ":bread:", ":red-apple:"];
 

@@ -14,7 +14,7 @@ import ListComposer from "../components/shoppingList/ListComposer";
 import { SPACING } from "../config/theme";
 import useTranslation from "../hooks/useTranslation";
 import useUserName from "../hooks/useUserName";
-import { selectPartnerId } from "../state/shoppingList/selectors";
+import { selectPartnerId } from "../state/shoppingList/households";
 
 const SATELLITES = [":banana:", ":glass-of-milk:", ":avocado:", ":baguette-bread:", ":egg:"];
 

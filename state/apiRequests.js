@@ -1,6 +1,17 @@
+import { selectUserId } from "./session";
+
 /** Sends a request that needs a connection, bypassing the queue. Resolves with the response body. */
 export function sendApiRequest(request) {
   return async (_dispatch, _getState, { api }) => (await api.sendRequest(request)).data;
+}
+
+/** Like sendApiRequest, but resolves with null if the account changes before the response arrives. */
+export function fetchAccountData(request) {
+  return async (dispatch, getState) => {
+    const userId = selectUserId(getState());
+    const body = await dispatch(sendApiRequest(request));
+    return selectUserId(getState()) === userId ? body : null;
+  };
 }
 
 /** Sends what is queued and fetches `GET /sync`. Resolves when that attempt ends; never rejects. */

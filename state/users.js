@@ -1,4 +1,4 @@
-import { selectUserId } from "./session";
+import { selectIsSignedIn, selectUserId } from "./session";
 import { selectEntity } from "./sync/selectors";
 
 /** @returns {import("../api/schema").components["schemas"]["ProfileResponse"] | undefined} */
@@ -13,6 +13,6 @@ export function selectUserById(state, userId) {
 }
 
 export function selectLanguage(state) {
-  const profileLanguage = state.session.isSignedIn ? selectProfile(state)?.language : null;
+  const profileLanguage = selectIsSignedIn(state) ? selectProfile(state)?.language : null;
   return profileLanguage ?? state.preferences.language ?? state.preferences.deviceLanguage;
 }

@@ -2,7 +2,7 @@ import { isTaggedFor } from "./storeTag";
 import { countCharacters, normalizeForMatching } from "./text";
 import { MAX_ITEM_TEXT_LENGTH, MAX_STORE_NAME_LENGTH } from "../config/limits";
 
-/** @typedef {{text: string, storeTag?: string | null}} Draft A list entry or pin to be saved. */
+/** @typedef {{text: string, storeTag?: string | null}} EntryDraft A list entry or pin to be saved. */
 
 /** Returns `{field, code, details}` for the first field of `draft` that is invalid, or null. */
 export function validateDraft({ text, storeTag }) {
@@ -35,8 +35,8 @@ function findDuplicate(candidates, storeTag) {
  * the draft's tag if it has none. A checked duplicate is replaced rather than unchecked, because a
  * partner may clear it before this change reaches the server.
  *
- * @param {Draft[]} drafts
- * @returns {{newDrafts: Draft[], replacedIds: string[], tagUpdates: {id: string, storeTag: string}[]}}
+ * @param {EntryDraft[]} drafts
+ * @returns {{newDrafts: EntryDraft[], replacedIds: string[], tagUpdates: {id: string, storeTag: string}[]}}
  */
 export function planListAdditions(entries, drafts) {
   const candidatesByText = new Map();

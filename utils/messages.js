@@ -36,7 +36,7 @@ function isSameGroup(earlier, later) {
   );
 }
 
-/** Returns list rows, newest first. A group is consecutive messages that one person sent together. */
+/** Returns list rows, newest first. A group is consecutive messages that one user sent together. */
 export function buildMessageRows(messages) {
   return messages
     .map((message, index) => ({

@@ -42,7 +42,7 @@ export function listAmountLines({ settlement, isRunner, counterpartyName }, t) {
     }));
 }
 
-/** Says who owes whom, given what the person called `name` owes the user. */
+/** Describes a balance. `creditCents` is what the counterparty `name` owes the user. */
 export function describeCredit(creditCents, name, t) {
   if (creditCents === 0) {
     return t("settlements.outcome.even", { name });

@@ -56,7 +56,7 @@ function isValidEta(text) {
 }
 
 /** Returns the code of the first problem in a RunDraft, or undefined if it can be sent. */
-export function findDraftError(draft, { hasActiveRun, currentTime = Date.now() }) {
+export function findRunDraftError(draft, { hasActiveRun, currentTime = Date.now() }) {
   const { storeChoice, eta, isScheduled, scheduledTime, circleIds } = draft;
   const problems = {
     storeMissing: !storeChoice,

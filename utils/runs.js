@@ -41,7 +41,7 @@ export function getExpectedArrivalTime(run) {
   return Date.parse(run.startedAt ?? run.scheduledFor) + run.etaMinutes * MINUTE_MS;
 }
 
-/** Returns the id of a person's one request on a run. The server derives the same id. */
+/** Returns the id of a user's one request on a run. The server derives the same id. */
 export function getRequestId(runId, requesterId) {
   return createNamespacedId(requesterId, runId);
 }

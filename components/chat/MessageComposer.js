@@ -6,7 +6,7 @@ import { RADIUS, SPACING } from "../../config/theme";
 import { useTheme } from "../../contexts/ThemeContext";
 import useAnnouncement from "../../hooks/useAnnouncement";
 import useTranslation from "../../hooks/useTranslation";
-import { draftChanged, selectDraft, sendDraft } from "../../state/chat/drafts";
+import { messageDraftChanged, selectMessageDraft, sendMessageDraft } from "../../state/chat/drafts";
 import { countCharacters } from "../../utils/text";
 import Icon from "../common/Icon";
 import TextField from "../common/TextField";
@@ -23,7 +23,7 @@ export default function MessageComposer({ threadKey, onSend }) {
   const { colors } = useTheme();
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
-  const draft = useSelector((state) => selectDraft(state, threadKey));
+  const draft = useSelector((state) => selectMessageDraft(state, threadKey));
   const remainingCount = MAX_MESSAGE_LENGTH - countCharacters(draft.trim());
   const isTooLong = remainingCount < 0;
   const singleLineStyle = {
@@ -34,7 +34,7 @@ export default function MessageComposer({ threadKey, onSend }) {
   useAnnouncement(isTooLong && t("common.tooLong", { limit: MAX_MESSAGE_LENGTH }));
 
   function handleSend() {
-    dispatch(sendDraft(threadKey));
+    dispatch(sendMessageDraft(threadKey));
     onSend();
   }
 
@@ -58,7 +58,7 @@ export default function MessageComposer({ threadKey, onSend }) {
           label={t("chat.composer.label")}
           placeholder={t("chat.composer.placeholder")}
           value={draft}
-          onChangeText={(text) => dispatch(draftChanged({ threadKey, text }))}
+          onChangeText={(text) => dispatch(messageDraftChanged({ threadKey, text }))}
           style={styles.field}
           inputStyle={draft ? styles.growingInput : singleLineStyle}
         />

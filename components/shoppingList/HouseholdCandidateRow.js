@@ -2,7 +2,7 @@ import { useDispatch } from "react-redux";
 
 import useAsyncAction from "../../hooks/useAsyncAction";
 import useTranslation from "../../hooks/useTranslation";
-import { inviteHouseholdPartner } from "../../state/shoppingList/thunks";
+import { inviteHouseholdPartner } from "../../state/shoppingList/households";
 import ErrorBanner from "../common/ErrorBanner";
 import ListRow from "../common/ListRow";
 import PillButton from "../common/PillButton";

@@ -3,7 +3,7 @@ import { useSelector } from "react-redux";
 
 import useTranslation from "../../hooks/useTranslation";
 import useUserName from "../../hooks/useUserName";
-import { selectReceivedInvitations } from "../../state/shoppingList/selectors";
+import { selectReceivedInvitations } from "../../state/shoppingList/households";
 import Banner from "../common/Banner";
 
 /** Leads to the Household screen while a friend's invitation to share a list is unanswered. */

@@ -4,7 +4,7 @@ import HouseholdCard from "./HouseholdCard";
 import useAsyncAction from "../../hooks/useAsyncAction";
 import useTranslation from "../../hooks/useTranslation";
 import useUserName from "../../hooks/useUserName";
-import { leaveHousehold } from "../../state/shoppingList/thunks";
+import { leaveHousehold } from "../../state/shoppingList/households";
 import ErrorBanner from "../common/ErrorBanner";
 import PillButton from "../common/PillButton";
 

@@ -26,19 +26,18 @@ export function deferRevocation(token) {
 }
 
 export function startRevocationRetries({ store, api, startListening }) {
-  async function revokeNextSession(awaitUnlessStopped) {
+  const loop = createRetryLoop({ runStep: revokeNextSession });
+
+  async function revokeNextSession() {
     const [sessionId] = store.getState().revocations.sessionIds;
     if (!sessionId) {
       return false;
     }
-    await awaitUnlessStopped(api.sendRequest(postRevocation({ sessionId })));
+    await loop.waitUnlessStopped(api.sendRequest(postRevocation({ sessionId })));
     store.dispatch(revocationConfirmed(sessionId));
     return true;
   }
 
-  // A failure is expected while the device is offline, and the loop tries again.
-  const loop = createRetryLoop({ runStep: revokeNextSession, onError() {} });
-  loop.startLoop();
   loop.runNow();
   startListening({ actionCreator: revocationDeferred, effect: loop.runNow });
   return loop.stopLoop;

@@ -10,7 +10,7 @@ import {
   postSignInCode,
   putPhoneNumber,
 } from "../../api/account";
-import { requestSync, sendApiRequest } from "../apiRequests";
+import { sendApiRequest, sendRequestAndSync } from "../apiRequests";
 import { languageSelected } from "../preferences";
 import { endSession, selectIsSignedIn, startSession } from "../session";
 import { selectLanguage } from "../users";
@@ -25,7 +25,8 @@ export function requestSignInCode(email) {
 export function signInWithCode(email, code) {
   return async (dispatch, getState) => {
     const request = postSession({ email, code, language: selectLanguage(getState()) });
-    await dispatch(startSession(await dispatch(sendApiRequest(request))));
+    const session = await dispatch(sendApiRequest(request));
+    await dispatch(startSession(session));
   };
 }
 
@@ -52,17 +53,11 @@ export function requestPhoneCode(phoneNumber) {
 }
 
 export function confirmPhoneNumber(phoneNumber, code) {
-  return async (dispatch) => {
-    await dispatch(sendApiRequest(putPhoneNumber({ phoneNumber, code })));
-    await dispatch(requestSync());
-  };
+  return sendRequestAndSync(putPhoneNumber({ phoneNumber, code }));
 }
 
 export function removePhoneNumber() {
-  return async (dispatch) => {
-    await dispatch(sendApiRequest(deletePhoneNumber()));
-    await dispatch(requestSync());
-  };
+  return sendRequestAndSync(deletePhoneNumber());
 }
 
 export function shareAccountExport() {

@@ -10,27 +10,28 @@ const draftsSlice = createSlice({
   name: "messageDrafts",
   initialState: { byThreadKey: {} },
   reducers: {
-    draftChanged(state, { payload: { threadKey, text } }) {
+    messageDraftChanged(state, { payload: { threadKey, text } }) {
       state.byThreadKey = setNewestEntry(state.byThreadKey, threadKey, text, MAX_DRAFT_COUNT);
     },
-    draftSent(state, { payload: threadKey }) {
+    messageDraftSent(state, { payload: threadKey }) {
       delete state.byThreadKey[threadKey];
     },
   },
 });
 
-export const { draftChanged } = draftsSlice.actions;
+export const { messageDraftChanged } = draftsSlice.actions;
 
-export const selectDraft = (state, threadKey) => state.messageDrafts.byThreadKey[threadKey] ?? "";
+export const selectMessageDraft = (state, threadKey) =>
+  state.messageDrafts.byThreadKey[threadKey] ?? "";
 
 /** Reads the draft from the store, so that the second tap of a double tap finds it empty. */
-export function sendDraft(threadKey) {
+export function sendMessageDraft(threadKey) {
   return (dispatch, getState, { services }) => {
-    const body = selectDraft(getState(), threadKey).trim();
+    const body = selectMessageDraft(getState(), threadKey).trim();
     if (body) {
       const id = services.system.createId();
       dispatch(createMessage({ id, ...parseThreadKey(threadKey), body }));
-      dispatch(draftsSlice.actions.draftSent(threadKey));
+      dispatch(draftsSlice.actions.messageDraftSent(threadKey));
     }
   };
 }

@@ -2,34 +2,28 @@ import { latestPageReceived, olderPageReceived } from "./actions";
 import { selectHistory } from "./selectors";
 import { getMessages } from "../../api/chat";
 import { parseThreadKey } from "../../utils/messages";
-import { sendApiRequest } from "../apiRequests";
-import { selectUserId } from "../session";
+import { fetchAccountData } from "../apiRequests";
 
-function loadPage(threadKey, getBounds, createAction) {
-  return async (dispatch, getState) => {
-    const userId = selectUserId(getState());
-    const bounds = getBounds(selectHistory(getState(), threadKey));
+function loadPage(threadKey, bounds, createAction) {
+  return async (dispatch) => {
     const request = getMessages({ ...parseThreadKey(threadKey), ...bounds });
-    const page = await dispatch(sendApiRequest(request));
-    // A response that outlives its session must not reach the next account.
-    if (selectUserId(getState()) === userId) {
+    const page = await dispatch(fetchAccountData(request));
+    if (page) {
       dispatch(createAction({ threadKey, ...bounds, ...page }));
     }
   };
 }
 
 export function loadLatestMessages(threadKey) {
-  return loadPage(
-    threadKey,
-    ({ syncedSequence }) => ({ after: syncedSequence }),
-    latestPageReceived,
-  );
+  return (dispatch, getState) => {
+    const after = selectHistory(getState(), threadKey).syncedSequence;
+    return dispatch(loadPage(threadKey, { after }, latestPageReceived));
+  };
 }
 
 export function loadOlderMessages(threadKey) {
-  return loadPage(
-    threadKey,
-    ({ messages }) => ({ before: messages[0].sequence }),
-    olderPageReceived,
-  );
+  return (dispatch, getState) => {
+    const before = selectHistory(getState(), threadKey).messages[0].sequence;
+    return dispatch(loadPage(threadKey, { before }, olderPageReceived));
+  };
 }

@@ -2,13 +2,13 @@ import { createSelector } from "@reduxjs/toolkit";
 
 import { EMPTY_HISTORY } from "./histories";
 import { createMessage } from "./mutations";
+import { EMPTY_ARRAY, groupBy } from "../../utils/arrays";
 import { getThreadKey, mergeMessages, parseThreadKey } from "../../utils/messages";
 import { selectIsCircleMuted } from "../circles/selectors";
 import { selectUserId } from "../session";
 import { selectIsForeground } from "../sync/connection";
 import { selectCollection, selectEntity, selectQueuedMutations } from "../sync/selectors";
 
-const NO_MESSAGES = [];
 const SUBJECT_BY_THREAD_TYPE = {
   circle: { collection: "circles", titleField: "name" },
   run: { collection: "runs", titleField: "chainName" },
@@ -17,12 +17,14 @@ const SUBJECT_BY_THREAD_TYPE = {
 
 const selectThread = (state, threadKey) => selectEntity(state, "threads", threadKey);
 const selectRecentMessages = (state, threadKey) =>
-  state.recentMessages.byThreadKey[threadKey] ?? NO_MESSAGES;
+  state.recentMessages.byThreadKey[threadKey] ?? EMPTY_ARRAY;
 
 export const selectHistory = (state, threadKey) =>
   state.messageHistories.byThreadKey[threadKey] ?? EMPTY_HISTORY;
 
-/** Selects the circle, run or person that the thread belongs to, if it is cached. */
+export const selectHistoryCacheKey = (state) => state.messageHistories.cacheKey;
+
+/** Selects the circle, run or user that the thread belongs to, if it is cached. */
 export function selectThreadSubject(state, threadKey) {
   const { threadType, threadId } = parseThreadKey(threadKey);
   return selectEntity(state, SUBJECT_BY_THREAD_TYPE[threadType].collection, threadId);
@@ -53,21 +55,22 @@ export const selectLastConfirmedSequence = (state, threadKey) =>
   selectConfirmedMessages(state, threadKey).at(-1)?.sequence;
 
 const selectPendingMessagesByThreadKey = createSelector([selectQueuedMutations], (mutations) => {
-  const messagesByThreadKey = {};
-  for (const { type, payload, userId, editedAt } of mutations) {
-    if (type === createMessage.mutationType) {
-      const messages = (messagesByThreadKey[getThreadKey(payload)] ??= []);
-      messages.push({ ...payload, senderId: userId, sentAt: editedAt, pendingSync: true });
-    }
-  }
-  return messagesByThreadKey;
+  const messages = mutations
+    .filter(({ type }) => type === createMessage.mutationType)
+    .map(({ payload, userId, editedAt }) => ({
+      ...payload,
+      senderId: userId,
+      sentAt: editedAt,
+      pendingSync: true,
+    }));
+  return groupBy(messages, getThreadKey);
 });
 
 /** Selects a thread's messages, oldest first, followed by the user's unsent ones. */
 export const selectThreadMessages = createSelector(
   [
     selectConfirmedMessages,
-    (state, threadKey) => selectPendingMessagesByThreadKey(state)[threadKey] ?? NO_MESSAGES,
+    (state, threadKey) => selectPendingMessagesByThreadKey(state)[threadKey] ?? EMPTY_ARRAY,
   ],
   (messages, pendingMessages) => [
     ...messages,

@@ -7,7 +7,7 @@ import {
 import { getInvitePreview, postInviteAcceptance } from "../../api/invites";
 import { parseInviteToken } from "../../utils/inviteLinks";
 import { sendApiRequest, sendRequestAndSync } from "../apiRequests";
-import matchChange from "../matchChange";
+import { matchChange } from "../listenerPredicates";
 import { selectIsSignedIn } from "../session";
 import { selectProfile } from "../users";
 

@@ -1,9 +1,8 @@
 import { createSelector } from "@reduxjs/toolkit";
 
+import { EMPTY_ARRAY } from "../../utils/arrays";
 import { selectUserId } from "../session";
 import { selectCollection, selectEntities, selectEntity } from "../sync/selectors";
-
-const NO_IDS = [];
 
 const selectMemberships = (state) => selectEntities(state, "memberships");
 
@@ -30,7 +29,7 @@ export const selectMemberIdsByCircleId = createSelector([selectMemberships], (me
 });
 
 export const selectMemberIds = (state, circleId) =>
-  selectMemberIdsByCircleId(state)[circleId] ?? NO_IDS;
+  selectMemberIdsByCircleId(state)[circleId] ?? EMPTY_ARRAY;
 
 /** Selects friends, sorted by name. Former friends and blocked users have `isRestricted` set. */
 export const selectFriends = createSelector(

@@ -7,7 +7,7 @@ import {
 import { loadNearestBranches, refreshOrigin } from "./positions";
 import { dismissPrompt } from "./prompts";
 import { selectMonitoredRun, selectRankedRegions } from "./regions";
-import matchChange from "../matchChange";
+import { matchChange, matchChangeTo } from "../listenerPredicates";
 import { selectOwnActiveRun } from "../runs/selectors";
 import { selectUserId, sessionStarted } from "../session";
 import { syncCompleted } from "../sync/actions";
@@ -80,8 +80,7 @@ function startOriginUpdates({ store, services: { location }, startListening }) {
     selectIsForeground(state) && selectRankedRegions(state).length > location.maxRegionCount;
 
   startListening({
-    predicate: (_action, state, previousState) =>
-      selectNeedsOrigin(state) && !selectNeedsOrigin(previousState),
+    predicate: matchChangeTo(selectNeedsOrigin, true),
     // Without a position fix, the previous origin still ranks the regions.
     effect: () => store.dispatch(refreshOrigin()).catch(() => {}),
   });
@@ -98,8 +97,7 @@ export function startLocationEffects(context) {
   startListening({ predicate: matchChange(selectIsForeground), effect: refreshPermission });
   startListening({ actionCreator: sessionStarted, effect: refreshPermission });
   startListening({
-    predicate: (_action, state, previousState) =>
-      selectHasDeparted(previousState) && !selectHasDeparted(state),
+    predicate: matchChangeTo(selectHasDeparted, false),
     effect: () => store.dispatch(dismissPrompt("departure")),
   });
   refreshPermission();

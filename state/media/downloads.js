@@ -3,7 +3,8 @@ import { createAsyncThunk, createReducer } from "@reduxjs/toolkit";
 import { fileSaved, selectMediaFile } from "./files";
 import { getMediaFile } from "../../api/media";
 import { getMediaFileName } from "../../utils/mediaFiles";
-import { selectIsSignedIn, selectUserId } from "../session";
+import { fetchAccountData } from "../apiRequests";
+import { selectIsSignedIn } from "../session";
 import { syncCompleted } from "../sync/actions";
 
 /** @returns {"loading" | "failed" | undefined} */
@@ -12,10 +13,9 @@ export const selectDownloadStatus = (state, file) => state.mediaDownloads[getMed
 /** Copies `{id, kind}` from the server into the app's storage, unless it is already there. */
 export const downloadMediaFile = createAsyncThunk(
   "mediaDownloads/download",
-  async (file, { dispatch, getState, extra: { api, services } }) => {
-    const userId = selectUserId(getState());
-    const { data } = await api.sendRequest(getMediaFile(file));
-    if (selectUserId(getState()) === userId) {
+  async (file, { dispatch, extra: { services } }) => {
+    const data = await dispatch(fetchAccountData(getMediaFile(file)));
+    if (data) {
       services.media.writeFile(getMediaFileName(file), new Uint8Array(data));
       dispatch(fileSaved({ ...file, status: "synced" }));
     }

@@ -1,14 +1,14 @@
 import { startBuddyEffects } from "./buddy";
-import mediaDownloads from "./downloads";
-import mediaFiles from "./files";
+import downloadsReducer from "./downloads";
+import filesReducer from "./files";
 import * as mutations from "./mutations";
 import { startOfflineFileEffects } from "./offlineFiles";
 import { startUploads } from "./uploads";
 
 export default {
   mutations,
-  accountReducers: { mediaFiles },
-  transientReducers: { mediaDownloads },
+  accountReducers: { mediaFiles: filesReducer },
+  transientReducers: { mediaDownloads: downloadsReducer },
   startEffects(context) {
     startOfflineFileEffects(context);
     startBuddyEffects(context);

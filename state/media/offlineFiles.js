@@ -4,7 +4,7 @@ import { selectSavedBuddy } from "./buddy";
 import { downloadMediaFile, selectDownloadStatus } from "./downloads";
 import { fileSaved, filesRemoved, selectMediaFile, selectMediaFiles } from "./files";
 import { getMediaFileName } from "../../utils/mediaFiles";
-import matchChange from "../matchChange";
+import { matchChange } from "../listenerPredicates";
 import { socketEventReceived, syncCompleted } from "../sync/actions";
 import { selectEntities } from "../sync/selectors";
 

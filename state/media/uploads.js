@@ -30,9 +30,7 @@ export function startUploads({ store: { dispatch, getState }, api, services, sta
     return true;
   }
 
-  // A file that will be retried keeps its pending icon, so the error itself needs no handling.
-  const loop = createRetryLoop({ runStep: uploadNextFile, onError: () => {} });
-  loop.startLoop();
+  const loop = createRetryLoop({ runStep: uploadNextFile });
   startListening({ actionCreator: fileSaved, effect: loop.runAfterBackoff });
   startListening({ actionCreator: syncCompleted, effect: loop.runNow });
   return loop.stopLoop;

@@ -3,6 +3,7 @@ import { startRegistration } from "./registration";
 import { putDevice } from "../../api/notifications";
 import { ONGOING_NOTIFICATION_ID } from "../../config/liveActivity";
 import { getTranslator } from "../../locales";
+import { matchChange, matchChangeTo } from "../listenerPredicates";
 import { isAccountRemoved, selectUserId } from "../session";
 import { syncCompleted } from "../sync/actions";
 import { selectIsForeground } from "../sync/connection";
@@ -12,11 +13,8 @@ import { selectLanguage } from "../users";
 const CHANNEL_IDS = ["runLive", "listAdded", "delivered", "nudge", ONGOING_NOTIFICATION_ID];
 
 function startChannelEffects({ store, services, startListening }) {
-  let channelLanguage = null;
-
   function configureChannels() {
-    channelLanguage = selectLanguage(store.getState());
-    const t = getTranslator(channelLanguage);
+    const t = getTranslator(selectLanguage(store.getState()));
     for (const id of CHANNEL_IDS) {
       const name = t(`notifications.channels.${id}`);
       services.notifications.configureChannel({
@@ -28,10 +26,7 @@ function startChannelEffects({ store, services, startListening }) {
   }
 
   configureChannels();
-  startListening({
-    predicate: (_action, state) => selectLanguage(state) !== channelLanguage,
-    effect: configureChannels,
-  });
+  startListening({ predicate: matchChange(selectLanguage), effect: configureChannels });
 }
 
 export function startNotificationEffects(context) {
@@ -46,12 +41,8 @@ export function startNotificationEffects(context) {
     readTokens: services.notifications.getPushToken,
   });
   refreshPermission();
-  startListening({
-    predicate: (action, state, previousState) =>
-      syncCompleted.match(action) ||
-      (selectIsForeground(state) && !selectIsForeground(previousState)),
-    effect: refreshPermission,
-  });
+  startListening({ actionCreator: syncCompleted, effect: refreshPermission });
+  startListening({ predicate: matchChangeTo(selectIsForeground, true), effect: refreshPermission });
   startListening({
     predicate: (action, _state, previousState) =>
       isAccountRemoved(action) && selectUserId(previousState) !== null,

@@ -1,13 +1,13 @@
 import { startNotificationEffects } from "./effects";
-import incomingNotification from "./incoming";
+import incomingReducer from "./incoming";
 import * as mutations from "./mutations";
-import notificationPermission from "./permission";
-import registrations from "./registration";
+import permissionReducer from "./permission";
+import registrationsReducer from "./registration";
 
 export default {
   mutations,
-  accountReducers: { registrations },
-  deviceReducers: { notificationPermission },
-  transientReducers: { incomingNotification },
+  accountReducers: { registrations: registrationsReducer },
+  deviceReducers: { notificationPermission: permissionReducer },
+  transientReducers: { incomingNotification: incomingReducer },
   startEffects: startNotificationEffects,
 };

@@ -2,6 +2,7 @@ import { applyItemAddition, applyItemRemoval } from "./optimisticRequests";
 import { selectItemById, selectRequestById } from "./selectors";
 import { deleteItem, patchItem, patchProposal, postRequest } from "../../api/runs";
 import { addImpliedChanges } from "../../utils/itemChanges";
+import { getItemSourceId } from "../../utils/itemSources";
 import { selectUserId } from "../session";
 import { defineMutation } from "../sync/defineMutation";
 
@@ -33,10 +34,7 @@ export const addItems = defineMutation({
     requests: [request],
     items,
   }),
-  getScopeIds: ({ runId, items }) => [
-    runId,
-    ...items.map((item) => item.listEntryId ?? item.boardPinId),
-  ],
+  getScopeIds: ({ runId, items }) => [runId, ...items.map(getItemSourceId)],
   getTypedText: ({ items }) => items.map((item) => item.text).join("\n"),
 });
 

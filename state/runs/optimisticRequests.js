@@ -93,7 +93,7 @@ export function applyDecline(overlay, { id }) {
   overlay.updateEntity("requests", id, { status: "declined" });
 }
 
-/** Delivering a list also delivers the run's surprises for the same person. */
+/** Delivering a list also delivers the run's surprises for the same requester. */
 export function applyDelivery(overlay, { id }, mutation) {
   const { editedAt } = mutation;
   const request = overlay.getEntity("requests", id);

@@ -1,11 +1,11 @@
 import { createSelector, lruMemoize } from "@reduxjs/toolkit";
 import { shallowEqual } from "react-redux";
 
+import { EMPTY_ARRAY, groupBy } from "../../utils/arrays";
 import { canAdvanceStatus, isRunActive, isRunFinished } from "../../utils/runs";
 import { selectUserId } from "../session";
+import createStructuralSharing from "../structuralSharing";
 import { selectCollection, selectEntities, selectEntity } from "../sync/selectors";
-
-const EMPTY_LIST = [];
 
 /** createSelector options that keep the previous result when its elements are the same. */
 const STABLE_RESULT = {
@@ -15,19 +15,11 @@ const STABLE_RESULT = {
 
 /** Creates a selector of sorted groups in which each unchanged group keeps its identity. */
 function createGroupSelector(collectionName, fieldName, compareEntities) {
-  let previousGroups = {};
+  const reuseEqualGroups = createStructuralSharing();
   return createSelector([(state) => selectEntities(state, collectionName)], (entities) => {
-    const groups = {};
-    for (const entity of entities) {
-      groups[entity[fieldName]] ??= [];
-      groups[entity[fieldName]].push(entity);
-    }
-    for (const [key, group] of Object.entries(groups)) {
-      group.sort(compareEntities);
-      groups[key] = shallowEqual(group, previousGroups[key]) ? previousGroups[key] : group;
-    }
-    previousGroups = groups;
-    return groups;
+    const groups = groupBy(entities, (entity) => entity[fieldName]);
+    Object.values(groups).forEach((group) => group.sort(compareEntities));
+    return reuseEqualGroups(groups);
   });
 }
 
@@ -49,7 +41,7 @@ export const selectItemById = (state, itemId) => selectEntity(state, "items", it
 
 /** Selects the run's requests that the user may see, oldest first, whatever their status. */
 export const selectRunRequests = (state, runId) =>
-  selectRequestsByRunId(state)[runId] ?? EMPTY_LIST;
+  selectRequestsByRunId(state)[runId] ?? EMPTY_ARRAY;
 
 /** Selects the user's own list on the run. */
 export const selectOwnRequest = (state, runId) =>
@@ -59,12 +51,15 @@ export const selectOwnRequest = (state, runId) =>
 
 /** Selects the request's items in the order in which they were added. */
 export const selectRequestItems = (state, requestId) =>
-  selectItemsByRequestId(state)[requestId] ?? EMPTY_LIST;
+  selectItemsByRequestId(state)[requestId] ?? EMPTY_ARRAY;
+
+export const selectOwnItems = (state, runId) =>
+  selectRequestItems(state, selectOwnRequest(state, runId)?.id);
 
 /** Selects every item of the run that the user may see, grouped by request. */
 export const selectRunItems = createSelector(
   [selectRunRequests, (state) => selectItemsByRequestId(state)],
-  (requests, itemsByRequestId) => requests.flatMap(({ id }) => itemsByRequestId[id] ?? EMPTY_LIST),
+  (requests, itemsByRequestId) => requests.flatMap(({ id }) => itemsByRequestId[id] ?? EMPTY_ARRAY),
 );
 
 const selectRunIdsWithCheckedItems = createSelector(
@@ -126,6 +121,3 @@ export const selectPendingSurprises = createSelector(
   (requests) => requests.filter((request) => request.surprise && request.status === "open"),
   STABLE_RESULT,
 );
-
-export const selectOwnItems = (state, runId) =>
-  selectRequestItems(state, selectOwnRequest(state, runId)?.id);

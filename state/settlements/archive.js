@@ -2,8 +2,7 @@
 import { createSlice } from "@reduxjs/toolkit";
 
 import { getReceipt, getReceiptPage } from "../../api/settlements";
-import { sendApiRequest } from "../apiRequests";
-import { selectUserId } from "../session";
+import { fetchAccountData } from "../apiRequests";
 import { selectEntity } from "../sync/selectors";
 
 const INITIAL_STATE = {
@@ -33,20 +32,10 @@ const archiveSlice = createSlice({
   },
 });
 
-export default archiveSlice.reducer;
 export const { receiptsArchived, archiveCleared } = archiveSlice.actions;
 
 export const selectArchivedCollection = (state, name) => state.receiptArchive.collections[name];
 export const selectIsArchiveComplete = (state) => state.receiptArchive.nextBefore === null;
-
-/** Resolves with null when the account has changed before the response arrives. */
-function fetchReceipts(request) {
-  return async (dispatch, getState) => {
-    const userId = selectUserId(getState());
-    const page = await dispatch(sendApiRequest(request));
-    return selectUserId(getState()) === userId ? page : null;
-  };
-}
 
 function isRequestCached(state, id) {
   return Boolean(
@@ -58,7 +47,7 @@ function isRequestCached(state, id) {
 export function loadNextReceiptPage() {
   return async (dispatch, getState) => {
     const page = await dispatch(
-      fetchReceipts(getReceiptPage(getState().receiptArchive.nextBefore)),
+      fetchAccountData(getReceiptPage(getState().receiptArchive.nextBefore)),
     );
     if (!page) {
       return;
@@ -73,9 +62,11 @@ export function loadNextReceiptPage() {
 
 export function loadReceipt(requestId) {
   return async (dispatch) => {
-    const page = await dispatch(fetchReceipts(getReceipt(requestId)));
+    const page = await dispatch(fetchAccountData(getReceipt(requestId)));
     if (page) {
       dispatch(receiptsArchived(page));
     }
   };
 }
+
+export default archiveSlice.reducer;

@@ -15,7 +15,6 @@ const externalPaymentSlice = createSlice({
   },
 });
 
-export default externalPaymentSlice.reducer;
 export const { externalPaymentEnded } = externalPaymentSlice.actions;
 
 export const selectExternalPayment = (state) => state.externalPayment.current;
@@ -54,3 +53,5 @@ export function startExternalPayment({ payee, amountCents, note, payment }) {
     }
   };
 }
+
+export default externalPaymentSlice.reducer;

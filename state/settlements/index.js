@@ -1,12 +1,15 @@
-import receiptArchive from "./archive";
+import archiveReducer from "./archive";
 import { startArchiveRetention } from "./archiveRetention";
-import externalPayment from "./externalPayment";
+import externalPaymentReducer from "./externalPayment";
 import * as mutations from "./mutations";
-import revealedSurprises from "./revealedSurprises";
+import revealedSurprisesReducer from "./revealedSurprises";
 
 export default {
   mutations,
-  accountReducers: { externalPayment, revealedSurprises },
-  transientReducers: { receiptArchive },
+  accountReducers: {
+    externalPayment: externalPaymentReducer,
+    revealedSurprises: revealedSurprisesReducer,
+  },
+  transientReducers: { receiptArchive: archiveReducer },
   startEffects: startArchiveRetention,
 };

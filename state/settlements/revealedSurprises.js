@@ -13,7 +13,6 @@ const revealedSurprisesSlice = createSlice({
   },
 });
 
-export default revealedSurprisesSlice.reducer;
 export const { surpriseRevealed } = revealedSurprisesSlice.actions;
 
 /** Selects the delivered surprises that the user has not revealed on this device. */
@@ -29,3 +28,5 @@ export const selectUnrevealedSurprises = createSelector(
         surprise && requesterId === userId && !revealedIds.includes(id),
     ),
 );
+
+export default revealedSurprisesSlice.reducer;

@@ -1,6 +1,7 @@
 import { createSelector } from "@reduxjs/toolkit";
 
 import { selectArchivedCollection, selectIsArchiveComplete } from "./archive";
+import { groupBy } from "../../utils/arrays";
 import { getCounterpartyId, isPayable, sumCreditCents } from "../../utils/settlements";
 import { selectRequestItems } from "../runs/selectors";
 import { selectUserId } from "../session";
@@ -51,12 +52,9 @@ export const selectCompletedRunRequests = createSelector(
 export const selectReceiptGroups = createSelector(
   [selectCompletedRequests, selectUserId],
   (requests, userId) => {
-    const groups = new Map();
-    for (const request of requests) {
-      const key = request.runnerId === userId && !request.surprise ? request.runId : request.id;
-      groups.set(key, [...(groups.get(key) ?? []), request]);
-    }
-    return [...groups.values()];
+    const getGroupKey = ({ id, runId, runnerId, surprise }) =>
+      runnerId === userId && !surprise ? runId : id;
+    return Object.values(groupBy(requests, getGroupKey));
   },
 );
 
@@ -64,16 +62,15 @@ export const selectHasOlderReceipts = (state) =>
   !selectIsArchiveComplete(state) && selectCompletedRequests(state).length >= SYNCED_RECEIPT_COUNT;
 
 /**
- * Selects `{userId, settlements, creditCents}` per person with whom money is outstanding, netted
+ * Selects `{userId, settlements, creditCents}` per user with whom money is outstanding, netted
  * in both directions. Debts come first.
  */
 export const selectBalances = createSelector(
   [(state) => selectEntities(state, "settlements"), selectUserId],
   (allSettlements, ownUserId) => {
-    const settlementsByUserId = {};
-    for (const settlement of allSettlements.filter(isPayable)) {
-      (settlementsByUserId[getCounterpartyId(settlement, ownUserId)] ??= []).push(settlement);
-    }
+    const settlementsByUserId = groupBy(allSettlements.filter(isPayable), (settlement) =>
+      getCounterpartyId(settlement, ownUserId),
+    );
     return Object.entries(settlementsByUserId)
       .map(([userId, settlements]) => ({
         userId,

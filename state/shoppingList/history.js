@@ -2,6 +2,7 @@ import { createSelector } from "@reduxjs/toolkit";
 
 import { createListEntries } from "./mutations";
 import { selectCheckedEntries } from "./selectors";
+import { getItemSourceId } from "../../utils/itemSources";
 import { normalizeForMatching } from "../../utils/text";
 import { addItems } from "../runs/mutations";
 import { selectUserId } from "../session";
@@ -14,7 +15,7 @@ const EMPTY_HISTORY = { records: [] };
 /** Returns the items of an addItems `mutation` that the user typed for themselves. */
 export function getTypedItems({ type, payload, userId }) {
   const isOwnList = type === addItems.mutationType && (payload.requesterId ?? userId) === userId;
-  return isOwnList ? payload.items.filter((item) => !item.listEntryId && !item.boardPinId) : [];
+  return isOwnList ? payload.items.filter((item) => !getItemSourceId(item)) : [];
 }
 
 function recordText(records, text) {

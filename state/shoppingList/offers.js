@@ -1,13 +1,12 @@
 import { createSelector } from "@reduxjs/toolkit";
 
 import { selectOpenEntries } from "./selectors";
+import { EMPTY_ARRAY } from "../../utils/arrays";
 import { canAddItems } from "../../utils/runs";
 import { isTaggedFor } from "../../utils/storeTag";
 import { selectPinsForRun } from "../board/selectors";
 import { selectRunById, selectUnfinishedRuns } from "../runs/selectors";
 import { selectUserId } from "../session";
-
-const NO_ENTRIES = [];
 
 /**
  * Selects what the user could add to the run `runId`: open entries tagged for its store, open
@@ -34,7 +33,7 @@ export const selectRunOffers = createSelector(
 export function selectRequestableEntries(state, runId, currentTime) {
   const run = selectRunById(state, runId);
   const isOpen = run && canAddItems(run, selectUserId(state), currentTime);
-  return isOpen ? selectRunOffers(state, runId).taggedEntries : NO_ENTRIES;
+  return isOpen ? selectRunOffers(state, runId).taggedEntries : EMPTY_ARRAY;
 }
 
 /** Selects a friend's run, active before scheduled, that could take the entries with `storeTag`. */

@@ -2,13 +2,10 @@ import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
 
 import { groupEntriesByStore } from "../../utils/listSections";
 import { normalizeForMatching } from "../../utils/text";
-import { selectUserId } from "../session";
 import { selectCachedStores, selectChainNames } from "../stores/selectors";
 import { selectEntities, selectEntity } from "../sync/selectors";
 
 const getTextKey = weakMapMemoize((entry) => normalizeForMatching(entry.text));
-
-const selectHouseholds = (state) => selectEntities(state, "households");
 
 export const selectListEntries = (state) => selectEntities(state, "listEntries");
 
@@ -46,23 +43,4 @@ export const selectRecentStoreNames = createSelector(
 export const selectStoreTagNames = createSelector(
   [selectChainNames, selectRecentStoreNames],
   (chainNames, recentNames) => [...chainNames, ...recentNames],
-);
-
-export const selectActiveHousehold = (state) =>
-  selectHouseholds(state).find((household) => household.status === "active");
-
-export function selectPartnerId(state) {
-  const household = selectActiveHousehold(state);
-  return household?.inviterId === selectUserId(state) ? household.inviteeId : household?.inviterId;
-}
-
-export const selectSentInvitation = (state) =>
-  selectHouseholds(state).find(
-    ({ status, inviterId }) => status === "pending" && inviterId === selectUserId(state),
-  );
-
-export const selectReceivedInvitations = createSelector(
-  [selectHouseholds, selectUserId],
-  (households, userId) =>
-    households.filter(({ status, inviteeId }) => status === "pending" && inviteeId === userId),
 );

@@ -1,9 +1,7 @@
 import { createListEntries, deleteListEntries, updateListEntry } from "./mutations";
 import { selectListEntries, selectOpenEntries } from "./selectors";
-import { deleteHousehold, postHousehold, postHouseholdAcceptance } from "../../api/shoppingList";
 import { MAX_OPEN_LIST_ENTRIES } from "../../config/limits";
 import { planListAdditions, validateDraft } from "../../utils/entryDrafts";
-import { sendRequestAndSync } from "../apiRequests";
 import { addItems } from "../runs/mutations";
 
 /** Creates an entry for each of `drafts`. Undo passes deleted entries, which get new ids. */
@@ -57,18 +55,4 @@ export function addEntriesToRun(runId, entries) {
     }));
     dispatch(addItems({ runId, items }));
   };
-}
-
-export function inviteHouseholdPartner(inviteeId) {
-  return (dispatch, _getState, { services }) =>
-    dispatch(sendRequestAndSync(postHousehold({ id: services.system.createId(), inviteeId })));
-}
-
-export function acceptHouseholdInvitation(householdId) {
-  return sendRequestAndSync(postHouseholdAcceptance(householdId));
-}
-
-/** Withdraws or declines an invitation, or stops sharing. */
-export function leaveHousehold(householdId) {
-  return sendRequestAndSync(deleteHousehold(householdId));
 }

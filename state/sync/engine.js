@@ -30,8 +30,8 @@ export function createSyncEngine({ dispatch, getState }, { api, socket }) {
   let etag = null;
   let changesDuringSync = null;
   const rateLimitedIds = new Set();
-
-  const loop = createRetryLoop({ runStep, onError: handleError });
+  // One per session, so that a late response cannot reach the next account. Null while signed out.
+  let loop = null;
 
   function findSendableMutation() {
     const state = getState();
@@ -44,15 +44,15 @@ export function createSyncEngine({ dispatch, getState }, { api, socket }) {
     return partitionMutations(sendable, isRateLimited).sendable[0] ?? sendable[0];
   }
 
-  async function runStep(awaitUnlessStopped) {
+  async function runStep() {
     const mutation = findSendableMutation();
     if (mutation) {
-      await sendMutation(mutation, awaitUnlessStopped).catch((error) => {
+      await sendMutation(mutation).catch((error) => {
         recordFailure(mutation, error);
         throw error;
       });
     } else if (isSyncRequested) {
-      await fetchSnapshot(awaitUnlessStopped);
+      await fetchSnapshot();
     } else {
       return false;
     }
@@ -75,12 +75,12 @@ export function createSyncEngine({ dispatch, getState }, { api, socket }) {
     dispatch(connectionChanged({ errorCode: error.code ?? "serverError" }));
   }
 
-  async function fetchSnapshot(awaitUnlessStopped) {
+  async function fetchSnapshot() {
     const changes = [];
     changesDuringSync = changes;
     isSyncRequested = false;
     try {
-      const response = await awaitUnlessStopped(api.sendRequest(getSnapshot(etag)));
+      const response = await loop.waitUnlessStopped(api.sendRequest(getSnapshot(etag)));
       if (response.status === 200) {
         etag = changes.length === 0 ? response.headers.etag : null;
         dispatch(snapshotReceived({ snapshot: response.data, changes }));
@@ -94,12 +94,12 @@ export function createSyncEngine({ dispatch, getState }, { api, socket }) {
     }
   }
 
-  async function sendMutation(mutation, awaitUnlessStopped) {
+  async function sendMutation(mutation) {
     const request = buildRequest(mutation);
     const client = request.socketEvent ? socket : api;
     let response;
     try {
-      response = await awaitUnlessStopped(client.sendRequest(request));
+      response = await loop.waitUnlessStopped(client.sendRequest(request));
     } catch (error) {
       if (isRejection(error)) {
         rejectMutation(mutation, error);
@@ -110,7 +110,7 @@ export function createSyncEngine({ dispatch, getState }, { api, socket }) {
 
     const isReplay = Boolean(response.headers["idempotent-replayed"]);
     if (isReplay || !getMutationDefinition(mutation).getResponseEntities) {
-      await fetchSnapshot(awaitUnlessStopped);
+      await fetchSnapshot();
       dispatch(mutationConfirmed({ mutation, body: response.data || undefined, changes: {} }));
     } else {
       confirmMutation(mutation, response.data);
@@ -152,23 +152,37 @@ export function createSyncEngine({ dispatch, getState }, { api, socket }) {
     dispatch(socketEventReceived({ event, data, changes }));
   }
 
+  async function flushQueue() {
+    await loop?.runNow();
+  }
+
+  function flushQueueAfterBackoff() {
+    loop?.runAfterBackoff();
+  }
+
   function requestSync() {
     isSyncRequested = true;
-    return loop.runNow();
+    return flushQueue();
+  }
+
+  function startEngine() {
+    stopEngine();
+    loop = createRetryLoop({ runStep, onError: handleError });
   }
 
   function stopEngine() {
-    loop.stopLoop();
+    loop?.stopLoop();
+    loop = null;
     etag = null;
     changesDuringSync = null;
     rateLimitedIds.clear();
   }
 
   return {
-    startEngine: loop.startLoop,
+    startEngine,
     stopEngine,
-    flushQueue: loop.runNow,
-    flushQueueAfterBackoff: loop.runAfterBackoff,
+    flushQueue,
+    flushQueueAfterBackoff,
     requestSync,
     receiveSocketEvent,
   };

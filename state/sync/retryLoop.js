@@ -8,67 +8,65 @@ function getBackoffMs(failureCount) {
 
 /**
  * Calls `runStep` until it resolves with false, never concurrently, and tries again with jittered
- * backoff when it rejects. `runStep` receives `awaitUnlessStopped(promise)`, which never settles
- * once the loop has stopped, so a late response cannot reach the next account.
+ * backoff when it rejects. A stopped loop cannot be restarted.
  */
 export function createRetryLoop({ runStep, onError }) {
-  // Replaced on each start; null while stopped.
-  let activeLoop = null;
+  let isStopped = false;
+  let hasWork = false;
+  let failureCount = 0;
+  let retryTimer = null;
+  let attempt = null;
+  let rejectPendingWait = null;
 
-  async function runSteps(loop) {
-    function awaitUnlessStopped(promise) {
-      return promise.finally(() => (activeLoop === loop ? undefined : new Promise(() => {})));
-    }
+  /** Settles like `promise`, but rejects as soon as the loop stops. */
+  function waitUnlessStopped(promise) {
+    return new Promise((resolve, reject) => {
+      rejectPendingWait = reject;
+      promise.then(resolve, reject);
+    });
+  }
 
+  async function runSteps() {
     try {
-      while (activeLoop === loop && loop.hasWork) {
-        loop.hasWork = false;
-        if (await runStep(awaitUnlessStopped)) {
-          loop.hasWork = true;
-          loop.failureCount = 0;
+      while (hasWork && !isStopped) {
+        hasWork = false;
+        if (await runStep()) {
+          hasWork = true;
+          failureCount = 0;
         }
       }
     } catch (error) {
-      loop.retryTimer = setTimeout(runNow, getBackoffMs(loop.failureCount));
-      loop.failureCount += 1;
-      onError(error);
+      if (!isStopped) {
+        retryTimer = setTimeout(runNow, getBackoffMs(failureCount));
+        failureCount += 1;
+        onError?.(error);
+      }
     } finally {
-      loop.attempt = null;
+      attempt = null;
     }
   }
 
   /** Resolves when there is no work left, a step has failed, or the loop has stopped. */
   function runNow() {
-    const loop = activeLoop;
-    if (!loop) {
-      return Promise.resolve();
-    }
-    clearTimeout(loop.retryTimer);
-    loop.retryTimer = null;
-    loop.hasWork = true;
-    loop.attempt ??= new Promise((resolve) => {
-      loop.endAttempt = resolve;
-      Promise.resolve(loop).then(runSteps).then(resolve);
-    });
-    return loop.attempt;
+    clearTimeout(retryTimer);
+    retryTimer = null;
+    hasWork = true;
+    // Deferred, so that `attempt` is set before runSteps can clear it.
+    attempt ??= Promise.resolve().then(runSteps);
+    return attempt;
   }
 
   function runAfterBackoff() {
-    if (!activeLoop?.retryTimer) {
+    if (!retryTimer) {
       runNow();
     }
   }
 
-  function startLoop() {
-    stopLoop();
-    activeLoop = { attempt: null, retryTimer: null, failureCount: 0, hasWork: false };
-  }
-
   function stopLoop() {
-    clearTimeout(activeLoop?.retryTimer);
-    activeLoop?.endAttempt?.();
-    activeLoop = null;
+    isStopped = true;
+    clearTimeout(retryTimer);
+    rejectPendingWait?.(new Error("retry loop was stopped"));
   }
 
-  return { startLoop, stopLoop, runNow, runAfterBackoff };
+  return { runNow, runAfterBackoff, waitUnlessStopped, stopLoop };
 }

@@ -1,9 +1,10 @@
 import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
-import { shallowEqual } from "react-redux";
 
 import { getMutationDefinition } from "./defineMutation";
 import { createOverlay } from "./overlay";
 import { hasMutationFailed, partitionMutations } from "./queue";
+import { COLLECTIONS } from "../../config/collections";
+import createStructuralSharing from "../structuralSharing";
 
 export const selectQueuedMutations = (state) => state.queue.mutations;
 export const selectRejections = (state) => state.queue.rejections;
@@ -14,21 +15,9 @@ export const selectFailedMutationCount = createSelector(
   (mutations) => partitionMutations(mutations, hasMutationFailed).blocked.length,
 );
 
-const previousCollections = {};
-
-/** Reuses equal objects of the previous overlay, so one change renders only its own row. */
-function reuseEqualEntities(name, collection) {
-  const previousCollection = previousCollections[name] ?? {};
-  for (const id of Object.keys(collection)) {
-    if (collection[id].pendingSync && shallowEqual(collection[id], previousCollection[id])) {
-      collection[id] = previousCollection[id];
-    }
-  }
-  previousCollections[name] = shallowEqual(collection, previousCollection)
-    ? previousCollection
-    : collection;
-  return previousCollections[name];
-}
+const memoizersByCollection = Object.fromEntries(
+  COLLECTIONS.map((name) => [name, createStructuralSharing()]),
+);
 
 const applyPendingMutations = weakMapMemoize((confirmed, mutations) => {
   const overlay = createOverlay(confirmed);
@@ -38,7 +27,7 @@ const applyPendingMutations = weakMapMemoize((confirmed, mutations) => {
   return Object.fromEntries(
     Object.entries(overlay.changedCollections).map(([name, collection]) => [
       name,
-      reuseEqualEntities(name, collection),
+      memoizersByCollection[name](collection),
     ]),
   );
 });

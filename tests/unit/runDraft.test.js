@@ -1,5 +1,5 @@
 import { DAY_MS } from "../../utils/dates";
-import { estimateEtaMinutes, findDraftError } from "../../utils/runDraft";
+import { estimateEtaMinutes, findRunDraftError } from "../../utils/runDraft";
 
 const CURRENT_TIME = Date.UTC(2027, 0, 9);
 
@@ -11,7 +11,7 @@ function findError(changes, hasActiveRun = false) {
     circleIds: ["circle"],
     ...changes,
   };
-  return findDraftError(draft, { hasActiveRun, currentTime: CURRENT_TIME });
+  return findRunDraftError(draft, { hasActiveRun, currentTime: CURRENT_TIME });
 }
 
 test.each([

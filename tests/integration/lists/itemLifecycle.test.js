@@ -12,13 +12,12 @@ import {
   updateItem,
 } from "../../../state/runs/mutations";
 import { sendList } from "../../../state/shopping/sendList";
-import { selectDueTagPromptRun, tagPromptShown } from "../../../state/shoppingList/tagPrompts";
 import {
   acceptHouseholdInvitation,
-  addEntriesToRun,
-  addToList,
   inviteHouseholdPartner,
-} from "../../../state/shoppingList/thunks";
+} from "../../../state/shoppingList/households";
+import { selectDueTagPromptRun, tagPromptShown } from "../../../state/shoppingList/tagPrompts";
+import { addEntriesToRun, addToList } from "../../../state/shoppingList/thunks";
 import { selectRejections } from "../../../state/sync/selectors";
 import { getRequestId } from "../../../utils/runs";
 import { createSharedCircle } from "../../support/circles";

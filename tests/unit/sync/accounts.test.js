@@ -1,4 +1,4 @@
-import { draftChanged, selectDraft } from "../../../state/chat/drafts";
+import { messageDraftChanged, selectMessageDraft } from "../../../state/chat/drafts";
 import { renameCircle } from "../../../state/circles/mutations";
 import { selectMediaFiles } from "../../../state/media/files";
 import { pickMedia } from "../../../state/media/picking";
@@ -18,7 +18,9 @@ async function startWithQueuedRename(responses) {
 
 async function expireSessionWithDraft() {
   const runtime = await startStubRuntime();
-  await runtime.dispatchAndSettle(draftChanged({ threadKey: THREAD_KEY, text: "On my way" }));
+  await runtime.dispatchAndSettle(
+    messageDraftChanged({ threadKey: THREAD_KEY, text: "On my way" }),
+  );
   await runtime.dispatchAndSettle(sessionExpired());
   return runtime;
 }
@@ -58,6 +60,16 @@ test("a late response for the previous account does not reach the next one", asy
   expect(runtime.getEntity("circles", CIRCLE.id)).toBeUndefined();
 });
 
+test("sign-out resolves a sync that is waiting for a response", async () => {
+  const runtime = await startWithQueuedRename();
+  const handleResolved = jest.fn();
+  runtime.syncEngine.requestSync().then(handleResolved);
+
+  await runtime.dispatchAndSettle(endSession());
+
+  expect(handleResolved).toHaveBeenCalled();
+});
+
 test("a late 401 for the previous account does not sign the next one out", async () => {
   const { handleRequest, sendResponse } = deferResponse();
   const runtime = await startWithQueuedRename({ [`PATCH /circles/${CIRCLE.id}`]: handleRequest });
@@ -91,7 +103,7 @@ test("an expired session keeps a draft for the same account", async () => {
 
   await signIn(runtime, ANA);
 
-  expect(selectDraft(runtime.getState(), THREAD_KEY)).toBe("On my way");
+  expect(selectMessageDraft(runtime.getState(), THREAD_KEY)).toBe("On my way");
 });
 
 test("an expired session does not pass a draft to another account", async () => {
@@ -99,7 +111,7 @@ test("an expired session does not pass a draft to another account", async () => 
 
   await signIn(runtime, SAM);
 
-  expect(selectDraft(runtime.getState(), THREAD_KEY)).toBe("");
+  expect(selectMessageDraft(runtime.getState(), THREAD_KEY)).toBe("");
 });
 
 test("a pending photo is uploaded once the same account signs in again", async () => {

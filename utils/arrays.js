@@ -1,0 +1,13 @@
+/** A fallback with a stable identity, for selectors. */
+export const EMPTY_ARRAY = Object.freeze([]);
+
+/** Like Object.groupBy, which Node 20 lacks. */
+export function groupBy(elements, getKey) {
+  const groups = {};
+  for (const element of elements) {
+    const key = getKey(element);
+    groups[key] ??= [];
+    groups[key].push(element);
+  }
+  return groups;
+}
