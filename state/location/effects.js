@@ -1,4 +1,4 @@
-import { monitoredRegionsChanged } from "./geofences";
+import { monitoredRegionsChanged, selectLoadedBranchKey } from "./geofences";
 import {
   refreshLocationPermission,
   selectCanUseGeofences,
@@ -49,7 +49,7 @@ function startRegionRegistration({ store, services: { location }, startListening
 
 /** Loads the chain's nearest branches once per run, and tries again after each sync until it has. */
 function startBranchLoading({ store, startListening }) {
-  let loadedKey = store.getState().geofences.loadedBranchKey;
+  let loadingKey = null;
 
   function selectBranchKey(state) {
     const run = selectCanUseGeofences(state) && selectMonitoredRun(state);
@@ -59,15 +59,13 @@ function startBranchLoading({ store, startListening }) {
   async function loadBranches() {
     const state = store.getState();
     const key = selectBranchKey(state);
-    if (key === null || key === loadedKey) {
+    if (key === null || key === loadingKey || key === selectLoadedBranchKey(state)) {
       return;
     }
-    loadedKey = key;
-    try {
-      await store.dispatch(loadNearestBranches(selectMonitoredRun(state).chainName, key));
-    } catch {
-      loadedKey = null;
-    }
+    loadingKey = key;
+    const { chainName } = selectMonitoredRun(state);
+    await store.dispatch(loadNearestBranches(chainName, key)).catch(() => {});
+    loadingKey = null;
   }
 
   startListening({ predicate: matchChange(selectBranchKey), effect: loadBranches });

@@ -57,6 +57,8 @@ export const {
   savedPositionDeleted,
 } = geofencesSlice.actions;
 
+export const selectLoadedBranchKey = (state) => state.geofences.loadedBranchKey;
+
 export const selectIsInsideRegion = (state, regionId) =>
   state.geofences.enteredRegionIds.includes(regionId);
 

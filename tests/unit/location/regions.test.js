@@ -1,6 +1,6 @@
 import { nudgesToggled } from "../../../state/location/nudges";
 import { cancelRun } from "../../../state/runs/mutations";
-import { endSession } from "../../../state/session";
+import { endSession, startSession } from "../../../state/session";
 import { startLocationRuntime } from "../../support/locationRuntime";
 import {
   COFFEE_SHOP,
@@ -62,6 +62,15 @@ test("branches that failed to load are loaded after the next sync", async () => 
   runtime.responses["GET /stores/branches"] = { data: { stores: [LAKE_STORE] } };
 
   await runtime.dispatchAndSettle(runtime.syncEngine.requestSync);
+
+  expect(runtime.getRegionIds()).toContain(LAKE_STORE.id);
+});
+
+test("branches are loaded again after signing out and in during a run", async () => {
+  const runtime = await startLocationRuntime({ snapshot: { runs: [buildOwnRun()] } });
+
+  await runtime.dispatchAndSettle(endSession());
+  await runtime.dispatchAndSettle(startSession({ token: "token", user: ANA }));
 
   expect(runtime.getRegionIds()).toContain(LAKE_STORE.id);
 });
