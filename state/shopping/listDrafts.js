@@ -30,6 +30,11 @@ export const { listDraftChanged, listDraftCleared } = listDraftsSlice.actions;
 export const selectListDraft = (state, target) =>
   state.listDrafts.byKey[getDraftKey(target)] ?? EMPTY_DRAFT;
 
+function parseAllItems(text) {
+  const { items, overflowText } = parsePastedList(text);
+  return overflowText ? [...items, ...parseAllItems(overflowText)] : items;
+}
+
 /** A draft whose run has finished can no longer be opened, so its texts move to My List. */
 function recoverOrphanedDrafts(_action, { dispatch, getState, unsubscribe }) {
   // Once per launch: after that, an open editor handles the end of its own run.
@@ -37,7 +42,7 @@ function recoverOrphanedDrafts(_action, { dispatch, getState, unsubscribe }) {
   for (const draft of Object.values(getState().listDrafts.byKey)) {
     const run = selectRunById(getState(), draft.runId);
     if (!run || isRunFinished(run)) {
-      const items = [...draft.items, ...parsePastedList(draft.text).items];
+      const items = [...draft.items, ...parseAllItems(draft.text)];
       const { error } = dispatch(addToList(items.map(({ text }) => ({ text }))));
       if (!error) {
         dispatch(listDraftCleared(draft));
