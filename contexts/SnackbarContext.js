@@ -28,13 +28,18 @@ export function SnackbarProvider({ children }) {
   );
 
   useEffect(() => {
-    if (!snackbar) {
+    if (snackbar) {
+      AccessibilityInfo.announceForAccessibility(snackbar.message);
+    }
+  }, [snackbar]);
+
+  useEffect(() => {
+    if (!options) {
       return undefined;
     }
-    AccessibilityInfo.announceForAccessibility(snackbar.message);
     const timer = setTimeout(() => setOptions(null), SNACKBAR_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [snackbar]);
+  }, [options]);
 
   return (
     <ShowSnackbarContext value={setOptions}>

@@ -4,9 +4,9 @@ import UserList from "../components/circles/UserList";
 import EmptyView from "../components/common/EmptyView";
 import FirstSyncGate from "../components/common/FirstSyncGate";
 import Screen from "../components/common/Screen";
-import ThemedText from "../components/common/ThemedText";
 import BlockedUserRow from "../components/moderation/BlockedUserRow";
 import UnblockSheet from "../components/moderation/UnblockSheet";
+import StepIntro from "../components/onboarding/StepIntro";
 import useSheetTarget from "../hooks/useSheetTarget";
 import useTranslation from "../hooks/useTranslation";
 import { selectBlockedUserIds } from "../state/circles/selectors";
@@ -31,7 +31,7 @@ export default function BlockListScreen() {
       ) : (
         <UserList
           userIds={userIds}
-          header={<ThemedText color="secondaryText">{t("moderation.blocked.hint")}</ThemedText>}
+          header={<StepIntro emoji=":locked:" message={t("moderation.blocked.hint")} />}
           renderRow={(userId) => <BlockedUserRow userId={userId} onUnblock={openSheet} />}
         />
       )}

@@ -1,16 +1,18 @@
 import { useSelector } from "react-redux";
 
 import ThreadListButton from "../components/chat/ThreadListButton";
-import CircleRow from "../components/circles/CircleRow";
+import CircleCard from "../components/circles/CircleCard";
 import FriendRow from "../components/circles/FriendRow";
 import PendingInvites from "../components/circles/PendingInvites";
 import UserList from "../components/circles/UserList";
 import Card from "../components/common/Card";
 import EmptyView from "../components/common/EmptyView";
 import FirstSyncGate from "../components/common/FirstSyncGate";
+import ListRow from "../components/common/ListRow";
 import PillButton from "../components/common/PillButton";
 import Screen from "../components/common/Screen";
 import SectionHeading from "../components/common/SectionHeading";
+import Tile from "../components/common/Tile";
 import useTranslation from "../hooks/useTranslation";
 import { selectCircles, selectFriends } from "../state/circles/selectors";
 
@@ -24,20 +26,8 @@ export default function CircleListScreen({ navigation }) {
     title: t("common.tabs.circles"),
     headerAction: <ThreadListButton />,
   };
-  const createButton = (
-    <PillButton
-      icon="people"
-      label={t("circles.create.title")}
-      onPress={() => navigation.navigate("CircleCreation")}
-    />
-  );
-  const joinButton = (
-    <PillButton
-      variant="secondary"
-      label={t("invites.entry.action")}
-      onPress={() => navigation.navigate("InviteLinkEntry")}
-    />
-  );
+  const openCreation = () => navigation.navigate("CircleCreation");
+  const openLinkEntry = () => navigation.navigate("InviteLinkEntry");
 
   if (circles.length === 0) {
     return (
@@ -56,8 +46,12 @@ export default function CircleListScreen({ navigation }) {
             title={t("circles.list.emptyTitle")}
             message={t("circles.list.emptyMessage")}
           >
-            {createButton}
-            {joinButton}
+            <PillButton icon="people" label={t("circles.create.title")} onPress={openCreation} />
+            <PillButton
+              variant="secondary"
+              label={t("invites.entry.action")}
+              onPress={openLinkEntry}
+            />
           </EmptyView>
         </FirstSyncGate>
       </Screen>
@@ -68,13 +62,23 @@ export default function CircleListScreen({ navigation }) {
     <>
       <PendingInvites />
       <SectionHeading title={t("circles.list.yourCircles")} />
+      {circles.map((circle) => (
+        <CircleCard key={circle.id} circle={circle} />
+      ))}
       <Card hasRows>
-        {circles.map((circle) => (
-          <CircleRow key={circle.id} circle={circle} />
-        ))}
+        <ListRow
+          leading={<Tile icon="add" />}
+          title={t("circles.create.title")}
+          titleColor="accent"
+          onPress={openCreation}
+        />
+        <ListRow
+          leading={<Tile icon="link-outline" />}
+          title={t("invites.entry.action")}
+          titleColor="accent"
+          onPress={openLinkEntry}
+        />
       </Card>
-      {createButton}
-      {joinButton}
       {friends.length > 0 && <SectionHeading title={t("circles.list.friends")} />}
     </>
   );

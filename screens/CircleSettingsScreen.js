@@ -57,6 +57,7 @@ export default function CircleSettingsScreen({ navigation, route }) {
         {successorId && (
           <DestructiveActionRow
             icon="exit-outline"
+            emoji=":door:"
             label={t("circles.leave.action")}
             title={t("circles.leave.title", { circle: circle.name })}
             message={t("circles.leave.message")}
@@ -75,6 +76,7 @@ export default function CircleSettingsScreen({ navigation, route }) {
         {isOwner && (
           <DestructiveActionRow
             icon="trash-outline"
+            emoji=":wastebasket:"
             label={t("circles.delete.action")}
             title={t("circles.delete.title", { circle: circle.name })}
             message={t("circles.delete.message")}

@@ -55,6 +55,7 @@ export default function FavouriteEditorScreen({ navigation, route }) {
     <Screen
       section="profile"
       title={t(`favourites.slots.${slot}.name`)}
+      subtitle={t("favourites.editor.subtitle")}
       headerAction={
         favourite && (
           <IconButton

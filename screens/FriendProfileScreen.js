@@ -5,6 +5,7 @@ import FriendDetails from "../components/circles/FriendDetails";
 import EmptyView from "../components/common/EmptyView";
 import FirstSyncGate from "../components/common/FirstSyncGate";
 import IconButton from "../components/common/IconButton";
+import PillButton from "../components/common/PillButton";
 import Screen from "../components/common/Screen";
 import UserAvatar from "../components/common/UserAvatar";
 import FriendFavourites from "../components/favourites/FriendFavourites";
@@ -12,6 +13,7 @@ import ModerationCard from "../components/moderation/ModerationCard";
 import OnMeSwitch from "../components/settlements/OnMeSwitch";
 import { SPACING } from "../config/theme";
 import { useTheme } from "../contexts/ThemeContext";
+import useIsCompactLayout from "../hooks/useIsCompactLayout";
 import useTranslation from "../hooks/useTranslation";
 import useUserName from "../hooks/useUserName";
 import {
@@ -25,6 +27,7 @@ export default function FriendProfileScreen({ navigation, route }) {
   const { userId } = route.params;
   const { colors } = useTheme();
   const { t } = useTranslation();
+  const isCompact = useIsCompactLayout();
   const { displayName, firstName: name } = useUserName(userId);
   const isFriend = useSelector((state) => selectIsFriend(state, userId));
   const isBlocked = useSelector((state) => selectIsBlocked(state, userId));
@@ -44,7 +47,8 @@ export default function FriendProfileScreen({ navigation, route }) {
       subtitle={circleNames}
       isRefreshable
       headerContent={
-        isFriend && (
+        isFriend &&
+        !isCompact && (
           <UserAvatar
             userId={userId}
             size={72}
@@ -59,6 +63,15 @@ export default function FriendProfileScreen({ navigation, route }) {
             color="onSolid"
             label={t("circles.friend.message", { name })}
             onPress={openDirectThread}
+          />
+        )
+      }
+      footer={
+        isFriend && (
+          <PillButton
+            icon="gift"
+            label={t("surprises.title", { name })}
+            onPress={() => navigation.navigate("Surprise", { userId })}
           />
         )
       }

@@ -26,7 +26,7 @@ export default function MessageThreadScreen({ navigation, route }) {
     <Screen
       section="circles"
       title={title}
-      subtitle={t(`chat.subtitle.${threadType}`)}
+      subtitle={hasSubject && t(`chat.subtitle.${threadType}`)}
       isScrollable={false}
       headerAction={
         hasSubject && (

@@ -6,7 +6,7 @@ import RequestConfirmSheet from "../components/circles/RequestConfirmSheet";
 import UserList from "../components/circles/UserList";
 import UserRow from "../components/circles/UserRow";
 import Screen from "../components/common/Screen";
-import ThemedText from "../components/common/ThemedText";
+import StepIntro from "../components/onboarding/StepIntro";
 import useSheetTarget from "../hooks/useSheetTarget";
 import useTranslation from "../hooks/useTranslation";
 import useUserName from "../hooks/useUserName";
@@ -33,11 +33,12 @@ export default function OwnerTransferScreen({ navigation, route }) {
     >
       <UserList
         userIds={memberIds.filter((userId) => userId !== circle.ownerId)}
-        header={<ThemedText color="secondaryText">{t("circles.transfer.hint")}</ThemedText>}
+        header={<StepIntro emoji=":key:" message={t("circles.transfer.hint")} />}
         renderRow={(userId) => <UserRow userId={userId} onPress={() => openSheet(userId)} />}
       />
       <RequestConfirmSheet
         {...sheetProps}
+        emoji=":key:"
         title={t("circles.transfer.title", { name: displayName })}
         message={t("circles.transfer.message")}
         confirmLabel={t("circles.transfer.confirm")}

@@ -26,6 +26,7 @@ export default function PaymentHandlesScreen({ navigation }) {
       <TextField
         {...HANDLE_INPUT_PROPS}
         {...form.getFieldProps("venmoHandle")}
+        icon="logo-venmo"
         label={t("account.payments.venmo")}
         placeholder={t("account.payments.venmoPlaceholder")}
         hint={t("account.payments.venmoHint")}
@@ -37,6 +38,7 @@ export default function PaymentHandlesScreen({ navigation }) {
         {...HANDLE_INPUT_PROPS}
         {...form.getFieldProps("zelleHandle")}
         ref={zelleRef}
+        icon="card-outline"
         label={t("account.payments.zelle")}
         hint={t("account.payments.zelleHint")}
         enterKeyHint="done"

@@ -53,7 +53,7 @@ export default function PhoneVerificationScreen({ navigation, route }) {
     return (
       <Screen {...screenProps} footer={skipButton}>
         <StepIntro
-          emoji=":speech-balloon:"
+          emoji=":mobile-phone-with-arrow:"
           message={t("onboarding.code.sentTo", { recipient: phoneNumber.trim() })}
         />
         <CodeForm onSubmit={submitCode} onResend={requestCode} />
@@ -85,6 +85,7 @@ export default function PhoneVerificationScreen({ navigation, route }) {
       <TextField
         icon="call-outline"
         label={t("account.phone.label")}
+        placeholder={t("account.phone.placeholder")}
         hint={t("account.phone.hint")}
         error={isInvalid ? t("account.errors.phoneNumberIncomplete") : codeRequest.errorMessage}
         inputMode="tel"

@@ -35,8 +35,8 @@ export default function ThreadListScreen({ navigation }) {
         ListEmptyComponent={
           <FirstSyncGate>
             <EmptyView
-              emoji=":speech-balloon:"
-              satellites={[":waving-hand:", ":houses:", ":shopping-cart:"]}
+              emoji=":open-mailbox-with-raised-flag:"
+              satellites={[":waving-hand:", ":houses:", ":speech-balloon:"]}
               title={t("chat.inbox.emptyTitle")}
               message={t("chat.inbox.emptyMessage")}
             >

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useSelector } from "react-redux";
 
-import Avatar from "../components/common/Avatar";
+import FriendRow from "../components/circles/FriendRow";
 import CardList from "../components/common/CardList";
 import EmptyView from "../components/common/EmptyView";
 import ListRow from "../components/common/ListRow";
@@ -27,13 +27,16 @@ export default function ThreadPickerScreen({ navigation }) {
   ].filter(({ name }) => normalizeForMatching(name).includes(normalizeForMatching(query)));
 
   function renderOption({ name, ...thread }) {
+    const openThread = () => navigation.replace("MessageThread", thread);
+    if (thread.threadType === "direct") {
+      return <FriendRow userId={thread.threadId} onPress={openThread} />;
+    }
     return (
       <ListRow
-        leading={
-          thread.threadType === "circle" ? <Tile emoji=":houses:" /> : <Avatar name={name} />
-        }
+        leading={<Tile emoji=":houses:" />}
         title={name}
-        onPress={() => navigation.replace("MessageThread", thread)}
+        subtitle={t("chat.subtitle.circle")}
+        onPress={openThread}
       />
     );
   }

@@ -10,7 +10,7 @@ import ThemedText from "../components/common/ThemedText";
 import LanguageSwitch from "../components/onboarding/LanguageSwitch";
 import LegalLinks from "../components/onboarding/LegalLinks";
 import WelcomeHero from "../components/onboarding/WelcomeHero";
-import { SCREEN_CONTENT_PADDING, SPACING } from "../config/theme";
+import { MAX_FONT_SCALES, SCREEN_CONTENT_PADDING, SPACING } from "../config/theme";
 import useTranslation from "../hooks/useTranslation";
 import { selectHasSessionExpired } from "../state/session";
 
@@ -50,7 +50,13 @@ export default function WelcomeScreen({ navigation }) {
           <LanguageSwitch />
         </View>
         <View>
-          <ThemedText variant="caption" color="secondaryText" align="center" style={styles.consent}>
+          <ThemedText
+            variant="caption"
+            color="secondaryText"
+            align="center"
+            maxFontSizeMultiplier={MAX_FONT_SCALES.chrome}
+            style={styles.consent}
+          >
             {t("onboarding.legal.consent")}
           </ThemedText>
           <LegalLinks />

@@ -28,6 +28,7 @@ export default function IdentityFields({ form }) {
         ref={addressRef}
         icon="home-outline"
         label={t("account.details.address")}
+        placeholder={t("account.details.addressPlaceholder")}
         hint={t("account.details.addressHint")}
         autoComplete="street-address"
         autoCapitalize="words"

@@ -1,13 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
-import { SPACING } from "../../config/theme";
+import { MAX_FONT_SCALES, SPACING } from "../../config/theme";
 import useTranslation from "../../hooks/useTranslation";
 import Avatar from "../common/Avatar";
 import Icon from "../common/Icon";
 import PendingSyncIcon from "../common/PendingSyncIcon";
 import ThemedText from "../common/ThemedText";
 import Touchable from "../common/Touchable";
+
+const MAX_SHORT_NAME_LENGTH = 20;
 
 export default function ProfileSummary({ profile }) {
   const navigation = useNavigation();
@@ -21,7 +23,10 @@ export default function ProfileSummary({ profile }) {
     >
       <Avatar name={profile.displayName} size={64} />
       <View style={styles.text}>
-        <ThemedText variant="title" numberOfLines={2}>
+        <ThemedText
+          variant={profile.displayName.length > MAX_SHORT_NAME_LENGTH ? "heading" : "title"}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.chrome}
+        >
           {profile.displayName}
         </ThemedText>
         <ThemedText variant="label" color={profile.address ? "secondaryText" : "accent"}>

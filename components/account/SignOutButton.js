@@ -28,6 +28,7 @@ export default function SignOutButton() {
       <ConfirmSheet
         isVisible={isConfirming}
         isDestructive={hasUnsentChanges}
+        emoji=":waving-hand:"
         title={t("account.signOut.title")}
         message={t("account.signOut.message")}
         confirmLabel={t(hasUnsentChanges ? "account.signOut.anyway" : "account.signOut.label")}

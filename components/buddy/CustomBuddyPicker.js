@@ -12,6 +12,7 @@ import ListRow from "../common/ListRow";
 import PendingSyncIcon from "../common/PendingSyncIcon";
 import Tile from "../common/Tile";
 
+const IMAGE_SIZE = 56;
 const ICON_BY_KIND = { photo: "image-outline", video: "videocam-outline" };
 
 export default function CustomBuddyPicker() {
@@ -26,13 +27,13 @@ export default function CustomBuddyPicker() {
   function getRowProps(kind) {
     if (buddy.kind !== kind) {
       return {
-        leading: <Tile icon={ICON_BY_KIND[kind]} size={48} />,
+        leading: <Tile icon={ICON_BY_KIND[kind]} size={IMAGE_SIZE} />,
         title: t(`buddy.${kind}.choose`),
         subtitle: t(`buddy.${kind}.hint`, { limit: MAX_VIDEO_SECONDS }),
       };
     }
     return {
-      leading: <BuddyAvatar size={72} isPlaying />,
+      leading: <BuddyAvatar size={IMAGE_SIZE} isPlaying />,
       title: t(`buddy.${kind}.change`),
       subtitle: t(`buddy.${kind}.current`),
       trailing: buddy.status === "pending" ? <PendingSyncIcon /> : undefined,

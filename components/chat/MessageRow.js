@@ -2,7 +2,7 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 
-import { MIN_TARGET_SIZE, SPACING } from "../../config/theme";
+import { MAX_FONT_SCALES, MIN_TARGET_SIZE, SPACING } from "../../config/theme";
 import { useTheme } from "../../contexts/ThemeContext";
 import useTranslation from "../../hooks/useTranslation";
 import useUserName from "../../hooks/useUserName";
@@ -41,7 +41,13 @@ function MessageRow({ message, startsDay, startsGroup, endsGroup, onSelect }) {
       )}
       <View style={[isOwn ? styles.own : styles.received, showsSender && styles.besideAvatar]}>
         {showsSender && startsGroup && (
-          <ThemedText aria-hidden variant="captionBold" color="secondaryText" style={styles.sender}>
+          <ThemedText
+            aria-hidden
+            variant="captionBold"
+            color="secondaryText"
+            maxFontSizeMultiplier={MAX_FONT_SCALES.chrome}
+            style={styles.sender}
+          >
             {displayName}
           </ThemedText>
         )}
@@ -60,7 +66,12 @@ function MessageRow({ message, startsDay, startsGroup, endsGroup, onSelect }) {
         </View>
         {(endsGroup || message.pendingSync) && (
           <View style={styles.status}>
-            <ThemedText aria-hidden variant="caption" color="secondaryText">
+            <ThemedText
+              aria-hidden
+              variant="caption"
+              color="secondaryText"
+              maxFontSizeMultiplier={MAX_FONT_SCALES.chrome}
+            >
               {time}
             </ThemedText>
             {message.pendingSync && <PendingSyncIcon size={15} />}

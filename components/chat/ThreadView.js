@@ -52,8 +52,8 @@ export default function ThreadView({ threadType, threadId }) {
             <SkeletonRows rowCount={3} />
           ) : (
             <EmptyView
-              emoji=":speech-balloon:"
-              satellites={[":waving-hand:", ":hot-beverage:", ":red-heart:"]}
+              emoji=":waving-hand:"
+              satellites={[":speech-balloon:", ":hot-beverage:", ":red-heart:"]}
               illustrationSize={168}
               title={t("chat.empty.title")}
               message={t(`chat.empty.${threadType}`)}

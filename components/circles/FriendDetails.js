@@ -6,15 +6,16 @@ import { useShowSnackbar } from "../../contexts/SnackbarContext";
 import useTranslation from "../../hooks/useTranslation";
 import useUserName from "../../hooks/useUserName";
 import { selectUserById } from "../../state/users";
+import { formatZelleHandle } from "../../utils/accountFields";
 import Card from "../common/Card";
 import IconButton from "../common/IconButton";
 import ListRow from "../common/ListRow";
 import Tile from "../common/Tile";
 
 const PROFILE_FIELDS = [
-  { name: "address", icon: "home-outline", tone: "green" },
-  { name: "venmoHandle", icon: "logo-venmo", tone: "blue" },
-  { name: "zelleHandle", icon: "card-outline", tone: "purple" },
+  { name: "address", icon: "home-outline", tone: "green", formatValue: (address) => address },
+  { name: "venmoHandle", icon: "logo-venmo", tone: "blue", formatValue: (handle) => `@${handle}` },
+  { name: "zelleHandle", icon: "card-outline", tone: "purple", formatValue: formatZelleHandle },
 ];
 
 export default function FriendDetails({ userId }) {
@@ -30,13 +31,13 @@ export default function FriendDetails({ userId }) {
     showSnackbar({ messageKey: "circles.friend.copied" });
   }
 
-  function renderField({ name, icon, tone }) {
+  function renderField({ name, icon, tone, formatValue }) {
     const label = t(`circles.friend.${name}`);
     return (
       <ListRow
         key={name}
         leading={<Tile icon={icon} tone={tone} />}
-        title={user[name]}
+        title={formatValue(user[name])}
         subtitle={label}
         trailing={
           <IconButton

@@ -4,9 +4,9 @@ import { useSelector } from "react-redux";
 import UserRow from "./UserRow";
 import { selectSharedCircleNames } from "../../state/circles/selectors";
 
-function FriendRow({ userId }) {
+function FriendRow({ userId, ...rowProps }) {
   const circleNames = useSelector((state) => selectSharedCircleNames(state, userId));
-  return <UserRow userId={userId} subtitle={circleNames} />;
+  return <UserRow {...rowProps} userId={userId} subtitle={circleNames} />;
 }
 
 export default memo(FriendRow);

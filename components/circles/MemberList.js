@@ -11,6 +11,7 @@ import useUserName from "../../hooks/useUserName";
 import { selectIsCircleOwner, selectMemberIds } from "../../state/circles/selectors";
 import Banner from "../common/Banner";
 import Card from "../common/Card";
+import EmptyView from "../common/EmptyView";
 import ListRow from "../common/ListRow";
 import SectionHeading from "../common/SectionHeading";
 import Tile from "../common/Tile";
@@ -25,14 +26,15 @@ export default function MemberList({ circle }) {
 
   const header = (
     <>
-      <Card hasRows>
-        <ListRow
-          leading={<Tile icon="settings-outline" />}
-          title={t("circles.settings.title")}
-          onPress={() => navigation.navigate("CircleSettings", { circleId: circle.id })}
-        />
-      </Card>
-      {!isOwner && (
+      {isOwner ? (
+        <Card hasRows>
+          <ListRow
+            leading={<Tile icon="settings-outline" />}
+            title={t("circles.settings.title")}
+            onPress={() => navigation.navigate("CircleSettings", { circleId: circle.id })}
+          />
+        </Card>
+      ) : (
         <Banner
           tone="accent"
           icon="person-add-outline"
@@ -48,6 +50,17 @@ export default function MemberList({ circle }) {
       <UserList
         userIds={memberIds}
         header={header}
+        footer={
+          memberIds.length === 1 && (
+            <EmptyView
+              emoji=":love-letter:"
+              satellites={[":old-woman-medium:", ":man-beard-light:", ":girl-medium-light:"]}
+              illustrationSize={168}
+              title={t("circles.people.emptyTitle")}
+              message={t("circles.people.emptyMessage")}
+            />
+          )
+        }
         renderRow={(userId) => (
           <MemberRow userId={userId} ownerId={circle.ownerId} onRemove={openSheet} />
         )}
@@ -56,6 +69,7 @@ export default function MemberList({ circle }) {
         <RequestConfirmSheet
           {...sheetProps}
           isDestructive
+          emoji=":door:"
           title={t("circles.remove.title", { name: member.displayName })}
           message={t("circles.remove.message")}
           confirmLabel={t("circles.remove.confirm")}

@@ -22,7 +22,7 @@ export default function ConfirmSheet({
       <ErrorBanner message={errorMessage} />
       <PillButton
         label={confirmLabel}
-        variant={isDestructive ? "danger" : "primary"}
+        variant={isDestructive ? "destructive" : "primary"}
         isLoading={isLoading}
         // The button stays on screen during the closing animation, where a second tap must not count.
         onPress={sheetProps.isVisible ? onConfirm : undefined}

@@ -17,6 +17,7 @@ const HEADER_TEXT_PROPS = {
 export default function CurvedHeader({ title, subtitle, leading, trailing, children }) {
   const { tones } = useTheme();
   const insets = useSafeAreaInsets();
+  const isLongTitle = title.length > MAX_SHORT_TITLE_LENGTH;
 
   return (
     <View style={[styles.header, { paddingTop: insets.top, backgroundColor: tones.accent.solid }]}>
@@ -27,12 +28,12 @@ export default function CurvedHeader({ title, subtitle, leading, trailing, child
             {...HEADER_TEXT_PROPS}
             role="heading"
             variant="title"
-            style={title.length > MAX_SHORT_TITLE_LENGTH && styles.longTitle}
+            style={isLongTitle && styles.longTitle}
           >
             {title}
           </ThemedText>
           {Boolean(subtitle) && (
-            <ThemedText {...HEADER_TEXT_PROPS} variant="label">
+            <ThemedText {...HEADER_TEXT_PROPS} variant="label" numberOfLines={isLongTitle ? 1 : 2}>
               {subtitle}
             </ThemedText>
           )}

@@ -40,12 +40,7 @@ export default function OrbitIllustration({
     return (
       <View
         key={shortcode}
-        style={[
-          styles.disc,
-          styles.satellite,
-          discStyle,
-          { backgroundColor: colors.raisedSurface },
-        ]}
+        style={[styles.disc, styles.satellite, discStyle, { backgroundColor: colors.onSolid }]}
       >
         <Emoji shortcode={shortcode} size={satelliteSize * 0.62} />
       </View>

@@ -5,13 +5,24 @@ import ThemedText from "./ThemedText";
 import Touchable from "./Touchable";
 import { MAX_FONT_SCALES, MIN_TARGET_SIZE, RADIUS, SPACING } from "../../config/theme";
 import { useTheme } from "../../contexts/ThemeContext";
+import useIsLargeText from "../../hooks/useIsLargeText";
 
 const VARIANT_COLORS = {
   primary: { fill: "primary", border: "primary", label: "onPrimary" },
   secondary: { fill: "surface", border: "outline", label: "text" },
   danger: { fill: "surface", border: "danger", label: "danger" },
+  destructive: { fill: "danger", border: "danger", label: "surface" },
   plain: { label: "accent" },
 };
+
+function getColorNames(variant, isDisabled) {
+  if (!isDisabled) {
+    return VARIANT_COLORS[variant];
+  }
+  return variant === "plain"
+    ? { label: "outline" }
+    : { fill: "muted", border: "border", label: "secondaryText" };
+}
 
 export default function PillButton({
   label,
@@ -24,7 +35,8 @@ export default function PillButton({
   ...touchableProps
 }) {
   const { colors } = useTheme();
-  const colorNames = VARIANT_COLORS[variant];
+  const isLargeText = useIsLargeText();
+  const colorNames = getColorNames(variant, disabled);
   const colorStyle = {
     backgroundColor: colors[colorNames.fill],
     borderColor: colors[colorNames.border] ?? "transparent",
@@ -36,10 +48,11 @@ export default function PillButton({
       aria-busy={isLoading}
       {...touchableProps}
       disabled={disabled || isLoading}
+      disabledStyle={null}
       style={[styles.button, isCompact && styles.compact, colorStyle, style]}
     >
       {isLoading && <ActivityIndicator color={colors[colorNames.label]} />}
-      {icon && !isLoading && <Icon name={icon} color={colorNames.label} />}
+      {icon && !isLoading && !isLargeText && <Icon name={icon} color={colorNames.label} />}
       <ThemedText
         variant={isCompact ? "labelBold" : "heading"}
         color={colorNames.label}

@@ -6,6 +6,7 @@ import ThemedText from "./ThemedText";
 import { FONT_FAMILIES, MAX_FONT_SCALES, RADIUS, SPACING } from "../../config/theme";
 import { useTheme } from "../../contexts/ThemeContext";
 import useAnnouncement from "../../hooks/useAnnouncement";
+import useIsLargeText from "../../hooks/useIsLargeText";
 
 /** A labelled input with its `error` or `hint` beneath. Other props go to the TextInput. */
 export default function TextField({
@@ -20,6 +21,7 @@ export default function TextField({
   ...inputProps
 }) {
   const { colors, isDark } = useTheme();
+  const isLargeText = useIsLargeText();
   const [isFocused, setIsFocused] = useState(false);
   const neutralBorderColor = isFocused ? colors.accent : colors.outline;
   const borderColor = error ? colors.danger : neutralBorderColor;
@@ -30,7 +32,9 @@ export default function TextField({
     <View style={[styles.field, style]}>
       {!isLabelHidden && <ThemedText variant="labelBold">{label}</ThemedText>}
       <View style={[styles.frame, { borderColor, backgroundColor: colors.surface }]}>
-        {icon && <Icon name={icon} color={isFocused ? "accent" : "secondaryText"} />}
+        {icon && !isLargeText && (
+          <Icon name={icon} color={isFocused ? "accent" : "secondaryText"} />
+        )}
         <TextInput
           aria-label={label}
           placeholderTextColor={colors.secondaryText}

@@ -10,7 +10,6 @@ import { selectIsFriend } from "../../state/circles/selectors";
 import { selectUserFavourites } from "../../state/favourites/selectors";
 import Banner from "../common/Banner";
 import Card from "../common/Card";
-import PillButton from "../common/PillButton";
 import SectionHeading from "../common/SectionHeading";
 
 export default function FriendFavourites({ userId }) {
@@ -43,11 +42,6 @@ export default function FriendFavourites({ userId }) {
           ))}
         </Card>
       )}
-      <PillButton
-        icon="gift"
-        label={t("surprises.title", { name })}
-        onPress={() => navigation.navigate("Surprise", { userId })}
-      />
     </View>
   );
 }

@@ -33,7 +33,13 @@ export default function ModerationCard({ userId }) {
           onPress={() => setVisibleSheet("report")}
         />
         <ListRow
-          leading={<Tile icon="ban-outline" tone="red" />}
+          leading={
+            isBlocked ? (
+              <Tile icon="lock-open-outline" tone="green" />
+            ) : (
+              <Tile icon="ban-outline" tone="red" />
+            )
+          }
           title={t(`moderation.${blockAction}.action`, { name })}
           onPress={() => setVisibleSheet(blockAction)}
         />
@@ -43,6 +49,7 @@ export default function ModerationCard({ userId }) {
       <RequestConfirmSheet
         {...getSheetProps("block")}
         isDestructive
+        emoji=":locked:"
         title={t("moderation.block.title", { name })}
         message={t("moderation.block.message")}
         confirmLabel={t("moderation.block.confirm")}

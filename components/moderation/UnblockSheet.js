@@ -8,6 +8,7 @@ export default function UnblockSheet({ userId, name, ...sheetProps }) {
   return (
     <RequestConfirmSheet
       {...sheetProps}
+      emoji=":unlocked:"
       title={t("moderation.unblock.title", { name })}
       message={t("moderation.unblock.message")}
       confirmLabel={t("moderation.unblock.confirm")}

@@ -21,7 +21,7 @@ export default function NotificationAvatar({ notification }) {
   return (
     <View>
       <UserAvatar userId={notification.actorId} size={44} />
-      <View style={[styles.badge, { backgroundColor: colors.surface, borderColor: colors.border }]}>
+      <View style={[styles.badge, { backgroundColor: colors.onSolid, borderColor: colors.border }]}>
         <Emoji shortcode={EMOJI_BY_TOPIC[notification.topic] ?? ":bell:"} size={15} />
       </View>
     </View>

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
 
 import CodeField, { CODE_LENGTH } from "./CodeField";
-import { SPACING } from "../../config/theme";
+import { MAX_FONT_SCALES, SPACING } from "../../config/theme";
 import { useShowSnackbar } from "../../contexts/SnackbarContext";
 import { useTheme } from "../../contexts/ThemeContext";
 import useAsyncAction from "../../hooks/useAsyncAction";
@@ -62,6 +62,7 @@ export default function CodeForm({ onSubmit, onResend }) {
           variant="labelBold"
           color="secondaryText"
           align="center"
+          maxFontSizeMultiplier={MAX_FONT_SCALES.chrome}
           style={styles.countdown}
         >
           {t("onboarding.code.resendIn", { seconds: waitSeconds })}

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
-import { MIN_TARGET_SIZE, SPACING } from "../../config/theme";
+import { MAX_FONT_SCALES, MIN_TARGET_SIZE, SPACING } from "../../config/theme";
 import { useServices } from "../../contexts/ServicesContext";
 import useTranslation from "../../hooks/useTranslation";
 import ThemedText from "../common/ThemedText";
@@ -21,7 +21,12 @@ export default function LegalLinks() {
           onPress={() => linking.openUrl(`${transport.apiUrl}/${pageName}?lang=${language}`)}
           style={styles.link}
         >
-          <ThemedText variant="caption" color="accent" style={styles.label}>
+          <ThemedText
+            variant="caption"
+            color="accent"
+            maxFontSizeMultiplier={MAX_FONT_SCALES.chrome}
+            style={styles.label}
+          >
             {t(`onboarding.legal.${pageName}`)}
           </ThemedText>
         </Touchable>

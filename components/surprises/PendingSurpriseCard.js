@@ -73,7 +73,7 @@ export default function PendingSurpriseCard({ request: { id, runId, requesterId,
         />
         <PillButton
           isCompact
-          label={t("settlements.delivery.markDelivered")}
+          label={t("surprises.pending.markDelivered")}
           onPress={requestConfirmation}
           style={styles.button}
         />
