@@ -8,13 +8,19 @@ test("run buddy", async ({ openDevice }) => {
 
   await device.pressButton(/Use a video/);
   await expect(device.getByRole("img", "Waiting to send")).toHaveCount(0);
-  await captureScreen(device, "buddy-video");
+  await captureScreen(device, "buddy-video", {
+    scrollTarget: device.getByRole("button", /Change your video/),
+  });
 
   await device.setNetwork("offline");
   await device.pressButton(/Use a photo/);
-  await captureScreen(device, "buddy-pending");
+  await captureScreen(device, "buddy-pending", {
+    scrollTarget: device.getByRole("button", /Change your photo/),
+  });
 
   await device.setServiceState("media", { pickerResult: { durationMs: 30_000 } });
   await device.pressButton(/Use a video/);
-  await captureScreen(device, "buddy-rejected");
+  await captureScreen(device, "buddy-rejected", {
+    scrollTarget: device.getByText(/That video is too long/),
+  });
 });

@@ -3,6 +3,7 @@ const { randomUUID } = require("node:crypto");
 const captureScreen = require("../support/captureScreen");
 const createSharedCircle = require("../support/createSharedCircle");
 const { test, expect } = require("../support/fixtures");
+const { failRequests, stallRequests } = require("../support/stubRoute");
 
 async function sendMessage(device, body) {
   await device.fillField("Message", body);
@@ -16,12 +17,16 @@ test("inbox", async ({ openDevice }) => {
   await captureScreen(device, "inbox");
   await device.navigateTo("ThreadPicker");
   await captureScreen(device, "inbox-picker");
+  await device.fillField("Search by name", "Zoe");
+  await captureScreen(device, "inbox-picker-no-match");
 });
 
 test("no chats", async ({ openDevice }) => {
   const device = await openDevice({ displayName: "Nina Patel" });
   await device.navigateTo("ThreadList");
   await captureScreen(device, "inbox-empty");
+  await device.pressButton("New chat");
+  await captureScreen(device, "inbox-picker-empty");
   await device.navigateTo("MessageThread", { threadType: "circle", threadId: randomUUID() });
   await expect(device.getByText("This chat is no longer available")).toBeVisible();
   await captureScreen(device, "chat-unavailable");
@@ -62,4 +67,38 @@ test("direct chat", async ({ openDevice }) => {
   await nina.sendRequest("DELETE", `/circles/${circle.id}`);
   await expect(omar.getByText(/You can still read this chat/)).toBeVisible();
   await captureScreen(omar, "chat-read-only");
+});
+
+test("slow and failed loading", async ({ openDevice }) => {
+  const device = await openDevice({ displayName: "Nina Patel" });
+  const circle = await createSharedCircle([device]);
+  const thread = { threadType: "circle", threadId: circle.id };
+
+  await stallRequests(device, "/messages*");
+  await device.navigateTo("MessageThread", thread);
+  await captureScreen(device, "chat-loading");
+  await device.pressButton("Back");
+
+  await failRequests(device, "/messages*");
+  await device.navigateTo("MessageThread", thread);
+  await expect(device.getByRole("button", "Retry")).toBeVisible();
+  await captureScreen(device, "chat-failed");
+});
+
+test("long names", async ({ openDevice }) => {
+  const nina = await openDevice({ displayName: "Nina Patel" });
+  const maria = await openDevice({ displayName: "María Guadalupe Fernández de la Cruz Paz" });
+  const circle = await createSharedCircle(
+    [nina, maria],
+    "St. Bartholomew’s Wednesday Supper Group",
+  );
+  await maria.navigateTo("MessageThread", { threadType: "direct", threadId: nina.user.id });
+  await sendMessage(maria, "Could you bring the big coffee urn on Wednesday?");
+  await maria.navigateTo("Circle", { circleId: circle.id, tab: "chat" });
+  await sendMessage(maria, "We’re twelve for supper this week");
+
+  await nina.navigateTo("ThreadList");
+  await captureScreen(nina, "inbox-long-names");
+  await nina.navigateTo("Circle", { circleId: circle.id, tab: "chat" });
+  await captureScreen(nina, "chat-long-names");
 });

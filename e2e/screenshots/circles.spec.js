@@ -2,6 +2,7 @@ const captureScreen = require("../support/captureScreen");
 const createSharedCircle = require("../support/createSharedCircle");
 const { test, expect } = require("../support/fixtures");
 const { readCode } = require("../support/recordedCodes");
+const { stallRequests } = require("../support/stubRoute");
 
 async function captureSheet(device, buttonName, screenshotName) {
   await device.pressButton(buttonName);
@@ -36,6 +37,7 @@ test("a circle, its settings and a friend", async ({ openDevice }) => {
   await captureScreen(device, "circles-settings");
   await captureSheet(device, /Rename circle/, "circles-rename");
   await captureSheet(device, "Leave circle", "circles-leave");
+  await captureSheet(device, "Delete circle", "circles-delete");
   await device.pressButton("Choose a new owner");
   await captureSheet(device, "Dan Kim", "circles-transfer");
 
@@ -43,7 +45,9 @@ test("a circle, its settings and a friend", async ({ openDevice }) => {
   await captureScreen(device, "friend-profile");
   await captureSheet(device, "Report Rosa", "friend-report");
   await captureSheet(device, "Block Rosa", "friend-block");
-  await captureScreen(device, "friend-profile-details");
+  await captureScreen(device, "friend-profile-details", {
+    scrollTarget: device.getByRole("button", "Block Rosa"),
+  });
 });
 
 test("starting a circle and inviting people", async ({ openDevice }) => {
@@ -52,6 +56,8 @@ test("starting a circle and inviting people", async ({ openDevice }) => {
   await device.navigateTo("MainTabs", { screen: "Circles" });
   await captureScreen(device, "circles-empty");
   await device.pressButton("Start a circle");
+  await device.pressButton("Create circle");
+  await captureScreen(device, "circles-create-invalid");
   await device.getByRole("radio", "Neighbours").click();
   await captureScreen(device, "circles-create");
   await device.pressButton("Create circle");
@@ -59,6 +65,9 @@ test("starting a circle and inviting people", async ({ openDevice }) => {
   await captureScreen(device, "invite-link");
 
   await device.pressButton("Invite from contacts");
+  await device.fillField("Search contacts", "Zoe");
+  await captureScreen(device, "invite-contacts-no-match");
+  await device.fillField("Search contacts", "");
   await device.getByText("Ben Carter").click();
   await device.getByText("Abuela Carmen").click();
   await captureScreen(device, "invite-contacts");
@@ -75,6 +84,45 @@ test("starting a circle and inviting people", async ({ openDevice }) => {
   await device.setServiceState("contacts", { permission: "denied" });
   await device.pressButton("Invite from contacts");
   await captureScreen(device, "invite-contacts-denied");
+  await device.pressButton("Back");
+
+  await device.setServiceState("contacts", { permission: "limited" });
+  await device.pressButton("Invite from contacts");
+  await captureScreen(device, "invite-contacts-limited");
+});
+
+test("a circle and an invite with no signal", async ({ openDevice }) => {
+  const device = await openDevice({ displayName: "Ana Torres" });
+  await device.navigateTo("MainTabs", { screen: "Circles" });
+  await device.setNetwork("offline");
+
+  await device.pressButton("Start a circle");
+  await device.fillField("Circle name", "St. Bartholomew’s Wednesday Supper Group");
+  await device.pressButton("Create circle");
+  await expect(device.getByRole("button", "Retry")).toBeVisible();
+  await captureScreen(device, "invite-link-offline");
+
+  await device.navigateTo("MainTabs", { screen: "Circles" }, { pop: true });
+  await captureScreen(device, "circles-list-pending");
+});
+
+test("an invite link that cannot open yet", async ({ openDevice }) => {
+  const owner = await openDevice({ displayName: "Ana Torres" });
+  const circle = await createSharedCircle([owner]);
+  const { url } = await owner.sendRequest("POST", "/invites", { circleId: circle.id });
+  await captureScreen(await openDevice(null, { link: url }), "invite-signed-out");
+
+  const device = await openDevice({ displayName: "Ben Carter" });
+  await device.setNetwork("offline");
+  await openLink(device, url);
+  await captureScreen(device, "invite-prompt-offline");
+  await device.pressButton("Close");
+
+  await stallRequests(device, "/invites/*");
+  await device.setNetwork("online");
+  await openLink(device, url);
+  await expect(device.getByText("Opening your invite")).toBeVisible();
+  await captureScreen(device, "invite-prompt-loading");
 });
 
 test("joining, blocking and removal, with long names", async ({ openDevice }) => {
@@ -85,6 +133,9 @@ test("joining, blocking and removal, with long names", async ({ openDevice }) =>
 
   await device.pressButton("I have an invite link");
   await captureScreen(device, "invite-entry");
+  await device.fillField("Invite link", "See you Wednesday!");
+  await device.pressButton("Continue");
+  await captureScreen(device, "invite-entry-invalid");
   await device.pressButton("Back");
   await openLink(device, `${invite.url}0`);
   await expect(device.getByText("Ask for a new invite")).toBeVisible();
@@ -124,30 +175,4 @@ test("a pending invite on Home", async ({ openDevice }) => {
 
   await expect(device.getByText("Ana Torres invited you")).toBeVisible();
   await captureScreen(device, "invite-pending");
-});
-
-test("web pages for people without the app", async ({ openDevice, page }) => {
-  const owner = await openDevice({ displayName: "Ana Torres" });
-  const circle = await createSharedCircle([owner]);
-  const { token } = await owner.sendRequest("POST", "/invites", { circleId: circle.id });
-  const pathsByName = {
-    invite: `/invite/${token}`,
-    expired: "/invite/0",
-    privacy: "/privacy",
-    terms: "/terms",
-  };
-
-  for (const [colorScheme, language, width] of [
-    ["light", "en", 390],
-    ["dark", "es", 320],
-  ]) {
-    await page.emulateMedia({ colorScheme });
-    await page.setViewportSize({ width, height: 844 });
-    for (const [name, path] of Object.entries(pathsByName)) {
-      await page.goto(`${process.env.TEST_API_URL}${path}?lang=${language}`);
-      await page.screenshot({
-        path: `build/screenshots/${colorScheme}-${language}-${width}/page-${name}.png`,
-      });
-    }
-  }
 });

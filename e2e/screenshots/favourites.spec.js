@@ -19,21 +19,33 @@ test("favourites", async ({ openDevice }) => {
 
   const circle = (await ana.listEntities("circles")).find(({ name }) => name === "Maple Street");
   await ana.navigateTo("Circle", { circleId: circle.id });
-  await ana.getByRole("button", /^Surprise /).scrollIntoViewIfNeeded();
-  await captureScreen(ana, "favourites-suggestion");
+  await captureScreen(ana, "favourites-suggestion", {
+    scrollTarget: ana.getByRole("button", /^Surprise /),
+  });
 
   await ana.navigateTo("FriendProfile", { userId: rosa.id });
-  await ana.getByRole("switch", "On me").scrollIntoViewIfNeeded();
-  await captureScreen(ana, "favourites-friend");
+  await captureScreen(ana, "favourites-friend", { scrollTarget: ana.getByRole("switch", "On me") });
 
   await ana.pressButton("Surprise Rosa");
   await captureScreen(ana, "surprise-form");
+
+  await ana.setNetwork("offline");
+  await ana.navigateTo("Favourites");
+  await ana.getByText("Iced oat latte").click();
+  await ana.fillField("What’s your usual?", "Large iced brown sugar oat milk espresso");
+  await ana.pressButton("Save");
+  await captureScreen(ana, "favourites-pending");
 });
 
 test("giving and revealing a surprise", async ({ openDevice }) => {
   const ana = await openDevice({ displayName: "Ana Torres" });
   const rosa = await openDevice({ displayName: "Rosa García" });
   await createSharedCircle([ana, rosa]);
+
+  await ana.navigateTo("Favourites");
+  await captureScreen(ana, "favourites-empty");
+  await ana.navigateTo("FriendProfile", { userId: rosa.user.id });
+  await captureScreen(ana, "favourites-friend-empty");
 
   await ana.navigateTo("Surprise", { userId: rosa.user.id });
   await captureScreen(ana, "surprise-form-empty");

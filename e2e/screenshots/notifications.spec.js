@@ -48,4 +48,7 @@ test("notification permission", async ({ openDevice }) => {
   await device.setServiceState("notifications", { permission: "denied" });
   await device.requestSync();
   await captureScreen(device, "notifications-denied");
+
+  await device.navigateTo("NotificationSettings");
+  await captureScreen(device, "notifications-settings-denied");
 });

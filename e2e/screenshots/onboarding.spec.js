@@ -15,6 +15,11 @@ test("sign-up", async ({ openDevice }) => {
   await captureScreen(device, "onboarding-email-invalid");
 
   await device.fillField("Email", EMAIL);
+  await device.setNetwork("offline");
+  await device.pressButton("Email me a code");
+  await captureScreen(device, "onboarding-email-offline");
+
+  await device.setNetwork("online");
   await device.pressButton("Email me a code");
   const code = await readCode("emails", EMAIL);
   await device.fillField("Six-digit code", "481");

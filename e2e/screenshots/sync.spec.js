@@ -2,15 +2,12 @@ const { randomUUID } = require("node:crypto");
 
 const captureScreen = require("../support/captureScreen");
 const { test, expect } = require("../support/fixtures");
+const { failRequests, stallRequests } = require("../support/stubRoute");
 
-function respondWithServerError(route) {
-  return route.fulfill({ status: 500 });
-}
-
-/** Signs in to a new account whose first GET /sync is answered by `handleRoute`. */
-async function openUnsyncedDevice(openDevice, handleRoute) {
+/** Signs in to a new account whose first GET /sync is intercepted by `stubRequests`. */
+async function openUnsyncedDevice(openDevice, stubRequests) {
   const device = await openDevice();
-  await device.page.route(`${process.env.TEST_API_URL}/sync`, handleRoute);
+  await stubRequests(device, "/sync");
   await device.page.evaluate((account) => window.totealong.signIn(account), {
     email: `${randomUUID()}@example.com`,
     displayName: "Ana Torres",
@@ -18,25 +15,41 @@ async function openUnsyncedDevice(openDevice, handleRoute) {
   return device;
 }
 
+async function captureAccountScreens(device, namePrefix) {
+  const routesByName = {
+    circles: ["MainTabs", { screen: "Circles" }],
+    profile: ["MainTabs", { screen: "OwnProfile" }],
+    favourites: ["Favourites"],
+    inbox: ["ThreadList"],
+    notifications: ["NotificationList"],
+  };
+  for (const [name, route] of Object.entries(routesByName)) {
+    await device.navigateTo(...route);
+    await captureScreen(device, `${namePrefix}-${name}`);
+  }
+}
+
 test("first load", async ({ openDevice }) => {
-  const device = await openUnsyncedDevice(openDevice, () => {});
+  const device = await openUnsyncedDevice(openDevice, stallRequests);
 
   await expect(device.getByRole("progressbar", "Loading")).toBeVisible();
   await captureScreen(device, "sync-loading");
+  await captureAccountScreens(device, "sync-loading");
 });
 
 test("failed first load", async ({ openDevice }) => {
-  const device = await openUnsyncedDevice(openDevice, respondWithServerError);
+  const device = await openUnsyncedDevice(openDevice, failRequests);
 
   await expect(device.getByText("We couldn’t load this")).toBeVisible();
   await captureScreen(device, "sync-load-failed");
   await device.navigateTo("MainTabs", { screen: "MyList" });
   await captureScreen(device, "sync-load-failed-list");
+  await captureAccountScreens(device, "sync-load-failed");
 });
 
 test("failed change", async ({ openDevice }) => {
   const device = await openDevice({ displayName: "Ana Torres" });
-  await device.page.route(`${process.env.TEST_API_URL}/list`, respondWithServerError);
+  await failRequests(device, "/list");
   await device.navigateTo("MainTabs", { screen: "MyList" });
 
   await device.pressButton("Add Bananas");

@@ -26,15 +26,25 @@ async function applyVariant(page, variant) {
   await page.waitForTimeout(LAYOUT_DURATION_MS);
 }
 
-/** Saves the current screen as `<variant>/<name>.png` in each theme, language and width. */
-module.exports = async function captureScreen(device, name, { keepsBanners = false } = {}) {
+/**
+ * Saves the current screen as `<variant>/<name>.png` in each theme, language and width.
+ * `scrollTarget` is a locator that is scrolled into view in every variant.
+ */
+module.exports = async function captureScreen(
+  device,
+  name,
+  { keepsBanners = false, scrollTarget } = {},
+) {
   const { page } = device;
   if (!keepsBanners) {
     await dismissBanners(device);
   }
   await page.waitForTimeout(ANIMATION_DURATION_MS);
+  // A handle, because the locator's text matches in one language only.
+  const targetHandle = await scrollTarget?.elementHandle();
   for (const variant of VARIANTS) {
     await applyVariant(page, variant);
+    await targetHandle?.scrollIntoViewIfNeeded();
     await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${variant}/${name}.png` });
   }
   await applyVariant(page, STANDARD_VARIANTS[0]);
