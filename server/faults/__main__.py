@@ -15,7 +15,6 @@ CELL_FORMAT_BY_HEADING = {
     "Ticks during": "{0.item_writes_during_fault}",
     "Slowest tick": "{0.max_item_write_seconds:.1f} s",
     "Upload": "{0.upload_status}",
-    "Code mailed": "{0.is_code_mailed}",
     "Caught up": "{0.catch_up_seconds:.1f} s",
     "Run pushed": "{0.push_seconds:.1f} s",
     "Pushes": "{0.push_count}",
@@ -49,6 +48,7 @@ def has_passed(fault: Fault, result: Result) -> bool:
         is_exactly_once
         and were_writes_blocked == fault.blocks_writes
         and result.upload_status in (204, 503)
+        and result.code_status in (202, 503)
     )
 
 

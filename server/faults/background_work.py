@@ -17,11 +17,10 @@ class BackgroundWork:
     def sign_in_account(self) -> Account:
         return Account(self._deployment.servers[1].url, self._deployment.smtp_server)
 
-    def request_sign_in_code(self) -> str:
-        """Return the address that the code is for."""
+    def request_sign_in_code(self) -> tuple[str, int]:
+        """Return the address that the code is for, and the response's status."""
         email = f"{uuid4().hex}@example.com"
-        self._runner.http.post("/auth/codes", json={"email": email})
-        return email
+        return email, self._runner.http.post("/auth/codes", json={"email": email}).status_code
 
     def upload_photo(self) -> int:
         return self._runner.upload_photo(str(uuid4())).status_code

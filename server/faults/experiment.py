@@ -36,7 +36,7 @@ class Result:
     catch_up_seconds: float
     push_seconds: float
     push_count: int
-    is_code_mailed: bool
+    code_status: int
 
 
 def measure_wait_seconds(get_result: Callable[[], object]) -> float:
@@ -71,7 +71,7 @@ class Experiment:
             fault.start()
             start_time = time.monotonic()
             upload = submit(work.upload_photo)
-            email = work.request_sign_in_code()
+            code_request = submit(work.request_sign_in_code)
             time.sleep(duration_seconds)
         finally:
             stop.set()
@@ -85,6 +85,9 @@ class Experiment:
         writes = [write for writer in writers for write in writer.result()]
         for job in [*senders, push_wait]:
             job.result()
+        email, code_status = code_request.result()
+        if code_status == 202:
+            wait_until(lambda: self._deployment.smtp_server.list_subjects(email))
         work.sign_in_account()
         wait_until(lambda: work.upload_photo() == 204)
         work.cancel_run(run_id)
@@ -102,7 +105,7 @@ class Experiment:
             catch_up_seconds=catch_up_seconds,
             push_seconds=push_wait.result(),
             push_count=work.count_run_pushes(run_id),
-            is_code_mailed=bool(self._deployment.smtp_server.list_subjects(email)),
+            code_status=code_status,
         )
 
     def _are_caches_current(self) -> bool:

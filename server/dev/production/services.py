@@ -25,6 +25,7 @@ logging.getLogger("werkzeug").setLevel(logging.ERROR)
 class SmtpServer:
     port: int
     messages: list[EmailMessage] = field(default_factory=list)
+    data_reply: str = "250 OK"
 
     @property
     def url(self) -> str:
@@ -33,7 +34,7 @@ class SmtpServer:
     async def handle_DATA(self, _server: object, _session: object, envelope: Envelope) -> str:  # noqa: N802
         content = envelope.original_content or b""
         self.messages.append(message_from_bytes(content, policy=policy.default))
-        return "250 OK"
+        return self.data_reply
 
     def list_subjects(self, recipient: str) -> list[str]:
         return [message["Subject"] for message in self.messages if message["To"] == recipient]

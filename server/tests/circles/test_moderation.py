@@ -3,10 +3,14 @@ from sqlalchemy import select
 from tests.support.chat import ChatClient
 from tests.support.circles import find_synced_user, remove_member
 from tests.support.clients import connect_socket
+from tests.support.outages import fail_first_send, simulate_redis_outage
 from tests.support.responses import get_synced
 from totealong.circles.models import Report
 from totealong.core.database import db
 from totealong.core.settings import get_settings
+from totealong.core.transactions import commit_transaction
+from totealong.gateways.errors import TransientDeliveryError
+from totealong.workflows.tasks import retry_report_mail
 
 
 def post_report(client, user, **fields):
@@ -15,6 +19,11 @@ def post_report(client, user, **fields):
 
 def send_circle_message(sender, circle, body):
     return ChatClient(sender, "circle", circle.id).send_message(body)["body"]
+
+
+def run_mail_retry():
+    retry_report_mail()
+    commit_transaction()
 
 
 def test_block_is_listed_only_for_blocker(owner_client, member, member_client, circle):
@@ -89,6 +98,32 @@ def test_reported_message_is_mailed_to_operator(gateways, owner_client, member, 
     (email,) = gateways.mail.emails
     assert email["to"] == get_settings().operator_email
     assert "Message:\n    Buy my course" in email["body"]
+
+
+def test_report_is_mailed_after_a_redis_outage(gateways, owner_client, member, circle):
+    with simulate_redis_outage():
+        post_report(owner_client, member)
+
+    run_mail_retry()
+
+    assert len(gateways.mail.emails) == 1
+
+
+def test_report_is_mailed_after_an_smtp_failure(gateways, owner_client, member, circle):
+    with fail_first_send(gateways.mail, TransientDeliveryError()):
+        post_report(owner_client, member)
+
+    run_mail_retry()
+
+    assert len(gateways.mail.emails) == 1
+
+
+def test_mailed_report_is_not_mailed_again(gateways, owner_client, member, circle):
+    post_report(owner_client, member)
+
+    run_mail_retry()
+
+    assert len(gateways.mail.emails) == 1
 
 
 def test_reporting_stranger_returns_404(owner_client, stranger):

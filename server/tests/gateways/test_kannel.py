@@ -1,6 +1,7 @@
 import pytest
 
-from totealong.gateways.sms import KannelSmsGateway, SmsDeliveryError
+from totealong.gateways.errors import DeliveryError, TransientDeliveryError
+from totealong.gateways.sms import KannelSmsGateway
 
 SENDSMS_PATH = "/cgi-bin/sendsms"
 
@@ -30,5 +31,17 @@ def test_sends_sendsms_parameters(httpserver, gateway, body, coding):
 def test_rejection_raises_error_without_url(httpserver, gateway):
     httpserver.expect_request(SENDSMS_PATH).respond_with_data("Authorization failed", 403)
 
-    with pytest.raises(SmsDeliveryError, match=r"^sendsms status must be 202, got 403$"):
+    with pytest.raises(DeliveryError, match=r"^sendsms status must be 202, got 403$"):
         gateway.send("+14155550134", "123456 is your code")
+
+
+@pytest.mark.parametrize(
+    ("status", "expected"), [(503, TransientDeliveryError), (403, DeliveryError)]
+)
+def test_only_a_server_error_is_transient(httpserver, gateway, status, expected):
+    httpserver.expect_request(SENDSMS_PATH).respond_with_data("", status)
+
+    with pytest.raises(DeliveryError) as error:
+        gateway.send("+14155550134", "123456 is your code")
+
+    assert error.type is expected

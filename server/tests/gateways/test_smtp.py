@@ -1,6 +1,7 @@
 import pytest
 
 from dev.production.services import run_smtp_server
+from totealong.gateways.errors import DeliveryError, TransientDeliveryError
 from totealong.gateways.mail import SmtpMailGateway
 
 SENDER = "Totealong <hello@totealong.example>"
@@ -30,5 +31,26 @@ def test_line_break_in_subject_adds_no_header(server):
 def test_starttls_is_never_downgraded(server):
     gateway = SmtpMailGateway(f"smtp+starttls://user:secret@127.0.0.1:{server.port}", SENDER)
 
-    with pytest.raises(OSError, match="STARTTLS"):
+    with pytest.raises(DeliveryError, match="STARTTLS"):
+        gateway.send("ana@example.com", "Subject", "Text")
+
+
+@pytest.mark.parametrize(
+    ("reply", "expected"),
+    [("451 Try again later", TransientDeliveryError), ("554 Rejected", DeliveryError)],
+)
+def test_only_a_4xx_reply_is_transient(server, reply, expected):
+    server.data_reply = reply
+
+    with pytest.raises(DeliveryError) as error:
+        SmtpMailGateway(server.url, SENDER).send("ana@example.com", "Subject", "Text")
+
+    assert error.type is expected
+
+
+def test_stopped_server_is_a_transient_failure():
+    with run_smtp_server() as server:
+        gateway = SmtpMailGateway(server.url, SENDER)
+
+    with pytest.raises(TransientDeliveryError):
         gateway.send("ana@example.com", "Subject", "Text")

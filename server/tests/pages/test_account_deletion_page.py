@@ -1,4 +1,5 @@
 from tests.support.codes import get_emailed_code, get_incorrect_code
+from tests.support.outages import simulate_redis_outage
 
 
 def request_code(client, email):
@@ -59,3 +60,10 @@ def test_rate_limit_is_shown_as_page(anonymous_client, owner):
 
 def test_page_is_translated(anonymous_client):
     assert "Elimina tu cuenta" in anonymous_client.get("/account-deletion?lang=es").text
+
+
+def test_page_says_when_a_code_cannot_be_sent(anonymous_client, owner):
+    with simulate_redis_outage():
+        response = anonymous_client.post("/account-deletion?lang=es", data={"email": owner.email})
+
+    assert "No pudimos enviar el código" in response.text

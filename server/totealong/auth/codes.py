@@ -4,6 +4,7 @@ import hashlib
 import hmac
 import secrets
 from datetime import timedelta
+from typing import NamedTuple
 
 from sqlalchemy.dialects.postgresql import insert
 
@@ -28,25 +29,35 @@ limit_code_requests = limiter.limit("100 per hour")
 limit_code_attempts = limiter.limit("300 per hour")
 
 
+class IssuedCode(NamedTuple):
+    value: str
+    subject_hash: str
+    code_hash: str
+
+
 def _compute_digest(text: str) -> str:
     key = get_settings().secret_key.encode()
     return hmac.new(key, f"verification-code:{text}".encode(), hashlib.sha256).hexdigest()
 
 
-def issue_code(subject: str, recipient: str) -> str:
+def issue_code(subject: str, recipient: str) -> IssuedCode:
     """Replace the code of `subject`, keeping its attempt count. Rate limited per `recipient`."""
-    code = f"{secrets.randbelow(10**CODE_LENGTH):0{CODE_LENGTH}}"
-    values = {
-        "code_hash": _compute_digest(f"{subject}:{code}"),
-        "expires_at": get_current_time() + CODE_LIFETIME,
-    }
+    value = f"{secrets.randbelow(10**CODE_LENGTH):0{CODE_LENGTH}}"
+    code = IssuedCode(value, _compute_digest(subject), _compute_digest(f"{subject}:{value}"))
+    fields = {"code_hash": code.code_hash, "expires_at": get_current_time() + CODE_LIFETIME}
     with limiter.limit(RECIPIENT_RATE_LIMIT, key_func=lambda: _compute_digest(recipient)):
         db.session.execute(
             insert(VerificationCode)
-            .values(subject_hash=_compute_digest(subject), **values)
-            .on_conflict_do_update(index_elements=[VerificationCode.subject_hash], set_=values)
+            .values(subject_hash=code.subject_hash, **fields)
+            .on_conflict_do_update(index_elements=[VerificationCode.subject_hash], set_=fields)
         )
     return code
+
+
+def is_code_valid(subject_hash: str, code_hash: str) -> bool:
+    """Return False once the code has expired, been used or been replaced."""
+    record = db.session.get(VerificationCode, subject_hash)
+    return bool(record and record.code_hash == code_hash and get_current_time() < record.expires_at)
 
 
 def consume_code(subject: str, code: str) -> None:

@@ -2,13 +2,12 @@
 
 from sqlalchemy import select
 
+from totealong.auth.code_delivery import enqueue_code_sms
 from totealong.auth.codes import consume_code, issue_code
 from totealong.auth.service import catalog
 from totealong.core.database import db
 from totealong.core.errors import ApiError
-from totealong.core.tasks import enqueue_after_commit
 from totealong.gateways import get_gateways
-from totealong.gateways.tasks import send_sms
 from totealong.users.models import User
 from totealong.users.phone_numbers import (
     hash_phone_number,
@@ -35,8 +34,8 @@ def send_phone_code(user: User, phone_number_text: str) -> None:
         raise ApiError(409, "phoneVerificationUnavailable", "SMS_GATEWAY_URL is not set")
     phone_number = _parse_phone_number(phone_number_text)
     code = issue_code(f"phone:{user.id}:{phone_number}", phone_number)
-    body = catalog.translate_text(user.language, "%(code)s is your Totealong code", code=code)
-    enqueue_after_commit(send_sms, phone_number, body)
+    body = catalog.translate_text(user.language, "%(code)s is your Totealong code", code=code.value)
+    enqueue_code_sms(code, phone_number, body)
 
 
 def verify_phone_number(user: User, phone_number_text: str, code: str) -> User:

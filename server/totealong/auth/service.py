@@ -5,14 +5,13 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, delete, select
 
+from totealong.auth.code_delivery import enqueue_code_mail
 from totealong.auth.codes import consume_code, issue_code
 from totealong.auth.models import UserSession
 from totealong.auth.sockets import disconnect_sockets, list_socket_ids
 from totealong.core.database import db
 from totealong.core.localization import Language, MessageCatalog
-from totealong.core.tasks import enqueue_after_commit
 from totealong.core.transactions import call_after_commit
-from totealong.gateways.tasks import send_mail
 from totealong.users.models import User
 from totealong.users.service import find_user_by_email
 
@@ -21,14 +20,14 @@ catalog = MessageCatalog("auth")
 
 def send_sign_in_code(email: str, language: Language) -> None:
     code = issue_code(f"sign-in:{email}", email)
-    subject = catalog.translate_text(language, "%(code)s is your Totealong code", code=code)
+    subject = catalog.translate_text(language, "%(code)s is your Totealong code", code=code.value)
     body = catalog.translate_text(
         language,
         "Enter %(code)s in the app to sign in. It works once, for ten minutes.\n\n"
         "If you didn't ask for it, you can ignore this email.",
-        code=code,
+        code=code.value,
     )
-    enqueue_after_commit(send_mail, email, subject, body)
+    enqueue_code_mail(code, email, subject, body)
 
 
 def authenticate_code(email: str, code: str, language: Language) -> User:

@@ -109,3 +109,5 @@ class Report(Entity):
     # Not a foreign key: the report outlives the message, so it keeps a copy of the body.
     message_id: Mapped[UUID | None]
     message_body: Mapped[str | None]
+    # True until the mail gateway has accepted the report.
+    mail_due: Mapped[bool] = mapped_column(default=True)

@@ -14,19 +14,21 @@ from totealong.core.transactions import call_after_commit, commit_transaction
 TaskFunction = TypeVar("TaskFunction", bound=Callable[..., None])
 
 # Packages whose `tasks` module is imported at start-up.
-TASK_PACKAGES = ["auth", "circles", "gateways", "media", "notifications", "runs"]
+TASK_PACKAGES = ["auth", "circles", "media", "notifications", "runs", "workflows"]
 CLEANUP_INTERVAL_SECONDS = 3600
 # Equal calls within this time of the previous batch are published once.
 PUBLISH_INTERVAL_SECONDS = 0.25
 
-_interval_seconds_by_task: dict[Callable[..., None], float | None] = {}
+_registrations: list[tuple[Callable[..., None], float | None, dict[str, Any]]] = []
 
 
-def register_task(interval_seconds: float | None = None) -> Callable[[TaskFunction], TaskFunction]:
+def register_task(
+    interval_seconds: float | None = None, **celery_options: Any
+) -> Callable[[TaskFunction], TaskFunction]:
     """Register a function as a task. With `interval_seconds`, the scheduler also runs it."""
 
     def register_function(function: TaskFunction) -> TaskFunction:
-        _interval_seconds_by_task[function] = interval_seconds
+        _registrations.append((function, interval_seconds, celery_options))
         return function
 
     return register_function
@@ -34,15 +36,29 @@ def register_task(interval_seconds: float | None = None) -> Callable[[TaskFuncti
 
 def enqueue_after_commit(function: Callable[..., None], *arguments: object) -> None:
     """Run a registered task in the worker once the transaction commits."""
-    task = current_app.extensions["celery"].tasks[_get_task_name(function)]
-    call_after_commit(partial(current_app.extensions["dispatch_task"], (task, arguments)))
+    call = (_get_task(function), arguments)
+    call_after_commit(partial(current_app.extensions["dispatch_task"], call))
+
+
+def enqueue_now(function: Callable[..., None], *arguments: object) -> None:
+    """Wait until Redis has accepted the task, or raise kombu's OperationalError."""
+    # Retries on a stalled Redis would outlast the app's request timeout.
+    _publish_task(_get_task(function), arguments, retry=False)
 
 
 def publish_tasks(calls: list[tuple[Task, tuple[object, ...]]]) -> None:
     """Publish equal calls once: their writes have all committed, so one execution covers them."""
     for task, arguments in dict.fromkeys(calls):
-        # `argsrepr` keeps arguments such as sign-in codes out of the worker's log.
-        task.apply_async(arguments, argsrepr="(hidden)")
+        _publish_task(task, arguments, retry=True)
+
+
+def _publish_task(task: Task, arguments: tuple[object, ...], *, retry: bool) -> None:
+    # `argsrepr` keeps arguments such as sign-in codes out of the worker's log.
+    task.apply_async(arguments, argsrepr="(hidden)", retry=retry)
+
+
+def _get_task(function: Callable[..., None]) -> Task:
+    return current_app.extensions["celery"].tasks[_get_task_name(function)]
 
 
 def _get_task_name(function: Callable[..., None]) -> str:
@@ -74,9 +90,9 @@ def init_celery(app: Flask, settings: Settings) -> None:
         worker_hijack_root_logger=False,
     )
     celery.autodiscover_tasks([f"totealong.{name}" for name in TASK_PACKAGES], force=True)
-    for function, interval_seconds in _interval_seconds_by_task.items():
+    for function, interval_seconds, celery_options in _registrations:
         name = _get_task_name(function)
-        celery.task(_wrap_in_transaction(app, function), name=name, shared=False)
+        celery.task(_wrap_in_transaction(app, function), name=name, shared=False, **celery_options)
         if interval_seconds:
             celery.conf.beat_schedule = {
                 **celery.conf.beat_schedule,

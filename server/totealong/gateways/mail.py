@@ -7,7 +7,10 @@ from email.utils import formatdate, make_msgid, parseaddr
 from typing import Protocol
 from urllib.parse import unquote, urlsplit
 
+from totealong.gateways.errors import DeliveryError, TransientDeliveryError
+
 SMTP_TIMEOUT_SECONDS = 10
+MIN_PERMANENT_REPLY_CODE = 500
 DEFAULT_PORT_BY_SCHEME = {"smtp": 25, "smtp+starttls": 587, "smtps": 465}
 
 
@@ -27,7 +30,12 @@ class SmtpMailGateway:
         self._sender = sender
 
     def send(self, recipient: str, subject: str, body: str) -> None:
-        message = self._build_message(recipient, subject, body)
+        try:
+            self._send_message(self._build_message(recipient, subject, body), recipient)
+        except OSError as error:
+            raise _convert_smtp_error(error) from None
+
+    def _send_message(self, message: EmailMessage, recipient: str) -> None:
         with self._open_connection() as connection:
             if self._url.scheme == "smtp+starttls":
                 connection.starttls(context=ssl.create_default_context())
@@ -51,3 +59,16 @@ class SmtpMailGateway:
         message["Message-ID"] = make_msgid(domain=parseaddr(self._sender)[1].rpartition("@")[2])
         message.set_content(body, cte="quoted-printable")
         return message
+
+
+def _convert_smtp_error(error: OSError) -> DeliveryError:
+    if isinstance(error, smtplib.SMTPNotSupportedError):
+        return DeliveryError(str(error))
+    if isinstance(error, smtplib.SMTPRecipientsRefused):
+        ((reply_code, _reply_text),) = error.recipients.values()
+    elif isinstance(error, smtplib.SMTPResponseException):
+        reply_code = error.smtp_code
+    else:
+        return TransientDeliveryError(f"SMTP failed with {type(error).__name__}")
+    error_type = TransientDeliveryError if reply_code < MIN_PERMANENT_REPLY_CODE else DeliveryError
+    return error_type(f"SMTP failed with {type(error).__name__}, reply code {reply_code}")

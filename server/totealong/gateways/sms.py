@@ -5,6 +5,8 @@ from typing import Protocol
 
 import httpx
 
+from totealong.gateways.errors import DeliveryError, TransientDeliveryError
+
 KANNEL_TIMEOUT_SECONDS = 10
 GSM_CODING = 0
 UCS2_CODING = 2
@@ -12,10 +14,6 @@ UCS2_CODING = 2
 
 class SmsGateway(Protocol):
     def send(self, phone_number: str, body: str) -> None: ...
-
-
-class SmsDeliveryError(Exception):
-    """The gateway did not accept the message."""
 
 
 class KannelSmsGateway:
@@ -33,6 +31,7 @@ class KannelSmsGateway:
         try:
             response = httpx.get(url, timeout=KANNEL_TIMEOUT_SECONDS, trust_env=False)
         except httpx.HTTPError as error:
-            raise SmsDeliveryError(f"sendsms failed with {type(error).__name__}") from None
+            raise TransientDeliveryError(f"sendsms failed with {type(error).__name__}") from None
         if response.status_code != HTTPStatus.ACCEPTED:
-            raise SmsDeliveryError(f"sendsms status must be 202, got {response.status_code}")
+            error_type = TransientDeliveryError if response.is_server_error else DeliveryError
+            raise error_type(f"sendsms status must be 202, got {response.status_code}")

@@ -10,6 +10,8 @@
   <p class="error" role="alert">{{ _("Check the email address. It should look like name@example.com.") }}</p>
   {% elif error_code == "codeExpired" %}
   <p class="error" role="alert">{{ _("That code has expired. Ask for a new one.") }}</p>
+  {% elif error_code == "codeNotSent" %}
+  <p class="error" role="alert">{{ _("We couldn’t send a code just now. Try again in a few minutes.") }}</p>
   {% elif error_code %}
   <p class="error" role="alert">{{ _("Too many tries. Wait a while, then ask for a new code.") }}</p>
   {% endif %}

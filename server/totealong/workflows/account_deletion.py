@@ -2,6 +2,7 @@
 
 from sqlalchemy import delete
 
+from totealong.auth.code_delivery import enqueue_code_mail
 from totealong.auth.codes import consume_code, issue_code
 from totealong.auth.service import revoke_user_sessions
 from totealong.chat.service import erase_user_messages
@@ -10,9 +11,7 @@ from totealong.core.database import db
 from totealong.core.events import emit_sync_required
 from totealong.core.idempotency import IdempotencyKey
 from totealong.core.localization import MessageCatalog
-from totealong.core.tasks import enqueue_after_commit
 from totealong.favourites.service import erase_user_favourites
-from totealong.gateways.tasks import send_mail
 from totealong.media.service import erase_user_media
 from totealong.notifications.service import erase_user_notifications
 from totealong.runs.cleanup import erase_user_runs
@@ -55,15 +54,15 @@ def send_deletion_code(email: str, language: str) -> None:
     """Email a code whether or not the account exists, so that the request reveals nothing."""
     code = issue_code(f"deletion:{email}", email)
     subject = catalog.translate_text(
-        language, "%(code)s is your code to delete your Totealong account", code=code
+        language, "%(code)s is your code to delete your Totealong account", code=code.value
     )
     body = catalog.translate_text(
         language,
         "Enter %(code)s on the account deletion page. It works once, for ten minutes.\n\n"
         "If you didn't ask for it, ignore this email and nothing will change.",
-        code=code,
+        code=code.value,
     )
-    enqueue_after_commit(send_mail, email, subject, body)
+    enqueue_code_mail(code, email, subject, body)
 
 
 def delete_account_with_code(email: str, code: str) -> bool:

@@ -1,6 +1,5 @@
 """Blocking and reporting."""
 
-from textwrap import indent
 from uuid import UUID
 
 from sqlalchemy import delete, select
@@ -11,13 +10,12 @@ from totealong.circles.schemas import ReportCreate
 from totealong.core.database import db
 from totealong.core.errors import NotFoundError
 from totealong.core.events import emit_sync_required
-from totealong.core.settings import get_settings
 from totealong.core.tasks import enqueue_after_commit
-from totealong.gateways.tasks import send_mail
 from totealong.users.models import User
 from totealong.users.service import lock_user
 from totealong.workflows.known_users import check_user_known
 from totealong.workflows.membership import clean_up_ended_friendships
+from totealong.workflows.tasks import mail_report
 
 
 def block_user(user: User, blocked_id: UUID) -> Block:
@@ -58,28 +56,5 @@ def create_report(user: User, fields: ReportCreate) -> Report:
         check_user_known(user, fields.user_id)
     db.session.add(report)
     db.session.flush()
-    subject = f"Totealong report {report.id}: {report.reason}"
-    enqueue_after_commit(send_mail, get_settings().operator_email, subject, _format_report(report))
+    enqueue_after_commit(mail_report, report.id)
     return report
-
-
-def _format_report(report: Report) -> str:
-    values_by_label = {
-        "Reporter": _describe_user(report.reporter_id),
-        "Reported user": _describe_user(report.reported_user_id),
-        "Reason": report.reason,
-        "Message id": report.message_id,
-        "Message": report.message_body,
-        "Details": report.details,
-    }
-    # Indentation keeps a line of user text from passing as one of the labels.
-    return "\n\n".join(
-        f"{label}:\n{indent(str(value), '    ')}"
-        for label, value in values_by_label.items()
-        if value
-    )
-
-
-def _describe_user(user_id: UUID) -> str:
-    user = db.session.get_one(User, user_id)
-    return f"{user.display_name} ({user.id})"
