@@ -6,6 +6,7 @@ import Card from "../components/common/Card";
 import CheckMark from "../components/common/CheckMark";
 import DiscardGuard from "../components/common/DiscardGuard";
 import EmptyView from "../components/common/EmptyView";
+import ErrorBanner from "../components/common/ErrorBanner";
 import OrbitIllustration from "../components/common/OrbitIllustration";
 import PillButton from "../components/common/PillButton";
 import Screen from "../components/common/Screen";
@@ -15,6 +16,7 @@ import TextField from "../components/common/TextField";
 import FavouriteRow from "../components/favourites/FavouriteRow";
 import StoreIcon from "../components/stores/StoreIcon";
 import { FAVOURITE_SLOT_EMOJIS } from "../config/favourites";
+import { MAX_PENDING_SURPRISES } from "../config/limits";
 import { useServices } from "../contexts/ServicesContext";
 import { useShowSnackbar } from "../contexts/SnackbarContext";
 import useTranslation from "../hooks/useTranslation";
@@ -22,7 +24,7 @@ import useUserName from "../hooks/useUserName";
 import { selectIsFriend } from "../state/circles/selectors";
 import { selectUserFavourites } from "../state/favourites/selectors";
 import { createSurprise } from "../state/runs/mutations";
-import { selectOwnActiveRun } from "../state/runs/selectors";
+import { selectOwnActiveRun, selectPendingSurprises } from "../state/runs/selectors";
 import { validateItemLength } from "../utils/itemValidation";
 
 export default function SurpriseScreen({ navigation, route }) {
@@ -35,6 +37,7 @@ export default function SurpriseScreen({ navigation, route }) {
   const isFriend = useSelector((state) => selectIsFriend(state, userId));
   const favourites = useSelector((state) => selectUserFavourites(state, userId));
   const run = useSelector(selectOwnActiveRun);
+  const isAtLimit = useSelector(selectPendingSurprises).length >= MAX_PENDING_SURPRISES;
   const [favouriteText, setFavouriteText] = useState(route.params.text ?? favourites[0]?.item);
   const [customText, setCustomText] = useState("");
   const [joinsRun, setJoinsRun] = useState(true);
@@ -74,12 +77,19 @@ export default function SurpriseScreen({ navigation, route }) {
       section="circles"
       title={t("surprises.title", { name })}
       footer={
-        <PillButton
-          icon="gift"
-          label={t("surprises.form.submit")}
-          disabled={!text || Boolean(lengthError)}
-          onPress={handleSubmit}
-        />
+        <>
+          <ErrorBanner
+            message={
+              isAtLimit && t("runs.errors.tooManySurprises", { limit: MAX_PENDING_SURPRISES })
+            }
+          />
+          <PillButton
+            icon="gift"
+            label={t("surprises.form.submit")}
+            disabled={!text || Boolean(lengthError) || isAtLimit}
+            onPress={handleSubmit}
+          />
+        </>
       }
     >
       {favourites.length === 0 && (

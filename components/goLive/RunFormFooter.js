@@ -1,16 +1,33 @@
 import { useSelector } from "react-redux";
 
-import { MAX_ETA_MINUTES, MAX_SCHEDULE_DAYS, MIN_ETA_MINUTES } from "../../config/limits";
+import {
+  MAX_ETA_MINUTES,
+  MAX_SCHEDULE_DAYS,
+  MAX_SCHEDULED_RUNS,
+  MIN_ETA_MINUTES,
+} from "../../config/limits";
 import useTranslation from "../../hooks/useTranslation";
 import { selectCircleById } from "../../state/circles/selectors";
+import { selectUnfinishedRuns } from "../../state/runs/selectors";
+import { selectUserId } from "../../state/session";
 import ErrorBanner from "../common/ErrorBanner";
 import PillButton from "../common/PillButton";
 
 const LIMITS = { min: MIN_ETA_MINUTES, max: MAX_ETA_MINUTES, days: MAX_SCHEDULE_DAYS };
 
+const selectOwnScheduledRunCount = (state) =>
+  selectUnfinishedRuns(state).filter(
+    (run) => run.runnerId === selectUserId(state) && run.status === "scheduled",
+  ).length;
+
 export default function RunFormFooter({ draft, isEditing, errorCode, onSubmit }) {
   const { t } = useTranslation();
   const firstCircle = useSelector((state) => selectCircleById(state, draft.circleIds[0]));
+  const scheduledRunCount = useSelector(selectOwnScheduledRunCount);
+  const exceedsLimit = draft.isScheduled && !isEditing && scheduledRunCount >= MAX_SCHEDULED_RUNS;
+  const errorMessage = exceedsLimit
+    ? t("runs.errors.tooManyScheduledRuns", { limit: MAX_SCHEDULED_RUNS })
+    : errorCode && t(`goLive.validation.${errorCode}`, LIMITS);
 
   function getButtonProps() {
     if (isEditing) {
@@ -28,8 +45,8 @@ export default function RunFormFooter({ draft, isEditing, errorCode, onSubmit })
 
   return (
     <>
-      <ErrorBanner message={errorCode && t(`goLive.validation.${errorCode}`, LIMITS)} />
-      <PillButton {...getButtonProps()} onPress={onSubmit} />
+      <ErrorBanner message={errorMessage} />
+      <PillButton {...getButtonProps()} disabled={exceedsLimit} onPress={onSubmit} />
     </>
   );
 }

@@ -21,7 +21,8 @@ export default function ItemSummaryRow({
   children,
 }) {
   const { t } = useTranslation();
-  const minSummaryWidth = useIsLargeText() ? "70%" : MIN_SUMMARY_WIDTH;
+  const isLargeText = useIsLargeText();
+  const minSummaryWidth = isLargeText ? "70%" : MIN_SUMMARY_WIDTH;
   const Summary = isEditable ? Touchable : View;
   const editProps = isEditable && { "aria-label": t("list.editLabel", { text }), onPress: onEdit };
 
@@ -30,7 +31,7 @@ export default function ItemSummaryRow({
       {leading}
       <View style={styles.content}>
         <Summary {...editProps} style={[styles.summary, { flexBasis: minSummaryWidth }]}>
-          <ItemIcon text={text} />
+          {!isLargeText && <ItemIcon text={text} />}
           <View style={styles.texts}>
             <ThemedText
               color={isChecked ? "secondaryText" : "text"}

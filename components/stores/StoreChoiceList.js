@@ -18,6 +18,7 @@ export default function StoreChoiceList({
   choices,
   position,
   isLoading,
+  hasFailed,
   onSelect,
   onAddStore,
 }) {
@@ -44,7 +45,7 @@ export default function StoreChoiceList({
           titleColor="secondaryText"
         />
       )}
-      {rows.length === 0 && !isLoading && Boolean(query) && (
+      {rows.length === 0 && !isLoading && !hasFailed && Boolean(query) && (
         <ListRow
           leading={<Tile emoji=":magnifying-glass-tilted-left:" tone="neutral" />}
           title={t("goLive.search.empty")}

@@ -97,6 +97,7 @@ export default function StorePicker({ value, onChange, initialQuery = "", requir
         choices={requiresPosition ? choices.filter((choice) => choice.store) : choices}
         position={position}
         isLoading={isLoading || (!query && status === "loading")}
+        hasFailed={hasFailed}
         onSelect={handleSelect}
         onAddStore={() => setIsAddingStore(true)}
       />

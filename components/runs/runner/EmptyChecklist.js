@@ -1,18 +1,35 @@
+import { useSelector } from "react-redux";
+
 import useTranslation from "../../../hooks/useTranslation";
+import { selectIsOffline } from "../../../state/sync/connection";
 import EmptyView from "../../common/EmptyView";
 
-const SATELLITES = [":avocado:", ":glass-of-milk:", ":bread:"];
+const ILLUSTRATION_PROPS = {
+  satellites: [":avocado:", ":glass-of-milk:", ":bread:"],
+  illustrationSize: 150,
+};
 
-/** Until the first list arrives, confirms that the run has reached the circle. */
+/** Until the first list arrives, says whether the run has reached the circle. */
 export default function EmptyChecklist({ run }) {
   const { t } = useTranslation();
-  const isAnnounced = run.status === "live" && run.acceptsRequests && !run.pendingSync;
+  const isOffline = useSelector(selectIsOffline);
+  const isOpen = run.status === "live" && run.acceptsRequests;
+  const isAnnounced = isOpen && !run.pendingSync;
 
+  if (isOpen && run.pendingSync && isOffline) {
+    return (
+      <EmptyView
+        {...ILLUSTRATION_PROPS}
+        emoji=":hourglass-not-done:"
+        title={t("shopping.checklist.unsentTitle")}
+        message={t("shopping.checklist.unsent")}
+      />
+    );
+  }
   return (
     <EmptyView
+      {...ILLUSTRATION_PROPS}
       emoji={isAnnounced ? ":megaphone:" : ":memo:"}
-      satellites={SATELLITES}
-      illustrationSize={150}
       hasRipple={isAnnounced}
       title={t(isAnnounced ? "shopping.checklist.liveTitle" : "shopping.checklist.emptyTitle")}
       message={t(`shopping.checklist.${run.acceptsRequests ? "emptyOpen" : "emptyClosed"}`)}

@@ -135,3 +135,25 @@ test("Say thanks opens the direct chat with the giver", async () => {
 
   expect(screen.getByRole("heading", { name: DAN.displayName })).toBeOnTheScreen();
 });
+
+test("names the limit instead of planning a 51st surprise", async () => {
+  const surprise = {
+    version: 1,
+    surprise: true,
+    status: "open",
+    runnerId: ANA.id,
+    requesterId: ROSA.id,
+  };
+  const requests = Array.from({ length: 50 }, (_, index) => ({
+    ...surprise,
+    id: `surprise-${index}`,
+  }));
+
+  await renderApp({
+    snapshot: { ...CIRCLE_SNAPSHOT, requests },
+    route: ["Surprise", { userId: ROSA.id, text: "Tulips" }],
+  });
+
+  expect(screen.getByText(/up to 50 surprises waiting/)).toBeOnTheScreen();
+  expect(getButton("Plan the surprise")).toBeDisabled();
+});

@@ -9,11 +9,11 @@ test("confirms a live run that the server has", async () => {
   expect(screen.getByText("You’re live!")).toBeOnTheScreen();
 });
 
-test("does not confirm a run that was started offline", async () => {
+test("says that a run started offline has not reached the circle", async () => {
   const run = { status: "scheduled", scheduledFor: new Date().toISOString(), startedAt: null };
   const { store } = await renderRun({ run, isOnline: false });
 
   await act(async () => store.dispatch(updateRun({ id: RUN_ID, status: "live" })));
 
-  expect(screen.getByRole("heading", { name: "No lists yet" })).toBeOnTheScreen();
+  expect(screen.getByRole("heading", { name: "Waiting for signal" })).toBeOnTheScreen();
 });

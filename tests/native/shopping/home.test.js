@@ -4,7 +4,7 @@ import { DAY_MS, HOUR_MS } from "../../../utils/dates";
 import { pressButton } from "../../support/interactions";
 import { ANA, CIRCLE_SNAPSHOT, DAN } from "../../support/people";
 import { advanceTime, renderApp } from "../../support/renderApp";
-import { buildList, renderRun } from "../../support/shopping";
+import { buildList, buildRun, renderRun } from "../../support/shopping";
 
 function renderHome(run, lists) {
   return renderRun({ routeName: "Home", run, lists });
@@ -53,6 +53,19 @@ test("shows a scheduled run with its day", async () => {
   await renderHome({ runnerId: DAN.id, status: "scheduled", scheduledFor: getTimestamp(DAY_MS) });
 
   expect(screen.getByRole("button", { name: /Dan · Corner Market/ })).toHaveTextContent(/Tomorrow/);
+});
+
+test("mounts only a window of 300 scheduled runs", async () => {
+  const run = buildRun({
+    runnerId: DAN.id,
+    status: "scheduled",
+    scheduledFor: getTimestamp(DAY_MS),
+  });
+  const runs = Array.from({ length: 300 }, (_, index) => ({ ...run, id: `run-${index}` }));
+
+  await renderApp({ snapshot: { ...CIRCLE_SNAPSHOT, runs } });
+
+  expect(screen.getAllByText("Dan · Corner Market").length).toBeLessThan(30);
 });
 
 test("hides a friend's run twelve hours after it started", async () => {

@@ -43,3 +43,13 @@ test("stops editing when the run starts", async () => {
 
   expect(screen.getByText("This run can’t be changed")).toBeOnTheScreen();
 });
+
+test("names the limit instead of scheduling a 21st run", async () => {
+  const runs = Array.from({ length: 20 }, (_, index) => ({ ...SCHEDULED_RUN, id: `run-${index}` }));
+  await renderGoLive({ params: { storeName: "Costco" }, snapshot: { runs } });
+
+  await pressControl("tab", "Schedule");
+
+  expect(screen.getByText(/up to 20 runs scheduled/)).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Schedule run" })).toBeDisabled();
+});
