@@ -1,35 +1,38 @@
-import { createContext, useCallback, useContext, useEffect, useId, useMemo, useState } from "react";
+import { createContext, useContext, useEffect, useId, useMemo, useState } from "react";
+
+// UIKit dismisses a modal asynchronously, even without an animation.
+const DISMISSAL_DURATION_MS = 100;
 
 const SheetQueueContext = createContext(null);
 
-/** iOS drops a modal that is presented while another is on screen, so sheets take turns. */
+/** iOS drops a modal that is presented while another is on screen, so sheets open one at a time. */
 export function SheetQueueProvider({ children }) {
   const [sheetIds, setSheetIds] = useState([]);
-  const value = useMemo(() => ({ activeSheetId: sheetIds[0], setSheetIds }), [sheetIds]);
+  const activeSheetId = sheetIds[0];
+  const value = useMemo(() => ({ activeSheetId, setSheetIds }), [activeSheetId]);
 
   return <SheetQueueContext value={value}>{children}</SheetQueueContext>;
 }
 
-/** Queues a sheet while `isVisible`. The active sheet calls `dequeueSheet` once it has closed. */
-export function useSheetQueue(isVisible) {
+/** Keeps a modal in the queue while `isQueued`, and returns whether it is the first one. */
+export function useSheetQueue(isQueued) {
   const sheetId = useId();
   const { activeSheetId, setSheetIds } = useContext(SheetQueueContext);
-  const isActiveSheet = activeSheetId === sheetId;
-
-  const dequeueSheet = useCallback(
-    () => setSheetIds((ids) => (ids.includes(sheetId) ? ids.filter((id) => id !== sheetId) : ids)),
-    [setSheetIds, sheetId],
-  );
 
   useEffect(() => {
-    if (isVisible) {
-      setSheetIds((ids) => (ids.includes(sheetId) ? ids : [...ids, sheetId]));
-    } else if (!isActiveSheet) {
-      dequeueSheet();
+    if (!isQueued) {
+      return undefined;
     }
-  }, [isVisible, isActiveSheet, dequeueSheet, setSheetIds, sheetId]);
+    setSheetIds((ids) => [...ids, sheetId]);
+    return () => {
+      const dismissalId = Symbol("dismissal");
+      setSheetIds((ids) => ids.map((id) => (id === sheetId ? dismissalId : id)));
+      setTimeout(
+        () => setSheetIds((ids) => ids.filter((id) => id !== dismissalId)),
+        DISMISSAL_DURATION_MS,
+      );
+    };
+  }, [isQueued, setSheetIds, sheetId]);
 
-  useEffect(() => dequeueSheet, [dequeueSheet]);
-
-  return { isActiveSheet, dequeueSheet };
+  return isQueued && activeSheetId === sheetId;
 }

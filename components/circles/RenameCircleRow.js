@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useDispatch } from "react-redux";
 
 import useCircleNameForm from "../../hooks/useCircleNameForm";
@@ -13,6 +13,7 @@ import Tile from "../common/Tile";
 export default function RenameCircleRow({ circle }) {
   const dispatch = useDispatch();
   const { t } = useTranslation();
+  const inputRef = useRef(null);
   const [isEditing, setIsEditing] = useState(false);
 
   const { fieldProps, submitName } = useCircleNameForm(circle.name, (name) => {
@@ -33,10 +34,11 @@ export default function RenameCircleRow({ circle }) {
         isVisible={isEditing}
         title={t("circles.settings.rename")}
         confirmLabel={t("common.save")}
+        initialFocusRef={inputRef}
         onConfirm={submitName}
         onClose={() => setIsEditing(false)}
       >
-        <TextField {...fieldProps} autoFocus />
+        <TextField {...fieldProps} ref={inputRef} />
       </ConfirmSheet>
     </>
   );

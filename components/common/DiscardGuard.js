@@ -1,7 +1,8 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { useState } from "react";
+import { useRef } from "react";
 
 import ConfirmSheet from "./ConfirmSheet";
+import useConfirmation from "../../hooks/useConfirmation";
 import useTranslation from "../../hooks/useTranslation";
 
 const BACK_ACTION_TYPES = ["GO_BACK", "POP"];
@@ -13,31 +14,29 @@ const BACK_ACTION_TYPES = ["GO_BACK", "POP"];
 export default function DiscardGuard({ hasUnsavedText, onDiscard }) {
   const navigation = useNavigation();
   const { t } = useTranslation();
-  const [blockedAction, setBlockedAction] = useState(null);
+  const blockedActionRef = useRef(null);
+  const { requestConfirmation, sheetProps } = useConfirmation(() => {
+    onDiscard?.();
+    navigation.dispatch(blockedActionRef.current);
+  });
 
   usePreventRemove(hasUnsavedText, ({ data: { action } }) => {
     if (BACK_ACTION_TYPES.includes(action.type)) {
-      setBlockedAction(action);
+      blockedActionRef.current = action;
+      requestConfirmation();
     } else {
       navigation.dispatch(action);
     }
   });
 
-  function handleConfirm() {
-    onDiscard?.();
-    navigation.dispatch(blockedAction);
-  }
-
   return (
     <ConfirmSheet
-      isVisible={Boolean(blockedAction)}
+      {...sheetProps}
       isDestructive
       title={t("common.discard.title")}
       message={t("common.discard.message")}
       confirmLabel={t("common.discard.confirm")}
       cancelLabel={t("common.discard.cancel")}
-      onConfirm={handleConfirm}
-      onClose={() => setBlockedAction(null)}
     />
   );
 }

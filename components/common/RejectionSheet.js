@@ -42,6 +42,7 @@ export default function RejectionSheet() {
 
   return (
     <Sheet
+      key={error.code}
       isVisible={!isClosing}
       emoji=":warning:"
       title={t("common.sync.rejectedTitle")}

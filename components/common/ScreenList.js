@@ -8,8 +8,6 @@ const INPUT_LIST_PROPS = {
   renderScrollComponent: (scrollViewProps) => (
     <KeyboardAwareScrollView {...scrollViewProps} bottomOffset={FOOTER_KEYBOARD_OFFSET} />
   ),
-  // On Android, an input in a clipped row loses the focus and cannot take it.
-  removeClippedSubviews: false,
 };
 
 /**
@@ -27,6 +25,8 @@ export default function ScreenList({
       keyboardShouldPersistTaps="handled"
       initialNumToRender={14}
       windowSize={9}
+      // On Android, clipping a row blurs its input and dismisses the sheet that it has opened.
+      removeClippedSubviews={false}
       refreshControl={isRefreshable ? <SyncRefreshControl /> : undefined}
       {...(hasInputs && INPUT_LIST_PROPS)}
       {...listProps}

@@ -1,4 +1,4 @@
-import { FlatList, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { FlatList, Pressable, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { ReactNativeModal } from "react-native-modal";
 import { useReducedMotion } from "react-native-reanimated";
@@ -6,17 +6,19 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import CardSegment from "./CardSegment";
 import IconButton from "./IconButton";
+import SheetScrollView from "./SheetScrollView";
 import ThemedText from "./ThemedText";
 import Tile from "./Tile";
 import { RADIUS, SPACING } from "../../config/theme";
-import { useSheetQueue } from "../../contexts/SheetQueueContext";
 import { useTheme } from "../../contexts/ThemeContext";
+import useSheetPresentation from "../../hooks/useSheetPresentation";
 import useTranslation from "../../hooks/useTranslation";
 
 /**
  * A bottom sheet, and the app's only use of react-native-modal. `onClose` reports that the user
  * dismissed it. `onHidden` fires once it has left the screen: present a system picker only then.
  * `rows`, each with an `id`, are drawn by `renderRow` as a virtualized card below `children`.
+ * `initialFocusRef` replaces `autoFocus`, which opens no keyboard in a new Android dialog.
  */
 export default function Sheet({
   isVisible,
@@ -25,6 +27,7 @@ export default function Sheet({
   emoji,
   onClose,
   onHidden,
+  initialFocusRef,
   footer,
   rows,
   renderRow,
@@ -34,15 +37,15 @@ export default function Sheet({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
-  const { isActiveSheet, dequeueSheet } = useSheetQueue(isVisible);
+  const { isMounted, markShown, markHidden } = useSheetPresentation(isVisible);
   const bottomPadding = { paddingBottom: insets.bottom + SPACING.lg };
 
   function handleHide() {
-    dequeueSheet();
+    markHidden();
     onHidden?.();
   }
 
-  if (!isActiveSheet) {
+  if (!isMounted) {
     return null;
   }
 
@@ -70,8 +73,12 @@ export default function Sheet({
       animationOutTiming={180}
       backdropOpacity={0.5}
       backdropTransitionOutTiming={1}
-      customBackdrop={<Pressable accessible={false} onPress={onClose} style={styles.backdrop} />}
+      customBackdrop={
+        <Pressable aria-hidden accessible={false} onPress={onClose} style={styles.backdrop} />
+      }
       onBackButtonPress={onClose}
+      onShow={markShown}
+      onModalShow={() => initialFocusRef?.current?.focus()}
       onModalHide={handleHide}
       style={styles.modal}
     >
@@ -86,12 +93,7 @@ export default function Sheet({
         >
           <View style={styles.titleRow}>
             {emoji && <Tile emoji={emoji} tone="amber" size={48} />}
-            <ThemedText
-              role="heading"
-              variant="title"
-
-              style={styles.title}
-            >
+            <ThemedText role="heading" variant="title" style={styles.title}>
               {title}
             </ThemedText>
             <IconButton icon="close" label={t("common.close")} onPress={onClose} />
@@ -110,7 +112,7 @@ export default function Sheet({
               )}
             />
           ) : (
-            <ScrollView {...scrollProps}>{content}</ScrollView>
+            <SheetScrollView {...scrollProps}>{content}</SheetScrollView>
           )}
           {footer && <View style={[styles.footer, bottomPadding]}>{footer}</View>}
         </View>

@@ -44,6 +44,7 @@ export default function EtaField({ eta, isInvalid, onChange }) {
           autoFocus={!eta.text}
           inputMode="numeric"
           enterKeyHint="done"
+          inputAccessoryViewButtonLabel={t("common.done")}
           hint={rangeHint}
           error={isInvalid && rangeHint}
         />

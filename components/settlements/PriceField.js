@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { StyleSheet, TextInput, useWindowDimensions, View } from "react-native";
+import { Platform, StyleSheet, TextInput, useWindowDimensions, View } from "react-native";
 
 import { FONT_FAMILIES, MIN_TARGET_SIZE, RADIUS, SPACING } from "../../config/theme";
 import { useTheme } from "../../contexts/ThemeContext";
@@ -93,11 +93,14 @@ const styles = StyleSheet.create({
   field: { gap: 2 },
   input: {
     minHeight: MIN_TARGET_SIZE,
-    paddingHorizontal: SPACING.xs,
     paddingVertical: 0,
     borderWidth: 1.5,
     borderRadius: RADIUS.tile,
     fontSize: 15,
-    textAlign: "center",
+    ...Platform.select({
+      // Android treats a centred input as scrollable, so a drag from it would not scroll the list.
+      android: { textAlign: "left", paddingLeft: 10, paddingRight: 0 },
+      default: { textAlign: "center", paddingHorizontal: SPACING.xs },
+    }),
   },
 });

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useSelector } from "react-redux";
 
 import StoreTagSuggestions from "./StoreTagSuggestions";
@@ -27,6 +27,7 @@ export default function DraftSheet({
 }) {
   const { t, translateError } = useTranslation();
   const storeNames = useSelector(selectStoreTagNames);
+  const textInputRef = useRef(null);
   const [isVisible, setIsVisible] = useState(true);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const [text, setText] = useState(original.text);
@@ -79,12 +80,13 @@ export default function DraftSheet({
     <Sheet
       isVisible={isVisible}
       title={title}
+      initialFocusRef={original.text ? undefined : textInputRef}
       onClose={() => (hasEdits ? setIsConfirmingDiscard(true) : setIsVisible(false))}
       onHidden={onClose}
     >
       {original.claimedRunId && <Banner icon="cart-outline" message={t("list.claim.editNotice")} />}
       <TextField
-        autoFocus={!original.text}
+        ref={textInputRef}
         enterKeyHint="done"
         label={t("list.draft.text")}
         value={text}

@@ -7,6 +7,7 @@ import { setUpTests } from "react-native-reanimated";
 jest.mock("react-native-keyboard-controller", () =>
   require("react-native-keyboard-controller/jest"),
 );
+jest.mock("react-native/Libraries/Modal/Modal", () => require("./MockModal"));
 jest.mock("expo-font", () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 
 setUpTests();
