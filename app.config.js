@@ -88,7 +88,7 @@ module.exports = {
       "expo-splash-screen",
       { image: "./assets/brand/splash-icon.png", imageWidth: 180, backgroundColor: BRAND_COLOR },
     ],
-    "expo-status-bar",
+    ["expo-status-bar", { style: "light" }],
     "expo-video",
     [
       "expo-widgets",

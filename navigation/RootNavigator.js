@@ -1,6 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { useMemo, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { useSelector } from "react-redux";
 
 import MainTabs from "./MainTabs";
@@ -14,13 +14,17 @@ import LocationPrompts from "../components/location/LocationPrompts";
 import NotificationHost from "../components/notifications/NotificationHost";
 import PaymentPrompt from "../components/settlements/PaymentPrompt";
 import TagPrompt from "../components/shoppingList/TagPrompt";
+import { useServices } from "../contexts/ServicesContext";
 import { useTheme } from "../contexts/ThemeContext";
+import { selectAppearance } from "../state/preferences";
 
 const RootStack = createNativeStackNavigator();
 const MAIN_ROUTES = { MainTabs: { component: MainTabs }, ...stackRoutes };
 
 export default function RootNavigator() {
+  const { system } = useServices();
   const { colors, isDark } = useTheme();
+  const appearance = useSelector(selectAppearance);
   const onboardingRoutes = useSelector(selectOnboardingRoutes);
   const [isReady, setIsReady] = useState(false);
 
@@ -29,12 +33,17 @@ export default function RootNavigator() {
     return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
   }, [colors.background, isDark]);
 
+  useEffect(() => {
+    system.setAppearance(appearance);
+  }, [appearance, system]);
+
+  function handleReady() {
+    setIsReady(true);
+    system.hideSplashScreen();
+  }
+
   return (
-    <NavigationContainer
-      ref={navigationRef}
-      theme={navigationTheme}
-      onReady={() => setIsReady(true)}
-    >
+    <NavigationContainer ref={navigationRef} theme={navigationTheme} onReady={handleReady}>
       <RootStack.Navigator screenOptions={{ headerShown: false }}>
         {Object.entries(onboardingRoutes ?? MAIN_ROUTES).map(([name, route]) => (
           <RootStack.Screen key={name} name={name} {...route} />

@@ -7,7 +7,11 @@ import { randomUUID } from "expo-crypto";
 import * as Haptics from "expo-haptics";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { getLocales } from "expo-localization";
-import { AppState, Share } from "react-native";
+import * as SplashScreen from "expo-splash-screen";
+import { AccessibilityInfo, Appearance, AppState, Platform, Share } from "react-native";
+
+// The first frame is empty until the cache and the fonts have loaded.
+SplashScreen.preventAutoHideAsync();
 
 // On iOS, NetInfo otherwise polls a Google URL every minute. The app reads only `isConnected`.
 configureNetInfo({ reachabilityShouldRun: () => false });
@@ -27,8 +31,23 @@ export default {
     addNetworkListener(({ isConnected }) => listener(isConnected !== false)),
   copyText: (text) => Clipboard.setStringAsync(text),
   readClipboardText: () => Clipboard.getStringAsync(),
-  shareText: (message) => Share.share({ message }),
-  playTapHaptic: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light),
+  // Returns no promise: on iOS it never settles if the user picks an app and then cancels there.
+  shareText(message) {
+    Share.share({ message });
+  },
+  playTapHaptic: Platform.select({
+    ios: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light),
+    // impactAsync drives the vibrator directly, which ignores the user's touch feedback setting.
+    android: () => Haptics.performAndroidHapticsAsync(Haptics.AndroidHaptics.Virtual_Key),
+  }),
   playSuccessHaptic: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
   setKeepAwake: (isEnabled) => (isEnabled ? activateKeepAwakeAsync() : deactivateKeepAwake()),
+  hideSplashScreen: () => SplashScreen.hide(),
+  /** Applies `appearance`, "system", "light" or "dark", to the system's dialogs and pickers. */
+  setAppearance: (appearance) =>
+    Appearance.setColorScheme(appearance === "system" ? "unspecified" : appearance),
+  isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
+  // Without `queue`, VoiceOver cuts one announcement off with the next.
+  announceMessage: (message) =>
+    AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true }),
 };

@@ -11,11 +11,16 @@ export default function createFakeSystem() {
     languageCode: "en",
     clipboardText: "",
     sharedTexts: [],
+    isSplashScreenVisible: true,
+    appearance: "system",
+    hasScreenReader: false,
   });
   const { getState, setState, subscribe } = state;
+  const announcements = [];
 
   return {
     ...state,
+    announcements,
     createId: () => createUuid(),
     getLanguageCode: () => getState().languageCode,
     isForeground: () => getState().isForeground,
@@ -30,5 +35,9 @@ export default function createFakeSystem() {
     playTapHaptic: async () => {},
     playSuccessHaptic: async () => {},
     setKeepAwake: async (isKeptAwake) => setState({ isKeptAwake }),
+    hideSplashScreen: () => setState({ isSplashScreenVisible: false }),
+    setAppearance: (appearance) => setState({ appearance }),
+    isScreenReaderEnabled: async () => getState().hasScreenReader,
+    announceMessage: (message) => announcements.push(message),
   };
 }

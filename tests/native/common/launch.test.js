@@ -63,6 +63,12 @@ test("shows the cached Home while the sync is unanswered", async () => {
   expect(screen.getByText(/Oak Pharmacy/)).toBeOnTheScreen();
 });
 
+test("hides the splash screen without waiting for a session", async () => {
+  const { services } = await renderApp({ isSignedIn: false });
+
+  expect(services.system.getState().isSplashScreenVisible).toBe(false);
+});
+
 test("sends one request", async () => {
   const storage = await createWarmStorage();
 
