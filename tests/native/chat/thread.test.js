@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import navigationRef from "../../../navigation/navigationRef";
 import { DAY_MS } from "../../../utils/dates";
 import { buildInboxThread, buildMessage, THREAD } from "../../support/chat";
+import { pressButton } from "../../support/interactions";
 import { CIRCLE_SNAPSHOT, ROSA } from "../../support/people";
 import { advanceTime, renderApp } from "../../support/renderApp";
 
@@ -149,8 +150,7 @@ test("reports a message", async () => {
   const { user, requests } = await renderThread({ messages: [buildMessage(1)] });
   await user.press(screen.getByText("Message 1"));
   await advanceTime();
-  await user.press(screen.getByText("Report message"));
-  await advanceTime();
+  await pressButton("Report message");
 
   await user.press(screen.getByRole("radio", { name: /Spam/ }));
   await user.press(screen.getByRole("button", { name: "Send report" }));
