@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { Provider } from "react-redux";
 
 import AccountPanel from "./panels/AccountPanel";
 import DevicePanel from "./panels/DevicePanel";
@@ -20,16 +21,18 @@ export default function PreviewPage() {
         onLoad={(event) => setDevice(event.target.contentWindow.totealong)}
       />
       {device && (
-        <aside>
-          <AccountPanel device={device} />
-          <DevicePanel device={device} />
-          <ServerMessagePanel device={device} />
-          <LocationPanel device={device} />
-          <InvitePanel device={device} />
-          <NotificationPanel device={device} />
-          <LockScreenPanel device={device} />
-          <MediaPanel device={device} />
-        </aside>
+        <Provider store={device.store}>
+          <aside>
+            <AccountPanel device={device} />
+            <DevicePanel device={device} />
+            <ServerMessagePanel device={device} />
+            <LocationPanel device={device} />
+            <InvitePanel device={device} />
+            <NotificationPanel device={device} />
+            <LockScreenPanel device={device} />
+            <MediaPanel device={device} />
+          </aside>
+        </Provider>
       )}
     </div>
   );

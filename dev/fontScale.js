@@ -10,9 +10,15 @@ Dimensions.addEventListener("change", (dimensions) => {
   dimensions.window.fontScale = currentFontScale;
 });
 
-/** The limits are not written to the DOM, so they are read from the element's React ancestors. */
+/**
+ * react-native-web drops `maxFontSizeMultiplier` and `allowFontScaling`, and React has no public way
+ * from an element to its props, so this reads the element's fiber.
+ */
 function getMaxFontScale(element) {
   const fiberKey = Object.keys(element).find((key) => key.startsWith("__reactFiber$"));
+  if (!fiberKey) {
+    throw new Error(`<${element.localName}> has no __reactFiber$ property; did React rename it?`);
+  }
   for (let fiber = element[fiberKey]; fiber; fiber = fiber.return) {
     const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
     if (allowFontScaling === false) {

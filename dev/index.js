@@ -1,13 +1,11 @@
 import "./preview.css";
 
-import { getAdapter } from "axios";
 import { registerRootComponent } from "expo";
-import { io } from "socket.io-client";
 
 import App from "../App";
 import createDeviceControls from "./deviceControls";
 import createFakeServices from "./fakes";
-import { API_URL } from "../config/environment";
+import deviceTransport from "../services/transport";
 import { registerBackgroundTasks } from "../state/runtime";
 import fakeViews from "./fakes/views";
 import PreviewPage from "./PreviewPage";
@@ -22,11 +20,7 @@ const browserStorage = {
 
 function startDevice() {
   const query = new URLSearchParams(window.location.search);
-  const transport = {
-    apiUrl: query.get("apiUrl") ?? API_URL,
-    sendHttpRequest: getAdapter("xhr"),
-    createSocket: io,
-  };
+  const transport = { ...deviceTransport, apiUrl: query.get("apiUrl") ?? deviceTransport.apiUrl };
   const services = { ...createFakeServices({ transport, storage: browserStorage }), ...fakeViews };
   services.system.setState({
     languageCode: navigator.language.slice(0, 2),

@@ -1,6 +1,5 @@
 /** Draws the app icon and its variants: a tote bag with a smile. */
-const { Resvg } = require("@resvg/resvg-js");
-
+const renderPng = require("./renderPng");
 const writeGeneratedFile = require("./writeGeneratedFile");
 
 const GREEN = "#14714A";
@@ -38,18 +37,9 @@ const IMAGES = {
   "splash-icon": { mark: COLOR_MARK, scale: 1.1 },
 };
 
-function renderPng({ mark, scale, background, width = 1024 }) {
+for (const [name, { mark, scale, background, width = 1024 }] of Object.entries(IMAGES)) {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 1024 1024">
     <g transform="translate(512 512) scale(${scale}) translate(-512 -512)">${mark}</g>
   </svg>`;
-  const options = {
-    background,
-    fitTo: { mode: "width", value: width },
-    font: { loadSystemFonts: false },
-  };
-  return new Resvg(svg, options).render().asPng();
-}
-
-for (const [name, image] of Object.entries(IMAGES)) {
-  writeGeneratedFile(`assets/brand/${name}.png`, renderPng(image));
+  writeGeneratedFile(`assets/brand/${name}.png`, renderPng(svg, { width, background }));
 }

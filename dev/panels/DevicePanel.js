@@ -1,11 +1,10 @@
-import { useSyncExternalStore } from "react";
-
 import StateSelect from "./StateSelect";
+import useServiceState from "./useServiceState";
 
 export default function DevicePanel({ device }) {
   const { system, linking } = device.services;
-  const { sharedTexts, clipboardText } = useSyncExternalStore(system.subscribe, system.getState);
-  const { openedUrls } = useSyncExternalStore(linking.subscribe, linking.getState);
+  const { sharedTexts, clipboardText } = useServiceState(system);
+  const { openedUrls } = useServiceState(linking);
 
   return (
     <section>

@@ -1,10 +1,9 @@
-import { useSyncExternalStore } from "react";
-
 import StateSelect from "./StateSelect";
+import useServiceState from "./useServiceState";
 
 export default function InvitePanel({ device }) {
   const { contacts, sms, linking } = device.services;
-  const lastMessage = useSyncExternalStore(sms.subscribe, sms.getState).composedMessages.at(-1);
+  const lastMessage = useServiceState(sms).composedMessages.at(-1);
 
   return (
     <section>

@@ -1,6 +1,8 @@
-import { useEffect, useState, useSyncExternalStore } from "react";
+import { useEffect, useState } from "react";
+import { useSelector } from "react-redux";
 
 import StateSelect from "./StateSelect";
+import useServiceState from "./useServiceState";
 import { getStores } from "../../api/stores";
 import { refreshLocationPermission } from "../../state/location/permission";
 import { selectIsSignedIn } from "../../state/session";
@@ -11,11 +13,9 @@ const PROMPT_ANSWERS = ["granted", "foregroundOnly", "approximate", "denied"];
 export default function LocationPanel({ device }) {
   const { store, services } = device;
   const { location, system } = services;
-  const { permission, regions } = useSyncExternalStore(location.subscribe, location.getState);
-  const { isForeground } = useSyncExternalStore(system.subscribe, system.getState);
-  const isSignedIn = useSyncExternalStore(store.subscribe, () =>
-    selectIsSignedIn(store.getState()),
-  );
+  const { permission, regions } = useServiceState(location);
+  const { isForeground } = useServiceState(system);
+  const isSignedIn = useSelector(selectIsSignedIn);
   const [branches, setBranches] = useState([]);
 
   useEffect(() => {

@@ -1,7 +1,6 @@
 import { useFonts } from "expo-font";
-import { useSyncExternalStore } from "react";
-import { Provider } from "react-redux";
 
+import useServiceState from "./useServiceState";
 import LiveActivityCard from "../../components/buddy/LiveActivityCard";
 import { FONT_ASSETS } from "../../config/fonts";
 import { ACTIVE_RUN_URL } from "../../config/liveActivity";
@@ -10,7 +9,7 @@ import { ThemeProvider } from "../../contexts/ThemeContext";
 
 export default function LockScreenPanel({ device }) {
   const { liveActivity, linking } = device.services;
-  const { props } = useSyncExternalStore(liveActivity.subscribe, liveActivity.getState);
+  const { props } = useServiceState(liveActivity);
   useFonts(FONT_ASSETS);
 
   return (
@@ -18,11 +17,9 @@ export default function LockScreenPanel({ device }) {
       <h2>Lock Screen</h2>
       {props ? (
         <ServicesContext value={device.services}>
-          <Provider store={device.store}>
-            <ThemeProvider>
-              <LiveActivityCard {...props} />
-            </ThemeProvider>
-          </Provider>
+          <ThemeProvider>
+            <LiveActivityCard {...props} />
+          </ThemeProvider>
           <button onClick={() => linking.simulateIncomingUrl(ACTIVE_RUN_URL)}>Tap</button>
         </ServicesContext>
       ) : (

@@ -1,17 +1,14 @@
-import { useSyncExternalStore } from "react";
+import { useSelector } from "react-redux";
 
 import StateSelect from "./StateSelect";
 import useServerMessages from "./useServerMessages";
+import useServiceState from "./useServiceState";
 import { selectUserId } from "../../state/session";
 
 export default function NotificationPanel({ device }) {
-  const { store, services } = device;
-  const { notifications } = services;
-  const { presentedNotifications } = useSyncExternalStore(
-    notifications.subscribe,
-    notifications.getState,
-  );
-  const userId = useSyncExternalStore(store.subscribe, () => selectUserId(store.getState()));
+  const { notifications } = device.services;
+  const { presentedNotifications } = useServiceState(notifications);
+  const userId = useSelector(selectUserId);
   const pushes = useServerMessages(device)
     .pushNotifications.filter((push) => push.userId === userId)
     .map(({ payload }) => payload);

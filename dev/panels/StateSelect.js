@@ -1,8 +1,8 @@
-import { useSyncExternalStore } from "react";
+import useServiceState from "./useServiceState";
 
 /** A drop-down that sets the field `name` in the observable state of the fake `service`. */
 export default function StateSelect({ label, service, name, options }) {
-  const state = useSyncExternalStore(service.subscribe, service.getState);
+  const state = useServiceState(service);
 
   return (
     <label>

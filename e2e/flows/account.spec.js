@@ -1,18 +1,11 @@
-const { randomUUID } = require("node:crypto");
-
 const { test, expect } = require("../support/fixtures");
 const { readCode } = require("../support/recordedCodes");
+const signUp = require("../support/signUp");
 
 test("a new user verifies a phone number while signing up", async ({ openDevice }) => {
-  const email = `${randomUUID()}@example.com`;
   const device = await openDevice();
 
-  await device.pressButton("Sign in");
-  await device.fillField("Email", email);
-  await device.pressButton("Email me a code");
-  await device.fillField("Six-digit code", await readCode("emails", email));
-  await device.fillField("Your name", "Nina Patel");
-  await device.pressButton("Continue");
+  await signUp(device, { name: "Nina Patel" });
   await device.fillField("Mobile number", "(628) 555-0171");
   await device.pressButton("Text me a code");
   await device.fillField("Six-digit code", await readCode("smsMessages", "+16285550171"));

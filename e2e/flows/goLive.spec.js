@@ -1,11 +1,9 @@
-const { randomUUID } = require("node:crypto");
-
+const createSharedCircle = require("../support/createSharedCircle");
 const { test, expect } = require("../support/fixtures");
 
 async function openGoLive(openDevice) {
   const device = await openDevice({ displayName: "Ana Torres" });
-  await device.sendRequest("POST", "/circles", { id: randomUUID(), name: "Maple Street" });
-  await device.requestSync();
+  await createSharedCircle([device]);
   await device.setServiceState("location", { permission: "foregroundOnly" });
   await device.pressButton("Go live");
   return device;
@@ -36,7 +34,7 @@ test("sends a run scheduled offline to a newly created store", async ({ openDevi
   await device.pressButton("Place it on the map");
   await device.pressButton("Map. Tap where the store is.");
   await device.pressButton("Save this store");
-  await device.getByRole("tab", "Schedule").click();
+  await device.pressTab("Schedule");
   await device.pressButton("Schedule run");
   await device.setNetwork("online");
 

@@ -2,10 +2,8 @@ const createSharedCircle = require("../support/createSharedCircle");
 const { test, expect } = require("../support/fixtures");
 const { postRun } = require("../support/shoppingRuns");
 
-const openList = (device) => device.navigateTo("MainTabs", { screen: "MyList" }, { pop: true });
-
 async function addEntry(device, text) {
-  await openList(device);
+  await device.navigateToTab("MyList");
   await device.fillField("Add to My List", text);
   await device.page.keyboard.press("Enter");
 }
@@ -25,7 +23,7 @@ test("a tagged entry prompts once, and can be requested after a restart", async 
   await ana.requestSync();
   await expect(ana.getByRole("button", "Not now")).toBeHidden();
 
-  await openList(ana);
+  await ana.navigateToTab("MyList");
   await ana.pressButton("Ask Dan");
   await ana.pressButton("Ask for 1 item");
 

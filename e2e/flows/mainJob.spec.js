@@ -1,17 +1,9 @@
-const { randomUUID } = require("node:crypto");
-
 const { test, expect } = require("../support/fixtures");
-const { fetchRecordedMessages, readCode } = require("../support/recordedCodes");
+const { fetchRecordedMessages } = require("../support/recordedCodes");
+const signUp = require("../support/signUp");
 
-async function signUp(device, { name, address }) {
-  const email = `${randomUUID()}@example.com`;
-  await device.pressButton("Sign in");
-  await device.fillField("Email", email);
-  await device.pressButton("Email me a code");
-  await device.fillField("Six-digit code", await readCode("emails", email));
-  await device.fillField("Your name", name);
-  await device.fillField("Address (optional)", address);
-  await device.pressButton("Continue");
+async function finishOnboarding(device, profile) {
+  await signUp(device, profile);
   await device.pressButton("Not now");
   await device.pressButton("Skip");
   await expect(device.getByText("No runs yet — start a circle")).toBeVisible();
@@ -33,26 +25,24 @@ async function listPushKinds(device) {
   return pushNotifications.filter(({ userId }) => userId === profile.id).map(({ kind }) => kind);
 }
 
-const selectTab = (device, name) => device.getByRole("tab", name).click();
-
 test("two users go from sign-up to a paid receipt", async ({ openDevice }) => {
   test.slow();
   const dan = await openDevice();
   const rosa = await openDevice();
 
   await test.step("both sign up with an emailed code", async () => {
-    await signUp(dan, { name: "Dan Kim", address: "" });
-    await signUp(rosa, { name: "Rosa García", address: "18 Maple St" });
+    await finishOnboarding(dan, { name: "Dan Kim" });
+    await finishOnboarding(rosa, { name: "Rosa García", address: "18 Maple St" });
   });
 
   await test.step("Dan adds payment handles", async () => {
-    await selectTab(dan, "Profile");
+    await dan.pressTab("Profile");
     await dan.pressButton(/Venmo and Zelle/);
     await dan.fillField("Venmo username", "@dan-kim");
     await dan.fillField("Zelle email or mobile number", "dan.kim@example.com");
     await dan.pressButton("Save");
     await expect(dan.getByText("@dan-kim")).toBeVisible();
-    await selectTab(dan, "Home");
+    await dan.pressTab("Home");
   });
 
   await test.step("Dan creates a circle, and a link that he revokes is rejected", async () => {
@@ -156,7 +146,7 @@ test("two users go from sign-up to a paid receipt", async ({ openDevice }) => {
 
   await test.step("the paid receipt is in Rosa's Receipts after a restart", async () => {
     await rosa.launchApp();
-    await selectTab(rosa, "Receipts");
+    await rosa.pressTab("Receipts");
     await rosa.pressButton(/Corner Market/);
     await expect(rosa.getByText("Paid with Venmo")).toBeVisible();
     await rosa.pressButton("Back");
@@ -175,7 +165,7 @@ test("two users go from sign-up to a paid receipt", async ({ openDevice }) => {
       .first()
       .click();
     await dan.pressButton("Tell Maple Street");
-    await selectTab(rosa, "Home");
+    await rosa.pressTab("Home");
     await expect(rosa.getByText("Dan is heading to Corner Market")).toBeVisible();
     await dan.pressButton("Run options");
     await dan.pressButton("Cancel run");
@@ -184,16 +174,16 @@ test("two users go from sign-up to a paid receipt", async ({ openDevice }) => {
   });
 
   await test.step("Rosa switches to dark and to Spanish in Profile", async () => {
-    await selectTab(rosa, "Profile");
-    await selectTab(rosa, "Dark");
+    await rosa.pressTab("Profile");
+    await rosa.pressTab("Dark");
     await expect(rosa.getByRole("tab", "Dark")).toHaveAttribute("aria-selected", "true");
-    await selectTab(rosa, "Español");
-    await selectTab(rosa, "Inicio");
+    await rosa.pressTab("Español");
+    await rosa.pressTab("Inicio");
     await expect(rosa.getByText("Nadie anda de compras")).toBeVisible();
   });
 
   await test.step("Dan signs out", async () => {
-    await selectTab(dan, "Profile");
+    await dan.pressTab("Profile");
     await dan.pressButton("Sign out");
     await expect(dan.getByText("Sign out?")).toBeVisible();
     await dan.pressButton("Sign out");

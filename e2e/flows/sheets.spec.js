@@ -2,7 +2,7 @@ const { test, expect } = require("../support/fixtures");
 
 test("pressing the backdrop closes a sheet", async ({ openDevice }) => {
   const device = await openDevice({ displayName: "Ana Torres" });
-  await device.getByRole("tab", "Profile").click();
+  await device.pressTab("Profile");
   await device.pressButton("Sign out");
   await expect(device.getByRole("button", "Cancel")).toBeVisible();
 

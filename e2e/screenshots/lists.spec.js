@@ -9,11 +9,9 @@ const LONG_NAME = "Maximiliana-Guadalupe Villaseñor-Quirós";
 const LONG_LINE =
   "A whole chicken of about four pounds, from the butcher counter if they have one, or else two packs of bone-in thighs with skin";
 
-const openList = (device) => device.navigateTo("MainTabs", { screen: "MyList" }, { pop: true });
-
 test("My List", async ({ openDevice }) => {
   const ana = await openDevice({ email: "ana@example.com" });
-  await openList(ana);
+  await ana.navigateToTab("MyList");
   await expect(ana.getByText("Shared with June")).toBeVisible();
   await captureScreen(ana, "list-main");
 
@@ -37,7 +35,7 @@ test("My List", async ({ openDevice }) => {
 
 test("empty list, paste preview and pending entries", async ({ openDevice }) => {
   const device = await openDevice({ displayName: "Ana Torres" });
-  await openList(device);
+  await device.navigateToTab("MyList");
   await captureScreen(device, "list-empty");
 
   await device.setNetwork("offline");
@@ -64,7 +62,7 @@ test("household invitation and claims with a long name", async ({ openDevice }) 
   await expect(friend.getByText("Waiting for Ana")).toBeVisible();
   await captureScreen(friend, "household-sent");
 
-  await openList(ana);
+  await ana.navigateToTab("MyList");
   await ana.fillField("Add to My List", "Milk @Corner Market");
   await ana.pressButton("Add");
   await postRun(friend, circle);

@@ -1,6 +1,6 @@
 const { randomUUID } = require("node:crypto");
 
-/** One person's phone: a browser context that runs the preview. */
+/** One user's device: a browser context that runs the preview. */
 module.exports = class BrowserDevice {
   constructor(page) {
     this.page = page;
@@ -42,6 +42,10 @@ module.exports = class BrowserDevice {
     return this.page.evaluate((target) => window.totealong.navigation.navigate(...target), route);
   }
 
+  navigateToTab(routeName) {
+    return this.navigateTo("MainTabs", { screen: routeName }, { pop: true });
+  }
+
   getServiceState(serviceName) {
     return this.page.evaluate((name) => window.totealong.services[name].getState(), serviceName);
   }
@@ -68,6 +72,10 @@ module.exports = class BrowserDevice {
 
   pressButton(name) {
     return this.getByRole("button", name).last().click();
+  }
+
+  pressTab(name) {
+    return this.getByRole("tab", name).click();
   }
 
   fillField(label, text) {

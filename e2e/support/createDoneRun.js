@@ -1,20 +1,17 @@
-const { randomUUID } = require("node:crypto");
-
-const { postRun } = require("./shoppingRuns");
+const { postList, postRun } = require("./shoppingRuns");
 
 /**
  * Creates a run through the API. Each of `lists` is `[device, {itemText: priceCents | null}]`, and
  * every item is checked. Resolves with `{runId, requestIds}`.
  */
 module.exports = async function createDoneRun(runner, circle, lists) {
-  const { id: runId } = await postRun(runner, circle);
+  const run = await postRun(runner, circle);
 
   const requestIds = [];
   for (const [device, pricesByText] of lists) {
-    const items = Object.keys(pricesByText).map((text) => ({ id: randomUUID(), text }));
-    const request = await device.sendRequest("POST", `/runs/${runId}/requests`, { items });
+    const request = await postList(device, run, Object.keys(pricesByText));
     requestIds.push(request.id);
-    for (const { id, text } of items) {
+    for (const { id, text } of request.items) {
       await runner.sendRequest("PATCH", `/items/${id}`, {
         checked: true,
         priceCents: pricesByText[text],
@@ -22,9 +19,9 @@ module.exports = async function createDoneRun(runner, circle, lists) {
     }
   }
 
-  await runner.sendRequest("PATCH", `/runs/${runId}`, { status: "done" });
+  await runner.sendRequest("PATCH", `/runs/${run.id}`, { status: "done" });
   await Promise.all(
     [runner, ...lists.map(([device]) => device)].map((device) => device.requestSync()),
   );
-  return { runId, requestIds };
+  return { runId: run.id, requestIds };
 };

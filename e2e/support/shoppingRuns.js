@@ -1,7 +1,7 @@
 const { randomUUID } = require("node:crypto");
 
 function postRun(runner, circle, fields) {
-  return runner.sendRequest("post", "/runs", {
+  return runner.sendRequest("POST", "/runs", {
     id: randomUUID(),
     chainName: "Corner Market",
     circleIds: [circle.id],
@@ -16,7 +16,7 @@ function postList(requester, run, itemFields) {
     id: randomUUID(),
     ...(typeof fields === "string" ? { text: fields } : fields),
   }));
-  return requester.sendRequest("post", `/runs/${run.id}/requests`, { items });
+  return requester.sendRequest("POST", `/runs/${run.id}/requests`, { items });
 }
 
 module.exports = { postRun, postList };

@@ -37,16 +37,14 @@ export function buildReceipt({
     completedAt: DONE_AT,
     ...requestFields,
   };
-  const items = Object.entries(pricesByText).map(([text, priceCents], position) => {
-    return {
-      id: `item-${index}-${position}`,
-      requestId,
-      position,
-      text,
-      checked: true,
-      priceCents,
-    };
-  });
+  const items = Object.entries(pricesByText).map(([text, priceCents], position) => ({
+    id: `item-${index}-${position}`,
+    requestId,
+    position,
+    text,
+    checked: true,
+    priceCents,
+  }));
   const settlement = {
     ...ids,
     requestId,

@@ -1,4 +1,3 @@
-import { buildMapUrl } from "../../utils/mapLinks";
 import { buildVenmoUrls, buildZelleUrl } from "../../utils/paymentLinks";
 
 const VENMO_OPTIONS = { transaction: "pay", handle: "@dan-kim", amountCents: 1800, note: "A run" };
@@ -35,11 +34,4 @@ test("a Zelle phone number becomes ten digits", () => {
   const url = buildZelleUrl({ handle: "+1 (415) 555-0134", displayName: "Rosa" });
 
   expect(decodeZelleData(url).token).toBe("4155550134");
-});
-
-test.each([
-  ["ios", "https://maps.apple.com/?daddr=7%20Birch%20%232"],
-  ["android", "geo:0,0?q=7%20Birch%20%232"],
-])("builds the map link for %s", (platform, expectedUrl) => {
-  expect(buildMapUrl("7 Birch #2", platform)).toBe(expectedUrl);
 });

@@ -3,11 +3,12 @@ import { randomUUID } from "node:crypto";
 import { deleteMembership } from "../../../api/circles";
 import { postInvite } from "../../../api/invites";
 import { updateProfile } from "../../../state/account/mutations";
+import { requestSignInCode, signInWithCode } from "../../../state/account/thunks";
 import { selectInvitePreview, selectInviteToken } from "../../../state/circles/inviteLink";
 import { ensureCircleInvites, inviteContacts } from "../../../state/circles/invites";
 import { createCircle } from "../../../state/circles/mutations";
 import { selectFriends } from "../../../state/circles/selectors";
-import { endSession, startSession } from "../../../state/session";
+import { endSession } from "../../../state/session";
 import { createSharedCircle } from "../../support/circles";
 import { Device, startDevice, waitUntil } from "../../support/devices";
 
@@ -37,15 +38,10 @@ async function signUp(device, displayName) {
     const { emails } = await device.sendRequest({ method: "GET", url: "/dev/messages" });
     return emails.find(({ to }) => to === email);
   }
-  await device.sendRequest({ method: "POST", url: "/auth/codes", data: { email } });
+  await device.dispatch(requestSignInCode(email));
   await waitUntil(findEmail);
   const [code] = (await findEmail()).body.match(/\d{6}/);
-  const session = await device.sendRequest({
-    method: "POST",
-    url: "/auth/session",
-    data: { email, code },
-  });
-  await device.dispatch(startSession(session));
+  await device.dispatch(signInWithCode(email, code));
   device.dispatch(updateProfile({ displayName }));
 }
 

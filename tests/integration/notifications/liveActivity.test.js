@@ -10,16 +10,15 @@ import {
   updateItem,
 } from "../../../state/runs/mutations";
 import { endSession } from "../../../state/session";
-import { createSharedCircle } from "../../support/circles";
-import { startDevice, waitUntil } from "../../support/devices";
+import { waitUntil } from "../../support/devices";
+import { startCircleDevices } from "../../support/runDevices";
 
 let runner;
 let member;
-let circle;
+let run;
 
 beforeEach(async () => {
-  [runner, member] = await Promise.all([startDevice("Ana Torres"), startDevice("Rosa García")]);
-  circle = await createSharedCircle([runner, member]);
+  ({ runner, member, run } = await startCircleDevices());
 });
 
 function getActivityProps() {
@@ -27,8 +26,7 @@ function getActivityProps() {
 }
 
 async function goLive(fields) {
-  const run = { id: randomUUID(), chainName: "Corner Market", etaMinutes: 30, ...fields };
-  runner.dispatch(createRun({ ...run, circleIds: [circle.id] }));
+  runner.dispatch(createRun({ ...run, etaMinutes: 30, ...fields }));
   await runner.requestSync();
   await member.requestSync();
   return run.id;

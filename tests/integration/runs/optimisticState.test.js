@@ -66,14 +66,14 @@ const ACTION_BUILDERS = {
     mutations.finishRun({ id: context.runId }),
     mutations.deliverRequest({ id: context.requestId }),
   ],
-  "delivering a surprise without a run": (context, id = randomUUID()) => [
-    buildSurprise(context, { id }),
-    mutations.deliverRequest({ id }),
-  ],
-  "cancelling a surprise": (context, id = randomUUID()) => [
-    buildSurprise(context, { id }),
-    mutations.cancelSurprise({ id }),
-  ],
+  "delivering a surprise without a run": (context) => {
+    const id = randomUUID();
+    return [buildSurprise(context, { id }), mutations.deliverRequest({ id })];
+  },
+  "cancelling a surprise": (context) => {
+    const id = randomUUID();
+    return [buildSurprise(context, { id }), mutations.cancelSurprise({ id })];
+  },
 };
 
 test.each(Object.entries(ACTION_BUILDERS))(

@@ -16,6 +16,7 @@ import createRandom from "./random";
 import { DEVICE_OWNERS, getFriendNames, HOUSEHOLD, MEMBERS_BY_CIRCLE } from "./relationships";
 import runActions from "./runActions";
 import settlementActions from "./settlementActions";
+import { deleteMembership } from "../../../api/circles";
 import { postHousehold, postHouseholdAcceptance } from "../../../api/shoppingList";
 import { mutationEnqueued, mutationRejected } from "../../../state/sync/actions";
 import { selectQueuedMutations } from "../../../state/sync/selectors";
@@ -30,14 +31,19 @@ const ACTIONS = Object.values({ ...runActions, ...settlementActions, ...nonRunAc
 
 function observeQueue(device, ledger) {
   // Read from the queue: a mutation that an effect enqueues reaches this listener before its cause.
-  const recordMutation = () =>
-    selectQueuedMutations(device.getState()).forEach((mutation) =>
-      ledger.mutationsById.set(mutation.id, { ...mutation, deviceIndex: device.index }),
-    );
+  function recordMutation() {
+    for (const mutation of selectQueuedMutations(device.getState())) {
+      ledger.mutationsById.set(mutation.id, { ...mutation, deviceIndex: device.index });
+    }
+  }
+
   // A rejection of a mutation that has left the queue reports only its already claimed items.
-  const recordRejection = ({ payload: { mutation } }, { getOriginalState }) =>
-    selectQueuedMutations(getOriginalState()).some(({ id }) => id === mutation.id) &&
-    ledger.rejectedIds.add(mutation.id);
+  function recordRejection({ payload: { mutation } }, { getOriginalState }) {
+    if (selectQueuedMutations(getOriginalState()).some(({ id }) => id === mutation.id)) {
+      ledger.rejectedIds.add(mutation.id);
+    }
+  }
+
   device.dispatch(addListener({ actionCreator: mutationEnqueued, effect: recordMutation }));
   device.dispatch(addListener({ actionCreator: mutationRejected, effect: recordRejection }));
 }
@@ -81,10 +87,7 @@ async function removeCircleMember({ devices, memberNamesByCircleId }) {
   const [owner, member] = ["Ana", "Maya"].map((name) => devices[DEVICE_OWNERS.indexOf(name)]);
   const [[circleId, names]] = Object.entries(memberNamesByCircleId);
   owner.setNetwork("online");
-  await owner.sendRequest({
-    method: "DELETE",
-    url: `/circles/${circleId}/members/${member.user.id}`,
-  });
+  await owner.sendRequest(deleteMembership(circleId, member.user.id));
   memberNamesByCircleId[circleId] = names.filter((name) => name !== "Maya");
 }
 

@@ -2,8 +2,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 
 import { buildItems, fetchSnapshot, startLiveRun } from "./liveRun";
 import { translateError } from "../../../locales";
-import { addItems, updateItem } from "../../../state/runs/itemMutations";
-import { finishRun } from "../../../state/runs/runMutations";
+import { addItems, finishRun, updateItem } from "../../../state/runs/mutations";
 import { selectRejections } from "../../../state/sync/selectors";
 import { DAY_MS } from "../../../utils/dates";
 import { reconnectDevice } from "../../support/runDevices";

@@ -1,5 +1,5 @@
 import { buildItems, fetchSnapshot, startLiveRun } from "./liveRun";
-import { addItems, updateItem } from "../../../state/runs/itemMutations";
+import { addItems, updateItem } from "../../../state/runs/mutations";
 import { selectQueuedMutations, selectRejections } from "../../../state/sync/selectors";
 import { waitUntil } from "../../support/devices";
 

@@ -1,7 +1,12 @@
 import { buildItems, fetchSnapshot, startLiveRun } from "./liveRun";
-import { addItems, removeItem, updateItem } from "../../../state/runs/itemMutations";
-import { deliverRequest } from "../../../state/runs/requestMutations";
-import { createRun, finishRun } from "../../../state/runs/runMutations";
+import {
+  addItems,
+  createRun,
+  deliverRequest,
+  finishRun,
+  removeItem,
+  updateItem,
+} from "../../../state/runs/mutations";
 import { selectIsSignedIn } from "../../../state/session";
 import { updateSettlement } from "../../../state/settlements/mutations";
 import { selectQueuedMutations } from "../../../state/sync/selectors";

@@ -1,3 +1,4 @@
+import { requestSync } from "../../../state/apiRequests";
 import { nudgesToggled } from "../../../state/location/nudges";
 import { cancelRun } from "../../../state/runs/mutations";
 import { endSession, startSession } from "../../../state/session";
@@ -61,7 +62,7 @@ test("branches that failed to load are loaded after the next sync", async () => 
   });
   runtime.responses["GET /stores/branches"] = { data: { stores: [LAKE_STORE] } };
 
-  await runtime.dispatchAndSettle(runtime.syncEngine.requestSync);
+  await runtime.dispatchAndSettle(requestSync());
 
   expect(runtime.getRegionIds()).toContain(LAKE_STORE.id);
 });
