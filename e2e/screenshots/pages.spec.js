@@ -1,6 +1,6 @@
 const createSharedCircle = require("../support/createSharedCircle");
 const { test, expect } = require("../support/fixtures");
-const { readCode } = require("../support/recordedCodes");
+const { fetchRecordedMessages, readCode } = require("../support/recordedCodes");
 
 for (const variant of ["light-en-390", "dark-es-320"]) {
   const [colorScheme, language, width] = variant.split("-");
@@ -27,6 +27,16 @@ for (const variant of ["light-en-390", "dark-es-320"]) {
         await openPage(page, path);
         await capturePage(page, name);
       }
+    });
+
+    test("sign-in email", async ({ page, request }) => {
+      const email = `new.${language}@example.com`;
+      await request.post(`${process.env.TEST_API_URL}/auth/codes`, { data: { email, language } });
+      await readCode("emails", email);
+      const { emails } = await fetchRecordedMessages();
+
+      await page.setContent(emails.findLast(({ to }) => to === email).htmlBody);
+      await capturePage(page, "sign-in-email");
     });
 
     test("account deletion pages", async ({ page }) => {

@@ -4,6 +4,8 @@ class FakeMailGateway:
     def __init__(self) -> None:
         self.emails: list[dict[str, str]] = []
 
-    def send(self, recipient: str, subject: str, body: str) -> None:
-        self.emails.append({"to": recipient, "subject": subject, "body": body})
+    def send(self, recipient: str, subject: str, body: str, html_body: str | None = None) -> None:
+        self.emails.append(
+            {"to": recipient, "subject": subject, "body": body, "htmlBody": html_body or ""}
+        )
         print(f"Mail to {recipient}: {subject}", flush=True)

@@ -60,6 +60,12 @@ def test_code_is_emailed_in_requested_language(client, gateways):
     assert gateways.mail.emails[0]["body"].startswith(f"Escribe {code} en la app")
 
 
+def test_html_email_displays_the_code(client, gateways):
+    code = request_code(client)
+
+    assert f">{code}<" in gateways.mail.emails[0]["htmlBody"]
+
+
 def test_response_does_not_reveal_whether_account_exists(client, owner):
     known = client.post("/auth/codes", json={"email": owner.email})
     unknown = client.post("/auth/codes", json={"email": "nobody@example.com"})

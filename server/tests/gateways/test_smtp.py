@@ -20,6 +20,13 @@ def test_delivers_accented_text(server):
     assert (message["Subject"], message.get_content().strip()) == ("Código", "¡Hola!")
 
 
+def test_html_body_is_an_alternative_to_the_text(server):
+    SmtpMailGateway(server.url, SENDER).send("ana@example.com", "Subject", "Text", "<p>Text</p>")
+
+    content_types = [part.get_content_type() for part in server.messages[0].walk()]
+    assert content_types == ["multipart/alternative", "text/plain", "text/html"]
+
+
 def test_line_break_in_subject_adds_no_header(server):
     gateway = SmtpMailGateway(server.url, SENDER)
 

@@ -4,6 +4,7 @@ import logging
 from collections.abc import Callable
 from functools import partial
 
+from flask import render_template
 from kombu.exceptions import OperationalError
 
 from totealong.auth.codes import IssuedCode, is_code_valid
@@ -28,7 +29,16 @@ register_delivery_task = register_task(
 
 
 def enqueue_code_mail(code: IssuedCode, email: str, subject: str, body: str) -> None:
-    _enqueue_delivery(send_code_mail, code, email, subject, body)
+    """Send `body`, which is instructions, a blank line and a footnote, as text and as HTML."""
+    instructions, _, footnote = body.partition("\n\n")
+    html_body = render_template(
+        "code-mail.html",
+        subject=subject,
+        code=code.value,
+        instructions=instructions,
+        footnote=footnote,
+    )
+    _enqueue_delivery(send_code_mail, code, email, subject, body, html_body)
 
 
 def enqueue_code_sms(code: IssuedCode, phone_number: str, body: str) -> None:
@@ -46,8 +56,11 @@ def _enqueue_delivery(task: Callable[..., None], code: IssuedCode, *arguments: s
 
 
 @register_delivery_task
-def send_code_mail(subject_hash: str, code_hash: str, email: str, subject: str, body: str) -> None:
-    _send_if_valid(subject_hash, code_hash, partial(get_gateways().mail.send, email, subject, body))
+def send_code_mail(
+    subject_hash: str, code_hash: str, email: str, subject: str, body: str, html_body: str
+) -> None:
+    send_message = partial(get_gateways().mail.send, email, subject, body, html_body)
+    _send_if_valid(subject_hash, code_hash, send_message)
 
 
 @register_delivery_task

@@ -15,7 +15,9 @@ DEFAULT_PORT_BY_SCHEME = {"smtp": 25, "smtp+starttls": 587, "smtps": 465}
 
 
 class MailGateway(Protocol):
-    def send(self, recipient: str, subject: str, body: str) -> None: ...
+    def send(
+        self, recipient: str, subject: str, body: str, html_body: str | None = None
+    ) -> None: ...
 
 
 class SmtpMailGateway:
@@ -29,9 +31,12 @@ class SmtpMailGateway:
         )
         self._sender = sender
 
-    def send(self, recipient: str, subject: str, body: str) -> None:
+    def send(self, recipient: str, subject: str, body: str, html_body: str | None = None) -> None:
+        message = self._build_message(recipient, subject, body)
+        if html_body is not None:
+            message.add_alternative(html_body, subtype="html", cte="quoted-printable")
         try:
-            self._send_message(self._build_message(recipient, subject, body), recipient)
+            self._send_message(message, recipient)
         except OSError as error:
             raise _convert_smtp_error(error) from None
 

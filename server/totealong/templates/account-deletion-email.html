@@ -1,8 +1,12 @@
 {% extends "base.html" %}
+{% from "macros.html" import render_emoji %}
 {% block title %}{{ _("Delete your account") }}{% endblock %}
 {% block content %}
-<h1>{{ self.title() }}</h1>
-<p>{{ _("This erases your profile, list, messages and photos, cancels your runs and takes you out of your circles. Friends keep their own receipts, without your name.") }}</p>
+<section class="introduction">
+  {{ render_emoji("wastebasket") }}
+  <h1>{{ self.title() }}</h1>
+  <p>{{ _("This erases your profile, list, messages and photos, cancels your runs and takes you out of your circles. Friends keep their own receipts, without your name.") }}</p>
+</section>
 <form class="card" method="post" action="{{ url_for('.request_code', lang=language) }}">
   <label for="email">{{ _("The email you sign in with") }}</label>
   <input id="email" name="email" type="email" autocomplete="email" value="{{ email }}" required>

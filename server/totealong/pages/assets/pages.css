@@ -137,6 +137,18 @@ input {
   font: inherit;
 }
 
+:focus-visible {
+  outline: 2px solid var(--accent);
+  outline-offset: -1px;
+}
+
+#code {
+  font-size: 1.5rem;
+  font-weight: 600;
+  letter-spacing: 0.3em;
+  text-align: center;
+}
+
 .card {
   padding: 16px;
   border: 1px solid var(--border);
@@ -186,6 +198,20 @@ input {
   gap: 8px;
   text-align: center;
   text-wrap: balance;
+}
+
+.introduction img {
+  justify-self: center;
+  width: 80px;
+  height: 80px;
+  padding: 14px;
+  border-radius: 14px;
+  background: var(--tint);
+}
+
+form .hint {
+  font-size: 0.875rem;
+  text-align: center;
 }
 
 .steps li {
