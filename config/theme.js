@@ -3,8 +3,6 @@ export const RADIUS = { tile: 12, card: 16, sheet: 28, pill: 999 };
 export const MIN_TARGET_SIZE = 44;
 
 export const HEADER_CURVE_HEIGHT = 22;
-/** Keeps a focused field above the footer and the offline banner, which sit on the keyboard. */
-export const FOOTER_KEYBOARD_OFFSET = 150;
 export const SCREEN_CONTENT_PADDING = {
   paddingTop: HEADER_CURVE_HEIGHT + SPACING.md,
   paddingHorizontal: SPACING.lg,

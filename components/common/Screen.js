@@ -1,22 +1,18 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { useNavigation } from "@react-navigation/native";
-import { useContext } from "react";
+import { useContext, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { KeyboardAvoidingView, KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import BottomGradient from "./BottomGradient";
 import CurvedHeader from "./CurvedHeader";
 import IconButton from "./IconButton";
+import InputScrollView, { FooterHeightContext } from "./InputScrollView";
 import Snackbar from "./Snackbar";
 import SyncRefreshControl from "./SyncRefreshControl";
 import SyncStatusBanner from "./SyncStatusBanner";
-import {
-  FOOTER_KEYBOARD_OFFSET,
-  HEADER_CURVE_HEIGHT,
-  SCREEN_CONTENT_PADDING,
-  SPACING,
-} from "../../config/theme";
+import { HEADER_CURVE_HEIGHT, SCREEN_CONTENT_PADDING, SPACING } from "../../config/theme";
 import { ThemeProvider, useTheme } from "../../contexts/ThemeContext";
 import useTranslation from "../../hooks/useTranslation";
 
@@ -55,6 +51,7 @@ export default function Screen({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const [footerHeight, setFooterHeight] = useState(0);
   const bottomInset = isTab ? 0 : insets.bottom;
   const leadingKind = leadingButton ?? (isTab ? "none" : "back");
 
@@ -86,32 +83,38 @@ export default function Screen({
           <View style={[styles.toolbar, { backgroundColor: colors.background }]}>{toolbar}</View>
         )}
         <View style={styles.fill}>
-          {isScrollable ? (
-            <KeyboardAwareScrollView
-              bottomOffset={footer ? FOOTER_KEYBOARD_OFFSET : SPACING.xl}
-              keyboardShouldPersistTaps="handled"
-              refreshControl={isRefreshable ? <SyncRefreshControl /> : undefined}
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </KeyboardAwareScrollView>
-          ) : (
-            children
-          )}
+          <FooterHeightContext value={footerHeight}>
+            {isScrollable ? (
+              <InputScrollView
+                keyboardShouldPersistTaps="handled"
+                refreshControl={isRefreshable ? <SyncRefreshControl /> : undefined}
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </InputScrollView>
+            ) : (
+              children
+            )}
+          </FooterHeightContext>
           {floatingAction && <BottomGradient />}
           <View style={styles.overlay}>
             <Snackbar />
             {floatingAction}
           </View>
         </View>
-        <SyncStatusBanner />
-        {footer && (
-          <View
-            style={[styles.footer, { backgroundColor: colors.surface, borderColor: colors.border }]}
-          >
-            {footer}
-          </View>
-        )}
+        <View onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+          <SyncStatusBanner />
+          {footer && (
+            <View
+              style={[
+                styles.footer,
+                { backgroundColor: colors.surface, borderColor: colors.border },
+              ]}
+            >
+              {footer}
+            </View>
+          )}
+        </View>
         <View
           style={{ height: bottomInset, backgroundColor: footer ? colors.surface : undefined }}
         />

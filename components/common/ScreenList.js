@@ -1,14 +1,12 @@
 import { FlatList, StyleSheet } from "react-native";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
+import InputScrollView from "./InputScrollView";
 import SyncRefreshControl from "./SyncRefreshControl";
-import { FOOTER_KEYBOARD_OFFSET, SCREEN_CONTENT_PADDING } from "../../config/theme";
+import { SCREEN_CONTENT_PADDING } from "../../config/theme";
 
-const INPUT_LIST_PROPS = {
-  renderScrollComponent: (scrollViewProps) => (
-    <KeyboardAwareScrollView {...scrollViewProps} bottomOffset={FOOTER_KEYBOARD_OFFSET} />
-  ),
-};
+function renderInputScrollView(scrollViewProps) {
+  return <InputScrollView {...scrollViewProps} />;
+}
 
 /**
  * The virtualized content of a `<Screen isScrollable={false}>`. With `hasInputs`, it keeps the
@@ -28,7 +26,7 @@ export default function ScreenList({
       // On Android, clipping a row blurs its input and dismisses the sheet that it has opened.
       removeClippedSubviews={false}
       refreshControl={isRefreshable ? <SyncRefreshControl /> : undefined}
-      {...(hasInputs && INPUT_LIST_PROPS)}
+      renderScrollComponent={hasInputs ? renderInputScrollView : undefined}
       {...listProps}
       contentContainerStyle={[styles.content, contentContainerStyle]}
     />

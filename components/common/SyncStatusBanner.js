@@ -1,4 +1,5 @@
 import { StyleSheet } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { useDispatch, useSelector } from "react-redux";
 
 import Banner from "./Banner";
@@ -22,6 +23,8 @@ export default function SyncStatusBanner() {
   const isOffline = useSelector(selectIsOffline);
   const hasOfflineChanges = useSelector(selectHasOfflineChanges);
   const failedCount = useSelector(selectFailedMutationCount);
+  // On a small device, the keyboard and this banner together would hide the content.
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const failureMessage =
     isSignedIn && failedCount > 0 && t("common.sync.failed", { count: failedCount });
   const offlineMessage =
@@ -39,7 +42,7 @@ export default function SyncStatusBanner() {
         onAction={() => dispatch(failedMutationsRetried())}
         style={styles.banner}
       />
-      {offlineMessage && !failureMessage && (
+      {offlineMessage && !failureMessage && !isKeyboardVisible && (
         <Banner
           tone="neutral"
           icon="cloud-offline-outline"

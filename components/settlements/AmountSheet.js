@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 
 import useTranslation from "../../hooks/useTranslation";
 import { formatDecimalAmount, validatePriceText } from "../../utils/money";
@@ -8,6 +8,7 @@ import TextField from "../common/TextField";
 /** Asks for one amount, such as a tip, a gift or the tax. An empty field saves zero. */
 export default function AmountSheet({ label, valueCents, onSave, onClose, ...sheetProps }) {
   const { t } = useTranslation();
+  const inputRef = useRef(null);
   const [draft, setDraft] = useState(null);
   const text = draft?.text ?? (valueCents ? formatDecimalAmount(valueCents) : "");
   const { cents, errorMessage } = validatePriceText(text, t);
@@ -27,16 +28,17 @@ export default function AmountSheet({ label, valueCents, onSave, onClose, ...she
     <ConfirmSheet
       {...sheetProps}
       confirmLabel={t("common.save")}
+      initialFocusRef={inputRef}
       onConfirm={handleSave}
       onClose={onClose}
       onHidden={() => setDraft(null)}
     >
       <TextField
+        ref={inputRef}
         label={label}
         icon="logo-usd"
         placeholder={formatDecimalAmount(0)}
         keyboardType="decimal-pad"
-        autoFocus
         selectTextOnFocus={valueCents > 0}
         value={text}
         error={draft?.isInvalid ? errorMessage : undefined}
