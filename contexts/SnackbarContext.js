@@ -1,6 +1,7 @@
 import { createContext, useContext, useEffect, useMemo, useState } from "react";
-import { AccessibilityInfo } from "react-native";
 
+import { useServices } from "./ServicesContext";
+import useAutoDismiss from "../hooks/useAutoDismiss";
 import useTranslation from "../hooks/useTranslation";
 
 const SNACKBAR_DURATION_MS = 6000;
@@ -20,6 +21,7 @@ function translateSnackbar(
 }
 
 export function SnackbarProvider({ children }) {
+  const { system } = useServices();
   const translation = useTranslation();
   const [options, setOptions] = useState(null);
   const snackbar = useMemo(
@@ -29,17 +31,11 @@ export function SnackbarProvider({ children }) {
 
   useEffect(() => {
     if (snackbar) {
-      AccessibilityInfo.announceForAccessibility(snackbar.message);
+      system.announceMessage(snackbar.message);
     }
-  }, [snackbar]);
+  }, [snackbar, system]);
 
-  useEffect(() => {
-    if (!options) {
-      return undefined;
-    }
-    const timer = setTimeout(() => setOptions(null), SNACKBAR_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [options]);
+  useAutoDismiss(options, SNACKBAR_DURATION_MS, () => setOptions(null));
 
   return (
     <ShowSnackbarContext value={setOptions}>

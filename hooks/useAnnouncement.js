@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useRef } from "react";
-import { AccessibilityInfo } from "react-native";
+
+import { useServices } from "../contexts/ServicesContext";
 
 /**
  * Has a screen reader speak `message` whenever it changes on the focused screen. It replaces
@@ -8,12 +9,13 @@ import { AccessibilityInfo } from "react-native";
  */
 export default function useAnnouncement(message) {
   const navigation = useNavigation();
+  const { system } = useServices();
   const previousMessageRef = useRef(message);
 
   useEffect(() => {
     if (message && message !== previousMessageRef.current && navigation.isFocused()) {
-      AccessibilityInfo.announceForAccessibility(message);
+      system.announceMessage(message);
     }
     previousMessageRef.current = message;
-  }, [message, navigation]);
+  }, [message, navigation, system]);
 }

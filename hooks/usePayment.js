@@ -1,4 +1,3 @@
-import { AccessibilityInfo } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 
 import useAsyncAction from "./useAsyncAction";
@@ -43,7 +42,7 @@ export default function usePayment(settlements) {
     if (settlements.length > 1 && settlements.every(({ state }) => state === "open")) {
       showSnackbar({ messageKey, values, actionKey: "common.undo", onAction: reopenSettlements });
     } else {
-      AccessibilityInfo.announceForAccessibility(t(messageKey, values));
+      system.announceMessage(t(messageKey, values));
     }
   }
 

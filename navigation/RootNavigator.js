@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useEffect, useMemo, useState } from "react";
+import { useReducedMotion } from "react-native-reanimated";
 import { useSelector } from "react-redux";
 
 import MainTabs from "./MainTabs";
@@ -26,6 +27,7 @@ export default function RootNavigator() {
   const { colors, isDark } = useTheme();
   const appearance = useSelector(selectAppearance);
   const onboardingRoutes = useSelector(selectOnboardingRoutes);
+  const isMotionReduced = useReducedMotion();
   const [isReady, setIsReady] = useState(false);
 
   const navigationTheme = useMemo(() => {
@@ -46,7 +48,12 @@ export default function RootNavigator() {
     <NavigationContainer ref={navigationRef} theme={navigationTheme} onReady={handleReady}>
       <RootStack.Navigator screenOptions={{ headerShown: false }}>
         {Object.entries(onboardingRoutes ?? MAIN_ROUTES).map(([name, route]) => (
-          <RootStack.Screen key={name} name={name} {...route} />
+          <RootStack.Screen
+            key={name}
+            name={name}
+            {...route}
+            options={{ ...route.options, ...(isMotionReduced && { animation: "fade" }) }}
+          />
         ))}
       </RootStack.Navigator>
       {isReady && !onboardingRoutes && (

@@ -2,8 +2,8 @@ import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 
 import Icon from "../components/common/Icon";
+import TabButton from "../components/common/TabButton";
 import ThemedText from "../components/common/ThemedText";
-import Touchable from "../components/common/Touchable";
 import UnreadIndicator from "../components/common/UnreadIndicator";
 import { SECTION_TONES } from "../config/theme";
 import { useTheme } from "../contexts/ThemeContext";
@@ -30,11 +30,12 @@ export default function TabBar({ state, navigation, insets }) {
     const name = t(`common.tabs.${section}`);
     const hasIndicator = section === "circles" && hasUnreadMessages;
     return (
-      <Touchable
+      <TabButton
         key={route.key}
-        role="tab"
-        aria-label={hasIndicator ? t("common.tabs.unread", { name }) : name}
-        aria-selected={isSelected}
+        label={hasIndicator ? t("common.tabs.unread", { name }) : name}
+        index={index}
+        tabCount={state.routes.length}
+        isSelected={isSelected}
         onPress={() => navigation.navigate(route.name)}
         style={styles.tab}
       >
@@ -51,7 +52,7 @@ export default function TabBar({ state, navigation, insets }) {
         >
           {name}
         </ThemedText>
-      </Touchable>
+      </TabButton>
     );
   }
 

@@ -8,6 +8,7 @@ import TextField from "../components/common/TextField";
 import CodeForm from "../components/onboarding/CodeForm";
 import StepIntro from "../components/onboarding/StepIntro";
 import useAsyncAction from "../hooks/useAsyncAction";
+import useHardwareBack from "../hooks/useHardwareBack";
 import useTranslation from "../hooks/useTranslation";
 import { phoneStepFinished } from "../state/account/signUp";
 import { confirmPhoneNumber, requestPhoneCode } from "../state/account/thunks";
@@ -18,6 +19,8 @@ export default function PhoneVerificationScreen({ navigation, route }) {
   const { t } = useTranslation();
   const [phoneNumber, setPhoneNumber] = useState("");
   const [isCodeSent, setIsCodeSent] = useState(false);
+
+  useHardwareBack(isCodeSent, () => setIsCodeSent(false));
 
   async function requestCode() {
     await dispatch(requestPhoneCode(phoneNumber));

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 
 import PillButton from "../components/common/PillButton";
@@ -8,6 +8,8 @@ import PageDots from "../components/onboarding/PageDots";
 import TourCard from "../components/onboarding/TourCard";
 import TourPager from "../components/onboarding/TourPager";
 import { SPACING } from "../config/theme";
+import { useServices } from "../contexts/ServicesContext";
+import useHardwareBack from "../hooks/useHardwareBack";
 import useTranslation from "../hooks/useTranslation";
 import { updateProfile } from "../state/account/mutations";
 import { selectCircles } from "../state/circles/selectors";
@@ -54,6 +56,7 @@ const CARDS = [
 export default function TourScreen({ navigation, route }) {
   const isSignUp = Boolean(route.params?.isSignUp);
   const dispatch = useDispatch();
+  const { system } = useServices();
   const { t } = useTranslation();
   const circles = useSelector(selectCircles);
   const [cardIndex, setCardIndex] = useState(0);
@@ -64,8 +67,10 @@ export default function TourScreen({ navigation, route }) {
   function showCard(index) {
     setCardIndex(index);
     const key = `onboarding.tour.${CARDS[index].name}`;
-    AccessibilityInfo.announceForAccessibility([t(`${key}.title`), t(`${key}.message`)].join(". "));
+    system.announceMessage([t(`${key}.title`), t(`${key}.message`)].join(". "));
   }
+
+  useHardwareBack(cardIndex > 0, () => showCard(cardIndex - 1));
 
   function finishTour() {
     if (isSignUp) {

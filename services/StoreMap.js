@@ -56,7 +56,7 @@ function StoreMap({
   }
   return (
     <MapView
-      aria-label={label}
+      accessibilityLabel={label}
       style={styles.map}
       styleURL={isDark ? StyleURL.Dark : StyleURL.Street}
       // Android cannot clip a SurfaceView to the parent's rounded corners.

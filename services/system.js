@@ -16,6 +16,15 @@ SplashScreen.preventAutoHideAsync();
 // On iOS, NetInfo otherwise polls a Google URL every minute. The app reads only `isConnected`.
 configureNetInfo({ reachabilityShouldRun: () => false });
 
+let hasScreenReader = false;
+
+function setHasScreenReader(isEnabled) {
+  hasScreenReader = isEnabled;
+}
+
+AccessibilityInfo.isScreenReaderEnabled().then(setHasScreenReader);
+AccessibilityInfo.addEventListener("screenReaderChanged", setHasScreenReader);
+
 /** Small capabilities of the operating system that need no permission. */
 export default {
   createId: randomUUID,
@@ -46,7 +55,7 @@ export default {
   /** Applies `appearance`, "system", "light" or "dark", to the system's dialogs and pickers. */
   setAppearance: (appearance) =>
     Appearance.setColorScheme(appearance === "system" ? "unspecified" : appearance),
-  isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
+  isScreenReaderEnabled: () => hasScreenReader,
   // Without `queue`, VoiceOver cuts one announcement off with the next.
   announceMessage: (message) =>
     AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true }),

@@ -31,7 +31,7 @@ export default function MessageList({ ref, threadKey, onSelect }) {
       onAction={paging.runAction}
     />
   ) : (
-    <ActivityIndicator aria-label={t("common.loading")} color={colors.accent} />
+    <ActivityIndicator accessible accessibilityLabel={t("common.loading")} color={colors.accent} />
   );
 
   return (

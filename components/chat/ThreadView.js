@@ -8,6 +8,7 @@ import MessageList from "./MessageList";
 import { SCREEN_CONTENT_PADDING, SPACING } from "../../config/theme";
 import useIsThreadReadOnly from "../../hooks/useIsThreadReadOnly";
 import useMarkThreadRead from "../../hooks/useMarkThreadRead";
+import useMessageAnnouncement from "../../hooks/useMessageAnnouncement";
 import usePeriodicSync from "../../hooks/usePeriodicSync";
 import useThreadCatchUp from "../../hooks/useThreadCatchUp";
 import useTranslation from "../../hooks/useTranslation";
@@ -28,6 +29,7 @@ export default function ThreadView({ threadType, threadId }) {
   const [selection, setSelection] = useState(null);
   const listRef = useRef(null);
   useMarkThreadRead(threadKey);
+  useMessageAnnouncement(threadKey);
   usePeriodicSync(true);
 
   if (error?.code === "notFound") {

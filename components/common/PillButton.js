@@ -20,7 +20,7 @@ function getColorNames(variant, isDisabled) {
     return VARIANT_COLORS[variant];
   }
   return variant === "plain"
-    ? { label: "outline" }
+    ? { label: "secondaryText" }
     : { fill: "muted", border: "border", label: "secondaryText" };
 }
 

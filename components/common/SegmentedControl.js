@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
+import TabButton from "./TabButton";
 import ThemedText from "./ThemedText";
-import Touchable from "./Touchable";
 import UnreadIndicator from "./UnreadIndicator";
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from "../../config/theme";
 import { useTheme } from "../../contexts/ThemeContext";
@@ -12,14 +12,15 @@ export default function SegmentedControl({ options, value, onChange }) {
 
   return (
     <View role="tablist" style={[styles.track, { backgroundColor: tones.neutral.tint }]}>
-      {options.map((option) => {
+      {options.map((option, index) => {
         const isSelected = option.value === value;
         return (
-          <Touchable
+          <TabButton
             key={option.value}
-            role="tab"
-            aria-label={option.accessibilityLabel ?? option.label}
-            aria-selected={isSelected}
+            label={option.accessibilityLabel ?? option.label}
+            index={index}
+            tabCount={options.length}
+            isSelected={isSelected}
             onPress={() => onChange(option.value)}
             style={styles.segment}
           >
@@ -45,7 +46,7 @@ export default function SegmentedControl({ options, value, onChange }) {
                 )}
               </View>
             </View>
-          </Touchable>
+          </TabButton>
         );
       })}
     </View>

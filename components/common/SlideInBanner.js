@@ -1,5 +1,5 @@
-import { useEffect, useEffectEvent } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { useEffect } from "react";
+import { StyleSheet, View } from "react-native";
 import Animated, { FadeInUp, FadeOutUp } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -7,24 +7,26 @@ import IconButton from "./IconButton";
 import ThemedText from "./ThemedText";
 import Touchable from "./Touchable";
 import { MAX_FONT_SCALES, RADIUS, SPACING } from "../../config/theme";
+import { useServices } from "../../contexts/ServicesContext";
 import { useTheme } from "../../contexts/ThemeContext";
+import useAutoDismiss from "../../hooks/useAutoDismiss";
 import useTranslation from "../../hooks/useTranslation";
 
 const DISPLAY_DURATION_MS = 5000;
 
 /** Announces something over any screen, and calls `onDismiss` after a few seconds. */
 export default function SlideInBanner({ leading, title, body, onPress, onDismiss }) {
+  const { system } = useServices();
   const { colors } = useTheme();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const dismissBanner = useEffectEvent(onDismiss);
   const label = `${title}. ${body}`;
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(label);
-    const timer = setTimeout(() => dismissBanner(), DISPLAY_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [label]);
+    system.announceMessage(label);
+  }, [label, system]);
+
+  useAutoDismiss(label, DISPLAY_DURATION_MS, onDismiss);
 
   return (
     <Animated.View

@@ -37,6 +37,7 @@ export default function TextField({
         )}
         <TextInput
           aria-label={label}
+          accessibilityHint={error || hint || undefined}
           placeholderTextColor={colors.secondaryText}
           keyboardAppearance={isDark ? "dark" : "light"}
           textAlignVertical={inputProps.multiline ? "top" : "center"}

@@ -55,7 +55,12 @@ export default function CodeForm({ onSubmit, onResend }) {
       />
       <ErrorBanner message={resend.errorMessage} />
       {submission.isRunning && (
-        <ActivityIndicator aria-label={t("common.loading")} size="large" color={colors.accent} />
+        <ActivityIndicator
+          accessible
+          accessibilityLabel={t("common.loading")}
+          size="large"
+          color={colors.accent}
+        />
       )}
       {waitSeconds > 0 ? (
         <ThemedText

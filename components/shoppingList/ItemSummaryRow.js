@@ -24,7 +24,11 @@ export default function ItemSummaryRow({
   const isLargeText = useIsLargeText();
   const minSummaryWidth = isLargeText ? "70%" : MIN_SUMMARY_WIDTH;
   const Summary = isEditable ? Touchable : View;
-  const editProps = isEditable && { "aria-label": t("list.editLabel", { text }), onPress: onEdit };
+  const editProps = isEditable && {
+    "aria-label": t("list.editLabel", { text }),
+    accessibilityValue: { text: caption },
+    onPress: onEdit,
+  };
 
   return (
     <View style={[styles.row, !leading && styles.rowWithoutLeading]}>

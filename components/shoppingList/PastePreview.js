@@ -44,9 +44,9 @@ export default function PastePreview({ text, onConfirm, onClose }) {
 
   const footer = (
     <>
-      {overlongCount > 0 && (
-        <ErrorBanner message={t("list.paste.overlong", { count: overlongCount })} />
-      )}
+      <ErrorBanner
+        message={overlongCount > 0 && t("list.paste.overlong", { count: overlongCount })}
+      />
       <PillButton
         label={t("list.paste.confirm", { count: selectedTexts.length })}
         disabled={selectedTexts.length === 0 || overlongCount > 0}

@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet } from "react-native";
 
 import StoreChoiceRow from "./StoreChoiceRow";
 import { useTheme } from "../../contexts/ThemeContext";
+import useAnnouncement from "../../hooks/useAnnouncement";
 import useTranslation from "../../hooks/useTranslation";
 import { getChoiceKey } from "../../utils/storeChoices";
 import Card from "../common/Card";
@@ -27,6 +28,9 @@ export default function StoreChoiceList({
   const [expandedQuery, setExpandedQuery] = useState(null);
   const isExpanded = expandedQuery === query;
   const rows = choices.slice(0, isExpanded ? EXPANDED_ROW_COUNT : COLLAPSED_ROW_COUNT);
+  const hasNoMatch = rows.length === 0 && !isLoading && !hasFailed && Boolean(query);
+
+  useAnnouncement(hasNoMatch && t("goLive.search.empty"));
 
   return (
     <Card hasRows>
@@ -45,7 +49,7 @@ export default function StoreChoiceList({
           titleColor="secondaryText"
         />
       )}
-      {rows.length === 0 && !isLoading && !hasFailed && Boolean(query) && (
+      {hasNoMatch && (
         <ListRow
           leading={<Tile emoji=":magnifying-glass-tilted-left:" tone="neutral" />}
           title={t("goLive.search.empty")}

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { AccessibilityInfo, Pressable, StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 
 import SurpriseIllustration from "./SurpriseIllustration";
@@ -32,7 +32,7 @@ export default function SurpriseReceipt({ request }) {
   function handleReveal() {
     dispatch(surpriseRevealed(request.id));
     system.playSuccessHaptic();
-    AccessibilityInfo.announceForAccessibility(text);
+    system.announceMessage(text);
   }
 
   function openGiverThread() {
@@ -57,7 +57,7 @@ export default function SurpriseReceipt({ request }) {
       footer={footer && <DoubleTapGuard layoutKey={isUnrevealed}>{footer}</DoubleTapGuard>}
     >
       <View style={styles.content}>
-        <Pressable accessible={false} disabled={!isUnrevealed} onPress={handleReveal}>
+        <Pressable aria-hidden accessible={false} disabled={!isUnrevealed} onPress={handleReveal}>
           <SurpriseIllustration
             emoji={findProduct(text)?.emoji ?? ":heart-with-ribbon:"}
             isRevealed={!isUnrevealed}

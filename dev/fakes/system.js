@@ -37,7 +37,7 @@ export default function createFakeSystem() {
     setKeepAwake: async (isKeptAwake) => setState({ isKeptAwake }),
     hideSplashScreen: () => setState({ isSplashScreenVisible: false }),
     setAppearance: (appearance) => setState({ appearance }),
-    isScreenReaderEnabled: async () => getState().hasScreenReader,
+    isScreenReaderEnabled: () => getState().hasScreenReader,
     announceMessage: (message) => announcements.push(message),
   };
 }

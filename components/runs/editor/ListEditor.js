@@ -4,6 +4,7 @@ import DraftList from "./DraftList";
 import ItemEntryField from "./ItemEntryField";
 import SaveToListButton from "./SaveToListButton";
 import SendListButton from "./SendListButton";
+import useAnnouncement from "../../../hooks/useAnnouncement";
 import useCanAddItems from "../../../hooks/useCanAddItems";
 import useListDraft from "../../../hooks/useListDraft";
 import useTranslation from "../../../hooks/useTranslation";
@@ -27,6 +28,9 @@ export default function ListEditor({ run, requesterId }) {
   const { items: typedLines } = parsePastedList(text);
   const needsPreview = typedLines.length > 1 || typedLines.some((line) => line.exceedsMaxLength);
   const typedItems = typedLines.map((line) => ({ text: line.text }));
+  const itemCount = listDraft.items.length;
+
+  useAnnouncement(itemCount > 0 && t("items.count", { count: itemCount }));
 
   function addTexts(texts, remainingText = "") {
     listDraft.addDrafts(texts);

@@ -37,11 +37,12 @@ export default function SendListButton({ run, requesterId, draftItems, onSent })
 
   return (
     <>
-      {excessCount > 0 && (
-        <ErrorBanner
-          message={t("shopping.addItems.overLimit", { limit: MAX_REQUEST_ITEMS, excessCount })}
-        />
-      )}
+      <ErrorBanner
+        message={
+          excessCount > 0 &&
+          t("shopping.addItems.overLimit", { limit: MAX_REQUEST_ITEMS, excessCount })
+        }
+      />
       <PillButton
         icon={isRunner ? "add" : "paper-plane"}
         label={t(`shopping.addItems.${isRunner ? "addToRun" : "send"}`, { name, count })}

@@ -1,3 +1,4 @@
+import useAnnouncement from "../../../hooks/useAnnouncement";
 import useTranslation from "../../../hooks/useTranslation";
 import { isRequestSeen } from "../../../utils/runs";
 import Badge from "../../common/Badge";
@@ -23,9 +24,9 @@ function getProgress(request) {
 export default function RequestStatusBadge({ request }) {
   const { t } = useTranslation();
   const progress = getProgress(request);
+  const label = request.status === "cancelled" ? null : t(`shopping.member.progress.${progress}`);
 
-  if (request.status === "cancelled") {
-    return null;
-  }
-  return <Badge {...BADGE_PROPS[progress]} label={t(`shopping.member.progress.${progress}`)} />;
+  useAnnouncement(label);
+
+  return label && <Badge {...BADGE_PROPS[progress]} label={label} />;
 }

@@ -56,7 +56,8 @@ export default function CheckableItemRow({ item, requesterId, showsRequester, on
           role="checkbox"
           aria-label={title}
           aria-checked={Boolean(item.checked)}
-          accessibilityHint={[details, status?.text].filter(Boolean).join(". ")}
+          // Not a hint, because users can turn hints off.
+          accessibilityValue={{ text: [details, status?.text].filter(Boolean).join(". ") }}
           aria-disabled={item.isRemoved}
           onPress={item.isRemoved ? undefined : handleToggle}
           style={[
