@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { useSelector } from "react-redux";
 
+import UnavailableScreen from "../components/common/UnavailableScreen";
 import ListEditor from "../components/runs/editor/ListEditor";
-import RunUnavailable from "../components/runs/RunUnavailable";
 import { selectRunById } from "../state/runs/selectors";
 
 export default function AddItemsScreen({ route }) {
@@ -11,7 +11,7 @@ export default function AddItemsScreen({ route }) {
   const [initialRun] = useState(run);
 
   if (!run && !initialRun) {
-    return <RunUnavailable />;
+    return <UnavailableScreen entityName="run" />;
   }
   // A run that disappears meanwhile counts as cancelled, so the editor keeps what was typed.
   return (

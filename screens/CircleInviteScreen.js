@@ -1,7 +1,6 @@
 import { useSelector } from "react-redux";
 
 import ActiveInvites from "../components/circles/ActiveInvites";
-import CircleUnavailable from "../components/circles/CircleUnavailable";
 import InviteLinkCard from "../components/circles/InviteLinkCard";
 import EmptyView from "../components/common/EmptyView";
 import ErrorBanner from "../components/common/ErrorBanner";
@@ -9,6 +8,7 @@ import ErrorView from "../components/common/ErrorView";
 import PillButton from "../components/common/PillButton";
 import Screen from "../components/common/Screen";
 import SkeletonRows from "../components/common/SkeletonRows";
+import UnavailableScreen from "../components/common/UnavailableScreen";
 import useCircleInvites from "../hooks/useCircleInvites";
 import useTranslation from "../hooks/useTranslation";
 import { selectCircleById } from "../state/circles/selectors";
@@ -21,7 +21,7 @@ export default function CircleInviteScreen({ navigation, route }) {
   const { invites, isLoading, errorMessage, ensureLink, removeInvite } = useCircleInvites(circleId);
 
   if (!circle) {
-    return <CircleUnavailable />;
+    return <UnavailableScreen entityName="circle" />;
   }
 
   const screenProps = { section: "circles", title: t("invites.title"), subtitle: circle.name };

@@ -2,12 +2,12 @@ import { useSelector } from "react-redux";
 
 import CircleBoard from "../components/board/CircleBoard";
 import ThreadView from "../components/chat/ThreadView";
-import CircleUnavailable from "../components/circles/CircleUnavailable";
 import MemberList from "../components/circles/MemberList";
 import IconButton from "../components/common/IconButton";
 import PillButton from "../components/common/PillButton";
 import Screen from "../components/common/Screen";
 import SegmentedControl from "../components/common/SegmentedControl";
+import UnavailableScreen from "../components/common/UnavailableScreen";
 import CircleFavourites from "../components/favourites/CircleFavourites";
 import useChatTabOption from "../hooks/useChatTabOption";
 import useTranslation from "../hooks/useTranslation";
@@ -22,7 +22,7 @@ export default function CircleScreen({ navigation, route }) {
   const chatTabOption = useChatTabOption("circle", circleId);
 
   if (!circle) {
-    return <CircleUnavailable />;
+    return <UnavailableScreen entityName="circle" />;
   }
 
   const openInvites = () => navigation.navigate("CircleInvite", { circleId });

@@ -1,7 +1,6 @@
 import { useDispatch, useSelector } from "react-redux";
 
 import { deleteCircle, deleteMembership } from "../api/circles";
-import CircleUnavailable from "../components/circles/CircleUnavailable";
 import DestructiveActionRow from "../components/circles/DestructiveActionRow";
 import RenameCircleRow from "../components/circles/RenameCircleRow";
 import Banner from "../components/common/Banner";
@@ -10,6 +9,7 @@ import ListRow from "../components/common/ListRow";
 import Screen from "../components/common/Screen";
 import SwitchRow from "../components/common/SwitchRow";
 import Tile from "../components/common/Tile";
+import UnavailableScreen from "../components/common/UnavailableScreen";
 import useTranslation from "../hooks/useTranslation";
 import useUserName from "../hooks/useUserName";
 import { setCircleMuted } from "../state/circles/mutations";
@@ -28,7 +28,7 @@ export default function CircleSettingsScreen({ navigation, route }) {
   const { firstName: successorName } = useUserName(successorId);
 
   if (!circle) {
-    return <CircleUnavailable />;
+    return <UnavailableScreen entityName="circle" />;
   }
 
   const isOwner = circle.ownerId === userId;

@@ -2,7 +2,6 @@ import { useCallback, useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 
-import CircleUnavailable from "../components/circles/CircleUnavailable";
 import ContactInviteFooter from "../components/circles/ContactInviteFooter";
 import ContactListPlaceholder from "../components/circles/ContactListPlaceholder";
 import ContactRow from "../components/circles/ContactRow";
@@ -11,6 +10,7 @@ import CardList from "../components/common/CardList";
 import Screen from "../components/common/Screen";
 import TextField from "../components/common/TextField";
 import ThemedText from "../components/common/ThemedText";
+import UnavailableScreen from "../components/common/UnavailableScreen";
 import { SPACING } from "../config/theme";
 import useDeviceContacts from "../hooks/useDeviceContacts";
 import useTranslation from "../hooks/useTranslation";
@@ -39,7 +39,7 @@ export default function ContactInviteScreen({ route }) {
   }, []);
 
   if (!circle) {
-    return <CircleUnavailable />;
+    return <UnavailableScreen entityName="circle" />;
   }
 
   const searchField = (

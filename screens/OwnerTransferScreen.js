@@ -1,11 +1,11 @@
 import { useSelector } from "react-redux";
 
 import { putCircleOwner } from "../api/circles";
-import CircleUnavailable from "../components/circles/CircleUnavailable";
 import RequestConfirmSheet from "../components/circles/RequestConfirmSheet";
 import UserList from "../components/circles/UserList";
 import UserRow from "../components/circles/UserRow";
 import Screen from "../components/common/Screen";
+import UnavailableScreen from "../components/common/UnavailableScreen";
 import StepIntro from "../components/onboarding/StepIntro";
 import useSheetTarget from "../hooks/useSheetTarget";
 import useTranslation from "../hooks/useTranslation";
@@ -21,7 +21,7 @@ export default function OwnerTransferScreen({ navigation, route }) {
   const { displayName } = useUserName(newOwnerId);
 
   if (!circle) {
-    return <CircleUnavailable />;
+    return <UnavailableScreen entityName="circle" />;
   }
 
   return (

@@ -9,10 +9,10 @@ import PillButton from "../components/common/PillButton";
 import Screen from "../components/common/Screen";
 import ScreenList from "../components/common/ScreenList";
 import Tile from "../components/common/Tile";
+import UnavailableScreen from "../components/common/UnavailableScreen";
 import PriceEntryItemRow from "../components/settlements/PriceEntryItemRow";
 import PriceEntryRequestRow from "../components/settlements/PriceEntryRequestRow";
 import PriceField from "../components/settlements/PriceField";
-import ReceiptUnavailable from "../components/settlements/ReceiptUnavailable";
 import { SPACING } from "../config/theme";
 import { commitPriceDrafts } from "../hooks/usePriceDraft";
 import useTranslation from "../hooks/useTranslation";
@@ -91,11 +91,7 @@ export default function PriceEntryScreen({ navigation, route }) {
   }
 
   if (!run) {
-    return (
-      <Screen section="receipts" title={t("settlements.prices.title")}>
-        <ReceiptUnavailable />
-      </Screen>
-    );
+    return <UnavailableScreen entityName="receipt" />;
   }
   return (
     <Screen

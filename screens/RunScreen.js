@@ -1,9 +1,9 @@
 import { useSelector } from "react-redux";
 
+import UnavailableScreen from "../components/common/UnavailableScreen";
 import MemberRunView from "../components/runs/member/MemberRunView";
 import FinishedRunView from "../components/runs/runner/FinishedRunView";
 import RunnerView from "../components/runs/runner/RunnerView";
-import RunUnavailable from "../components/runs/RunUnavailable";
 import usePeriodicSync from "../hooks/usePeriodicSync";
 import { selectRunById } from "../state/runs/selectors";
 import { selectUserId } from "../state/session";
@@ -16,7 +16,7 @@ export default function RunScreen({ route }) {
   usePeriodicSync(Boolean(run) && isRunActive(run));
 
   if (!run) {
-    return <RunUnavailable />;
+    return <UnavailableScreen entityName="run" />;
   }
   const OwnRunView = isRunFinished(run) ? FinishedRunView : RunnerView;
   const RunView = run.runnerId === userId ? OwnRunView : MemberRunView;

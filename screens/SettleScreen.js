@@ -2,13 +2,12 @@ import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 
 import EmptyView from "../components/common/EmptyView";
-import FirstSyncGate from "../components/common/FirstSyncGate";
 import IconButton from "../components/common/IconButton";
 import PillButton from "../components/common/PillButton";
 import Screen from "../components/common/Screen";
 import ScreenList from "../components/common/ScreenList";
+import UnavailableScreen from "../components/common/UnavailableScreen";
 import DeliverAllButton from "../components/settlements/DeliverAllButton";
-import ReceiptUnavailable from "../components/settlements/ReceiptUnavailable";
 import RunAmountsCard from "../components/settlements/RunAmountsCard";
 import SettlementCard from "../components/settlements/SettlementCard";
 import TaxCard from "../components/settlements/TaxCard";
@@ -36,13 +35,7 @@ export default function SettleScreen({ navigation, route }) {
   );
 
   if (!run?.doneAt) {
-    return (
-      <Screen section="receipts" title={t("settlements.title")}>
-        <FirstSyncGate>
-          <ReceiptUnavailable />
-        </FirstSyncGate>
-      </Screen>
-    );
+    return <UnavailableScreen entityName="receipt" />;
   }
 
   const ownRequest = requests.find(({ requesterId }) => requesterId === run.runnerId);

@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent } from "react";
 import { useDispatch } from "react-redux";
 
-import ReceiptUnavailable from "./ReceiptUnavailable";
 import useAsyncAction from "../../hooks/useAsyncAction";
 import { loadReceipt } from "../../state/settlements/archive";
 import ErrorView from "../common/ErrorView";
 import SkeletonRows from "../common/SkeletonRows";
+import UnavailableView from "../common/UnavailableView";
 
 /** Fetches a receipt that is not cached, such as one opened from an old notification. */
 export default function ReceiptLoader({ requestId }) {
@@ -21,7 +21,7 @@ export default function ReceiptLoader({ requestId }) {
     return <SkeletonRows />;
   }
   return error.code === "notFound" ? (
-    <ReceiptUnavailable />
+    <UnavailableView entityName="receipt" />
   ) : (
     <ErrorView message={errorMessage} onRetry={runAction} />
   );
