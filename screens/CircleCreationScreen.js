@@ -32,7 +32,7 @@ export default function CircleCreationScreen({ navigation }) {
     hasCreatedRef.current = true;
     const circleId = system.createId();
     dispatch(createCircle({ id: circleId, name: validName }));
-    navigation.replace("Circle", { circleId, tab: "people" });
+    navigation.replace("Circle", { circleId, tab: "members" });
     navigation.navigate("CircleInvite", { circleId });
   }
 

@@ -31,7 +31,7 @@ export default function CircleScreen({ navigation, route }) {
   const tabOptions = [
     { value: "board", label: t("circles.tabs.board") },
     chatTabOption,
-    { value: "people", label: t("circles.tabs.people") },
+    { value: "members", label: t("circles.tabs.members") },
   ];
   const headerActionProps = isOwner
     ? { icon: "qr-code-outline", label: t("invites.title"), onPress: openInvites }
@@ -54,7 +54,7 @@ export default function CircleScreen({ navigation, route }) {
       }
       footer={
         isOwner &&
-        tab === "people" && (
+        tab === "members" && (
           <PillButton icon="person-add" label={t("invites.title")} onPress={openInvites} />
         )
       }
@@ -63,7 +63,7 @@ export default function CircleScreen({ navigation, route }) {
         <CircleBoard circleId={circleId} footer={<CircleFavourites circleId={circleId} />} />
       )}
       {tab === "chat" && <ThreadView threadType="circle" threadId={circleId} />}
-      {tab === "people" && <MemberList circle={circle} />}
+      {tab === "members" && <MemberList circle={circle} />}
     </Screen>
   );
 }

@@ -1,9 +1,9 @@
 import { useSelector } from "react-redux";
 
 import { putCircleOwner } from "../api/circles";
-import RequestConfirmSheet from "../components/circles/RequestConfirmSheet";
 import UserList from "../components/circles/UserList";
 import UserRow from "../components/circles/UserRow";
+import ApiConfirmSheet from "../components/common/ApiConfirmSheet";
 import Screen from "../components/common/Screen";
 import UnavailableScreen from "../components/common/UnavailableScreen";
 import StepIntro from "../components/onboarding/StepIntro";
@@ -36,14 +36,14 @@ export default function OwnerTransferScreen({ navigation, route }) {
         header={<StepIntro emoji=":key:" message={t("circles.transfer.hint")} />}
         renderRow={(userId) => <UserRow userId={userId} onPress={() => openSheet(userId)} />}
       />
-      <RequestConfirmSheet
+      <ApiConfirmSheet
         {...sheetProps}
         emoji=":key:"
         title={t("circles.transfer.title", { name: displayName })}
         message={t("circles.transfer.message")}
         confirmLabel={t("circles.transfer.confirm")}
         request={putCircleOwner(circleId, { userId: newOwnerId })}
-        onSuccess={() => navigation.popTo("Circle", { circleId, tab: "people" })}
+        onSuccess={() => navigation.popTo("Circle", { circleId, tab: "members" })}
       />
     </Screen>
   );

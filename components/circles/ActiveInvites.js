@@ -1,8 +1,8 @@
-import RequestConfirmSheet from "./RequestConfirmSheet";
 import { deleteInvite } from "../../api/invites";
 import useSheetTarget from "../../hooks/useSheetTarget";
 import useTranslation from "../../hooks/useTranslation";
 import { formatCalendarDay } from "../../utils/dates";
+import ApiConfirmSheet from "../common/ApiConfirmSheet";
 import Card from "../common/Card";
 import IconButton from "../common/IconButton";
 import ListRow from "../common/ListRow";
@@ -46,7 +46,7 @@ export default function ActiveInvites({ invites, onRevoked }) {
         </>
       )}
       {target && (
-        <RequestConfirmSheet
+        <ApiConfirmSheet
           {...sheetProps}
           isDestructive
           title={t("invites.revoke.title")}

@@ -20,7 +20,7 @@ export default function ContactInviteFooter({ circleId, phoneNumbers }) {
   const { runAction, isRunning, errorMessage } = useAsyncAction(async () => {
     const isSent = await dispatch(inviteContacts(circleId, phoneNumbers));
     if (isSent) {
-      navigation.popTo("Circle", { circleId, tab: "people" });
+      navigation.popTo("Circle", { circleId, tab: "members" });
       showSnackbar({ messageKey: "invites.contacts.sent" });
     }
   });

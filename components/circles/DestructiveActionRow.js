@@ -1,10 +1,10 @@
 import { useState } from "react";
 
-import RequestConfirmSheet from "./RequestConfirmSheet";
+import ApiConfirmSheet from "../common/ApiConfirmSheet";
 import ListRow from "../common/ListRow";
 import Tile from "../common/Tile";
 
-/** A red row that asks before it sends a request. Other props go to the RequestConfirmSheet. */
+/** A red row that asks before it sends a request. Other props go to the ApiConfirmSheet. */
 export default function DestructiveActionRow({ icon, label, ...sheetProps }) {
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -17,7 +17,7 @@ export default function DestructiveActionRow({ icon, label, ...sheetProps }) {
         trailing={null}
         onPress={() => setIsConfirming(true)}
       />
-      <RequestConfirmSheet
+      <ApiConfirmSheet
         {...sheetProps}
         isDestructive
         isVisible={isConfirming}

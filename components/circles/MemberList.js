@@ -2,13 +2,13 @@ import { useNavigation } from "@react-navigation/native";
 import { useSelector } from "react-redux";
 
 import MemberRow from "./MemberRow";
-import RequestConfirmSheet from "./RequestConfirmSheet";
 import UserList from "./UserList";
 import { deleteMembership } from "../../api/circles";
 import useSheetTarget from "../../hooks/useSheetTarget";
 import useTranslation from "../../hooks/useTranslation";
 import useUserName from "../../hooks/useUserName";
 import { selectIsCircleOwner, selectMemberIds } from "../../state/circles/selectors";
+import ApiConfirmSheet from "../common/ApiConfirmSheet";
 import Banner from "../common/Banner";
 import Card from "../common/Card";
 import EmptyView from "../common/EmptyView";
@@ -38,10 +38,10 @@ export default function MemberList({ circle }) {
         <Banner
           tone="accent"
           icon="person-add-outline"
-          message={t("circles.people.askOwner", { name: ownerName })}
+          message={t("circles.members.askOwner", { name: ownerName })}
         />
       )}
-      <SectionHeading title={t("circles.people.title")} />
+      <SectionHeading title={t("circles.members.title")} />
     </>
   );
 
@@ -56,8 +56,8 @@ export default function MemberList({ circle }) {
               emoji=":love-letter:"
               satellites={[":old-woman-medium:", ":man-beard-light:", ":girl-medium-light:"]}
               illustrationSize={168}
-              title={t("circles.people.emptyTitle")}
-              message={t("circles.people.emptyMessage")}
+              title={t("circles.members.emptyTitle")}
+              message={t("circles.members.emptyMessage")}
             />
           )
         }
@@ -66,7 +66,7 @@ export default function MemberList({ circle }) {
         )}
       />
       {member && (
-        <RequestConfirmSheet
+        <ApiConfirmSheet
           {...sheetProps}
           isDestructive
           emoji=":door:"

@@ -17,7 +17,7 @@ function MemberRow({ userId, ownerId, onRemove }) {
   const isBlocked = useSelector((state) => selectIsBlocked(state, userId));
   const address = useSelector((state) => selectUserById(state, userId)?.address);
   const subtitle = [
-    userId === ownerId && t("circles.people.owner"),
+    userId === ownerId && t("circles.members.owner"),
     isBlocked && t("moderation.blocked.label"),
     userId === viewerId ? t("common.you") : address,
   ]

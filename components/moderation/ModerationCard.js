@@ -7,7 +7,7 @@ import { putBlock } from "../../api/moderation";
 import useTranslation from "../../hooks/useTranslation";
 import useUserName from "../../hooks/useUserName";
 import { selectIsBlocked } from "../../state/circles/selectors";
-import RequestConfirmSheet from "../circles/RequestConfirmSheet";
+import ApiConfirmSheet from "../common/ApiConfirmSheet";
 import Card from "../common/Card";
 import ListRow from "../common/ListRow";
 import Tile from "../common/Tile";
@@ -46,7 +46,7 @@ export default function ModerationCard({ userId }) {
       </Card>
       <ReportSheet {...getSheetProps("report")} userId={userId} />
       <UnblockSheet {...getSheetProps("unblock")} userId={userId} name={name} />
-      <RequestConfirmSheet
+      <ApiConfirmSheet
         {...getSheetProps("block")}
         isDestructive
         emoji=":locked:"

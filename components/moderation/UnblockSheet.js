@@ -1,12 +1,12 @@
 import { deleteBlock } from "../../api/moderation";
 import useTranslation from "../../hooks/useTranslation";
-import RequestConfirmSheet from "../circles/RequestConfirmSheet";
+import ApiConfirmSheet from "../common/ApiConfirmSheet";
 
 export default function UnblockSheet({ userId, name, ...sheetProps }) {
   const { t } = useTranslation();
 
   return (
-    <RequestConfirmSheet
+    <ApiConfirmSheet
       {...sheetProps}
       emoji=":unlocked:"
       title={t("moderation.unblock.title", { name })}

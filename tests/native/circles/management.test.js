@@ -9,7 +9,7 @@ const MEMBER_SNAPSHOT = { ...CIRCLE_SNAPSHOT, circles: [{ ...CIRCLE, ownerId: DA
 function renderCircleRoute(routeName, options) {
   return renderApp({
     snapshot: CIRCLE_SNAPSHOT,
-    route: [routeName, { circleId: CIRCLE.id, tab: "people" }],
+    route: [routeName, { circleId: CIRCLE.id, tab: "members" }],
     ...options,
   });
 }
@@ -47,7 +47,7 @@ describe("creating a circle", () => {
   });
 });
 
-describe("the people tab", () => {
+describe("the members tab", () => {
   async function removeRosa(options) {
     const app = await renderCircleRoute("Circle", options);
     await app.user.press(screen.getByRole("button", { name: "Remove Rosa García" }));

@@ -1,11 +1,11 @@
 import { useDispatch } from "react-redux";
 
+import ConfirmSheet from "./ConfirmSheet";
 import useAsyncAction from "../../hooks/useAsyncAction";
 import { sendRequestAndSync } from "../../state/apiRequests";
-import ConfirmSheet from "../common/ConfirmSheet";
 
 /** A ConfirmSheet that sends `request`, and stays open with the reason if that fails. */
-export default function RequestConfirmSheet({ request, onClose, onSuccess, ...sheetProps }) {
+export default function ApiConfirmSheet({ request, onClose, onSuccess, ...sheetProps }) {
   const dispatch = useDispatch();
 
   const { runAction, isRunning, errorMessage, clearError } = useAsyncAction(async () => {
