@@ -1,16 +1,18 @@
-import { useIsFocused } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useDispatch, useSelector } from "react-redux";
 
+import useIsScreenVisible from "./useIsScreenVisible";
 import { markRequestSeen } from "../state/runs/mutations";
 import { selectRunRequests } from "../state/runs/selectors";
-import { selectIsForeground } from "../state/sync/connection";
+
+function countAddedItems(requests) {
+  return requests.reduce((count, request) => count + request.addedItemCount, 0);
+}
 
 /** Marks the run's requests as seen while the runner's checklist is on screen. */
 export default function useMarkRequestsSeen(runId) {
   const dispatch = useDispatch();
-  const isFocused = useIsFocused();
-  const isForeground = useSelector(selectIsForeground);
+  const isVisible = useIsScreenVisible();
   const requests = useSelector(
     (state) => selectRunRequests(state, runId),
     // Comparing only the additions keeps a rejected mutation from being dispatched in a loop.
@@ -18,12 +20,8 @@ export default function useMarkRequestsSeen(runId) {
   );
 
   useEffect(() => {
-    if (isFocused && isForeground) {
+    if (isVisible) {
       requests.forEach(({ id }) => dispatch(markRequestSeen({ id })));
     }
-  }, [dispatch, isFocused, isForeground, requests]);
-}
-
-function countAddedItems(requests) {
-  return requests.reduce((count, request) => count + request.addedItemCount, 0);
+  }, [dispatch, isVisible, requests]);
 }

@@ -1,23 +1,21 @@
-import { useIsFocused } from "@react-navigation/native";
 import { useEffect } from "react";
-import { useDispatch, useSelector } from "react-redux";
+import { useDispatch } from "react-redux";
 
+import useIsScreenVisible from "./useIsScreenVisible";
 import { requestSync } from "../state/apiRequests";
-import { selectIsForeground } from "../state/sync/connection";
 
 const SYNC_INTERVAL_MS = 30_000;
 
 /** Syncs periodically while the screen is shown, because a healthy socket can lose an event. */
 export default function usePeriodicSync(isEnabled) {
   const dispatch = useDispatch();
-  const isFocused = useIsFocused();
-  const isForeground = useSelector(selectIsForeground);
+  const isVisible = useIsScreenVisible();
 
   useEffect(() => {
-    if (!isEnabled || !isFocused || !isForeground) {
+    if (!isEnabled || !isVisible) {
       return undefined;
     }
     const timer = setInterval(() => dispatch(requestSync()), SYNC_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [dispatch, isEnabled, isFocused, isForeground]);
+  }, [dispatch, isEnabled, isVisible]);
 }
