@@ -15,6 +15,7 @@ import { SPACING } from "../config/theme";
 import useDeviceContacts from "../hooks/useDeviceContacts";
 import useTranslation from "../hooks/useTranslation";
 import { selectCircleById } from "../state/circles/selectors";
+import { toggleElement } from "../utils/arrays";
 import { filterContactRows } from "../utils/contactRows";
 
 export default function ContactInviteScreen({ route }) {
@@ -31,11 +32,7 @@ export default function ContactInviteScreen({ route }) {
   const hasContacts = contacts.rows.length > 0;
 
   const toggleNumber = useCallback((phoneNumber) => {
-    setSelectedNumbers((numbers) =>
-      numbers.includes(phoneNumber)
-        ? numbers.filter((number) => number !== phoneNumber)
-        : [...numbers, phoneNumber],
-    );
+    setSelectedNumbers((numbers) => toggleElement(numbers, phoneNumber));
   }, []);
 
   if (!circle) {

@@ -15,10 +15,10 @@ import { SPACING } from "../config/theme";
 import useTranslation from "../hooks/useTranslation";
 import { markNotificationsRead } from "../state/notifications/mutations";
 import { selectNotifications, selectUnreadNotificationIds } from "../state/notifications/selectors";
-import { formatCalendarDay, getDayOffset } from "../utils/dates";
+import { formatCalendarDay, isSameDay } from "../utils/dates";
 
-function isOnSameDay(notification, neighbor) {
-  return Boolean(neighbor) && getDayOffset(notification.createdAt, neighbor.createdAt) === 0;
+function areOnSameDay(notification, neighbor) {
+  return Boolean(neighbor) && isSameDay(notification.createdAt, neighbor.createdAt);
 }
 
 export default function NotificationListScreen({ navigation }) {
@@ -37,8 +37,8 @@ export default function NotificationListScreen({ navigation }) {
   useEffect(() => () => markAllRead(), []);
 
   function renderRow({ item, index }) {
-    const isFirst = !isOnSameDay(item, notifications[index - 1]);
-    const isLast = !isOnSameDay(item, notifications[index + 1]);
+    const isFirst = !areOnSameDay(item, notifications[index - 1]);
+    const isLast = !areOnSameDay(item, notifications[index + 1]);
     return (
       <>
         {isFirst && (

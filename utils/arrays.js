@@ -11,3 +11,10 @@ export function groupBy(elements, getKey) {
   }
   return groups;
 }
+
+/** Returns `elements` without `element` if they include it, and otherwise with it appended. */
+export function toggleElement(elements, element) {
+  return elements.includes(element)
+    ? elements.filter((candidate) => candidate !== element)
+    : [...elements, element];
+}

@@ -29,6 +29,10 @@ export function getDayOffset(time, referenceTime) {
   return Math.round((getStartOfDay(time) - getStartOfDay(referenceTime)) / DAY_MS);
 }
 
+export function isSameDay(time, otherTime) {
+  return getDayOffset(time, otherTime) === 0;
+}
+
 /** Formats `time` as "9:32 AM" in the device's time zone. */
 export function formatClockTime(time, language) {
   return formatDate(new Date(time), language, "time");

@@ -1,4 +1,4 @@
-import { getDayOffset, MINUTE_MS } from "./dates";
+import { isSameDay, MINUTE_MS } from "./dates";
 
 const MAX_GROUP_GAP_MS = 5 * MINUTE_MS;
 
@@ -24,13 +24,13 @@ export function mergeMessages(knownMessages, receivedMessages) {
   );
 }
 
-function isSameDay(earlier, later) {
-  return Boolean(earlier && later) && getDayOffset(later.sentAt, earlier.sentAt) === 0;
+function areOnSameDay(earlier, later) {
+  return Boolean(earlier && later) && isSameDay(later.sentAt, earlier.sentAt);
 }
 
 function isSameGroup(earlier, later) {
   return (
-    isSameDay(earlier, later) &&
+    areOnSameDay(earlier, later) &&
     earlier.senderId === later.senderId &&
     Date.parse(later.sentAt) - Date.parse(earlier.sentAt) <= MAX_GROUP_GAP_MS
   );
@@ -41,7 +41,7 @@ export function buildMessageRows(messages) {
   return messages
     .map((message, index) => ({
       message,
-      startsDay: !isSameDay(messages[index - 1], message),
+      startsDay: !areOnSameDay(messages[index - 1], message),
       startsGroup: !isSameGroup(messages[index - 1], message),
       endsGroup: !isSameGroup(message, messages[index + 1]),
     }))

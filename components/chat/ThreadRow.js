@@ -10,7 +10,7 @@ import useThreadTitle from "../../hooks/useThreadTitle";
 import useTranslation from "../../hooks/useTranslation";
 import { selectThreadMessages, selectUnreadCount } from "../../state/chat/selectors";
 import { selectUserId } from "../../state/session";
-import { formatCalendarDay, formatClockTime, getDayOffset } from "../../utils/dates";
+import { formatCalendarDay, formatClockTime, isSameDay } from "../../utils/dates";
 import { parseThreadKey } from "../../utils/messages";
 import Avatar from "../common/Avatar";
 import PendingSyncIcon from "../common/PendingSyncIcon";
@@ -37,10 +37,9 @@ function ThreadRow({ threadKey, currentTime }) {
   const tile = TILE_BY_THREAD_TYPE[thread.threadType];
   const isOwn = message.senderId === userId;
   const preview = tile || isOwn ? `${senderName}: ${message.body}` : message.body;
-  const time =
-    getDayOffset(message.sentAt, currentTime) === 0
-      ? formatClockTime(message.sentAt, language)
-      : formatCalendarDay(message.sentAt, language, currentTime);
+  const time = isSameDay(message.sentAt, currentTime)
+    ? formatClockTime(message.sentAt, language)
+    : formatCalendarDay(message.sentAt, language, currentTime);
   const isUnread = unreadCount > 0;
   const name = isUnread ? t("chat.inbox.unread", { title, count: unreadCount }) : title;
 

@@ -2,6 +2,7 @@ import { useSelector } from "react-redux";
 
 import useTranslation from "../../hooks/useTranslation";
 import { selectCircles, selectMemberIdsByCircleId } from "../../state/circles/selectors";
+import { toggleElement } from "../../utils/arrays";
 import AvatarStack from "../common/AvatarStack";
 import Card from "../common/Card";
 import CheckMark from "../common/CheckMark";
@@ -16,7 +17,6 @@ export default function CircleChecklist({ circleIds, onChange }) {
     const isChecked = circleIds.includes(id);
     const memberIds = memberIdsByCircleId[id] ?? [];
     const subtitle = t("goLive.memberCount", { count: memberIds.length });
-    const otherIds = circleIds.filter((circleId) => circleId !== id);
     return (
       <ListRow
         key={id}
@@ -27,7 +27,7 @@ export default function CircleChecklist({ circleIds, onChange }) {
         title={name}
         subtitle={subtitle}
         trailing={<CheckMark checked={isChecked} />}
-        onPress={() => onChange(isChecked ? otherIds : [...otherIds, id])}
+        onPress={() => onChange(toggleElement(circleIds, id))}
       />
     );
   }

@@ -9,6 +9,7 @@ import useTranslation from "../../hooks/useTranslation";
 import useUserName from "../../hooks/useUserName";
 import { selectRequestableEntries } from "../../state/shoppingList/offers";
 import { addEntriesToRun } from "../../state/shoppingList/thunks";
+import { toggleElement } from "../../utils/arrays";
 import { formatCalendarDay, formatClockTime } from "../../utils/dates";
 import Banner from "../common/Banner";
 import PillButton from "../common/PillButton";
@@ -34,12 +35,6 @@ export default function TaggedEntriesSheet({ run, onClose }) {
 
   function closeSheet() {
     setClosingEntries(entries);
-  }
-
-  function toggleEntry(entryId) {
-    setDeselectedIds((ids) =>
-      ids.includes(entryId) ? ids.filter((id) => id !== entryId) : [...ids, entryId],
-    );
   }
 
   function handleSend() {
@@ -73,7 +68,7 @@ export default function TaggedEntriesSheet({ run, onClose }) {
         <SelectableItemRow
           text={text}
           isSelected={!deselectedIds.includes(id)}
-          onToggle={() => toggleEntry(id)}
+          onToggle={() => setDeselectedIds((ids) => toggleElement(ids, id))}
         />
       )}
       footer={footer}
