@@ -8,6 +8,9 @@ function getItemStatus(item, viewerRole) {
   if (item.isRemoved) {
     return { key: "removed", tone: "neutral" };
   }
+  if (item.isUnbought) {
+    return { key: item.soldOut ? "soldOut" : "notBought", tone: "amber" };
+  }
   if (item.substituteText) {
     return { key: "substituted", tone: "amber" };
   }

@@ -13,6 +13,8 @@ import { selectUserId } from "../../state/session";
 import ErrorBanner from "../common/ErrorBanner";
 import PillButton from "../common/PillButton";
 
+// A longer circle name would wrap the button over several lines.
+const MAX_LABEL_NAME_LENGTH = 20;
 const LIMITS = { min: MIN_ETA_MINUTES, max: MAX_ETA_MINUTES, days: MAX_SCHEDULE_DAYS };
 
 const selectOwnScheduledRunCount = (state) =>
@@ -35,6 +37,9 @@ export default function RunFormFooter({ draft, isEditing, errorCode, onSubmit })
     }
     if (draft.isScheduled) {
       return { icon: "calendar", label: t("goLive.schedule.submit") };
+    }
+    if (draft.circleIds.length === 1 && firstCircle.name.length > MAX_LABEL_NAME_LENGTH) {
+      return { icon: "megaphone", label: t("goLive.notifyCircles.zero") };
     }
     const label = t("goLive.notifyCircles", {
       count: draft.circleIds.length,

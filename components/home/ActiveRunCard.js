@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
+import RunItemsPreview from "./RunItemsPreview";
 import { SPACING } from "../../config/theme";
 import Card from "../common/Card";
 import ThemedText from "../common/ThemedText";
@@ -8,8 +9,8 @@ import Touchable from "../common/Touchable";
 import RunStatusSteps from "../runs/RunStatusSteps";
 import RunSummary from "../runs/RunSummary";
 
-/** The frame of a run on Home: its summary and steps, then `caption` beside the `action` button. */
-export default function ActiveRunCard({ run, caption, action, children }) {
+/** The frame of a run on Home: its summary, any `prompt`, then `caption` beside `action`. */
+export default function ActiveRunCard({ run, prompt, caption, action, children }) {
   const navigation = useNavigation();
 
   return (
@@ -21,6 +22,8 @@ export default function ActiveRunCard({ run, caption, action, children }) {
         <RunSummary run={run} />
         <RunStatusSteps status={run.status} />
       </Touchable>
+      {prompt}
+      <RunItemsPreview runId={run.id} />
       <View style={styles.actionRow}>
         <ThemedText variant="caption" color="secondaryText" style={styles.caption}>
           {caption}

@@ -46,8 +46,12 @@ export default function FriendRunCard({ run }) {
     );
 
   return (
-    <ActiveRunCard run={run} caption={getCaption()} action={action}>
-      <ProposalCard run={run} />
+    <ActiveRunCard
+      run={run}
+      prompt={<ProposalCard run={run} />}
+      caption={getCaption()}
+      action={action}
+    >
       {acceptsItems && <TaggedEntriesHint runId={run.id} />}
     </ActiveRunCard>
   );

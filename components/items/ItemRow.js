@@ -13,6 +13,8 @@ import PendingSyncIcon from "../common/PendingSyncIcon";
 import ThemedText from "../common/ThemedText";
 import Touchable from "../common/Touchable";
 
+const TEXT_INDENT = 62;
+
 /** An item that the viewer cannot check. With `onPress`, the row is a button. */
 export default function ItemRow({ item, requesterId, showsRequester = false, onPress }) {
   const { t } = useTranslation();
@@ -36,7 +38,7 @@ export default function ItemRow({ item, requesterId, showsRequester = false, onP
         )}
         {!item.checked && onPress && <Icon name="chevron-forward" color="secondaryText" />}
       </Container>
-      <ItemPhotoLine item={item} />
+      <ItemPhotoLine item={item} indent={isLargeText ? SPACING.md : TEXT_INDENT} />
     </>
   );
 }

@@ -5,6 +5,7 @@ import { shallowEqual, useSelector } from "react-redux";
 import { SPACING } from "../../config/theme";
 import useCurrentTime from "../../hooks/useCurrentTime";
 import useIsCompactLayout from "../../hooks/useIsCompactLayout";
+import useIsLargeText from "../../hooks/useIsLargeText";
 import useTranslation from "../../hooks/useTranslation";
 import useUserName from "../../hooks/useUserName";
 import { selectCircleById } from "../../state/circles/selectors";
@@ -24,6 +25,7 @@ export default function RunSummary({ run }) {
   const currentTime = useCurrentTime();
   const isFocused = useIsFocused();
   const isCompact = useIsCompactLayout();
+  const isLargeText = useIsLargeText();
   const { firstName } = useUserName(run.runnerId);
   const viewerRole = useSelector(selectUserId) === run.runnerId ? "runner" : "member";
   const circleNames = useSelector(
@@ -34,15 +36,17 @@ export default function RunSummary({ run }) {
     circleNames.filter(Boolean).join(", "),
     formatRunTiming(run, language, currentTime),
   ];
-  const isLive = isRunActive(run) && !isRunStale(run, currentTime);
+  const isLive = isRunActive(run) && !isRunStale(run, currentTime) && !run.pendingSync;
+  const avatar =
+    viewerRole === "runner" ? (
+      <BuddyAvatar size={48} isPlaying={isFocused} />
+    ) : (
+      <UserAvatar userId={run.runnerId} size={48} />
+    );
 
   return (
     <View style={styles.summary}>
-      {viewerRole === "runner" ? (
-        <BuddyAvatar size={48} isPlaying={isFocused} />
-      ) : (
-        <UserAvatar userId={run.runnerId} size={48} />
-      )}
+      {!isLargeText && avatar}
       <View style={styles.text}>
         <LiveText variant="bodyBold">
           {t(`shopping.headline.${viewerRole}.${getRunPhase(run)}`, {

@@ -4,6 +4,7 @@ import { useSelector } from "react-redux";
 
 import { RADIUS, SPACING } from "../../config/theme";
 import { useTheme } from "../../contexts/ThemeContext";
+import useIsCompactLayout from "../../hooks/useIsCompactLayout";
 import useTranslation from "../../hooks/useTranslation";
 import useUserName from "../../hooks/useUserName";
 import { selectReceiptEntity } from "../../state/settlements/selectors";
@@ -18,6 +19,7 @@ export default function BalanceRow({ balance: { userId, settlements, creditCents
   const navigation = useNavigation();
   const { colors } = useTheme();
   const { t, language } = useTranslation();
+  const isCompact = useIsCompactLayout();
   const { firstName } = useUserName(userId);
   const run = useSelector((state) => selectReceiptEntity(state, "runs", settlements[0].runId));
   const isSingle = settlements.length === 1 && Boolean(run?.doneAt);
@@ -49,7 +51,7 @@ export default function BalanceRow({ balance: { userId, settlements, creditCents
           ? describeDoneRun(run, language)
           : t("receipts.receiptCount", { count: settlements.length })
       }
-      trailing={creditCents < 0 ? payLabel : undefined}
+      trailing={creditCents < 0 && !isCompact ? payLabel : undefined}
       onPress={handlePress}
     />
   );

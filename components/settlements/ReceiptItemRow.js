@@ -1,5 +1,6 @@
 import { memo } from "react";
 
+import useIsLargeText from "../../hooks/useIsLargeText";
 import useTranslation from "../../hooks/useTranslation";
 import { describeReceiptItem } from "../../utils/receiptText";
 import CardSegment from "../common/CardSegment";
@@ -11,6 +12,7 @@ import AddAgainButton from "../shoppingList/AddAgainButton";
 function ReceiptItemRow({ item, canAddAgain, isFirst, isLast }) {
   const { t } = useTranslation();
   const { title, subtitle, amountText } = describeReceiptItem(item, t);
+  const isLargeText = useIsLargeText();
 
   return (
     <CardSegment isFirst={isFirst} isLast={isLast}>
@@ -19,10 +21,12 @@ function ReceiptItemRow({ item, canAddAgain, isFirst, isLast }) {
         leading={<ItemIcon text={title} />}
         title={title}
         titleColor={item.checked ? "text" : "secondaryText"}
-        subtitle={subtitle}
+        subtitle={[isLargeText && amountText, subtitle].filter(Boolean).join(" · ")}
         trailing={
           <>
-            {amountText && <ThemedText>{amountText}</ThemedText>}
+            {amountText && !isLargeText && (
+              <ThemedText variant="labelBold">{amountText}</ThemedText>
+            )}
             {canAddAgain && <AddAgainButton isIconOnly texts={[item.text]} />}
           </>
         }

@@ -88,5 +88,5 @@ export default function RunnerActions({ receipt: { request, settlement } }) {
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
-  button: { flexGrow: 1, flexShrink: 1 },
+  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.sm },
 });

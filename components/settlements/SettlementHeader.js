@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 
 import { MIN_TARGET_SIZE, SPACING } from "../../config/theme";
+import useIsLargeText from "../../hooks/useIsLargeText";
 import useTranslation from "../../hooks/useTranslation";
 import { selectUserById } from "../../state/users";
 import Badge from "../common/Badge";
@@ -30,11 +31,12 @@ export default function SettlementHeader({ receipt, onPress }) {
   const { items, isRunner, counterpartyId, counterpartyName } = receipt;
   const address = useSelector((state) => selectUserById(state, counterpartyId)?.address);
   const itemCount = t("items.count", { count: items.filter((item) => item.checked).length });
+  const isLargeText = useIsLargeText();
   const Container = onPress ? Touchable : View;
 
   return (
     <Container onPress={onPress} style={styles.header}>
-      <UserAvatar userId={counterpartyId} />
+      {!isLargeText && <UserAvatar userId={counterpartyId} />}
       <View style={styles.text}>
         <View style={styles.titleRow}>
           <ThemedText variant="heading" style={styles.name}>
@@ -43,7 +45,7 @@ export default function SettlementHeader({ receipt, onPress }) {
           <DeliveryBadge receipt={receipt} />
         </View>
         <ThemedText variant="caption" color="secondaryText">
-          {isRunner && address ? `${itemCount} · ${address}` : itemCount}
+          {[itemCount, isRunner && address].filter(Boolean).join(isLargeText ? "\n" : " · ")}
         </ThemedText>
       </View>
       {onPress && <Icon name="chevron-forward" color="secondaryText" />}
@@ -60,5 +62,5 @@ const styles = StyleSheet.create({
   },
   text: { flex: 1 },
   titleRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACING.sm },
-  name: { flexShrink: 1 },
+  name: { flexGrow: 1, flexShrink: 1 },
 });

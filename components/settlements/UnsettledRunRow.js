@@ -18,6 +18,7 @@ export default function UnsettledRunRow({ runId, undeliveredCount, missingPriceC
 
   return (
     <ListRow
+      hasWideTrailing
       leading={<Tile emoji={undeliveredCount > 0 ? ":shopping-bags:" : ":receipt:"} tone="amber" />}
       title={title}
       subtitle={chainName}

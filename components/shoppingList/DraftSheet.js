@@ -1,10 +1,13 @@
 import { useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 
 import StoreTagSuggestions from "./StoreTagSuggestions";
+import { SPACING } from "../../config/theme";
 import useTranslation from "../../hooks/useTranslation";
 import { selectStoreTagNames } from "../../state/shoppingList/selectors";
 import { validateDraft } from "../../utils/entryDrafts";
+import { getItemEmoji } from "../../utils/itemCategory";
 import { parseStoreTag, resolveStoreTag } from "../../utils/storeTag";
 import Banner from "../common/Banner";
 import PillButton from "../common/PillButton";
@@ -79,6 +82,7 @@ export default function DraftSheet({
   return (
     <Sheet
       isVisible={isVisible}
+      emoji={getItemEmoji(text)}
       title={title}
       initialFocusRef={original.text ? undefined : textInputRef}
       onClose={() => (hasEdits ? setIsConfirmingDiscard(true) : setIsVisible(false))}
@@ -89,6 +93,7 @@ export default function DraftSheet({
         ref={textInputRef}
         enterKeyHint="done"
         label={t("list.draft.text")}
+        placeholder={t("list.draft.placeholder")}
         value={text}
         error={error?.field !== "storeTag" && errorMessage}
         onChangeText={setText}
@@ -109,15 +114,25 @@ export default function DraftSheet({
         tagText={storeNames.includes(storeName) ? "" : storeName}
         onSelect={setStoreName}
       />
-      <PillButton label={saveLabel} onPress={isVisible ? handleSave : undefined} />
-      {onDelete && (
+      <View style={styles.buttons}>
+        {onDelete && (
+          <PillButton
+            variant="danger"
+            label={t("common.delete")}
+            onPress={isVisible ? handleDelete : undefined}
+          />
+        )}
         <PillButton
-          variant="danger"
-          icon="trash-outline"
-          label={t("common.delete")}
-          onPress={isVisible ? handleDelete : undefined}
+          label={saveLabel}
+          onPress={isVisible ? handleSave : undefined}
+          style={styles.saveButton}
         />
-      )}
+      </View>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
+  saveButton: { flexGrow: 1 },
+});

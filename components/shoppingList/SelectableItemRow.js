@@ -1,12 +1,15 @@
 import { StyleSheet } from "react-native";
 
 import { SPACING } from "../../config/theme";
+import useIsLargeText from "../../hooks/useIsLargeText";
 import CheckMark from "../common/CheckMark";
 import ThemedText from "../common/ThemedText";
 import Touchable from "../common/Touchable";
 import ItemIcon from "../items/ItemIcon";
 
 export default function SelectableItemRow({ text, hasIcon = true, isSelected, onToggle }) {
+  const isLargeText = useIsLargeText();
+
   return (
     <Touchable
       role="checkbox"
@@ -16,7 +19,7 @@ export default function SelectableItemRow({ text, hasIcon = true, isSelected, on
       style={styles.row}
     >
       <CheckMark checked={isSelected} />
-      {hasIcon && <ItemIcon text={text} size={36} />}
+      {hasIcon && !isLargeText && <ItemIcon text={text} size={36} />}
       <ThemedText
         color={isSelected ? "text" : "secondaryText"}
         numberOfLines={3}

@@ -44,6 +44,7 @@ export default function DraftList({ listDraft }) {
           {sectionName === "drafts" ? (
             <DraftRow
               draft={value}
+              showsHint={isFirst}
               onEdit={() => draftEditor.openSheet(value)}
               onRemove={() => removeDraft(value.id)}
             />

@@ -5,7 +5,7 @@ import IconButton from "../../common/IconButton";
 import ListRow from "../../common/ListRow";
 import ItemIcon from "../../items/ItemIcon";
 
-export default function DraftRow({ draft, onEdit, onRemove }) {
+export default function DraftRow({ draft, showsHint, onEdit, onRemove }) {
   const { t } = useTranslation();
   const details = [
     draft.note,
@@ -17,9 +17,12 @@ export default function DraftRow({ draft, onEdit, onRemove }) {
     <View style={styles.row}>
       <View style={styles.summary}>
         <ListRow
+          hasWideTrailing
           leading={<ItemIcon text={draft.text} />}
           title={draft.text}
-          subtitle={details.filter(Boolean).join(" · ") || t("shopping.addItems.detailsHint")}
+          subtitle={
+            details.filter(Boolean).join(" · ") || (showsHint && t("shopping.addItems.detailsHint"))
+          }
           trailing={null}
           onPress={onEdit}
         />

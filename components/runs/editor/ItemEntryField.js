@@ -27,9 +27,7 @@ export default function ItemEntryField({
   const isLargeText = useIsLargeText();
   const [rejectedText, setRejectedText] = useState(null);
   const addedKeys = new Set(addedItems.map((item) => normalizeForMatching(item.text)));
-  const historyTexts = useSelector(selectHistoryTexts).filter(
-    (historyText) => showsHistory && !addedKeys.has(normalizeForMatching(historyText)),
-  );
+  const historyTexts = useSelector(selectHistoryTexts);
 
   function submitText(submittedText) {
     const { items } = parsePastedList(submittedText);
@@ -82,7 +80,12 @@ export default function ItemEntryField({
           />
         }
       />
-      <ProductSuggestions text={text} historyTexts={historyTexts} onSelect={onAdd} />
+      <ProductSuggestions
+        text={text}
+        historyTexts={showsHistory ? historyTexts : []}
+        listedKeys={addedKeys}
+        onSelect={onAdd}
+      />
     </>
   );
 }

@@ -28,6 +28,7 @@ export default function OwnItemList({ run, acceptsItems }) {
           <OwnItemRow
             itemId={itemId}
             isLast={index === itemIds.length - 1}
+            isRunDone={run.status === "done"}
             onEdit={isFinished ? undefined : itemEditor.openSheet}
           />
         )}

@@ -60,11 +60,14 @@ export default function OwnListHeader({ run, acceptsItems }) {
             </ThemedText>
             <LiveText variant="caption" color="secondaryText">
               {checkedCount > 0
-                ? t("shopping.cartTotals", {
-                    checkedCount,
-                    itemCount,
-                    total: formatCents(totalCents),
-                  })
+                ? t(
+                    run.status === "done" ? "shopping.member.boughtTotals" : "shopping.cartTotals",
+                    {
+                      checkedCount,
+                      itemCount,
+                      total: formatCents(totalCents),
+                    },
+                  )
                 : t("items.count", { count: itemCount })}
             </LiveText>
           </View>

@@ -6,6 +6,7 @@ import { RADIUS, SPACING } from "../../../config/theme";
 import { useServices } from "../../../contexts/ServicesContext";
 import { useTheme } from "../../../contexts/ThemeContext";
 import useAnnouncement from "../../../hooks/useAnnouncement";
+import useIsLargeText from "../../../hooks/useIsLargeText";
 import useTranslation from "../../../hooks/useTranslation";
 import useUserName from "../../../hooks/useUserName";
 import { answerProposal } from "../../../state/runs/mutations";
@@ -22,6 +23,7 @@ export default function ProposalCard({ run }) {
   const { system } = useServices();
   const { tones } = useTheme();
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { firstName: name } = useUserName(run.runnerId);
   const item = useSelector((state) =>
     selectOwnItems(state, run.id).find(({ proposalStatus }) => proposalStatus === "pending"),
@@ -46,7 +48,7 @@ export default function ProposalCard({ run }) {
       style={[styles.card, { backgroundColor: tones.amber.tint }]}
     >
       <View style={styles.question}>
-        <Emoji shortcode={getItemEmoji(item.proposalText)} size={32} />
+        {!isLargeText && <Emoji shortcode={getItemEmoji(item.proposalText)} size={32} />}
         <View style={styles.fill}>
           <ThemedText variant="bodyBold">{question}</ThemedText>
           <ThemedText variant="caption">

@@ -1,4 +1,4 @@
-import { useCallback, useRef } from "react";
+import { useCallback, useRef, useState } from "react";
 import { Keyboard } from "react-native";
 
 import ChecklistFooter from "./ChecklistFooter";
@@ -6,6 +6,7 @@ import ChecklistRow from "./ChecklistRow";
 import ChecklistSectionHeader from "./ChecklistSectionHeader";
 import EmptyChecklist from "./EmptyChecklist";
 import ItemOptionsSheet from "./ItemOptionsSheet";
+import RequesterPickerSheet from "./RequesterPickerSheet";
 import RequestOptionsSheet from "./RequestOptionsSheet";
 import useAdditionAnnouncement from "../../../hooks/useAdditionAnnouncement";
 import useChecklistLayout from "../../../hooks/useChecklistLayout";
@@ -21,6 +22,7 @@ export default function Checklist({ run, grouping }) {
   const { openSheet: openItemOptions, ...itemOptions } = useSheetTarget();
   const { openSheet: openItemEditor, ...itemEditor } = useSheetTarget();
   const { openSheet: openRequestOptions, ...requestOptions } = useSheetTarget();
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
   const isActive = isRunActive(run);
   useMarkRequestsSeen(run.id);
   useAdditionAnnouncement(entries, () => listRef.current?.scrollToEnd());
@@ -55,7 +57,12 @@ export default function Checklist({ run, grouping }) {
         onScrollBeginDrag={Keyboard.dismiss}
         ListEmptyComponent={<EmptyChecklist run={run} />}
         ListFooterComponent={
-          <ChecklistFooter run={run} needsSorting={needsSorting} onSort={sortRows} />
+          <ChecklistFooter
+            run={run}
+            needsSorting={needsSorting}
+            onSort={sortRows}
+            onAddForMember={() => setIsPickerVisible(true)}
+          />
         }
       />
       <ItemOptionsSheet
@@ -69,6 +76,11 @@ export default function Checklist({ run, grouping }) {
         requestId={requestOptions.target}
         {...requestOptions.sheetProps}
         onDeclined={sortRows}
+      />
+      <RequesterPickerSheet
+        runId={run.id}
+        isVisible={isPickerVisible}
+        onClose={() => setIsPickerVisible(false)}
       />
     </>
   );

@@ -1,9 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useDispatch } from "react-redux";
 
-import RequesterPickerSheet from "./RequesterPickerSheet";
 import { SPACING } from "../../../config/theme";
 import useIsArrivalStatusFixed from "../../../hooks/useIsArrivalStatusFixed";
 import useTranslation from "../../../hooks/useTranslation";
@@ -18,17 +16,11 @@ import ArrivalStatus from "../../location/ArrivalStatus";
 import RunStoreMap from "../../stores/RunStoreMap";
 
 /** Everything whose height changes during a run sits here, where it cannot shift the rows. */
-export default function ChecklistFooter({ run, needsSorting, onSort }) {
+export default function ChecklistFooter({ run, needsSorting, onSort, onAddForMember }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const { t } = useTranslation();
   const isArrivalStatusFixed = useIsArrivalStatusFixed(run);
-  const [isPickerVisible, setIsPickerVisible] = useState(false);
-
-  function handleRequesterSelect(requesterId) {
-    setIsPickerVisible(false);
-    navigation.navigate("AddItems", { runId: run.id, requesterId });
-  }
 
   return (
     <View style={styles.footer}>
@@ -60,17 +52,11 @@ export default function ChecklistFooter({ run, needsSorting, onSort }) {
         <ListRow
           leading={<Tile icon="call-outline" />}
           title={t("shopping.checklist.addForMember")}
-          onPress={() => setIsPickerVisible(true)}
+          onPress={onAddForMember}
         />
       </Card>
       <MatchingPins runId={run.id} />
       {run.status !== "shopping" && <RunStoreMap runId={run.id} />}
-      <RequesterPickerSheet
-        runId={run.id}
-        isVisible={isPickerVisible}
-        onSelect={handleRequesterSelect}
-        onClose={() => setIsPickerVisible(false)}
-      />
     </View>
   );
 }

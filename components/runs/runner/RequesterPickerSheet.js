@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useSelector } from "react-redux";
 
 import useTranslation from "../../../hooks/useTranslation";
@@ -6,10 +7,16 @@ import Avatar from "../../common/Avatar";
 import ListRow from "../../common/ListRow";
 import Sheet from "../../common/Sheet";
 
-export default function RequesterPickerSheet({ runId, isVisible, onSelect, onClose }) {
+export default function RequesterPickerSheet({ runId, isVisible, onClose }) {
+  const navigation = useNavigation();
   const { t } = useTranslation();
   const members = useSelector((state) => selectRunMembers(state, runId));
   const hasMembers = members.length > 0;
+
+  function handleSelect(requesterId) {
+    onClose();
+    navigation.navigate("AddItems", { runId, requesterId });
+  }
 
   return (
     <Sheet
@@ -21,7 +28,7 @@ export default function RequesterPickerSheet({ runId, isVisible, onSelect, onClo
         <ListRow
           leading={<Avatar name={displayName} />}
           title={displayName}
-          onPress={() => onSelect(id)}
+          onPress={() => handleSelect(id)}
         />
       )}
       onClose={onClose}

@@ -4,15 +4,16 @@ import ListRow from "../../common/ListRow";
 import Tile from "../../common/Tile";
 import ItemIcon from "../../items/ItemIcon";
 
-const MAX_ROWS = 3;
+const MAX_ROWS = 4;
 
 export default function UnresolvedItems({ items }) {
   const { t } = useTranslation();
-  const hiddenCount = items.length - MAX_ROWS;
+  const visibleItems = items.length > MAX_ROWS ? items.slice(0, MAX_ROWS - 1) : items;
+  const hiddenCount = items.length - visibleItems.length;
 
   return (
     <Card hasRows>
-      {items.slice(0, MAX_ROWS).map(({ id, text, surprise }) => (
+      {visibleItems.map(({ id, text, surprise }) => (
         <ListRow
           key={id}
           leading={<ItemIcon text={text} />}

@@ -152,7 +152,7 @@ test("notifies the runner of a checked item that was removed", async () => {
 
   await receiveEvent("item:delete", { id: EGGS.id });
 
-  expect(screen.getByText("Rosa no longer needs Eggs. Please put it back.")).toBeOnTheScreen();
+  expect(screen.getByText("Rosa no longer needs “Eggs”. Please put it back.")).toBeOnTheScreen();
 });
 
 test("checks an accepted replacement from its notice", async () => {

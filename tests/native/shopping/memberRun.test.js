@@ -75,6 +75,12 @@ test("restores a removed item on Undo", async () => {
   expect(screen.getByText("Eggs")).toBeOnTheScreen();
 });
 
+test("marks an unchecked item Not bought once the run is done", async () => {
+  await renderFriendRun(EGGS_LIST, { status: "done" });
+
+  expect(screen.getByText("Not bought")).toBeOnTheScreen();
+});
+
 test("does not offer editing after the run is done", async () => {
   await renderFriendRun(EGGS_LIST, { status: "done" });
 

@@ -1,0 +1,48 @@
+import { StyleSheet, View } from "react-native";
+import { useSelector } from "react-redux";
+
+import { RADIUS, SPACING } from "../../config/theme";
+import { useTheme } from "../../contexts/ThemeContext";
+import useIsCompactLayout from "../../hooks/useIsCompactLayout";
+import { selectRunItems } from "../../state/runs/selectors";
+import Icon from "../common/Icon";
+import ThemedText from "../common/ThemedText";
+import ItemIcon from "../items/ItemIcon";
+
+const MAX_ICON_COUNTS = { compact: 4, regular: 5 };
+
+/** Decorative icons of the first items that the user can see on the run. */
+export default function RunItemsPreview({ runId }) {
+  const { colors } = useTheme();
+  const items = useSelector((state) => selectRunItems(state, runId));
+  const maxIconCount = MAX_ICON_COUNTS[useIsCompactLayout() ? "compact" : "regular"];
+  const hiddenCount = items.length - maxIconCount;
+
+  if (items.length === 0) {
+    return null;
+  }
+  return (
+    <View aria-hidden style={styles.row}>
+      {items.slice(0, maxIconCount).map((item) => (
+        <View key={item.id}>
+          <ItemIcon text={item.substituteText ?? item.text} />
+          {item.checked && (
+            <View style={[styles.checkMark, { backgroundColor: colors.surface }]}>
+              <Icon name="checkmark-circle" size={20} color="success" />
+            </View>
+          )}
+        </View>
+      ))}
+      {hiddenCount > 0 && (
+        <ThemedText variant="labelBold" color="secondaryText">
+          +{hiddenCount}
+        </ThemedText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 10 },
+  checkMark: { position: "absolute", right: -6, bottom: -SPACING.xs, borderRadius: RADIUS.pill },
+});
