@@ -39,6 +39,11 @@ test("editing a scheduled run", async ({ openDevice }) => {
   await device.navigateTo("GoLive", { runId: ownRun.id });
   await captureScreen(device, "go-live-7-edit");
 
+  await device.pressButton("Choose another store");
+  await captureScreen(device, "go-live-location-denied", {
+    scrollTarget: device.getByText("Open Settings"),
+  });
+
   await device.navigateTo("GoLive", { runId: "missing" });
   await captureScreen(device, "go-live-8-not-editable");
 });

@@ -15,7 +15,8 @@ test("location disclosure", async ({ openDevice }) => {
   await openLiveRun([device], "Corner Market");
   await captureScreen(device, "location-undetermined");
 
-  await device.pressButton("Turn on");
+  await device.navigateTo("MainTabs", { screen: "OwnProfile" }, { pop: true });
+  await device.getByRole("switch", "Nudges near favourites").click();
   await captureScreen(device, "location-disclosure");
 });
 

@@ -78,6 +78,9 @@ test("settling a run", async ({ openDevice }) => {
   await ana.pressButton("Close");
 
   await ana.getByText("Add tax").click();
+  await ana.fillField("Tax for this run", "21000");
+  await ana.pressButton("Save");
+  await captureScreen(ana, "settle-tax-too-large");
   await ana.fillField("Tax for this run", "2.10");
   await ana.pressButton("Save");
   await captureScreen(ana, "settle-tax-not-shared");
@@ -95,6 +98,31 @@ test("settling a run", async ({ openDevice }) => {
   await ana.pressButton("Mark paid");
   await captureScreen(ana, "settle-offline");
 
-  await ana.getByText("Your own items").scrollIntoViewIfNeeded();
-  await captureScreen(ana, "settle-run-amounts");
+  await captureScreen(ana, "settle-run-amounts", { scrollTarget: ana.getByText("Your own items") });
+
+  await ana.navigateTo("Receipt", { requestId: requestIds[1] });
+  await captureScreen(ana, "receipts-runner");
+  await ana.navigateTo("PriceEntry", { runId, requestId: requestIds[0] });
+  await captureScreen(ana, "settle-prices-empty");
+
+  await ana.setNetwork("online");
+  await expect(maya.getByText("Nothing owed")).toBeVisible();
+  await captureScreen(maya, "receipts-waived");
+});
+
+test("three drop-offs, one of them On me", async ({ openDevice }) => {
+  const ana = await openDevice({ displayName: "Ana Torres" });
+  const members = [];
+  for (const displayName of ["Rosa García", "Maya Okafor", "Dan Kim"]) {
+    members.push(await openDevice({ displayName }));
+  }
+  const circle = await createSharedCircle([ana, ...members]);
+  await ana.sendRequest("PUT", `/on-me/${members[0].user.id}`);
+  const lists = members.map((member) => [member, { Oranges: 499 }]);
+  const { runId } = await createDoneRun(ana, circle, lists);
+
+  await ana.navigateTo("Settle", { runId });
+  await captureScreen(ana, "settle-on-me");
+  await ana.pressButton("Mark all delivered");
+  await captureScreen(ana, "settle-deliver-all");
 });

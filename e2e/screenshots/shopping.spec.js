@@ -50,6 +50,7 @@ test("a run from going live to the drop-off", async ({ openDevice }) => {
   await runner.fillField("Found something else?", "Almond milk");
   await captureScreen(runner, "runner-item-options");
   await runner.pressButton("Ask Rosa");
+  await expect(member.getByText(/has a question/)).toBeVisible();
   await captureScreen(member, "home-proposal");
   await member.pressButton("See my list");
   await member.getByText("3 avocados").click();
@@ -60,8 +61,9 @@ test("a run from going live to the drop-off", async ({ openDevice }) => {
   await postList(member, run, ["Strawberries", "Cheddar"]);
   await expect(runner.getByText("Rosa added 2 items")).toBeVisible();
   await captureScreen(runner, "checklist-addition");
-  await runner.getByText("Add a phoned-in order").scrollIntoViewIfNeeded();
-  await captureScreen(runner, "checklist-footer");
+  await captureScreen(runner, "checklist-footer", {
+    scrollTarget: runner.getByText("Add a phoned-in order"),
+  });
   await runner.setNetwork("offline");
   await runner.fillField("Price of Sourdough", "3.99");
   await runner.getByRole("tab", "By aisle").click();
@@ -81,6 +83,30 @@ test("a run from going live to the drop-off", async ({ openDevice }) => {
   await captureScreen(member, "member-done");
   await runner.pressButton("Back");
   await captureScreen(runner, "home-deliveries");
+  await member.pressButton("Back");
+  await captureScreen(member, "home-incoming-delivery");
+});
+
+test("a run that stops taking lists and is left open for a day", async ({ openDevice }) => {
+  const { runner, member, circle } = await openCircle(openDevice);
+  const run = await postRun(runner, circle);
+  const { items } = await postList(member, run, ROSA_ITEMS);
+  await runner.sendRequest("PATCH", `/runs/${run.id}`, {
+    status: "arrived",
+    acceptsRequests: false,
+  });
+  await runner.sendRequest("PATCH", `/items/${items[3].id}`, { proposalText: "Almond milk" });
+  await runner.pressButton("Open my run");
+
+  await member.pressButton("Yes, please");
+  await member.pressButton("See my list");
+  await captureScreen(member, "member-closed");
+  await captureScreen(runner, "checklist-accepted-proposal");
+
+  await runner.page.clock.setSystemTime(Date.now() + DAY_MS);
+  await runner.launchApp();
+  await expect(runner.getByRole("button", "Finish up")).toBeVisible();
+  await captureScreen(runner, "home-stale-run");
 });
 
 test("a scheduled run with long names, until it is cancelled", async ({ openDevice }) => {
