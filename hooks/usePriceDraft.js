@@ -1,18 +1,9 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 
 import useTranslation from "./useTranslation";
+import { useRegisterPriceDraft } from "../contexts/PriceDraftContext";
 import { useServices } from "../contexts/ServicesContext";
 import { formatCents, validatePriceText } from "../utils/money";
-
-const draftCommitters = new Set();
-
-/**
- * Saves the prices that are still being typed, and returns false if one is invalid. A button press
- * does not blur an input, so call this before an action that depends on the prices.
- */
-export function commitPriceDrafts() {
-  return [...draftCommitters].map((commitDraft) => commitDraft()).every(Boolean);
-}
 
 /** Holds a price input's text, and reports it through `onChange(cents | null)` when committed. */
 export default function usePriceDraft(valueCents, onChange) {
@@ -46,24 +37,19 @@ export default function usePriceDraft(valueCents, onChange) {
     return true;
   }
 
+  useRegisterPriceDraft(commitDraft);
   const commitLatestDraft = useEffectEvent(commitDraft);
 
   useEffect(() => {
     if (!hasDraft) {
       return undefined;
     }
-    const committer = () => commitLatestDraft();
-    draftCommitters.add(committer);
     // The system may end a backgrounded app without a blur event.
-    const unsubscribe = system.subscribeToForeground((isForeground) => {
+    return system.subscribeToForeground((isForeground) => {
       if (!isForeground) {
-        committer();
+        commitLatestDraft();
       }
     });
-    return () => {
-      draftCommitters.delete(committer);
-      unsubscribe();
-    };
   }, [hasDraft, system]);
 
   // An input that unmounts while focused gets no blur event.

@@ -15,6 +15,7 @@ import LocationPrompts from "../components/location/LocationPrompts";
 import NotificationHost from "../components/notifications/NotificationHost";
 import PaymentPrompt from "../components/settlements/PaymentPrompt";
 import TagPrompt from "../components/shoppingList/TagPrompt";
+import { PriceDraftProvider } from "../contexts/PriceDraftContext";
 import { useServices } from "../contexts/ServicesContext";
 import { useTheme } from "../contexts/ThemeContext";
 import { selectAppearance } from "../state/preferences";
@@ -46,7 +47,10 @@ export default function RootNavigator() {
 
   return (
     <NavigationContainer ref={navigationRef} theme={navigationTheme} onReady={handleReady}>
-      <RootStack.Navigator screenOptions={{ headerShown: false }}>
+      <RootStack.Navigator
+        screenLayout={({ children }) => <PriceDraftProvider>{children}</PriceDraftProvider>}
+        screenOptions={{ headerShown: false }}
+      >
         {Object.entries(onboardingRoutes ?? MAIN_ROUTES).map(([name, route]) => (
           <RootStack.Screen
             key={name}

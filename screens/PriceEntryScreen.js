@@ -14,7 +14,7 @@ import PriceEntryItemRow from "../components/settlements/PriceEntryItemRow";
 import PriceEntryRequestRow from "../components/settlements/PriceEntryRequestRow";
 import PriceField from "../components/settlements/PriceField";
 import { SPACING } from "../config/theme";
-import { commitPriceDrafts } from "../hooks/usePriceDraft";
+import { useCommitPriceDrafts } from "../contexts/PriceDraftContext";
 import useTranslation from "../hooks/useTranslation";
 import { setRunTax } from "../state/settlements/mutations";
 import {
@@ -30,6 +30,7 @@ export default function PriceEntryScreen({ navigation, route }) {
   const { runId, requestId, unpricedOnly = false } = route.params;
   const dispatch = useDispatch();
   const store = useStore();
+  const commitPriceDrafts = useCommitPriceDrafts();
   const { t } = useTranslation();
   const run = useSelector((state) => selectReceiptEntity(state, "runs", runId));
   // Captured once, so that a row keeps its index after its price is typed.

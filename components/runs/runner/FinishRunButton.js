@@ -2,10 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import { useDispatch, useSelector } from "react-redux";
 
 import UnresolvedItems from "./UnresolvedItems";
+import { useCommitPriceDrafts } from "../../../contexts/PriceDraftContext";
 import { useServices } from "../../../contexts/ServicesContext";
 import { useShowSnackbar } from "../../../contexts/SnackbarContext";
 import useConfirmation from "../../../hooks/useConfirmation";
-import { commitPriceDrafts } from "../../../hooks/usePriceDraft";
 import useTranslation from "../../../hooks/useTranslation";
 import { finishRun } from "../../../state/runs/mutations";
 import { selectRunItems } from "../../../state/runs/selectors";
@@ -19,6 +19,7 @@ export default function FinishRunButton({ runId, ...buttonProps }) {
   const navigation = useNavigation();
   const { system } = useServices();
   const showSnackbar = useShowSnackbar();
+  const commitPriceDrafts = useCommitPriceDrafts();
   const { t } = useTranslation();
   const items = useSelector((state) => selectRunItems(state, runId));
   const { requestConfirmation, sheetProps } = useConfirmation(handleFinish);

@@ -1,6 +1,9 @@
+import { StackActions } from "@react-navigation/native";
 import { act, screen } from "@testing-library/react-native";
 
+import navigationRef from "../../../navigation/navigationRef";
 import { selectEntity } from "../../../state/sync/selectors";
+import { pressButton } from "../../support/interactions";
 import { buildReceipt, buildReceiptSnapshot, REQUEST_ID, RUN_ID } from "../../support/receipts";
 import { renderApp } from "../../support/renderApp";
 
@@ -63,6 +66,17 @@ test("Done stays on the form while a price is invalid", async () => {
   await user.press(screen.getByRole("button", { name: "Done" }));
 
   expect(getRouteName()).toBe("PriceEntry");
+});
+
+test("Done ignores an invalid price on a screen lower in the stack", async () => {
+  const { typeText } = await renderPriceEntry();
+  await typeText("Price of Eggs", "-1");
+  const { key } = navigationRef.getCurrentRoute();
+  await act(async () => navigationRef.dispatch(StackActions.push("PriceEntry", { runId: RUN_ID })));
+
+  await pressButton("Done");
+
+  expect(navigationRef.getCurrentRoute().key).toBe(key);
 });
 
 test("the missing-prices form lists only the items that had no price when it opened", async () => {
