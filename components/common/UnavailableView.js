@@ -8,21 +8,24 @@ const CONTENT_BY_ENTITY_NAME = {
   circle: {
     emoji: ":waving-hand:",
     satellites: [":receipt:", ":house-with-garden:", ":shopping-bags:"],
-    textKey: "circles.unavailable",
+    titleKey: "circles.unavailable.title",
+    messageKey: "circles.unavailable.message",
     actionKey: "circles.unavailable.action",
     tabName: "Circles",
   },
   run: {
     emoji: ":shopping-cart:",
     satellites: [":hourglass-not-done:", ":shopping-bags:", ":memo:"],
-    textKey: "shopping.unavailable",
+    titleKey: "shopping.unavailable.title",
+    messageKey: "shopping.unavailable.message",
     actionKey: "shopping.backHome",
     tabName: "Home",
   },
   receipt: {
     emoji: ":receipt:",
     satellites: [":magnifying-glass-tilted-left:", ":leaf-fluttering-in-wind:", ":cloud:"],
-    textKey: "receipts.unavailable",
+    titleKey: "receipts.unavailable.title",
+    messageKey: "receipts.unavailable.message",
     actionKey: "receipts.showAll",
     tabName: "Receipts",
   },
@@ -32,15 +35,11 @@ const CONTENT_BY_ENTITY_NAME = {
 export default function UnavailableView({ entityName }) {
   const navigation = useNavigation();
   const { t } = useTranslation();
-  const { emoji, satellites, textKey, actionKey, tabName } = CONTENT_BY_ENTITY_NAME[entityName];
+  const { emoji, satellites, titleKey, messageKey, actionKey, tabName } =
+    CONTENT_BY_ENTITY_NAME[entityName];
 
   return (
-    <EmptyView
-      emoji={emoji}
-      satellites={satellites}
-      title={t(`${textKey}.title`)}
-      message={t(`${textKey}.message`)}
-    >
+    <EmptyView emoji={emoji} satellites={satellites} title={t(titleKey)} message={t(messageKey)}>
       <PillButton
         label={t(actionKey)}
         onPress={() => navigation.popTo("MainTabs", { screen: tabName })}
