@@ -1,6 +1,7 @@
 const { defineConfig } = require("eslint/config");
 const expoConfig = require("eslint-config-expo/flat");
 const prettierConfig = require("eslint-config-prettier");
+const { importX } = require("eslint-plugin-import-x");
 const jestPlugin = require("eslint-plugin-jest");
 const globals = require("globals");
 
@@ -37,10 +38,12 @@ module.exports = defineConfig([
   expoConfig,
   prettierConfig,
   {
+    plugins: { "import-x": importX },
     rules: {
       "import/named": "error",
       "import/namespace": "error",
-      "import/no-cycle": ["error", { ignoreExternal: true }],
+      // `import/no-cycle` rebuilds the dependency graph for each file, which triples the lint time.
+      "import-x/no-cycle": ["error", { ignoreExternal: true }],
       "import/no-restricted-paths": ["error", { zones: layerZones }],
       "import/order": [
         "error",

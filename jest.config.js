@@ -13,6 +13,7 @@ const ESM_PACKAGES = [
 
 const sharedOptions = {
   roots: ["<rootDir>/tests"],
+  setupFilesAfterEnv: ["<rootDir>/tests/support/failOnConsoleOutput.js"],
   transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES.join("|")})`],
   moduleNameMapper: { "^axios$": "<rootDir>/node_modules/axios/dist/node/axios.cjs" },
 };
@@ -32,7 +33,10 @@ function createNativeProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ["<rootDir>/tests/native/**/*.test.js"],
     resolver: "react-native-worklets/jest/resolver",
-    setupFilesAfterEnv: ["<rootDir>/tests/support/setUpNativeModules.js"],
+    setupFilesAfterEnv: [
+      ...sharedOptions.setupFilesAfterEnv,
+      "<rootDir>/tests/support/setUpNativeModules.js",
+    ],
   };
 }
 
