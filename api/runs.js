@@ -29,6 +29,11 @@ export function deleteItem(itemId) {
   return { method: "DELETE", url: `/items/${itemId}` };
 }
 
+/** @param {Schemas["ItemRestoration"]} data */
+export function postItemRestoration(removedItemId, data) {
+  return { method: "POST", url: `/items/${removedItemId}/restore`, data };
+}
+
 /** @param {Schemas["ProposalAnswer"]} data */
 export function patchProposal(itemId, data) {
   return { method: "PATCH", url: `/items/${itemId}/proposal`, data };

@@ -1,6 +1,12 @@
-import { applyItemAddition, applyItemRemoval } from "./optimisticRequests";
+import { applyItemAddition, applyItemRemoval, applyItemRestoration } from "./optimisticRequests";
 import { selectItemById, selectRequestById } from "./selectors";
-import { deleteItem, patchItem, patchProposal, postRequest } from "../../api/runs";
+import {
+  deleteItem,
+  patchItem,
+  patchProposal,
+  postItemRestoration,
+  postRequest,
+} from "../../api/runs";
 import { addImpliedChanges } from "../../utils/itemChanges";
 import { getItemSourceId } from "../../utils/itemSources";
 import { selectUserId } from "../session";
@@ -78,27 +84,38 @@ export const removeItem = defineItemMutation({
   getResponseEntities: () => ({}),
 });
 
-/** Undoes removeItem. A delete is final, so the copy of `item` gets a new id. */
+const undoRunnerRemoval = defineMutation({
+  type: "items/restore",
+  buildRequest: ({ removedItemId, item }) => postItemRestoration(removedItemId, { id: item.id }),
+  applyOptimistically: applyItemRestoration,
+  getResponseEntities: (item) => ({ items: [item] }),
+  getScopeIds: ({ runId, item }) => [runId, getItemSourceId(item)],
+  getTypedText: ({ item }) => item.text,
+  // The requester removed the item first.
+  silentErrorCodes: ["notFound"],
+});
+
+/**
+ * Undoes removeItem. A delete is final, so the copy of `item` gets a new id. A requester's copy is
+ * sent as a new item, because the runner may already have taken the original out of the cart.
+ */
 export function restoreItem(item) {
   return (dispatch, getState, { services }) => {
     const request = selectRequestById(getState(), item.requestId);
     if (!request) {
       return;
     }
-    const { runId, runnerId, requesterId } = request;
-    const { text, note, soldOutPreference, boardPinId, photoId } = item;
-    const { checked, priceCents, soldOut, substituteText } = item;
+    const { runId, runnerId } = request;
     const id = services.system.createId();
-    const userId = selectUserId(getState());
-    // Only their owner can claim a list entry or attach a photo.
-    const listEntryId = userId === requesterId ? item.listEntryId : null;
-    const items = [{ id, text, note, soldOutPreference, listEntryId, boardPinId }];
-    dispatch(addItems({ runId, requesterId, items }));
-    if (userId === requesterId && photoId) {
-      dispatch(updateItem({ id, photoId }));
+    if (runnerId === selectUserId(getState())) {
+      dispatch(undoRunnerRemoval({ runId, removedItemId: item.id, item: { ...item, id } }));
+      return;
     }
-    if (userId === runnerId && (checked || soldOut || priceCents !== null)) {
-      dispatch(updateItem({ id, checked, priceCents, soldOut, substituteText }));
+    const { text, note, soldOutPreference, listEntryId, boardPinId, photoId } = item;
+    const items = [{ id, text, note, soldOutPreference, listEntryId, boardPinId }];
+    dispatch(addItems({ runId, items }));
+    if (photoId) {
+      dispatch(updateItem({ id, photoId }));
     }
   };
 }

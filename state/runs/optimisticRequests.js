@@ -74,6 +74,11 @@ export function applyItemRemoval(overlay, { id }) {
   overlay.deleteEntity("items", id);
 }
 
+export function applyItemRestoration(overlay, { runId, item }, { userId }) {
+  overlay.createEntity("items", item);
+  updateClaim(overlay, item, { claimedRunId: runId, claimedById: userId });
+}
+
 export function applySurpriseCreation(overlay, payload, { userId, editedAt }) {
   const { id, recipientId, text, runId = null } = payload;
   overlay.createEntity("requests", {

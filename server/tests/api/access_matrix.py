@@ -144,6 +144,7 @@ RUN_ROWS = [
         {"proposalText": "Tofu", "proposalStatus": "accepted"},
     ),
     Row("DELETE /items/{item}", rules.EITHER_PARTY),
+    Row("POST /items/{removed_item}/restore", rules.RUNNER_ONLY, {"id": "{new}"}),
     Row("POST /surprises", rules.FRIEND_OF_REQUESTER, SURPRISE),
     Row("POST /surprises", rules.RUNNER_OF_RUN | {"requester": 404}, SURPRISE | {"runId": "{run}"}),
     Row("GET /requests/{surprise}", rules.RUNNER_ONLY),
@@ -195,6 +196,7 @@ ID_COLLISION_ROWS = [
         expect_conflict(SIGNED_IN),
         {"items": [{**ITEM, "id": "{item}"}]},
     ),
+    Row("POST /items/{removed_item}/restore", expect_conflict(rules.RUNNER_ONLY), {"id": "{item}"}),
     Row("POST /surprises", expect_conflict(rules.FRIEND_OF_REQUESTER), SURPRISE | {"id": "{item}"}),
     Row(
         "POST /households",

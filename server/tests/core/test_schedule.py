@@ -10,6 +10,7 @@ import pytest
         "circles.tasks.delete_expired_recipients",
         "media.tasks.delete_orphaned_media",
         "notifications.tasks.delete_expired_notifications",
+        "runs.tasks.delete_unrestorable_items",
     ],
 )
 def test_cleanup_task_is_scheduled_hourly(app, task_name):

@@ -90,6 +90,8 @@ class Scenario:
     def _create_live_run(self):
         self._create_run("run")
         self.ids["request"] = self._add_item("item", "requester", "run")
+        self._add_item("removed_item", "requester", "run")
+        self._send_request("runner", "DELETE", "/items/{removed_item}")
         self.ids["photo"] = upload_media(self.clients["requester"])
         self._send_request("requester", "PATCH", "/items/{item}", photoId=self.ids["photo"])
         self._send_request("runner", "PATCH", "/items/{item}", soldOut=True, proposalText="Tofu")

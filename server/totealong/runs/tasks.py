@@ -1,11 +1,13 @@
-from sqlalchemy import bindparam, exists, select
+from sqlalchemy import bindparam, delete, exists, select
 from sqlalchemy.orm import aliased
 
 from totealong.core.clock import get_current_time
 from totealong.core.database import db
-from totealong.core.tasks import register_task
+from totealong.core.tasks import CLEANUP_INTERVAL_SECONDS, register_task
+from totealong.runs.items.models import RemovedItem
 from totealong.runs.lifecycle import advance_run
 from totealong.runs.models import Run
+from totealong.runs.requests.models import Request
 from totealong.runs.serialization import emit_run_update
 from totealong.users.models import User
 
@@ -42,3 +44,14 @@ def start_due_runs() -> None:
             started_runner_ids.add(runner.id)
             advance_run(runner, run, "live")
             emit_run_update(run)
+
+
+@register_task(interval_seconds=CLEANUP_INTERVAL_SECONDS)
+def delete_unrestorable_items() -> None:
+    db.session.execute(
+        delete(RemovedItem).where(
+            RemovedItem.request_id == Request.id,
+            Request.run_id == Run.id,
+            Run.finished_at.is_not(None),
+        )
+    )

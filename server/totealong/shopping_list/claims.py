@@ -45,13 +45,14 @@ def complete_entries(entry_ids: Collection[UUID]) -> None:
     emit_updated_entries(ListEntry.update_rows(entry_ids, {**UNCLAIMED_VALUES, "done": True}))
 
 
-def return_texts(unbought_items: Sequence[tuple[UUID, str]]) -> None:
+def return_texts(unbought_items: Sequence[tuple[UUID, str]]) -> list[UUID]:
     """Add each (user id, text) to that user's list, unless an open entry has the same text.
 
-    The open entry limit does not apply: a full list must not keep a runner from finishing.
+    Return the ids of the added entries. The open entry limit does not apply: a full list must not
+    keep a runner from finishing.
     """
     if not unbought_items:
-        return
+        return []
     user_ids = {user_id for user_id, _ in unbought_items}
     partner_ids = lock_partner_ids(user_ids)
     open_rows = db.session.execute(
@@ -67,6 +68,7 @@ def return_texts(unbought_items: Sequence[tuple[UUID, str]]) -> None:
             listed_keys.add((user_id, text_key))
             entries.append(ListEntry(id=uuid4(), owner_id=user_id, text=text))
     insert_entries(entries, partner_ids)
+    return [entry.id for entry in entries]
 
 
 def count_tagged_entries(user_ids: Collection[UUID], chain_name: str) -> Counter[UUID]:

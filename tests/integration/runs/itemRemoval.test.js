@@ -25,6 +25,13 @@ async function removeItemFrom(device) {
   await device.requestSync();
 }
 
+async function removeAndRestoreItem(device) {
+  const item = device.getEntity("items", itemId);
+  await removeItemFrom(device);
+  device.dispatch(restoreItem(item));
+  await device.requestSync();
+}
+
 test("the runner is notified when the requester removes a checked item", async () => {
   await checkItem();
 
@@ -59,16 +66,37 @@ test("the runner's own removal gives no notice", async () => {
   expect(listNoticeTexts()).toEqual([]);
 });
 
-test("undoing a removal restores the checked state and price", async () => {
+test("the runner's Undo restores the checked state and price", async () => {
   await checkItem();
-  const item = runner.getEntity("items", itemId);
-  await removeItemFrom(runner);
 
-  runner.dispatch(restoreItem(item));
-  await runner.requestSync();
+  await removeAndRestoreItem(runner);
   await member.requestSync();
 
   expect(member.listEntities("items")).toMatchObject([
     { text: "Eggs", checked: true, priceCents: 449 },
   ]);
+});
+
+test("the runner's Undo shows the item while offline", async () => {
+  runner.setNetwork("offline");
+
+  await removeAndRestoreItem(runner);
+
+  expect(runner.listEntities("items")).toMatchObject([{ text: "Eggs", pendingSync: true }]);
+});
+
+test("the runner's Undo claims the entry to which the item was returned", async () => {
+  await removeAndRestoreItem(runner);
+  await member.requestSync();
+
+  expect(member.listEntities("listEntries")).toMatchObject([{ text: "Eggs", claimedRunId: runId }]);
+});
+
+test("the requester's Undo sends the item again, unchecked", async () => {
+  await checkItem();
+  await member.requestSync();
+
+  await removeAndRestoreItem(member);
+
+  expect(member.listEntities("items")).toMatchObject([{ text: "Eggs", checked: false }]);
 });

@@ -10,6 +10,7 @@ import {
   addItems,
   answerProposal,
   removeItem,
+  restoreItem,
   updateItem,
 } from "../../../state/runs/itemMutations";
 import {
@@ -155,6 +156,13 @@ export default {
       }),
   },
   removeItem: { ...OPEN_ITEM, weight: 2, buildAction: (_context, { id }) => removeItem({ id }) },
+  removeAndRestoreItem: {
+    ...OPEN_ITEM,
+    buildAction: (_context, item) => (dispatch) => {
+      dispatch(removeItem({ id: item.id }));
+      dispatch(restoreItem(item));
+    },
+  },
   reviewRequest: {
     weight: 3,
     collection: "requests",

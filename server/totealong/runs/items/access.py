@@ -7,7 +7,7 @@ from totealong.core.database import db
 from totealong.core.errors import NotFoundError
 from totealong.media.access import register_media_viewers
 from totealong.runs.access import check_unfinished
-from totealong.runs.items.models import Item
+from totealong.runs.items.models import Item, RemovedItem
 from totealong.runs.models import Run
 from totealong.runs.requests.access import (
     IS_VISIBLE_TO_REQUESTER,
@@ -55,3 +55,19 @@ def get_editable_item(user_id: UUID, item_id: UUID) -> EditableItem:
         check_unfinished(run)
     check_open(request)
     return EditableItem(item, request, run)
+
+
+def get_restorable_item(runner_id: UUID, item_id: UUID) -> tuple[RemovedItem, Request, Run]:
+    """Lock the run from which `runner_id` removed the item, if its request can still change."""
+    is_item = RemovedItem.id == item_id
+    run = db.session.scalar(
+        LOCK_RUN_OF_VISIBLE_REQUEST.join(RemovedItem).where(is_item, Run.runner_id == runner_id),
+        {"viewer_id": runner_id},
+    )
+    row = db.session.execute(select(RemovedItem, Request).join(Request).where(is_item)).first()
+    if run is None or row is None:
+        raise NotFoundError("Item")
+    removed_item, request = row
+    check_unfinished(run)
+    check_open(request)
+    return removed_item, request, run

@@ -2,6 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Iterable, Sequence
+from typing import TypeVar
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, select, update
@@ -21,12 +22,18 @@ from totealong.shopping_list.claims import (
     return_texts,
 )
 
+ItemType = TypeVar("ItemType", Item, ItemCreate)
+
+
+def has_source(item: Item | ItemCreate) -> bool:
+    return item.list_entry_id is not None or item.board_pin_id is not None
+
 
 def claim_sources(
-    items: Sequence[ItemCreate], run: Run, *, user_id: UUID, requester_id: UUID
-) -> list[ItemCreate]:
+    items: Sequence[ItemType], run: Run, *, user_id: UUID, requester_id: UUID
+) -> list[ItemType]:
     """Claim each item's entry or pin. Return the items except those whose claim failed."""
-    if not any(map(_has_source, items)):
+    if not any(map(has_source, items)):
         return list(items)
     claim = {"user_id": user_id, "run_id": run.id, "runner_id": run.runner_id}
     entry_ids = claim_entries(_get_entry_ids(items), **claim)
@@ -38,7 +45,7 @@ def claim_sources(
             entry_ids.remove(item.list_entry_id)
         elif item.board_pin_id in pin_ids:
             pin_ids.remove(item.board_pin_id)
-        elif _has_source(item):
+        elif has_source(item):
             continue
         accepted_items.append(item)
     return accepted_items
@@ -54,7 +61,7 @@ def return_items(requests: Sequence[Request], *conditions: ColumnElement[bool]) 
     requester_ids = {request.id: request.requester_id for request in requests}
     items = _load_items(requests, *conditions)
     return_texts(
-        [(requester_ids[item.request_id], item.text) for item in items if not _has_source(item)]
+        [(requester_ids[item.request_id], item.text) for item in items if not has_source(item)]
     )
     release_sources(items)
     _detach_sources(requests, items)
@@ -76,10 +83,6 @@ def _get_pin_ids(items: Iterable[Item | ItemCreate]) -> list[UUID]:
     return [item.board_pin_id for item in items if item.board_pin_id]
 
 
-def _has_source(item: Item | ItemCreate) -> bool:
-    return item.list_entry_id is not None or item.board_pin_id is not None
-
-
 def _load_items(requests: Sequence[Request], *conditions: ColumnElement[bool]) -> Sequence[Item]:
     return db.session.scalars(
         select(Item)
@@ -89,7 +92,7 @@ def _load_items(requests: Sequence[Request], *conditions: ColumnElement[bool]) -
 
 
 def _detach_sources(requests: Sequence[Request], items: Sequence[Item]) -> None:
-    item_ids = [item.id for item in items if _has_source(item)]
+    item_ids = [item.id for item in items if has_source(item)]
     if not item_ids:
         return
     detached_items = db.session.scalars(

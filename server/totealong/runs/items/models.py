@@ -2,8 +2,10 @@ from typing import Literal
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index, Text, column
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
+from totealong.core.database import Base
 from totealong.core.last_write_wins import EditableEntity
 
 SoldOutPreference = Literal["similar", "skip", "ask"]
@@ -48,4 +50,27 @@ class Item(EditableEntity):
     )
     board_pin_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("board_pins.id", ondelete="SET NULL")
+    )
+
+
+class RemovedItem(Base):
+    """An item that the runner deleted, under the same id. It is kept for Undo and never synced."""
+
+    __tablename__ = "removed_items"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    request_id: Mapped[UUID] = mapped_column(
+        ForeignKey("requests.id", ondelete="CASCADE"), index=True
+    )
+    # The item's other fields, by column name.
+    content: Mapped[dict[str, object]] = mapped_column(JSONB)
+    photo_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("media.id", ondelete="SET NULL"), index=True
+    )
+    # The entry or pin to which the item was returned.
+    list_entry_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("list_entries.id", ondelete="SET NULL"), index=True
+    )
+    board_pin_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("board_pins.id", ondelete="SET NULL"), index=True
     )

@@ -58,6 +58,12 @@ class ItemUpdate(InputSchema):
         return changes
 
 
+class ItemRestoration(InputSchema):
+    """A delete is final, so the restored item takes the new `id`."""
+
+    id: UUID
+
+
 class ProposalAnswer(InputSchema):
     """`proposalText` names the proposal that the requester saw, since the runner can replace it."""
 

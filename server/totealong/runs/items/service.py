@@ -1,24 +1,17 @@
 from typing import Any
 from uuid import UUID
 
-from totealong.core.database import db
 from totealong.core.errors import ApiError, ForbiddenError
-from totealong.core.events import emit_after_commit
-from totealong.core.schemas import EntityReference
 from totealong.media.service import reserve_media
 from totealong.notifications.contents import SoldOutQuestion
 from totealong.notifications.service import create_notifications
 from totealong.runs.items.access import get_editable_item
-from totealong.runs.items.claims import release_sources, return_items
+from totealong.runs.items.events import emit_item_update
 from totealong.runs.items.models import Item
 from totealong.runs.items.schemas import ItemResponse, ProposalAnswer
 from totealong.runs.lifecycle import advance_run
 from totealong.runs.models import Run
-from totealong.runs.requests.access import get_request_viewer_ids
-from totealong.runs.requests.models import Request
-from totealong.runs.requests.surprises import delete_surprise
 from totealong.runs.serialization import emit_run_update
-from totealong.runs.signals import run_items_changed
 from totealong.users.models import User
 
 RUNNER_ONLY_FIELDS = {"checked", "price_cents", "sold_out", "substitute_text", "proposal_text"}
@@ -41,7 +34,7 @@ def update_item(user: User, item_id: UUID, changes: dict[str, Any]) -> ItemRespo
         create_notifications(user, {request.requester_id: question})
     if run and changes.get("checked") and advance_run(user, run, "shopping"):
         emit_run_update(run)
-    return _emit_item_update(user, item, request, run)
+    return emit_item_update(user, item, request, run)
 
 
 def answer_proposal(user: User, item_id: UUID, answer: ProposalAnswer) -> ItemResponse:
@@ -51,23 +44,7 @@ def answer_proposal(user: User, item_id: UUID, answer: ProposalAnswer) -> ItemRe
     if answer.proposal_text != item.proposal_text:
         raise ApiError(409, "proposalChanged", "proposalText is not the item's current proposal")
     item.apply_changes({"proposal_status": answer.proposal_status})
-    return _emit_item_update(user, item, request, run)
-
-
-def delete_item(user: User, item_id: UUID) -> None:
-    """Delete an item. If the runner deletes a requester's item, it returns to their list."""
-    item, request, run = get_editable_item(user.id, item_id)
-    if request.surprise:
-        delete_surprise(user, request.id)
-        return
-    if user.id == request.requester_id:
-        release_sources([item])
-    else:
-        return_items([request], Item.id == item.id)
-    db.session.delete(item)
-    db.session.flush()
-    emit_after_commit("item:delete", EntityReference(id=item.id), get_request_viewer_ids(request))
-    run_items_changed.send(run, actor_id=user.id)
+    return emit_item_update(user, item, request, run)
 
 
 def _get_sold_out_question(item: Item, run: Run | None) -> SoldOutQuestion | None:
@@ -79,12 +56,3 @@ def _get_sold_out_question(item: Item, run: Run | None) -> SoldOutQuestion | Non
         item_text=item.text,
         proposal_text=item.proposal_text,
     )
-
-
-def _emit_item_update(user: User, item: Item, request: Request, run: Run | None) -> ItemResponse:
-    db.session.flush()
-    payload = ItemResponse.model_validate(item)
-    emit_after_commit("item:update", payload, get_request_viewer_ids(request))
-    if run:
-        run_items_changed.send(run, actor_id=user.id)
-    return payload

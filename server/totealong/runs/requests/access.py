@@ -3,10 +3,10 @@ from uuid import UUID
 from sqlalchemy import and_, bindparam, or_, select, union_all
 
 from totealong.core.database import db
-from totealong.core.errors import ApiError, ForbiddenError
+from totealong.core.errors import ApiError, ForbiddenError, check_limit
 from totealong.core.visibility import VisibilityRule
 from totealong.runs.models import Run
-from totealong.runs.requests.models import Request
+from totealong.runs.requests.models import MAX_REQUEST_ITEMS, Request
 
 IS_VISIBLE_TO_REQUESTER = or_(~Request.surprise, Request.delivered_at.is_not(None))
 
@@ -50,3 +50,7 @@ def check_open(request: Request) -> None:
     if request.status != "open":
         message = f"request status must be 'open', got {request.status!r}"
         raise ApiError(409, "requestClosed", message)
+
+
+def check_item_count(item_count: int) -> None:
+    check_limit("tooManyItems", "items per request", item_count, MAX_REQUEST_ITEMS)

@@ -5,7 +5,7 @@ from sqlalchemy import bindparam
 from sqlalchemy.dialects.postgresql import insert
 
 from totealong.core.database import db
-from totealong.core.errors import ForbiddenError, check_limit
+from totealong.core.errors import ForbiddenError
 from totealong.notifications.contents import ListAdded
 from totealong.notifications.service import create_notifications
 from totealong.runs.access import get_run_accepting_items
@@ -14,7 +14,7 @@ from totealong.runs.items.queries import insert_items, load_item_rows
 from totealong.runs.items.schemas import ItemCreate
 from totealong.runs.models import Run
 from totealong.runs.requests import access, transitions
-from totealong.runs.requests.models import MAX_REQUEST_ITEMS, Request, get_request_id
+from totealong.runs.requests.models import Request, get_request_id
 from totealong.runs.requests.schemas import (
     RequestCreate,
     RequestCreateResponse,
@@ -54,13 +54,13 @@ def get_request(user: User, request_id: UUID) -> RequestDetailResponse:
 
 
 def add_items(user: User, run_id: UUID, fields: RequestCreate) -> RequestCreateResponse:
-    _check_item_count(len(fields.items))
+    access.check_item_count(len(fields.items))
     requester_id = fields.requester_id or user.id
     run = get_run_accepting_items(user, run_id, requester_id)
     new_items = claim_sources(fields.items, run, user_id=user.id, requester_id=requester_id)
     request = _append_items(run, requester_id, new_items)
     detail = serialize_request_detail(request, load_item_rows([request.id]), user.id)
-    _check_item_count(len(detail.items))
+    access.check_item_count(len(detail.items))
 
     new_item_ids = {item.id for item in new_items}
     emit_new_items(request, [item for item in detail.items if item.id in new_item_ids])
@@ -94,10 +94,6 @@ def _change_status(runner: User, request: Request, run: Run | None, status: str)
         transitions.decline_request(runner, request, run)
     else:
         transitions.deliver_request(runner, request, run)
-
-
-def _check_item_count(item_count: int) -> None:
-    check_limit("tooManyItems", "items per request", item_count, MAX_REQUEST_ITEMS)
 
 
 def _append_items(run: Run, requester_id: UUID, items: Sequence[ItemCreate]) -> Request:
