@@ -3,6 +3,9 @@ import { formatCalendarDay } from "./dates";
 import { formatCents, sumCents } from "./money";
 import { isAwaitingPrices } from "./settlements";
 
+// In digits, English and Spanish put the day and the month in opposite orders.
+const DATE_FORMAT = { year: "numeric", month: "short", day: "numeric" };
+
 /** Returns the store and the day on which `run` was done. */
 export function describeDoneRun(run, language) {
   return `${run.chainName} · ${formatCalendarDay(run.doneAt, language)}`;
@@ -105,7 +108,7 @@ function formatSettlementLines(settlement, { runnerName, requesterName }, t) {
 }
 
 export function formatReceiptText({ run, request, items, settlement }, names, { t, language }) {
-  const date = new Date(request.completedAt).toLocaleDateString(`${language}-US`);
+  const date = new Date(request.completedAt).toLocaleDateString(`${language}-US`, DATE_FORMAT);
   const sections = [
     [`${run.chainName} · ${date}`],
     items.map((item) => formatItemLine(item, t)),

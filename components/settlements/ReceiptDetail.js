@@ -19,7 +19,11 @@ export default function ReceiptDetail({ request }) {
   const { firstName: requesterName } = useUserName(request.requesterId);
   const { run, items, settlement, isRunner, counterpartyId, dayLabel } = receipt;
   const isRequester = !isRunner || request.requesterId === request.runnerId;
-  const isPayer = settlement?.payeeId === counterpartyId && isPayable(settlement);
+  // A runner who is owed money has these actions on the settlement's card.
+  const hasPaymentActions =
+    Boolean(settlement) &&
+    isPayable(settlement) &&
+    (!isRunner || settlement.payeeId === counterpartyId);
 
   function handleShare() {
     system.shareText(formatReceiptText(receipt, { runnerName, requesterName }, { t, language }));
@@ -39,7 +43,7 @@ export default function ReceiptDetail({ request }) {
           onPress={handleShare}
         />
       }
-      footer={isPayer && <PaymentActions settlements={[settlement]} />}
+      footer={hasPaymentActions && <PaymentActions settlements={[settlement]} />}
     >
       <ScreenList
         data={items}

@@ -63,6 +63,14 @@ test("shows a refund when the settlement changed during the payment", async () =
   expect(screen.getByText("$5.00")).toBeOnTheScreen();
 });
 
+test("a requester who is owed a refund can mark it paid", async () => {
+  await renderReceipt({ settlement: { state: "paid", method: "venmo", paidCents: 2500 } });
+
+  await pressButton("Mark paid");
+
+  expect(screen.queryByText("Dan owes you")).not.toBeOnTheScreen();
+});
+
 test("offers no method for which the payee has no handle", async () => {
   await renderReceipt({ runner: ROSA });
 
@@ -78,6 +86,14 @@ test("shares the receipt as text that names both people", async () => {
   expect(services.system.getState().sharedTexts).toEqual([
     expect.stringContaining("• Eggs: $4.49\n\nItems: $4.49\nAna owes Dan: $4.49"),
   ]);
+});
+
+test("names the month in a shared receipt", async () => {
+  const { services } = await renderReceipt();
+
+  await pressButton("Share receipt");
+
+  expect(services.system.getState().sharedTexts[0]).toMatch(/^Corner Market · Jan \d, 2027/);
 });
 
 test("fetches a receipt that is not cached", async () => {
