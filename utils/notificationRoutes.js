@@ -12,6 +12,7 @@ export function getNotificationRoute({ topic, target }) {
       return { name: "MessageThread", params: target };
     case "runCancelled":
     case "listDeclined":
+    case "nothingBought":
       return { name: "MainTabs", params: { screen: "MyList" } };
     default:
       // Home reveals a delivered surprise.

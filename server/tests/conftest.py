@@ -10,7 +10,7 @@ from dev.fakes import create_fake_gateways
 from tests.support.clients import ApiClient, create_client
 from tests.support.factories import MembershipFactory, UserFactory, create_circle
 from tests.support.invites import create_invite
-from tests.support.run_api import post_items
+from tests.support.run_api import patch_item, post_items
 from tests.support.runs import create_run
 from totealong.app import create_app
 from totealong.core.database import db
@@ -119,6 +119,11 @@ def run(owner, circle):
 def item(member_client, run):
     """The one item of the list that `member` sent to `run`."""
     return post_items(member_client, run, "Eggs").json["items"][0]
+
+
+@pytest.fixture
+def checked_item(owner_client, item):
+    return patch_item(owner_client, item, checked=True).json
 
 
 @pytest.fixture

@@ -1,4 +1,9 @@
-import { applyItemAddition, applyItemRemoval, applyItemRestoration } from "./optimisticRequests";
+import {
+  applyItemAddition,
+  applyItemRemoval,
+  applyItemRestoration,
+  applyItemUpdate,
+} from "./optimisticRequests";
 import { selectItemById, selectRequestById } from "./selectors";
 import {
   deleteItem,
@@ -47,12 +52,7 @@ export const addItems = defineMutation({
 const updateItemFields = defineItemMutation({
   type: "items/update",
   buildRequest: ({ id, changes }) => patchItem(id, changes),
-  applyOptimistically(overlay, { id, changes }) {
-    overlay.updateEntity("items", id, {
-      ...changes,
-      ...("proposalText" in changes && { proposalStatus: changes.proposalText ? "pending" : null }),
-    });
-  },
+  applyOptimistically: applyItemUpdate,
   getTypedText: ({ changes }) => [changes.text, changes.note].filter(Boolean).join("\n"),
 });
 

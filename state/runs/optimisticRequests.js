@@ -66,6 +66,17 @@ export function applyItemAddition(overlay, payload, { userId, editedAt }) {
   });
 }
 
+/** A requester's new text names another product, so the item is no longer sold out. */
+export function applyItemUpdate(overlay, { id, runId, changes }, { userId }) {
+  const run = overlay.getEntity("runs", runId);
+  const isReplaced = "text" in changes && run?.runnerId !== userId;
+  const fields = isReplaced ? { ...changes, soldOut: false, proposalText: null } : changes;
+  overlay.updateEntity("items", id, {
+    ...fields,
+    ...("proposalText" in fields && { proposalStatus: fields.proposalText ? "pending" : null }),
+  });
+}
+
 export function applyItemRemoval(overlay, { id }) {
   const item = overlay.getEntity("items", id);
   if (item) {
@@ -126,11 +137,12 @@ export function applyDelivery(overlay, { id }, mutation) {
 /** Applies Done to one open list. The runner's own list needs no delivery. */
 export function applyCompletion(overlay, request, editedAt) {
   const items = listItems(overlay, request.id);
-  if (items.length === 0) {
+  const isOwnRequest = request.requesterId === request.runnerId;
+  const hasReceipt = isOwnRequest ? items.length > 0 : items.some(({ checked }) => checked);
+  if (!hasReceipt) {
     applyCancellation(overlay, request);
     return;
   }
-  const isOwnRequest = request.requesterId === request.runnerId;
   for (const item of items) {
     if (!item.checked) {
       updateClaim(overlay, item, NO_CLAIM);

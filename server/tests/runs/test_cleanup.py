@@ -21,12 +21,14 @@ def test_removed_member_gets_items_back_without_surprises(
     assert get_entry_texts(member_client) == ["Eggs"]
 
 
-def test_removed_member_keeps_receipt(owner_client, member_client, run, item, member, circle):
+def test_removed_member_keeps_receipt(
+    owner_client, member_client, run, checked_item, member, circle
+):
     patch_run(owner_client, run, status="done")
 
     remove_member(owner_client, circle, member)
 
-    assert get_synced(member_client, "items") == [item]
+    assert get_synced(member_client, "items") == [checked_item]
 
 
 def test_removed_member_who_is_still_friend_keeps_request(

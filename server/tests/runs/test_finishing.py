@@ -1,10 +1,9 @@
 import pytest
 
-from tests.support.clients import connect_socket
 from tests.support.lists import get_entry_texts
 from tests.support.notifications import list_topics
 from tests.support.responses import get_error, get_synced
-from tests.support.run_api import patch_item, patch_request, patch_run, post_items, post_run
+from tests.support.run_api import patch_item, patch_run, post_items, post_run
 
 
 @pytest.mark.parametrize("status", ["done", "cancelled"])
@@ -95,6 +94,24 @@ def test_done_opens_no_settlement_for_emptied_list(owner_client, member_client, 
     assert get_synced(owner_client, "settlements") == []
 
 
+def test_done_leaves_nothing_to_deliver_for_list_without_checked_items(
+    owner_client, member_client, run, item
+):
+    patch_run(owner_client, run, status="done")
+
+    assert member_client.get(f"/requests/{item['requestId']}").json["status"] == "cancelled"
+
+
+def test_done_notifies_only_requester_without_checked_items(
+    owner_client, member, other_member, other_member_client, run, checked_item
+):
+    post_items(other_member_client, run, "Jam")
+
+    patch_run(owner_client, run, status="done")
+
+    assert (list_topics(member), list_topics(other_member)) == ([], ["nothingBought"])
+
+
 def test_cancel_returns_checked_items_too(owner_client, member_client, run, item):
     patch_item(owner_client, item, checked=True)
 
@@ -117,37 +134,3 @@ def test_cancel_does_not_notify_requester_without_items(
     patch_run(owner_client, run, status="cancelled")
 
     assert list_topics(member) == []
-
-
-def test_delivery_before_done_returns_409(owner_client, item):
-    response = patch_request(owner_client, item["requestId"], status="delivered")
-
-    assert get_error(response) == (409, "runNotDone")
-
-
-def test_repeated_delivery_notifies_once(owner_client, member, run, item):
-    patch_run(owner_client, run, status="done")
-
-    patch_request(owner_client, item["requestId"], status="delivered")
-    response = patch_request(owner_client, item["requestId"], status="delivered")
-
-    assert (response.status_code, list_topics(member)) == (200, ["delivered"])
-
-
-def test_delivery_emits_request_to_requester(owner_client, member_client, run, item):
-    patch_run(owner_client, run, status="done")
-    socket = connect_socket(member_client.token)
-
-    patch_request(owner_client, item["requestId"], status="delivered")
-
-    assert socket.pop_payloads("request:update") == get_synced(member_client, "requests")
-
-
-def test_on_me_flag_is_visible_to_giver_only(owner_client, member_client, member, run, item):
-    patch_run(owner_client, run, status="done")
-    owner_client.put(f"/on-me/{member.id}")
-
-    response = patch_request(owner_client, item["requestId"], status="delivered")
-
-    (received_request,) = get_synced(member_client, "requests")
-    assert (response.json["onMe"], received_request["onMe"]) == (True, False)

@@ -4,7 +4,6 @@ from uuid import uuid4
 import pytest
 
 from tests.support.clients import connect_socket
-from tests.support.notifications import list_topics
 from tests.support.responses import get_error
 from tests.support.run_api import patch_item
 from totealong.core.clock import get_current_time
@@ -12,11 +11,6 @@ from totealong.core.clock import get_current_time
 
 def build_earlier_headers():
     return {"Edited-At": (get_current_time() - timedelta(minutes=1)).isoformat()}
-
-
-def patch_proposal(client, item, proposal_text, proposal_status="accepted"):
-    body = {"proposalText": proposal_text, "proposalStatus": proposal_status}
-    return client.patch(f"/items/{item['id']}/proposal", json=body)
 
 
 def test_checked_item_is_emitted_to_requester(owner_client, member_client, item):
@@ -89,56 +83,3 @@ def test_photo_of_another_user_returns_404(owner_client, member_client, item):
     patch_item(owner_client, item, photoId=None)
 
     assert patch_item(member_client, item, photoId=photo_id).status_code == 404
-
-
-@pytest.mark.parametrize(
-    ("preference", "expected_topics"),
-    [("ask", ["soldOutQuestion"]), ("similar", []), ("skip", []), (None, [])],
-)
-def test_sold_out_notifies_only_requester_who_chose_ask(
-    owner_client, member_client, member, item, preference, expected_topics
-):
-    patch_item(member_client, item, soldOutPreference=preference)
-
-    patch_item(owner_client, item, soldOut=True)
-
-    assert list_topics(member) == expected_topics
-
-
-def test_unrelated_edit_does_not_repeat_sold_out_question(owner_client, member, item):
-    patch_item(owner_client, item, soldOutPreference="ask", soldOut=True)
-
-    patch_item(owner_client, item, priceCents=100)
-
-    assert list_topics(member) == ["soldOutQuestion"]
-
-
-@pytest.mark.parametrize("answer", ["accepted", "declined"])
-def test_proposal_answer_is_emitted_to_runner(owner_client, member_client, item, answer):
-    patch_item(owner_client, item, proposalText="Duck eggs")
-    socket = connect_socket(owner_client.token)
-
-    patch_proposal(member_client, item, "Duck eggs", answer)
-
-    assert [item["proposalStatus"] for item in socket.pop_payloads("item:update")] == [answer]
-
-
-def test_new_proposal_resets_answer(owner_client, member_client, item):
-    patch_item(owner_client, item, proposalText="Duck eggs")
-    patch_proposal(member_client, item, "Duck eggs")
-
-    response = patch_item(owner_client, item, proposalText="Quail eggs")
-
-    assert response.json["proposalStatus"] == "pending"
-
-
-def test_answer_to_replaced_proposal_returns_409(owner_client, member_client, item):
-    patch_item(owner_client, item, proposalText="Quail eggs")
-
-    assert get_error(patch_proposal(member_client, item, "Duck eggs")) == (409, "proposalChanged")
-
-
-def test_runner_cannot_answer_own_proposal(owner_client, item):
-    patch_item(owner_client, item, proposalText="Duck eggs")
-
-    assert patch_proposal(owner_client, item, "Duck eggs").status_code == 403

@@ -128,9 +128,9 @@ def test_new_list_reopens_declined_request(owner_client, member_client, run, ite
     assert (request["status"], list_texts(request)) == ("open", ["Bread"])
 
 
-def test_decline_after_done_returns_409(owner_client, run, item):
+def test_decline_after_done_returns_409(owner_client, run, checked_item):
     patch_run(owner_client, run, status="done")
 
-    response = patch_request(owner_client, item["requestId"], status="declined")
+    response = patch_request(owner_client, checked_item["requestId"], status="declined")
 
     assert get_error(response) == (409, "runFinished")

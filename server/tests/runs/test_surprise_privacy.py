@@ -39,6 +39,9 @@ class SurpriseScenario:
         self.check_item()
         return patch_run(self.giver_client, self.run, status="done", taxCents=90)
 
+    def finish_run_without_checking(self):
+        return patch_run(self.giver_client, self.run, status="done")
+
     def cancel_run(self):
         return patch_run(self.giver_client, self.run, status="cancelled")
 
@@ -69,6 +72,7 @@ class SurpriseScenario:
     [
         SurpriseScenario.check_item,
         SurpriseScenario.finish_run,
+        SurpriseScenario.finish_run_without_checking,
         SurpriseScenario.cancel_run,
         SurpriseScenario.decline_request,
         SurpriseScenario.remove_recipient,

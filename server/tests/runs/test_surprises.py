@@ -102,22 +102,22 @@ def test_surprise_opens_no_settlement(owner_client, run, surprise):
 
 
 def test_delivering_list_reveals_surprise_for_same_person(
-    owner_client, member_client, run, item, surprise
+    owner_client, member_client, run, checked_item, surprise
 ):
     patch_run(owner_client, run, status="done")
 
-    patch_request(owner_client, item["requestId"], status="delivered")
+    patch_request(owner_client, checked_item["requestId"], status="delivered")
 
     assert member_client.get(f"/requests/{surprise['id']}").json["status"] == "delivered"
 
 
 def test_delivering_list_keeps_sold_out_surprise_hidden(
-    owner_client, member_client, run, item, surprise
+    owner_client, member_client, run, checked_item, surprise
 ):
     patch_item(owner_client, surprise, soldOut=True)
     patch_run(owner_client, run, status="done")
 
-    patch_request(owner_client, item["requestId"], status="delivered")
+    patch_request(owner_client, checked_item["requestId"], status="delivered")
 
     assert member_client.get(f"/requests/{surprise['id']}").status_code == 404
 

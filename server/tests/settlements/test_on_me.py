@@ -60,6 +60,11 @@ def test_on_me_applies_in_one_direction(owner, owner_client, member_client, unpa
 
 
 @pytest.mark.usefixtures("on_me_request")
+def test_giver_sees_on_me_flag(owner_client):
+    assert [request["onMe"] for request in get_synced(owner_client, "requests")] == [True]
+
+
+@pytest.mark.usefixtures("on_me_request")
 def test_receiver_cannot_see_on_me(member_client):
     (request,) = get_synced(member_client, "requests")
 

@@ -74,7 +74,12 @@ class RunScheduled(RunContent):
         return catalog.translate_text(language, "You can add your list now.")
 
 
-class RunCancelled(RunContent):
+class ListReturned(RunContent):
+    def render_body(self, language: str) -> str:
+        return catalog.translate_text(language, "Your items are back on My List.")
+
+
+class RunCancelled(ListReturned):
     topic = "runCancelled"
 
     def render_title(self, language: str, actor_name: str) -> str:
@@ -85,11 +90,8 @@ class RunCancelled(RunContent):
             store=self.chain_name,
         )
 
-    def render_body(self, language: str) -> str:
-        return catalog.translate_text(language, "Your items are back on My List.")
 
-
-class ListDeclined(RunContent):
+class ListDeclined(ListReturned):
     topic = "listDeclined"
 
     def render_title(self, language: str, actor_name: str) -> str:
@@ -100,8 +102,17 @@ class ListDeclined(RunContent):
             store=self.chain_name,
         )
 
-    def render_body(self, language: str) -> str:
-        return catalog.translate_text(language, "Your items are back on My List.")
+
+class NothingBought(ListReturned):
+    topic = "nothingBought"
+
+    def render_title(self, language: str, actor_name: str) -> str:
+        return catalog.translate_text(
+            language,
+            "%(name)s couldn't get your things at %(store)s",
+            name=actor_name,
+            store=self.chain_name,
+        )
 
 
 @dataclass(frozen=True, kw_only=True)

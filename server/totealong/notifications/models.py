@@ -16,6 +16,7 @@ NotificationTopic = Literal[
     "surpriseDelivered",
     "runCancelled",
     "listDeclined",
+    "nothingBought",
     "soldOutQuestion",
     "chatMessage",
 ]

@@ -19,6 +19,7 @@ PUSH_RULE_BY_TOPIC: dict[NotificationTopic, PushRule] = {
     "surpriseDelivered": PushRule("delivered", "push_delivered"),
     "runCancelled": PushRule("nudge", "push_list_updates"),
     "listDeclined": PushRule("nudge", "push_list_updates"),
+    "nothingBought": PushRule("nudge", "push_list_updates"),
     "soldOutQuestion": PushRule("nudge", "push_list_updates"),
     "runScheduled": PushRule("nudge", "push_scheduled_runs"),
     "chatMessage": PushRule("nudge", "push_chat_messages"),

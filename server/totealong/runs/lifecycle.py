@@ -66,7 +66,7 @@ def _finish_run(runner: User, run: Run, status: RunStatus, finished_at: datetime
     db.session.flush()
     db.session.execute(update(RunCircle).filter_by(run_id=run.id).values(run_finished=True))
     if status == "done":
-        complete_requests(run, finished_at)
+        complete_requests(runner, run, finished_at)
         signals.run_done.send(run)
     else:
         cancel_requests(runner, run)

@@ -61,8 +61,14 @@ const ACTION_BUILDERS = {
     mutations.updateItem({ id, substituteText: "Tofu", priceCents: 300 }),
     mutations.finishRun({ id: runId }),
   ],
+  "finishing with nothing checked": ({ runId }) => [
+    mutations.addItems({ runId, items: [{ id: randomUUID(), text: "Limes" }] }),
+    mutations.finishRun({ id: runId }),
+  ],
   "delivering a list with a surprise": (context) => [
     buildSurprise(context, { runId: context.runId }),
+    mutations.updateRun({ id: context.runId, status: "arrived" }),
+    mutations.updateItem({ id: context.itemIds[0], checked: true }),
     mutations.finishRun({ id: context.runId }),
     mutations.deliverRequest({ id: context.requestId }),
   ],
@@ -115,4 +121,17 @@ test("checking an item after its proposal is accepted records the substitute", a
   runner.dispatch(mutations.updateItem({ id: proposal.id, checked: true }));
 
   expect(runner.getEntity("items", proposal.id).substituteText).toBe("Duck eggs");
+});
+
+test("a requester's new text reopens a sold-out item while offline", async () => {
+  const { runner, member, itemIds } = await startRunDevices(["Eggs"]);
+  const [id] = itemIds;
+  runner.dispatch(mutations.updateItem({ id, proposalText: "Duck eggs" }));
+  await runner.requestSync();
+  await member.requestSync();
+  member.setNetwork("offline");
+
+  member.dispatch(mutations.updateItem({ id, text: "Tofu" }));
+
+  expect(member.getEntity("items", id)).toMatchObject({ soldOut: false, proposalStatus: null });
 });

@@ -85,11 +85,11 @@ describe("a list that races Done", () => {
     member.dispatch(addItems({ runId, items: buildItems(2) }));
   });
 
-  test("is on the run when it arrives first", async () => {
+  test("returns to its requester's list when it arrives first", async () => {
     await reconnectDevice(liveRun.member);
     await reconnectDevice(liveRun.runner);
 
-    expect((await fetchSnapshot(liveRun.runner)).items).toHaveLength(2);
+    expect((await fetchSnapshot(liveRun.member)).listEntries).toHaveLength(2);
   });
 
   test("is rejected with the reason and its text when it arrives second", async () => {

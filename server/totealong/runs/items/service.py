@@ -26,12 +26,16 @@ def update_item(user: User, item_id: UUID, changes: dict[str, Any]) -> ItemRespo
     if changes.get("photo_id") not in (None, item.photo_id):
         reserve_media(user.id, changes["photo_id"], "photo")
 
-    previous_question = _get_sold_out_question(item, run)
+    if user.id != request.runner_id and "text" in changes:
+        # The requester now wants something else, which the runner has not looked for.
+        changes |= {"sold_out": False, "proposal_text": None}
+
+    was_asking, previous_proposal_text = _is_asking_requester(item), item.proposal_text
     if "proposal_text" in item.apply_changes(changes):
         item.proposal_status = "pending" if item.proposal_text else None
-    question = _get_sold_out_question(item, run)
-    if question and question != previous_question:
-        create_notifications(user, {request.requester_id: question})
+    is_new_question = not was_asking or item.proposal_text != previous_proposal_text
+    if run and _is_asking_requester(item) and is_new_question:
+        create_notifications(user, {request.requester_id: _build_sold_out_question(item, run)})
     if run and changes.get("checked") and advance_run(user, run, "shopping"):
         emit_run_update(run)
     return emit_item_update(user, item, request, run)
@@ -47,9 +51,11 @@ def answer_proposal(user: User, item_id: UUID, answer: ProposalAnswer) -> ItemRe
     return emit_item_update(user, item, request, run)
 
 
-def _get_sold_out_question(item: Item, run: Run | None) -> SoldOutQuestion | None:
-    if run is None or not item.sold_out or item.sold_out_preference != "ask":
-        return None
+def _is_asking_requester(item: Item) -> bool:
+    return item.sold_out and item.sold_out_preference == "ask"
+
+
+def _build_sold_out_question(item: Item, run: Run) -> SoldOutQuestion:
     return SoldOutQuestion(
         run_id=run.id,
         chain_name=run.chain_name,

@@ -4,8 +4,9 @@ from collections.abc import Sequence
 from datetime import datetime
 from typing import Any
 
-from sqlalchemy import ColumnElement, delete, exists, func, update
+from sqlalchemy import ColumnElement, ColumnExpressionArgument, delete, exists, func, select, update
 
+from totealong.circles.access import exclude_blocked
 from totealong.core.database import db
 from totealong.core.errors import ApiError
 from totealong.core.events import BatchEvent, emit_after_commit, emit_sync_required
@@ -13,7 +14,9 @@ from totealong.core.last_write_wins import get_edited_at
 from totealong.notifications.contents import (
     Delivered,
     ListDeclined,
+    NothingBought,
     RunCancelled,
+    RunContent,
     SurpriseDelivered,
 )
 from totealong.notifications.service import create_notifications
@@ -28,24 +31,25 @@ from totealong.runs.signals import request_delivered
 from totealong.users.models import User
 
 
-def complete_requests(run: Run, done_at: datetime) -> None:
+def complete_requests(runner: User, run: Run, done_at: datetime) -> None:
     """Turn the lists of a done run into receipts, and return what was not bought."""
     is_list = (Request.run_id == run.id) & ~Request.surprise
+    is_own = Request.requester_id == runner.id
     _cancel_empty_requests(run)
-    _detach_surprises(run, exists().where(Item.request_id == Request.id, Item.sold_out))
+    _detach_surprises(run, _match_any_item(Item.sold_out))
+    content = NothingBought(run_id=run.id, chain_name=run.chain_name)
+    _cancel_lists(runner, content, is_list, ~is_own, ~_match_any_item(Item.checked))
     requests = _update_open_requests({"completed_at": done_at}, is_list)
     return_items(requests, ~Item.checked)
-    mark_delivered(done_at, is_list, Request.requester_id == run.runner_id)
+    mark_delivered(done_at, is_list, is_own)
 
 
 def cancel_requests(runner: User, run: Run) -> None:
     """Return every list of a cancelled run. Its surprises stay with the giver, without a run."""
     _cancel_empty_requests(run)
     _detach_surprises(run)
-    requests = _update_open_requests({"status": "cancelled"}, Request.run_id == run.id)
-    return_items(requests)
     content = RunCancelled(run_id=run.id, chain_name=run.chain_name)
-    create_notifications(runner, {request.requester_id: content for request in requests})
+    _cancel_lists(runner, content, Request.run_id == run.id)
 
 
 def decline_request(runner: User, request: Request, run: Run) -> None:
@@ -67,8 +71,10 @@ def deliver_request(runner: User, request: Request, run: Run) -> None:
     mark_delivered(
         get_edited_at(), Request.run_id == run.id, Request.requester_id == request.requester_id
     )
-    content = Delivered(request_id=request.id, chain_name=run.chain_name)
-    create_notifications(runner, {request.requester_id: content})
+    # A receipt outlives a block, which ends every other source of notifications.
+    if db.session.scalar(select(exclude_blocked(runner.id, request.requester_id))):
+        content = Delivered(request_id=request.id, chain_name=run.chain_name)
+        create_notifications(runner, {request.requester_id: content})
 
 
 def deliver_surprise(giver: User, request: Request) -> None:
@@ -91,9 +97,20 @@ def mark_delivered(delivered_at: datetime, *conditions: ColumnElement[bool]) -> 
         _reveal_surprises(surprises)
 
 
+def _match_any_item(*conditions: ColumnExpressionArgument[bool]) -> ColumnElement[bool]:
+    return exists().where(Item.request_id == Request.id, *conditions)
+
+
 def _cancel_empty_requests(run: Run) -> None:
-    is_empty = ~exists().where(Item.request_id == Request.id)
-    _update_open_requests({"status": "cancelled"}, Request.run_id == run.id, is_empty)
+    _update_open_requests({"status": "cancelled"}, Request.run_id == run.id, ~_match_any_item())
+
+
+def _cancel_lists(runner: User, content: RunContent, *conditions: ColumnElement[bool]) -> None:
+    """Cancel the matching lists, return all their items, and notify their requesters."""
+    requests = _update_open_requests({"status": "cancelled"}, *conditions)
+    if requests:
+        return_items(requests)
+        create_notifications(runner, {request.requester_id: content for request in requests})
 
 
 def _detach_surprises(run: Run, *conditions: ColumnElement[bool]) -> None:
