@@ -1,6 +1,9 @@
 const { defineConfig } = require("@playwright/test");
 const which = require("which");
 
+// Reduced motion keeps a passing highlight out of the images.
+const CAPTURE_OPTIONS = { timeout: 600_000, use: { contextOptions: { reducedMotion: "reduce" } } };
+
 module.exports = defineConfig({
   globalSetup: "./e2e/support/startServers.js",
   timeout: 120_000,
@@ -16,7 +19,7 @@ module.exports = defineConfig({
   },
   projects: [
     { name: "flows", testDir: "e2e/flows" },
-    { name: "screenshots", testDir: "e2e/screenshots", timeout: 600_000 },
-    { name: "listing", testDir: "e2e/listing", timeout: 600_000 },
+    { name: "screenshots", testDir: "e2e/screenshots", ...CAPTURE_OPTIONS },
+    { name: "listing", testDir: "e2e/listing", ...CAPTURE_OPTIONS },
   ],
 });

@@ -1,6 +1,13 @@
 import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated";
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withSpring,
+  withTiming,
+} from "react-native-reanimated";
 
 import WrappedGift from "./WrappedGift";
 import { useTheme } from "../../contexts/ThemeContext";
@@ -43,16 +50,18 @@ export default function SurpriseIllustration({ emoji, isRevealed }) {
   const { tones } = useTheme();
   const progress = useSharedValue(0);
   const boxStyle = useAnimatedStyle(() => ({
-    opacity: Math.max(1 - 2 * progress.get(), 0),
+    opacity: clamp(1 - 2 * progress.get(), 0, 1),
     transform: [{ scale: 1 + progress.get() }],
   }));
   const contentStyle = useAnimatedStyle(() => ({
-    opacity: progress.get(),
+    opacity: clamp(progress.get(), 0, 1),
     transform: [{ scale: progress.get() }],
   }));
 
   useEffect(() => {
-    progress.set(isRevealed ? withSpring(1, { duration: 900, dampingRatio: 0.55 }) : 0);
+    const shrink = withTiming(-0.25, { duration: 280 });
+    const burst = withSpring(1, { duration: 1100, dampingRatio: 0.6 });
+    progress.set(isRevealed ? withSequence(shrink, burst) : 0);
   }, [isRevealed, progress]);
 
   return (

@@ -4,6 +4,7 @@ import { useSelector } from "react-redux";
 import CheckableItemRow from "./CheckableItemRow";
 import { selectItemById } from "../../../state/runs/selectors";
 import CardSegment from "../../common/CardSegment";
+import Highlight from "../../common/Highlight";
 import ItemRow from "../../items/ItemRow";
 
 /** One entry of the checklist. A removed item stays on screen, disabled, so no row shifts. */
@@ -15,6 +16,7 @@ function ChecklistRow({ entry, showsRequester, isLast, isCheckable, onOptionsPre
 
   return (
     <CardSegment isLast={isLast}>
+      {entry.isNew && <Highlight tone="amber" />}
       {isCheckable ? (
         <CheckableItemRow {...rowProps} onOptionsPress={handleOptionsPress} />
       ) : (

@@ -1,5 +1,6 @@
 import { useSelector } from "react-redux";
 
+import useAnnouncement from "../../../hooks/useAnnouncement";
 import useTranslation from "../../../hooks/useTranslation";
 import { selectIsOffline } from "../../../state/sync/connection";
 import EmptyView from "../../common/EmptyView";
@@ -15,6 +16,8 @@ export default function EmptyChecklist({ run }) {
   const isOffline = useSelector(selectIsOffline);
   const isOpen = run.status === "live" && run.acceptsRequests;
   const isAnnounced = isOpen && !run.pendingSync;
+
+  useAnnouncement(isAnnounced && t("shopping.checklist.liveTitle"));
 
   if (isOpen && run.pendingSync && isOffline) {
     return (

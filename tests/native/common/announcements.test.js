@@ -60,3 +60,11 @@ test("announces only other people's messages in the open thread", async () => {
 
   expect(services.system.announcements).toEqual(["Rosa: Message 2"]);
 });
+
+test("announces the first list that arrives on an empty checklist", async () => {
+  const { receiveList, services } = await renderRun();
+
+  await receiveList(buildList(DAN, ["Eggs", "Bread"], { seenItemCount: 0 }));
+
+  expect(services.system.announcements).toEqual(["Dan added 2 items"]);
+});
