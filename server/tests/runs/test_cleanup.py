@@ -1,8 +1,11 @@
+import pytest
+
 from tests.support.circles import remove_member
 from tests.support.factories import create_circle
 from tests.support.lists import get_entry_texts
 from tests.support.responses import get_synced
 from tests.support.run_api import patch_run, post_surprise
+from tests.support.settlements import create_done_run, get_settlement
 
 
 def test_removed_member_loses_unfinished_run(owner_client, member_client, item, member, circle):
@@ -45,6 +48,17 @@ def test_deleting_runner_returns_items_to_requester(owner_client, member_client,
     owner_client.delete("/me")
 
     assert get_entry_texts(member_client) == ["Eggs"]
+
+
+@pytest.mark.parametrize(("price_cents", "expected_state"), [(None, "waived"), (449, "open")])
+def test_deleting_runner_waives_only_unpriced_settlements(
+    owner, owner_client, member, member_client, price_cents, expected_state
+):
+    (request,) = create_done_run(owner, {member: [price_cents]})
+
+    owner_client.delete("/me")
+
+    assert get_settlement(member_client, request)["state"] == expected_state
 
 
 def test_deleting_giver_never_reveals_surprise(owner_client, member_client, member, circle):

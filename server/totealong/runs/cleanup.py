@@ -16,6 +16,7 @@ from totealong.runs.requests.access import get_request_viewer_ids
 from totealong.runs.requests.models import Request
 from totealong.runs.requests.transitions import mark_delivered
 from totealong.runs.serialization import emit_run_update
+from totealong.runs.settlements.run_lifecycle import waive_unpriced_settlements
 from totealong.users.models import User
 
 
@@ -42,6 +43,7 @@ def erase_user_runs(user: User) -> None:
     _delete_incomplete_requests([user.id])
     # Nobody else could close these, and they would hold their claims forever.
     mark_delivered(get_current_time(), Request.runner_id == user.id)
+    waive_unpriced_settlements(user.id)
 
 
 def _delete_incomplete_requests(

@@ -8,7 +8,7 @@ from totealong.core.database import db
 from totealong.runs.models import Run
 from totealong.runs.requests.models import Request
 from totealong.runs.requests.serialization import emit_request_update
-from totealong.runs.settlements import amounts, persistence
+from totealong.runs.settlements import access, amounts, persistence
 from totealong.runs.settlements.models import OnMeRelation, Settlement
 from totealong.runs.settlements.transitions import waive_settlement
 
@@ -46,6 +46,24 @@ def record_delivery(request: Request) -> None:
         _apply_on_me(request, settlement, _load_on_me_receiver_ids(request.runner_id))
         settlement.photo_released = True
         persistence.save_settlements([settlement])
+
+
+def waive_unpriced_settlements(runner_id: UUID) -> None:
+    """For account deletion: nobody else can add the prices without which they cannot be paid."""
+    statement = select(Settlement).where(
+        Settlement.runner_id == runner_id,
+        Settlement.payee_id.is_not(None),
+        Settlement.state == "open",
+        Settlement.missing_price_count > 0,
+    )
+    settlement_ids = db.session.scalars(statement.with_only_columns(Settlement.id)).all()
+    if not settlement_ids:
+        return
+    access.lock_runs_of_settlements(runner_id, settlement_ids)
+    settlements = db.session.scalars(statement).all()
+    for settlement in settlements:
+        waive_settlement(settlement)
+    persistence.save_settlements(settlements)
 
 
 def _build_settlement(request: Request) -> Settlement:
