@@ -110,7 +110,13 @@ def test_seen_count_is_capped_at_added_count(owner_client, item):
 def test_decline_moves_items_to_requesters_list(owner_client, member_client, item):
     patch_request(owner_client, item["requestId"], status="declined")
 
-    assert (get_entry_texts(member_client), get_synced(member_client, "items")) == (["Eggs"], [])
+    assert get_entry_texts(member_client) == ["Eggs"]
+
+
+def test_decline_deletes_items(owner_client, member_client, item):
+    patch_request(owner_client, item["requestId"], status="declined")
+
+    assert get_synced(member_client, "items") == []
 
 
 def test_repeated_decline_notifies_once(owner_client, member, item):

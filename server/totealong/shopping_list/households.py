@@ -1,18 +1,18 @@
-"""Sharing one list between two friends."""
+"""Inviting a friend to share one list, accepting, and leaving."""
 
 from collections.abc import Collection, Sequence
-from uuid import UUID, uuid4
+from uuid import UUID
 
-from sqlalchemy import case, select
+from sqlalchemy import select
 
 from totealong.circles.access import exclude_friends, friend_visibility
 from totealong.core.database import db
 from totealong.core.errors import ApiError, ForbiddenError
 from totealong.core.events import emit_after_commit, emit_sync_required
-from totealong.core.text import normalize_name
 from totealong.shopping_list import access, service
 from totealong.shopping_list.models import Household, ListEntry
 from totealong.shopping_list.schemas import HouseholdResponse
+from totealong.shopping_list.shared_entries import merge_lists, split_lists
 from totealong.users.models import User
 
 
@@ -45,7 +45,7 @@ def accept_invitation(user: User, household_id: UUID) -> Household:
     _check_none_active(other_households)
     _delete_households(other_households)
     household.status = "active"
-    _merge_lists(household)
+    merge_lists(household)
     service.check_open_entry_limit(user.id)
     emit_sync_required(member_ids)
     return household
@@ -92,49 +92,8 @@ def _delete_households(households: Sequence[Household]) -> None:
         for member_id in household.member_ids
     ]
     if member_ids:
-        _split_lists(member_ids)
+        split_lists(member_ids)
     for household in households:
         db.session.delete(household)
         emit_sync_required(household.member_ids)
     db.session.flush()
-
-
-def _set_partner(owner_ids: Collection[UUID], partner_id: object) -> Sequence[ListEntry]:
-    entry_ids = db.session.scalars(select(ListEntry.id).where(ListEntry.owner_id.in_(owner_ids)))
-    return ListEntry.update_rows(entry_ids.all(), {"shared_with_id": partner_id})
-
-
-def _merge_lists(household: Household) -> None:
-    """Share both lists. Of two entries with the same text, tag and `done`, one is kept."""
-    partner_id = case(
-        (ListEntry.owner_id == household.inviter_id, household.invitee_id),
-        else_=household.inviter_id,
-    )
-    entries = sorted(
-        _set_partner(household.member_ids, partner_id),
-        key=lambda entry: (entry.claimed_run_id is None, entry.created_at),
-    )
-    first_owner_ids: dict[tuple[str, str, bool], UUID] = {}
-    for entry in entries:
-        key = (normalize_name(entry.text), normalize_name(entry.store_tag or ""), entry.done)
-        is_duplicate = first_owner_ids.setdefault(key, entry.owner_id) != entry.owner_id
-        if is_duplicate and entry.claimed_run_id is None:
-            db.session.delete(entry)
-
-
-def _split_lists(member_ids: Collection[UUID]) -> None:
-    """Give each partner a copy of the other's entries. A claim stays with the original."""
-    entries = db.session.scalars(select(ListEntry).where(ListEntry.shared_with_id.in_(member_ids)))
-    copies = [
-        ListEntry(
-            id=uuid4(),
-            owner_id=entry.shared_with_id,
-            text=entry.text,
-            store_tag=entry.store_tag,
-            done=entry.done,
-            created_at=entry.created_at,
-        )
-        for entry in entries
-    ]
-    _set_partner(member_ids, None)
-    db.session.add_all(copies)
