@@ -14,9 +14,11 @@ export function ThemeProvider({ section = "home", children }) {
   const baseTheme = THEMES[appearance === "system" ? systemScheme : appearance];
 
   const theme = useMemo(() => {
-    const accent = baseTheme.tones[SECTION_TONES[section]];
+    const accentTone = SECTION_TONES[section];
+    const accent = baseTheme.tones[accentTone];
     return {
       isDark: baseTheme.isDark,
+      accentTone,
       colors: { ...baseTheme.colors, accent: accent.text },
       tones: { ...baseTheme.tones, accent },
     };
@@ -25,7 +27,7 @@ export function ThemeProvider({ section = "home", children }) {
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 
-/** Returns `{isDark, colors, tones}`. */
+/** Returns `{isDark, accentTone, colors, tones}`. `accentTone` is the name of `tones.accent`. */
 export function useTheme() {
   return useContext(ThemeContext);
 }

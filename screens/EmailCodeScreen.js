@@ -16,7 +16,8 @@ export default function EmailCodeScreen({ route }) {
     <Screen section="home" title={t("onboarding.email.codeTitle")}>
       <StepIntro
         emoji=":open-mailbox-with-raised-flag:"
-        message={t("onboarding.code.sentTo", { recipient: email })}
+        message={t("onboarding.code.sentTo")}
+        recipient={email}
       />
       <CodeForm
         onSubmit={(code) => dispatch(signInWithCode(email, code))}

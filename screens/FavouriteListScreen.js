@@ -44,11 +44,15 @@ export default function FavouriteListScreen({ navigation }) {
 
   return (
     <Screen section="profile" title={t("favourites.title")} isRefreshable>
-      <OrbitIllustration emoji=":sparkling-heart:" satellites={FAVOURITE_SLOT_EMOJIS} size={170} />
-      <ThemedText color="secondaryText" align="center">
-        {t("favourites.introduction")}
-      </ThemedText>
       <FirstSyncGate>
+        <OrbitIllustration
+          emoji=":sparkling-heart:"
+          satellites={FAVOURITE_SLOT_EMOJIS}
+          size={170}
+        />
+        <ThemedText color="secondaryText" align="center">
+          {t("favourites.introduction")}
+        </ThemedText>
         <Card hasRows>{FAVOURITE_SLOT_NAMES.map(renderSlot)}</Card>
       </FirstSyncGate>
     </Screen>

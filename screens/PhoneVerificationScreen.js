@@ -57,7 +57,8 @@ export default function PhoneVerificationScreen({ navigation, route }) {
       <Screen {...screenProps} footer={skipButton}>
         <StepIntro
           emoji=":mobile-phone-with-arrow:"
-          message={t("onboarding.code.sentTo", { recipient: phoneNumber.trim() })}
+          message={t("onboarding.code.sentTo")}
+          recipient={phoneNumber.trim()}
         />
         <CodeForm onSubmit={submitCode} onResend={requestCode} />
         <PillButton

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
-import { MAX_FONT_SCALES, SPACING } from "../../config/theme";
+import { SPACING } from "../../config/theme";
 import useTranslation from "../../hooks/useTranslation";
 import Avatar from "../common/Avatar";
 import Icon from "../common/Icon";
@@ -25,7 +25,6 @@ export default function ProfileSummary({ profile }) {
       <View style={styles.text}>
         <ThemedText
           variant={profile.displayName.length > MAX_SHORT_NAME_LENGTH ? "heading" : "title"}
-          maxFontSizeMultiplier={MAX_FONT_SCALES.chrome}
         >
           {profile.displayName}
         </ThemedText>

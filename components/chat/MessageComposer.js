@@ -26,6 +26,7 @@ export default function MessageComposer({ threadKey, onSend }) {
   const draft = useSelector((state) => selectMessageDraft(state, threadKey));
   const remainingCount = MAX_MESSAGE_LENGTH - countCharacters(draft.trim());
   const isTooLong = remainingCount < 0;
+  const canSend = Boolean(draft.trim()) && !isTooLong;
   const singleLineStyle = {
     maxHeight: LINE_HEIGHT * fontScale + VERTICAL_PADDING,
     paddingBottom: 0,
@@ -64,11 +65,12 @@ export default function MessageComposer({ threadKey, onSend }) {
         />
         <Touchable
           aria-label={t("chat.composer.send")}
-          disabled={!draft.trim() || isTooLong}
+          disabled={!canSend}
+          disabledStyle={null}
           onPress={handleSend}
-          style={[styles.sendButton, { backgroundColor: colors.primary }]}
+          style={[styles.sendButton, { backgroundColor: canSend ? colors.primary : colors.border }]}
         >
-          <Icon name="arrow-up" size={24} color="onPrimary" />
+          <Icon name="arrow-up" size={24} color={canSend ? "onPrimary" : "secondaryText"} />
         </Touchable>
       </View>
     </>

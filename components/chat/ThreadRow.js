@@ -5,6 +5,7 @@ import { useSelector } from "react-redux";
 
 import UnreadCount from "./UnreadCount";
 import { SPACING } from "../../config/theme";
+import useIsLargeText from "../../hooks/useIsLargeText";
 import useShortUserName from "../../hooks/useShortUserName";
 import useThreadTitle from "../../hooks/useThreadTitle";
 import useTranslation from "../../hooks/useTranslation";
@@ -27,6 +28,7 @@ const TILE_BY_THREAD_TYPE = {
 function ThreadRow({ threadKey, currentTime }) {
   const navigation = useNavigation();
   const { t, language } = useTranslation();
+  const isLargeText = useIsLargeText();
   const title = useThreadTitle(threadKey);
   const userId = useSelector(selectUserId);
   const message = useSelector((state) => selectThreadMessages(state, threadKey).at(-1));
@@ -42,6 +44,11 @@ function ThreadRow({ threadKey, currentTime }) {
     : formatCalendarDay(message.sentAt, language, currentTime);
   const isUnread = unreadCount > 0;
   const name = isUnread ? t("chat.inbox.unread", { title, count: unreadCount }) : title;
+  const icon = tile ? (
+    <Tile {...tile} size={THREAD_ICON_SIZE} />
+  ) : (
+    <Avatar name={title} size={THREAD_ICON_SIZE} />
+  );
 
   return (
     <Touchable
@@ -49,11 +56,7 @@ function ThreadRow({ threadKey, currentTime }) {
       onPress={() => navigation.navigate("MessageThread", thread)}
       style={styles.row}
     >
-      {tile ? (
-        <Tile {...tile} size={THREAD_ICON_SIZE} />
-      ) : (
-        <Avatar name={title} size={THREAD_ICON_SIZE} />
-      )}
+      {!isLargeText && icon}
       <View style={styles.fill}>
         <View style={styles.line}>
           <ThemedText variant="bodyBold" numberOfLines={2} style={styles.fill}>

@@ -17,12 +17,13 @@ import { getThreadKey } from "../../utils/messages";
 import Banner from "../common/Banner";
 import EmptyView from "../common/EmptyView";
 import ErrorBanner from "../common/ErrorBanner";
+import ErrorView from "../common/ErrorView";
 import SkeletonRows from "../common/SkeletonRows";
 
 /** A thread's messages and composer, as the child of a `<Screen isScrollable={false}>`. */
 export default function ThreadView({ threadType, threadId }) {
   const threadKey = getThreadKey({ threadType, threadId });
-  const { t } = useTranslation();
+  const { t, translateError } = useTranslation();
   const hasMessages = useSelector((state) => selectThreadMessages(state, threadKey).length > 0);
   const { isLoading, error, retryLoading } = useThreadCatchUp(threadKey);
   const isReadOnly = useIsThreadReadOnly(threadType, threadId);
@@ -50,9 +51,9 @@ export default function ThreadView({ threadType, threadId }) {
         <MessageList ref={listRef} threadKey={threadKey} onSelect={setSelection} />
       ) : (
         <ScrollView contentContainerStyle={styles.placeholder}>
-          {isLoading || error ? (
-            <SkeletonRows rowCount={3} />
-          ) : (
+          {isLoading && <SkeletonRows rowCount={3} />}
+          {error && <ErrorView message={translateError(error)} onRetry={retryLoading} />}
+          {!isLoading && !error && (
             <EmptyView
               emoji=":waving-hand:"
               satellites={[":speech-balloon:", ":hot-beverage:", ":red-heart:"]}
@@ -65,7 +66,7 @@ export default function ThreadView({ threadType, threadId }) {
       )}
       <View style={styles.footer}>
         <ErrorBanner
-          message={error && t("chat.loadFailed")}
+          message={hasMessages && error && t("chat.loadFailed")}
           actionLabel={t("common.retry")}
           onAction={retryLoading}
         />

@@ -54,7 +54,7 @@ function CircleCard({ circle }) {
               {isMuted ? `${memberCountText} · ${t("circles.list.muted")}` : memberCountText}
             </ThemedText>
           </View>
-          {!isLargeText && <AvatarStack userIds={memberIds} />}
+          {memberIds.length > 1 && !isLargeText && <AvatarStack userIds={memberIds} />}
           {circle.pendingSync ? (
             <PendingSyncIcon />
           ) : (

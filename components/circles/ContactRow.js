@@ -1,5 +1,6 @@
 import { memo } from "react";
 
+import useIsLargeText from "../../hooks/useIsLargeText";
 import useTranslation from "../../hooks/useTranslation";
 import Avatar from "../common/Avatar";
 import CheckMark from "../common/CheckMark";
@@ -10,6 +11,7 @@ const TRANSLATED_LABELS = ["mobile", "home", "work"];
 /** @param {{row: import("../../utils/contactRows").ContactRow}} props */
 function ContactRow({ row, isSelected, onToggle }) {
   const { t } = useTranslation();
+  const separator = useIsLargeText() ? "\n" : " · ";
   const { name, phoneNumber, displayNumber, label } = row;
 
   function getSubtitle() {
@@ -20,7 +22,7 @@ function ContactRow({ row, isSelected, onToggle }) {
       return t("invites.contacts.incompleteNumber", { number: displayNumber });
     }
     return TRANSLATED_LABELS.includes(label)
-      ? `${t(`invites.contacts.labels.${label}`)} · ${displayNumber}`
+      ? `${t(`invites.contacts.labels.${label}`)}${separator}${displayNumber}`
       : displayNumber;
   }
 

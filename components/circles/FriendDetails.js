@@ -35,6 +35,7 @@ export default function FriendDetails({ userId }) {
     const label = t(`circles.friend.${name}`);
     return (
       <ListRow
+        hasWideTrailing
         key={name}
         leading={<Tile icon={icon} tone={tone} />}
         title={formatValue(user[name])}
@@ -55,6 +56,7 @@ export default function FriendDetails({ userId }) {
     <Card hasRows>
       {PROFILE_FIELDS.filter(({ name }) => user[name]).map(renderField)}
       <ListRow
+        hasWideTrailing
         leading={<Tile icon="receipt-outline" tone="teal" />}
         title={t("circles.friend.receipts", { name: firstName })}
         onPress={() => navigation.navigate("Balance", { userId })}

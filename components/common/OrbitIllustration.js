@@ -3,6 +3,7 @@ import { Circle, Svg } from "react-native-svg";
 
 import Emoji from "./Emoji";
 import Ripple from "./Ripple";
+import { THEMES } from "../../config/theme";
 import { useTheme } from "../../contexts/ThemeContext";
 
 function getDiscStyle(centerX, centerY, diameter) {
@@ -21,10 +22,13 @@ export default function OrbitIllustration({
   emoji,
   satellites = [],
   size = 240,
-  tone = "accent",
+  tone,
   hasRipple = false,
 }) {
-  const { colors, tones } = useTheme();
+  const { accentTone, colors, tones } = useTheme();
+  const toneName = tone ?? accentTone;
+  // The emoji are drawn for a light background, so the discs are light in both themes.
+  const mainDiscColor = THEMES.light.tones[toneName].tint;
   const center = size / 2;
   const satelliteSize = size * 0.21;
   const orbitRadius = center - satelliteSize / 2;
@@ -60,8 +64,8 @@ export default function OrbitIllustration({
           strokeDasharray="6 5"
         />
       </Svg>
-      {hasRipple && <Ripple style={[mainDiscStyle, { backgroundColor: tones[tone].text }]} />}
-      <View style={[mainDiscStyle, { backgroundColor: tones[tone].tint }]}>
+      {hasRipple && <Ripple style={[mainDiscStyle, { backgroundColor: tones[toneName].text }]} />}
+      <View style={[mainDiscStyle, { backgroundColor: mainDiscColor }]}>
         <Emoji shortcode={emoji} size={size * 0.31} />
       </View>
       {satellites.map(renderSatellite)}

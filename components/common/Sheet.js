@@ -11,8 +11,12 @@ import ThemedText from "./ThemedText";
 import Tile from "./Tile";
 import { RADIUS, SPACING } from "../../config/theme";
 import { useTheme } from "../../contexts/ThemeContext";
+import useIsCompactLayout from "../../hooks/useIsCompactLayout";
 import useSheetPresentation from "../../hooks/useSheetPresentation";
 import useTranslation from "../../hooks/useTranslation";
+
+// In a compact layout, a longer title takes the space of the emoji.
+const MAX_SHORT_TITLE_LENGTH = 24;
 
 /**
  * A bottom sheet, and the app's only use of react-native-modal. `onClose` reports that the user
@@ -36,6 +40,8 @@ export default function Sheet({
   const { colors } = useTheme();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isCompact = useIsCompactLayout();
+  const showsEmoji = emoji && (!isCompact || title.length <= MAX_SHORT_TITLE_LENGTH);
   const isMotionReduced = useReducedMotion();
   const { isMounted, markShown, markHidden } = useSheetPresentation(isVisible);
   const bottomPadding = { paddingBottom: insets.bottom + SPACING.lg };
@@ -92,7 +98,7 @@ export default function Sheet({
           style={[styles.sheet, { backgroundColor: colors.background, borderColor: colors.border }]}
         >
           <View style={styles.titleRow}>
-            {emoji && <Tile emoji={emoji} tone="amber" size={48} />}
+            {showsEmoji && <Tile emoji={emoji} tone="amber" size={48} />}
             <ThemedText role="heading" variant="title" style={styles.title}>
               {title}
             </ThemedText>

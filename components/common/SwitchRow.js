@@ -10,7 +10,6 @@ export default function SwitchRow({ value, onValueChange, ...rowProps }) {
   return (
     <ListRow
       {...rowProps}
-      hasWideTrailing
       role="switch"
       aria-label={rowProps.title}
       aria-checked={value}

@@ -10,7 +10,11 @@ import useTranslation from "../../hooks/useTranslation";
 import { selectIsSignedIn } from "../../state/session";
 import { selectIsOffline } from "../../state/sync/connection";
 import { failedMutationsRetried } from "../../state/sync/queue";
-import { selectFailedMutationCount, selectQueuedMutations } from "../../state/sync/selectors";
+import {
+  selectFailedMutationCount,
+  selectHasSnapshot,
+  selectQueuedMutations,
+} from "../../state/sync/selectors";
 
 const selectHasOfflineChanges = (state) =>
   selectIsOffline(state) && selectQueuedMutations(state).length > 0;
@@ -22,6 +26,7 @@ export default function SyncStatusBanner() {
   const isSignedIn = useSelector(selectIsSignedIn);
   const isOffline = useSelector(selectIsOffline);
   const hasOfflineChanges = useSelector(selectHasOfflineChanges);
+  const hasSnapshot = useSelector(selectHasSnapshot);
   const failedCount = useSelector(selectFailedMutationCount);
   // On a small device, the keyboard and this banner together would hide the content.
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
@@ -30,6 +35,7 @@ export default function SyncStatusBanner() {
   const offlineMessage =
     isSignedIn &&
     isOffline &&
+    (hasSnapshot || hasOfflineChanges) &&
     t(hasOfflineChanges ? "common.sync.offlinePending" : "common.sync.offline");
 
   useAnnouncement(offlineMessage);

@@ -27,8 +27,8 @@ export default function FriendFavourites({ userId }) {
       <SectionHeading title={t("favourites.title")} />
       {favourites.length === 0 ? (
         <Banner
-          tone="neutral"
-          emoji=":thought-balloon:"
+          tone="accent"
+          emoji=":wrapped-gift:"
           message={t("favourites.friendEmpty", { name })}
         />
       ) : (

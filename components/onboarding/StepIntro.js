@@ -1,20 +1,25 @@
 import { StyleSheet, View } from "react-native";
 
-import { SPACING } from "../../config/theme";
+import { MAX_FONT_SCALES, SPACING } from "../../config/theme";
 import useIsLargeText from "../../hooks/useIsLargeText";
 import ThemedText from "../common/ThemedText";
 import Tile from "../common/Tile";
 
 /** Explains a form. It is compact, so that the fields stay visible above the keyboard. */
-export default function StepIntro({ emoji, message }) {
+export default function StepIntro({ emoji, message, recipient }) {
   const isLargeText = useIsLargeText();
 
   return (
     <View style={styles.row}>
       {!isLargeText && <Tile emoji={emoji} tone="amber" size={64} />}
-      <ThemedText color="secondaryText" style={styles.message}>
-        {message}
-      </ThemedText>
+      <View style={styles.message}>
+        <ThemedText color="secondaryText">{message}</ThemedText>
+        {Boolean(recipient) && (
+          <ThemedText variant="bodyBold" maxFontSizeMultiplier={MAX_FONT_SCALES.chrome}>
+            {recipient}
+          </ThemedText>
+        )}
+      </View>
     </View>
   );
 }

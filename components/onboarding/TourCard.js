@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 
-import { RADIUS } from "../../config/theme";
+import { RADIUS, SPACING } from "../../config/theme";
 import { ThemeProvider } from "../../contexts/ThemeContext";
 import useTranslation from "../../hooks/useTranslation";
 import Card from "../common/Card";
@@ -25,5 +25,5 @@ export default function TourCard({ name, section, emoji, satellites }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, borderRadius: RADIUS.sheet },
+  card: { flexGrow: 1, paddingHorizontal: SPACING.xs, borderRadius: RADIUS.sheet },
 });

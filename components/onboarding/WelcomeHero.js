@@ -18,7 +18,7 @@ const SATELLITES = [
 
 /** Takes the height that the rest of the screen leaves, and scales its illustration to fit. */
 export default function WelcomeHero() {
-  const { tones, isDark } = useTheme();
+  const { tones } = useTheme();
   const insets = useSafeAreaInsets();
   const [size, setSize] = useState(MIN_ILLUSTRATION_SIZE);
 
@@ -33,7 +33,7 @@ export default function WelcomeHero() {
             emoji=":shopping-bags:"
             satellites={SATELLITES}
             size={size}
-            tone={isDark ? "green" : "amber"}
+            tone="amber"
           />
         </View>
       </View>

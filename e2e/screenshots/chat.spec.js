@@ -97,6 +97,7 @@ test("long names", async ({ openDevice }) => {
   await maria.navigateTo("Circle", { circleId: circle.id, tab: "chat" });
   await sendMessage(maria, "We’re twelve for supper this week");
 
+  await expect(nina.getByText("We’re twelve for supper this week")).toBeVisible();
   await nina.navigateTo("ThreadList");
   await captureScreen(nina, "inbox-long-names");
   await nina.navigateTo("Circle", { circleId: circle.id, tab: "chat" });

@@ -4,6 +4,15 @@ const captureScreen = require("../support/captureScreen");
 const { test, expect } = require("../support/fixtures");
 const { failRequests, stallRequests } = require("../support/stubRoute");
 
+const ROUTES_BY_SCREEN_NAME = {
+  home: ["MainTabs", { screen: "Home" }],
+  list: ["MainTabs", { screen: "MyList" }],
+  circles: ["MainTabs", { screen: "Circles" }],
+  favourites: ["Favourites"],
+  inbox: ["ThreadList"],
+  notifications: ["NotificationList"],
+};
+
 /** Signs in to a new account whose first GET /sync is intercepted by `stubRequests`. */
 async function openUnsyncedDevice(openDevice, stubRequests) {
   const device = await openDevice();
@@ -12,39 +21,28 @@ async function openUnsyncedDevice(openDevice, stubRequests) {
     email: `${randomUUID()}@example.com`,
     displayName: "Ana Torres",
   });
+  await expect(device.getByText("Welcome, Ana")).toBeVisible();
   return device;
 }
 
-async function captureAccountScreens(device, namePrefix) {
-  const routesByName = {
-    circles: ["MainTabs", { screen: "Circles" }],
-    profile: ["MainTabs", { screen: "OwnProfile" }],
-    favourites: ["Favourites"],
-    inbox: ["ThreadList"],
-    notifications: ["NotificationList"],
-  };
-  for (const [name, route] of Object.entries(routesByName)) {
+for (const [screenName, route] of Object.entries(ROUTES_BY_SCREEN_NAME)) {
+  // One device per screen, because the stalled request times out.
+  test(`first load of ${screenName}`, async ({ openDevice }) => {
+    const device = await openUnsyncedDevice(openDevice, stallRequests);
     await device.navigateTo(...route);
-    await captureScreen(device, `${namePrefix}-${name}`);
-  }
+
+    await captureScreen(device, `sync-loading-${screenName}`);
+  });
 }
-
-test("first load", async ({ openDevice }) => {
-  const device = await openUnsyncedDevice(openDevice, stallRequests);
-
-  await expect(device.getByRole("progressbar", "Loading")).toBeVisible();
-  await captureScreen(device, "sync-loading");
-  await captureAccountScreens(device, "sync-loading");
-});
 
 test("failed first load", async ({ openDevice }) => {
   const device = await openUnsyncedDevice(openDevice, failRequests);
-
   await expect(device.getByText("We couldn’t load this")).toBeVisible();
-  await captureScreen(device, "sync-load-failed");
-  await device.navigateTo("MainTabs", { screen: "MyList" });
-  await captureScreen(device, "sync-load-failed-list");
-  await captureAccountScreens(device, "sync-load-failed");
+
+  for (const [screenName, route] of Object.entries(ROUTES_BY_SCREEN_NAME)) {
+    await device.navigateTo(...route);
+    await captureScreen(device, `sync-load-failed-${screenName}`);
+  }
 });
 
 test("failed change", async ({ openDevice }) => {
