@@ -1,12 +1,14 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
 import { BackHandler, Platform } from "react-native";
 
 /** While `isEnabled`, Android's back button calls `onBack` instead of leaving the screen. */
 export default function useHardwareBack(isEnabled, onBack) {
+  const isFocused = useIsFocused();
   const handleBack = useEffectEvent(onBack);
 
   useEffect(() => {
-    if (!isEnabled || Platform.OS !== "android") {
+    if (!isEnabled || !isFocused || Platform.OS !== "android") {
       return undefined;
     }
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
@@ -14,5 +16,5 @@ export default function useHardwareBack(isEnabled, onBack) {
       return true;
     });
     return () => subscription.remove();
-  }, [isEnabled]);
+  }, [isEnabled, isFocused]);
 }

@@ -10,7 +10,7 @@ export default function GoLiveOffer({ pin, onClose }) {
   const { t } = useTranslation();
   const [answer, setAnswer] = useState(null);
 
-  // Go Live is a modal screen, which iOS presents only after this sheet has left the screen.
+  // Navigating waits for the sheet to close, so that the two animations do not overlap.
   function handleHidden() {
     onClose();
     if (answer === "accepted") {

@@ -5,6 +5,7 @@ import { useDispatch } from "react-redux";
 import PositionPicker from "./PositionPicker";
 import { MAX_STORE_NAME_LENGTH } from "../../config/limits";
 import { useServices } from "../../contexts/ServicesContext";
+import useHardwareBack from "../../hooks/useHardwareBack";
 import useTranslation from "../../hooks/useTranslation";
 import { buildUserStore, createStore } from "../../state/stores/mutations";
 import { findChain } from "../../utils/chainCatalogue";
@@ -29,6 +30,8 @@ export default function UnlistedStoreForm({
   const [isMapOpen, setIsMapOpen] = useState(requiresPosition);
   const [storePosition, setStorePosition] = useState(null);
   const lengthError = validateLength(name, MAX_STORE_NAME_LENGTH, t);
+
+  useHardwareBack(true, onCancel);
 
   function handleOpenMap() {
     Keyboard.dismiss();

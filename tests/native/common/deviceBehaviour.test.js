@@ -1,5 +1,6 @@
 import { act, fireEvent, renderHook, screen } from "@testing-library/react-native";
 import { BackHandler, Platform } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 
 import { ServicesContext } from "../../../contexts/ServicesContext";
 import createFakeSystem from "../../../dev/fakes/system";
@@ -13,6 +14,15 @@ test("a focused input is kept above the measured footer", async () => {
   fireEvent(getButton("Create circle"), "layout", { nativeEvent: { layout: { height: 200 } } });
 
   expect(screen.UNSAFE_queryByProps({ bottomOffset: 256 })).not.toBeNull();
+});
+
+test("the offline banner is hidden while the keyboard is open", async () => {
+  await useKeyboardState.withImplementation(
+    (selectState) => selectState({ isVisible: true }),
+    () => renderApp({ isOnline: false }),
+  );
+
+  expect(screen.queryByText(/No signal/)).toBeNull();
 });
 
 test("a tab states its position only on iOS, which has no tab role", async () => {
