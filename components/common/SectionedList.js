@@ -5,7 +5,7 @@ import ScreenList from "./ScreenList";
 import SectionHeading from "./SectionHeading";
 import { SPACING } from "../../config/theme";
 
-function listSectionCells({ title, cards = [], rows = [] }) {
+function listSectionCells({ title, cards = [], rows = [] }, sectionIndex) {
   if (cards.length + rows.length === 0) {
     return [];
   }
@@ -30,7 +30,7 @@ function listSectionCells({ title, cards = [], rows = [] }) {
       );
     }),
   ];
-  return elements.map((element) => ({ key: `${title}:${element.key}`, element }));
+  return elements.map((element) => ({ key: `${sectionIndex}:${element.key}`, element }));
 }
 
 function renderCell({ item: cell }) {

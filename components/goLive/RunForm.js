@@ -24,7 +24,7 @@ export default function RunForm({ screenProps, editedRun, storeName, onSaved }) 
   return (
     <Screen
       {...screenProps}
-      title={draft.isScheduled && !editedRun ? t("goLive.schedule.submit") : screenProps.title}
+      title={draft.isScheduled && !editedRun ? t("goLive.schedule.tab") : screenProps.title}
       footer={
         <RunFormFooter
           draft={draft}

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useSelector } from "react-redux";
 
-import ActiveRunCard from "./ActiveRunCard";
+import RunCard from "./RunCard";
 import useCanAddItems from "../../hooks/useCanAddItems";
 import useRunTotals from "../../hooks/useRunTotals";
 import useTranslation from "../../hooks/useTranslation";
@@ -46,13 +46,8 @@ export default function FriendRunCard({ run }) {
     );
 
   return (
-    <ActiveRunCard
-      run={run}
-      prompt={<ProposalCard run={run} />}
-      caption={getCaption()}
-      action={action}
-    >
+    <RunCard run={run} prompt={<ProposalCard run={run} />} caption={getCaption()} action={action}>
       {acceptsItems && <TaggedEntriesHint runId={run.id} />}
-    </ActiveRunCard>
+    </RunCard>
   );
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 
-import ActiveRunCard from "./ActiveRunCard";
+import RunCard from "./RunCard";
 import useCurrentTime from "../../hooks/useCurrentTime";
 import useRunCancellation from "../../hooks/useRunCancellation";
 import useRunTotals from "../../hooks/useRunTotals";
@@ -17,9 +17,19 @@ export default function OwnRunCard({ run }) {
   const isStale = isRunStale(run, useCurrentTime());
   const cancellation = useRunCancellation(run.id);
 
+  const staleNotice = (
+    <Banner
+      icon="hourglass-outline"
+      message={t("home.ownRun.stale")}
+      actionLabel={t("shopping.cancel.action")}
+      onAction={cancellation.requestConfirmation}
+    />
+  );
+
   return (
-    <ActiveRunCard
+    <RunCard
       run={run}
+      prompt={isStale && staleNotice}
       caption={t(totals.itemCount > 0 ? "home.run.progress" : "home.ownRun.noLists", totals)}
       action={
         <PillButton
@@ -30,15 +40,7 @@ export default function OwnRunCard({ run }) {
         />
       }
     >
-      {isStale && (
-        <Banner
-          icon="hourglass-outline"
-          message={t("home.ownRun.stale")}
-          actionLabel={t("shopping.cancel.action")}
-          onAction={cancellation.requestConfirmation}
-        />
-      )}
       <CancelRunSheet {...cancellation.sheetProps} />
-    </ActiveRunCard>
+    </RunCard>
   );
 }

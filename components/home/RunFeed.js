@@ -2,7 +2,7 @@ import Animated, { FadeInDown } from "react-native-reanimated";
 import { useSelector } from "react-redux";
 
 import FriendRunCard from "./FriendRunCard";
-import IncomingDeliveryRow from "./IncomingDeliveryRow";
+import IncomingDeliveryCard from "./IncomingDeliveryCard";
 import OwnRunCard from "./OwnRunCard";
 import ScheduledRunRow from "./ScheduledRunRow";
 import useCurrentTime from "../../hooks/useCurrentTime";
@@ -51,8 +51,8 @@ export default function RunFeed({ unfinishedRuns, incomingRequests, ...listProps
     },
     {
       title: t("home.sections.deliveries"),
-      rows: incomingRequests.map((request) => (
-        <IncomingDeliveryRow key={request.id} request={request} />
+      cards: incomingRequests.map((request) => (
+        <IncomingDeliveryCard key={request.id} request={request} />
       )),
     },
     {

@@ -11,10 +11,11 @@ import ItemIcon from "../items/ItemIcon";
 
 const MAX_ICON_COUNTS = { compact: 4, regular: 5 };
 
-/** Decorative icons of the first items that the user can see on the run. */
-export default function RunItemsPreview({ runId }) {
+/** Decorative icons of the run's first items. Once it is done, only of the checked ones. */
+export default function RunItemsPreview({ run }) {
   const { colors } = useTheme();
-  const items = useSelector((state) => selectRunItems(state, runId));
+  const runItems = useSelector((state) => selectRunItems(state, run.id));
+  const items = run.status === "done" ? runItems.filter((item) => item.checked) : runItems;
   const maxIconCount = MAX_ICON_COUNTS[useIsCompactLayout() ? "compact" : "regular"];
   const hiddenCount = items.length - maxIconCount;
 

@@ -45,26 +45,31 @@ export default function RunSummary({ run }) {
     );
 
   return (
-    <View style={styles.summary}>
+    <View style={styles.row}>
       {!isLargeText && avatar}
       <View style={styles.text}>
-        <LiveText variant="bodyBold">
-          {t(`shopping.headline.${viewerRole}.${getRunPhase(run)}`, {
-            name: firstName,
-            store: run.chainName,
-          })}
-        </LiveText>
+        <View style={styles.row}>
+          <LiveText variant="bodyBold" style={styles.headline}>
+            {t(`shopping.headline.${viewerRole}.${getRunPhase(run)}`, {
+              name: firstName,
+              store: run.chainName,
+            })}
+          </LiveText>
+          {run.pendingSync && <PendingSyncIcon />}
+          {isLive && !isCompact && (
+            <Badge tone="red" icon="radio-outline" label={t("shopping.live")} />
+          )}
+        </View>
         <ThemedText variant="caption" color="secondaryText">
           {details.filter(Boolean).join(isCompact ? "\n" : " · ")}
         </ThemedText>
       </View>
-      {run.pendingSync && <PendingSyncIcon />}
-      {isLive && !isCompact && <Badge tone="red" icon="radio-outline" label={t("shopping.live")} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+  row: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+  headline: { flex: 1 },
   text: { flex: 1, marginLeft: 2 },
 });

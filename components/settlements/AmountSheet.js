@@ -1,5 +1,7 @@
 import { useRef, useState } from "react";
+import { StyleSheet } from "react-native";
 
+import { FONT_FAMILIES, SPACING } from "../../config/theme";
 import useTranslation from "../../hooks/useTranslation";
 import { formatDecimalAmount, validatePriceText } from "../../utils/money";
 import ConfirmSheet from "../common/ConfirmSheet";
@@ -44,7 +46,12 @@ export default function AmountSheet({ label, valueCents, onSave, onClose, ...she
         error={draft?.isInvalid ? errorMessage : undefined}
         onChangeText={(newText) => setDraft({ text: newText })}
         onSubmitEditing={handleSave}
+        inputStyle={styles.input}
       />
     </ConfirmSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  input: { fontFamily: FONT_FAMILIES.bold, fontSize: 24, paddingVertical: SPACING.md },
+});

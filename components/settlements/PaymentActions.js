@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
-import { SPACING } from "../../config/theme";
+import { MAX_FONT_SCALES, SPACING } from "../../config/theme";
 import usePayment from "../../hooks/usePayment";
 import useTranslation from "../../hooks/useTranslation";
 import useUserName from "../../hooks/useUserName";
@@ -31,7 +31,12 @@ export default function PaymentActions({ settlements }) {
   return (
     <>
       {payment.creditCents < 0 && payment.paymentMethods.length === 0 && (
-        <ThemedText variant="caption" color="secondaryText" align="center">
+        <ThemedText
+          variant="caption"
+          color="secondaryText"
+          align="center"
+          maxFontSizeMultiplier={MAX_FONT_SCALES.chrome}
+        >
           {t("settlements.payment.noMethods", { name: firstName })}
         </ThemedText>
       )}

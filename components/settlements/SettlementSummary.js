@@ -5,6 +5,7 @@ import { Line, Svg } from "react-native-svg";
 import { SPACING } from "../../config/theme";
 import { useTheme } from "../../contexts/ThemeContext";
 import useAnnouncement from "../../hooks/useAnnouncement";
+import useIsLargeText from "../../hooks/useIsLargeText";
 import useTranslation from "../../hooks/useTranslation";
 import { describeOutcome, listAmountLines } from "../../utils/receiptText";
 import Emoji from "../common/Emoji";
@@ -29,6 +30,7 @@ function AmountLine({ label, amountText, isDeduction }) {
 export default function SettlementSummary({ receipt }) {
   const { colors } = useTheme();
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { state, payeeId, pendingSync } = receipt.settlement;
   const lines = listAmountLines(receipt, t);
   const outcome = describeOutcome(receipt, t);
@@ -50,7 +52,7 @@ export default function SettlementSummary({ receipt }) {
               <Icon name="checkmark-circle" size={26} color="success" />
             </Animated.View>
           )}
-          <ThemedText variant="bodyBold" style={styles.label}>
+          <ThemedText variant="bodyBold" style={isLargeText ? styles.fullWidthLabel : styles.label}>
             {outcome.label}
           </ThemedText>
           {pendingSync && <PendingSyncIcon />}
@@ -73,6 +75,7 @@ export default function SettlementSummary({ receipt }) {
 const styles = StyleSheet.create({
   summary: { gap: SPACING.xs },
   line: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
-  outcome: { minHeight: 32 },
+  outcome: { minHeight: 32, flexWrap: "wrap", justifyContent: "flex-end", rowGap: 0 },
   label: { flex: 1 },
+  fullWidthLabel: { flexGrow: 1, flexBasis: "75%" },
 });

@@ -30,7 +30,7 @@ export default function AddAgainButton({ texts, isIconOnly = false }) {
   if (isIconOnly) {
     return (
       <IconButton
-        icon={isListed ? "checkmark-circle" : "add-circle-outline"}
+        icon={isListed ? "list-circle" : "add-circle-outline"}
         color="accent"
         label={t(isListed ? "list.duplicateText" : "list.addAgain.single", { text: texts[0] })}
         onPress={handlePress}

@@ -8,6 +8,7 @@ import Touchable from "../common/Touchable";
 import ItemIcon from "../items/ItemIcon";
 
 const MIN_SUMMARY_WIDTH = 140;
+const MAX_SHORT_TEXT_LENGTH = 32;
 
 /** The layout of a list entry or a pin. `children` follow the text, or wrap below it. */
 export default function ItemSummaryRow({
@@ -22,7 +23,8 @@ export default function ItemSummaryRow({
 }) {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
-  const minSummaryWidth = isLargeText ? "70%" : MIN_SUMMARY_WIDTH;
+  const hasLongText = [text, caption].some((line) => line?.length > MAX_SHORT_TEXT_LENGTH);
+  const minSummaryWidth = isLargeText || hasLongText ? "70%" : MIN_SUMMARY_WIDTH;
   const Summary = isEditable ? Touchable : View;
   const editProps = isEditable && {
     "aria-label": t("list.editLabel", { text }),

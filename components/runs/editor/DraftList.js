@@ -22,13 +22,14 @@ function buildSectionRows(sectionName, values) {
 }
 
 /** Lists the typed items, newest first to stay above the keyboard, and then the offers. */
-export default function DraftList({ listDraft }) {
+export default function DraftList({ listDraft, showsOffers }) {
   const { drafts, offerGroups, updateDraft, removeDraft, toggleOffer } = listDraft;
   const { t } = useTranslation();
   const draftEditor = useSheetTarget();
+  const offerRows = offerGroups.flatMap(({ name, offers }) => buildSectionRows(name, offers));
   const rows = [
     ...buildSectionRows("drafts", [...drafts].reverse()),
-    ...offerGroups.flatMap(({ name, offers }) => buildSectionRows(name, offers)),
+    ...(showsOffers ? offerRows : []),
   ];
 
   function renderRow({ item: { sectionName, value, isFirst, isLast } }) {

@@ -86,7 +86,7 @@ export default function ListEditor({ run, requesterId }) {
       }
       footer={renderAction()}
     >
-      <DraftList listDraft={listDraft} />
+      <DraftList listDraft={listDraft} showsOffers={acceptsItems} />
       {isPreviewOpen && (
         <PastePreview text={text} onConfirm={addTexts} onClose={() => setIsPreviewOpen(false)} />
       )}

@@ -66,7 +66,7 @@ export default function CheckableItemRow({ item, requesterId, showsRequester, on
             { flexBasis: MIN_CHECKBOX_WIDTH * fontScale },
           ]}
         >
-          <View>
+          <View style={item.isRemoved && styles.disabledMark}>
             {isCompact && (
               <View style={styles.emojiInMark}>
                 <Emoji shortcode={getItemEmoji(title)} size={18} />
@@ -137,6 +137,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   fullWidthCheckbox: { paddingRight: SPACING.md },
+  disabledMark: { opacity: 0.3 },
   emojiInMark: { position: "absolute", inset: 0, alignItems: "center", justifyContent: "center" },
   controls: { flexDirection: "row", alignItems: "center", paddingLeft: 2, paddingVertical: 6 },
   hidden: { opacity: 0, pointerEvents: "none" },

@@ -5,6 +5,7 @@ import { shallowEqual, useSelector } from "react-redux";
 
 import { CATEGORIES } from "../../../config/products";
 import { MAX_FONT_SCALES, SPACING } from "../../../config/theme";
+import useIsCompactLayout from "../../../hooks/useIsCompactLayout";
 import useShortUserName from "../../../hooks/useShortUserName";
 import useTranslation from "../../../hooks/useTranslation";
 import { selectItemById, selectRequestById } from "../../../state/runs/selectors";
@@ -26,6 +27,7 @@ function ChecklistSectionHeader({ section, isFirstSection, onOptionsPress }) {
   const { category, entries } = section;
   const { requestId, requesterId } = entries[0];
   const { t } = useTranslation();
+  const separator = useIsCompactLayout() ? "\n" : " · ";
   const name = useShortUserName(requesterId);
   const request = useSelector((state) => (category ? null : selectRequestById(state, requestId)));
   const totals = useSelector((state) => selectSectionTotals(state, entries), shallowEqual);
@@ -44,9 +46,9 @@ function ChecklistSectionHeader({ section, isFirstSection, onOptionsPress }) {
       );
     }
     return (
-      <ThemedText variant="caption" color="secondaryText" maxFontSizeMultiplier={1.3}>
+      <ThemedText variant="caption" color="secondaryText" align="right" maxFontSizeMultiplier={1.3}>
         {t("shopping.checklist.progress", totals)}
-        {totals.totalCents > 0 && ` · ${formatCents(totals.totalCents)}`}
+        {totals.totalCents > 0 && `${separator}${formatCents(totals.totalCents)}`}
       </ThemedText>
     );
   }

@@ -132,7 +132,7 @@ describe("a sold-out item", () => {
     await user.paste(screen.getByLabelText("Found something else?"), "Soy milk");
     await pressButton("Ask Rosa");
 
-    expect(screen.getByText("Sold out · asked Rosa")).toBeOnTheScreen();
+    expect(screen.getByText("Waiting for Rosa")).toBeOnTheScreen();
   });
 
   test("needs the replacement's name before it is proposed", async () => {

@@ -10,7 +10,7 @@ import RunStatusSteps from "../runs/RunStatusSteps";
 import RunSummary from "../runs/RunSummary";
 
 /** The frame of a run on Home: its summary, any `prompt`, then `caption` beside `action`. */
-export default function ActiveRunCard({ run, prompt, caption, action, children }) {
+export default function RunCard({ run, prompt, caption, action, children }) {
   const navigation = useNavigation();
 
   return (
@@ -23,7 +23,7 @@ export default function ActiveRunCard({ run, prompt, caption, action, children }
         <RunStatusSteps status={run.status} />
       </Touchable>
       {prompt}
-      <RunItemsPreview runId={run.id} />
+      <RunItemsPreview run={run} />
       <View style={styles.actionRow}>
         <ThemedText variant="caption" color="secondaryText" style={styles.caption}>
           {caption}
