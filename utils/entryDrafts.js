@@ -5,7 +5,7 @@ import { MAX_ITEM_TEXT_LENGTH, MAX_STORE_NAME_LENGTH } from "../config/limits";
 /** @typedef {{text: string, storeTag?: string | null}} EntryDraft A list entry or pin to be saved. */
 
 /** Returns `{field, code, details}` for the first field of `draft` that is invalid, or null. */
-export function validateDraft({ text, storeTag }) {
+export function findEntryDraftError({ text, storeTag }) {
   if (!text) {
     return { field: "text", code: "listTextMissing" };
   }

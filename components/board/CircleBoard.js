@@ -16,7 +16,7 @@ import Card from "../common/Card";
 import CardList from "../common/CardList";
 import EmptyView from "../common/EmptyView";
 import SectionHeading from "../common/SectionHeading";
-import DraftSheet from "../shoppingList/DraftSheet";
+import EntryDraftSheet from "../shoppingList/EntryDraftSheet";
 
 const MAX_PINS_ABOVE_BUTTON = 5;
 const SATELLITES = [":light-bulb:", ":battery:", ":envelope:"];
@@ -70,7 +70,7 @@ export default function CircleBoard({ circleId, footer }) {
         }
       />
       {isCreatingPin && (
-        <DraftSheet
+        <EntryDraftSheet
           title={t("board.create")}
           saveLabel={t("board.createConfirm")}
           onSave={(draft) => dispatch(addPin({ circleId, storeTag: null, ...draft }))}

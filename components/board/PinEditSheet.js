@@ -5,7 +5,7 @@ import useClaimSnackbar from "../../hooks/useClaimSnackbar";
 import useTranslation from "../../hooks/useTranslation";
 import { deletePin, updatePin } from "../../state/board/mutations";
 import { addPin } from "../../state/board/thunks";
-import DraftSheet from "../shoppingList/DraftSheet";
+import EntryDraftSheet from "../shoppingList/EntryDraftSheet";
 
 export default function PinEditSheet({ pin, onClose }) {
   const dispatch = useDispatch();
@@ -28,7 +28,7 @@ export default function PinEditSheet({ pin, onClose }) {
   }
 
   return (
-    <DraftSheet
+    <EntryDraftSheet
       title={t("board.edit")}
       saveLabel={t("common.save")}
       original={pin}

@@ -2,7 +2,7 @@ import { useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 
-import DraftSheet from "./DraftSheet";
+import EntryDraftSheet from "./EntryDraftSheet";
 import ListEntryRow from "./ListEntryRow";
 import StoreHeading from "./StoreHeading";
 import TaggedEntriesSheet from "./TaggedEntriesSheet";
@@ -71,7 +71,7 @@ export default function EntryList({ header, emptyView }) {
         contentContainerStyle={rows.length > 0 && styles.contentAboveSnackbar}
       />
       {editedEntry && (
-        <DraftSheet
+        <EntryDraftSheet
           title={t("list.draft.title")}
           saveLabel={t("common.save")}
           original={editedEntry}

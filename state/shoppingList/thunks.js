@@ -1,7 +1,7 @@
 import { createListEntries, deleteListEntries, updateListEntry } from "./mutations";
 import { selectListEntries, selectOpenEntries } from "./selectors";
 import { MAX_OPEN_LIST_ENTRIES } from "../../config/limits";
-import { planListAdditions, validateDraft } from "../../utils/entryDrafts";
+import { planListAdditions, findEntryDraftError } from "../../utils/entryDrafts";
 import { addItems } from "../runs/mutations";
 
 /** Creates an entry for each of `drafts`. Undo passes deleted entries, which get new ids. */
@@ -25,7 +25,7 @@ export function createEntriesFromDrafts(drafts) {
  */
 export function addToList(drafts) {
   return (dispatch, getState) => {
-    const validationError = drafts.map(validateDraft).find(Boolean);
+    const validationError = drafts.map(findEntryDraftError).find(Boolean);
     if (validationError) {
       return { error: validationError };
     }

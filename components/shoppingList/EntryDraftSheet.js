@@ -6,7 +6,7 @@ import StoreTagSuggestions from "./StoreTagSuggestions";
 import { SPACING } from "../../config/theme";
 import useTranslation from "../../hooks/useTranslation";
 import { selectStoreTagNames } from "../../state/shoppingList/selectors";
-import { validateDraft } from "../../utils/entryDrafts";
+import { findEntryDraftError } from "../../utils/entryDrafts";
 import { getItemEmoji } from "../../utils/itemCategory";
 import { parseStoreTag, resolveStoreTag } from "../../utils/storeTag";
 import Banner from "../common/Banner";
@@ -20,7 +20,7 @@ const EMPTY_DRAFT = { text: "", storeTag: null };
  * A sheet that edits the text and store of a list entry or a pin. Mount it to open it, and unmount
  * it in `onClose`. `onSave` gets the changed fields only, and may return an error to keep it open.
  */
-export default function DraftSheet({
+export default function EntryDraftSheet({
   title,
   saveLabel,
   original = EMPTY_DRAFT,
@@ -47,7 +47,7 @@ export default function DraftSheet({
   function handleSave() {
     const draft = parseStoreTag(text, storeNames);
     draft.storeTag ??= resolveStoreTag(storeName, storeNames);
-    const saveError = validateDraft(draft) ?? saveChanges(draft);
+    const saveError = findEntryDraftError(draft) ?? saveChanges(draft);
     setError(saveError);
     setIsVisible(Boolean(saveError));
   }
