@@ -9,6 +9,7 @@ import { useTheme } from "../../contexts/ThemeContext";
 import useAsyncAction from "../../hooks/useAsyncAction";
 import useTranslation from "../../hooks/useTranslation";
 import { shareInvite } from "../../state/circles/invites";
+import ButtonRow from "../common/ButtonRow";
 import Card from "../common/Card";
 import ErrorBanner from "../common/ErrorBanner";
 import PillButton from "../common/PillButton";
@@ -51,14 +52,14 @@ export default function InviteLinkCard({ invite }) {
         {t("invites.link.notice")}
       </ThemedText>
       <ErrorBanner message={shareAction.errorMessage} />
-      <View style={styles.actions}>
+      <ButtonRow>
         <PillButton
           isCompact
           variant="secondary"
           icon="share-outline"
           label={t("invites.link.share")}
           onPress={shareAction.runAction}
-          style={styles.action}
+          fillsRow
         />
         <PillButton
           isCompact
@@ -66,15 +67,13 @@ export default function InviteLinkCard({ invite }) {
           icon="copy-outline"
           label={t("invites.link.copy")}
           onPress={handleCopy}
-          style={styles.action}
+          fillsRow
         />
-      </View>
+      </ButtonRow>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   code: { alignSelf: "center", borderWidth: 1, borderRadius: RADIUS.card, overflow: "hidden" },
-  actions: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
-  action: { flexGrow: 1 },
 });

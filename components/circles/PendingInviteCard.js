@@ -7,6 +7,7 @@ import useAsyncAction from "../../hooks/useAsyncAction";
 import useJoinedSnackbar from "../../hooks/useJoinedSnackbar";
 import useTranslation from "../../hooks/useTranslation";
 import { sendRequestAndSync } from "../../state/apiRequests";
+import ButtonRow from "../common/ButtonRow";
 import Card from "../common/Card";
 import ErrorBanner from "../common/ErrorBanner";
 import PillButton from "../common/PillButton";
@@ -43,7 +44,7 @@ export default function PendingInviteCard({ invite, style }) {
         {t("invites.join.privacy")}
       </ThemedText>
       <ErrorBanner message={acceptAction.errorMessage ?? declineAction.errorMessage} />
-      <View style={styles.actions}>
+      <ButtonRow>
         <PillButton
           isCompact
           variant="secondary"
@@ -59,7 +60,7 @@ export default function PendingInviteCard({ invite, style }) {
           onPress={acceptAction.runAction}
           style={styles.action}
         />
-      </View>
+      </ButtonRow>
     </Card>
   );
 }
@@ -67,6 +68,5 @@ export default function PendingInviteCard({ invite, style }) {
 const styles = StyleSheet.create({
   summary: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
   text: { flex: 1 },
-  actions: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
   action: { flexGrow: 1, minWidth: "45%" },
 });

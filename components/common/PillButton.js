@@ -30,6 +30,7 @@ export default function PillButton({
   variant = "primary",
   isCompact = false,
   isLoading = false,
+  fillsRow = false,
   disabled,
   style,
   ...touchableProps
@@ -49,7 +50,13 @@ export default function PillButton({
       {...touchableProps}
       disabled={disabled || isLoading}
       disabledStyle={null}
-      style={[styles.button, isCompact && styles.compact, colorStyle, style]}
+      style={[
+        styles.button,
+        isCompact && styles.compact,
+        fillsRow && styles.fill,
+        colorStyle,
+        style,
+      ]}
     >
       {isLoading && <ActivityIndicator color={colors[colorNames.label]} />}
       {icon && !isLoading && !isLargeText && <Icon name={icon} color={colorNames.label} />}
@@ -79,5 +86,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   compact: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: SPACING.lg },
+  fill: { flexGrow: 1, flexShrink: 1 },
   label: { flexShrink: 1 },
 });

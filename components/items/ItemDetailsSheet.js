@@ -1,10 +1,10 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { SPACING } from "../../config/theme";
 import useTranslation from "../../hooks/useTranslation";
 import { getItemEmoji } from "../../utils/itemCategory";
 import { validateItemNote, validateItemText } from "../../utils/itemValidation";
+import ButtonRow from "../common/ButtonRow";
 import ChipGroup from "../common/ChipGroup";
 import PillButton from "../common/PillButton";
 import Sheet from "../common/Sheet";
@@ -54,10 +54,10 @@ export default function ItemDetailsSheet({ item, isVisible, onSave, onRemove, on
       onClose={text.trim() ? handleSave : onClose}
       onHidden={() => setEdits({})}
       footer={
-        <View style={styles.buttons}>
+        <ButtonRow>
           <PillButton variant="danger" label={t("items.details.remove")} onPress={handleRemove} />
-          <PillButton label={t("common.save")} onPress={handleSave} style={styles.mainButton} />
-        </View>
+          <PillButton label={t("common.save")} onPress={handleSave} fillsRow />
+        </ButtonRow>
       }
     >
       <TextField
@@ -97,6 +97,4 @@ export default function ItemDetailsSheet({ item, isVisible, onSave, onRemove, on
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  buttons: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
-  mainButton: { flexGrow: 1 },
 });

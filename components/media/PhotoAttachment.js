@@ -8,6 +8,7 @@ import useAsyncAction from "../../hooks/useAsyncAction";
 import useTranslation from "../../hooks/useTranslation";
 import { selectMediaFile } from "../../state/media/files";
 import { pickMedia } from "../../state/media/picking";
+import ButtonRow from "../common/ButtonRow";
 import ErrorBanner from "../common/ErrorBanner";
 import IconButton from "../common/IconButton";
 import PendingSyncIcon from "../common/PendingSyncIcon";
@@ -56,7 +57,7 @@ export default function PhotoAttachment({ photoId, label, onChange }) {
 
   return (
     <View style={styles.picker}>
-      <View style={styles.buttons}>
+      <ButtonRow>
         {Object.entries(ICON_BY_SOURCE).map(([source, icon]) => (
           <PillButton
             key={source}
@@ -66,10 +67,10 @@ export default function PhotoAttachment({ photoId, label, onChange }) {
             isCompact
             disabled={isRunning}
             onPress={() => runAction(source)}
-            style={styles.button}
+            fillsRow
           />
         ))}
-      </View>
+      </ButtonRow>
       <ErrorBanner
         message={errorMessage}
         actionLabel={t("common.openSettings")}
@@ -83,6 +84,4 @@ const styles = StyleSheet.create({
   attachment: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
   status: { flex: 1 },
   picker: { gap: SPACING.sm },
-  buttons: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
-  button: { flexGrow: 1 },
 });

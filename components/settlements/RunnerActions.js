@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 
 import { SPACING } from "../../config/theme";
@@ -11,6 +11,7 @@ import { selectPendingSurprises } from "../../state/runs/selectors";
 import { updateSettlement } from "../../state/settlements/mutations";
 import { isAwaitingPrices, isPayable } from "../../utils/settlements";
 import Banner from "../common/Banner";
+import ButtonRow from "../common/ButtonRow";
 import PillButton from "../common/PillButton";
 
 /** The runner's next steps for one person. The most likely one is the primary button. */
@@ -44,7 +45,7 @@ export default function RunnerActions({ receipt: { request, settlement } }) {
   return (
     <>
       {settlement.payeeId && (
-        <View style={styles.buttons}>
+        <ButtonRow>
           {isAwaitingPrices(settlement) && (
             <PillButton
               {...nextStepProps}
@@ -69,7 +70,7 @@ export default function RunnerActions({ receipt: { request, settlement } }) {
               onPress={handleWaive}
             />
           )}
-        </View>
+        </ButtonRow>
       )}
       {!isDelivered && hasSurprise && (
         <Banner emoji=":wrapped-gift:" message={t("settlements.delivery.includesSurprise")} />
@@ -87,6 +88,5 @@ export default function RunnerActions({ receipt: { request, settlement } }) {
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
   button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.sm },
 });

@@ -1,15 +1,14 @@
 import { useRef, useState } from "react";
-import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 
 import StoreTagSuggestions from "./StoreTagSuggestions";
-import { SPACING } from "../../config/theme";
 import useTranslation from "../../hooks/useTranslation";
 import { selectStoreTagNames } from "../../state/shoppingList/selectors";
 import { findEntryDraftError } from "../../utils/entryDrafts";
 import { getItemEmoji } from "../../utils/itemCategory";
 import { parseStoreTag, resolveStoreTag } from "../../utils/storeTag";
 import Banner from "../common/Banner";
+import ButtonRow from "../common/ButtonRow";
 import PillButton from "../common/PillButton";
 import Sheet from "../common/Sheet";
 import TextField from "../common/TextField";
@@ -114,7 +113,7 @@ export default function EntryDraftSheet({
         tagText={storeNames.includes(storeName) ? "" : storeName}
         onSelect={setStoreName}
       />
-      <View style={styles.buttons}>
+      <ButtonRow>
         {onDelete && (
           <PillButton
             variant="danger"
@@ -122,17 +121,8 @@ export default function EntryDraftSheet({
             onPress={isVisible ? handleDelete : undefined}
           />
         )}
-        <PillButton
-          label={saveLabel}
-          onPress={isVisible ? handleSave : undefined}
-          style={styles.saveButton}
-        />
-      </View>
+        <PillButton label={saveLabel} onPress={isVisible ? handleSave : undefined} fillsRow />
+      </ButtonRow>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
-  saveButton: { flexGrow: 1 },
-});

@@ -9,6 +9,7 @@ import useTranslation from "../../hooks/useTranslation";
 import useUserName from "../../hooks/useUserName";
 import { cancelSurprise, createSurprise, deliverRequest } from "../../state/runs/mutations";
 import { selectItemById, selectOwnActiveRun } from "../../state/runs/selectors";
+import ButtonRow from "../common/ButtonRow";
 import Card from "../common/Card";
 import ConfirmSheet from "../common/ConfirmSheet";
 import PendingSyncIcon from "../common/PendingSyncIcon";
@@ -62,7 +63,7 @@ export default function PendingSurpriseCard({ request: { id, runId, requesterId,
         </View>
         {pendingSync && <PendingSyncIcon />}
       </View>
-      <View style={styles.buttons}>
+      <ButtonRow>
         <PillButton
           isCompact
           variant="secondary"
@@ -77,7 +78,7 @@ export default function PendingSurpriseCard({ request: { id, runId, requesterId,
           onPress={requestConfirmation}
           style={styles.button}
         />
-      </View>
+      </ButtonRow>
       <ConfirmSheet
         {...sheetProps}
         emoji=":wrapped-gift:"
@@ -93,6 +94,5 @@ export default function PendingSurpriseCard({ request: { id, runId, requesterId,
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
   text: { flex: 1 },
-  buttons: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
   button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.md },
 });

@@ -13,6 +13,7 @@ import { answerProposal } from "../../../state/runs/mutations";
 import { selectOwnItems } from "../../../state/runs/selectors";
 import { getItemEmoji } from "../../../utils/itemCategory";
 import { isRunFinished } from "../../../utils/runs";
+import ButtonRow from "../../common/ButtonRow";
 import Emoji from "../../common/Emoji";
 import PillButton from "../../common/PillButton";
 import ThemedText from "../../common/ThemedText";
@@ -56,21 +57,21 @@ export default function ProposalCard({ run }) {
           </ThemedText>
         </View>
       </View>
-      <View style={styles.buttons}>
+      <ButtonRow>
         <PillButton
           isCompact
           variant="secondary"
           label={t("items.proposal.decline")}
           onPress={() => sendAnswer("declined")}
-          style={styles.button}
+          fillsRow
         />
         <PillButton
           isCompact
           label={t("items.proposal.accept")}
           onPress={() => sendAnswer("accepted")}
-          style={styles.button}
+          fillsRow
         />
-      </View>
+      </ButtonRow>
     </Animated.View>
   );
 }
@@ -79,6 +80,4 @@ const styles = StyleSheet.create({
   card: { gap: SPACING.md, padding: SPACING.md, borderRadius: RADIUS.card },
   question: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
   fill: { flex: 1 },
-  buttons: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
-  button: { flexGrow: 1 },
 });

@@ -1,8 +1,6 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 
-import { SPACING } from "../../../config/theme";
 import useTranslation from "../../../hooks/useTranslation";
 import useUserName from "../../../hooks/useUserName";
 import { updateItem } from "../../../state/runs/mutations";
@@ -10,6 +8,7 @@ import { selectItemById, selectRequestById } from "../../../state/runs/selectors
 import { getItemEmoji } from "../../../utils/itemCategory";
 import { validateItemText } from "../../../utils/itemValidation";
 import Banner from "../../common/Banner";
+import ButtonRow from "../../common/ButtonRow";
 import Card from "../../common/Card";
 import ListRow from "../../common/ListRow";
 import PillButton from "../../common/PillButton";
@@ -95,14 +94,14 @@ export default function ItemOptionsSheet({ itemId, isVisible, onEdit, onClose })
         enterKeyHint="done"
         onChangeText={setReplacementText}
       />
-      <View style={styles.buttons}>
+      <ButtonRow>
         {canAskRequester && (
           <PillButton
             isCompact
             variant={shouldAsk ? "primary" : "secondary"}
             label={t("items.options.propose", { name })}
             onPress={() => saveReplacement("proposalText")}
-            style={styles.button}
+            fillsRow
           />
         )}
         <PillButton
@@ -110,14 +109,9 @@ export default function ItemOptionsSheet({ itemId, isVisible, onEdit, onClose })
           variant={shouldAsk ? "secondary" : "primary"}
           label={t("items.options.substitute")}
           onPress={() => saveReplacement("substituteText")}
-          style={styles.button}
+          fillsRow
         />
-      </View>
+      </ButtonRow>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
-  button: { flexGrow: 1, flexShrink: 1 },
-});
