@@ -1,5 +1,5 @@
 /** User input for component tests. Each action also runs the animations that it starts. */
-import { screen, userEvent } from "@testing-library/react-native";
+import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
 
 import { advanceTime } from "./renderApp";
 
@@ -18,6 +18,15 @@ export async function pressControl(role, name) {
 
 export function pressButton(name) {
   return pressControl("button", name);
+}
+
+/** Presses twice with no render in between. */
+export function doubleTapButton(name) {
+  const button = getButton(name);
+  return act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
 }
 
 export async function fillField(label, text) {

@@ -69,6 +69,7 @@ export async function renderApp({
     receiveEvent: (event, data) => act(async () => transport.socket.receiveEvent(event, data)),
     getQueuedMutations: () =>
       selectQueuedMutations(store.getState()).map(({ type, payload }) => ({ type, payload })),
+    getOpenedUrls: () => services.linking.getState().openedUrls,
     getRouteName: () => navigationRef.getCurrentRoute().name,
   };
 }

@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
+import { getButton } from "../../support/interactions";
 import { CIRCLE_SNAPSHOT, DAN, ROSA } from "../../support/people";
 import { renderApp } from "../../support/renderApp";
 
@@ -19,17 +20,17 @@ function renderProfile(options) {
 
 async function submitReport(options) {
   const app = await renderProfile(options);
-  await app.user.press(screen.getByRole("button", { name: "Report Rosa" }));
+  await app.user.press(getButton("Report Rosa"));
   await app.user.press(screen.getByRole("radio", { name: "Spam" }));
   await app.user.paste(screen.getByLabelText(/Anything to add/), "Sells things");
-  await app.user.press(screen.getByRole("button", { name: "Send report" }));
+  await app.user.press(getButton("Send report"));
   return app;
 }
 
 test("copies a friend's address", async () => {
   const { user, services } = await renderProfile();
 
-  await user.press(screen.getByRole("button", { name: "Copy Address" }));
+  await user.press(getButton("Copy Address"));
 
   expect(services.system.getState().clipboardText).toBe("18 Maple St");
 });
@@ -37,26 +38,26 @@ test("copies a friend's address", async () => {
 test("blocks a friend after confirmation", async () => {
   const { user, requests } = await renderProfile();
 
-  await user.press(screen.getByRole("button", { name: "Block Rosa" }));
-  await user.press(screen.getByRole("button", { name: "Block" }));
+  await user.press(getButton("Block Rosa"));
+  await user.press(getButton("Block"));
 
   expect(requests).toContainEqual({ method: "PUT", url: `/blocks/${ROSA.id}` });
 });
 
-test("offers no chat with a blocked person", async () => {
+test("offers no chat with a blocked user", async () => {
   await renderProfile({ snapshot: BLOCKED_SNAPSHOT });
 
   expect(screen.getByText("You blocked Rosa")).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: "Message Rosa" })).not.toBeOnTheScreen();
 });
 
-test("unblocks from the list of blocked people", async () => {
+test("unblocks from the block list", async () => {
   const { user, requests } = await renderApp({
     snapshot: BLOCKED_SNAPSHOT,
     route: ["BlockList"],
   });
 
-  await user.press(screen.getByRole("button", { name: "Unblock Rosa" }));
+  await user.press(getButton("Unblock Rosa"));
   await user.press(screen.getByLabelText("Unblock"));
 
   expect(requests).toContainEqual({ method: "DELETE", url: `/blocks/${ROSA.id}` });

@@ -1,5 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 
+import { getButton } from "../../support/interactions";
 import { INVITE } from "../../support/invites";
 import { CIRCLE, CIRCLE_SNAPSHOT } from "../../support/people";
 import { advanceTime, renderApp } from "../../support/renderApp";
@@ -25,7 +26,7 @@ describe("inviting by link", () => {
   test("shares the link with the circle's name", async () => {
     const { user, services } = await renderInviteRoute("CircleInvite");
 
-    await user.press(screen.getByRole("button", { name: "Share link" }));
+    await user.press(getButton("Share link"));
 
     expect(services.system.getState().sharedTexts).toEqual([
       `Join Maple Street on Totealong so we can share store runs: ${INVITE.url}`,
@@ -41,11 +42,11 @@ describe("inviting by link", () => {
   test("offers a new link after revoking", async () => {
     const { user } = await renderInviteRoute("CircleInvite");
 
-    await user.press(screen.getByRole("button", { name: "Turn off: Link and QR code" }));
-    await user.press(screen.getByRole("button", { name: "Turn off" }));
+    await user.press(getButton("Turn off: Link and QR code"));
+    await user.press(getButton("Turn off"));
     await advanceTime(1000);
 
-    expect(screen.getByRole("button", { name: "Make a new link" })).toBeOnTheScreen();
+    expect(getButton("Make a new link")).toBeOnTheScreen();
   });
 
   test("shows the QR code once the connection returns", async () => {
@@ -65,7 +66,7 @@ describe("inviting from contacts", () => {
     await app.user.press(screen.getByRole("checkbox", { name: /Ben Carter/ }));
     await app.user.type(screen.getByLabelText("Search contacts"), "jose");
     await app.user.press(screen.getByRole("checkbox", { name: /José Ramírez/ }));
-    await app.user.press(screen.getByRole("button", { name: "Text 2 people" }));
+    await app.user.press(getButton("Text 2 people"));
     return app;
   }
 
@@ -103,7 +104,7 @@ describe("inviting from contacts", () => {
   ])("offers the link when %s", async (_condition, options) => {
     const { user, services } = await renderInviteRoute("ContactInvite", options);
 
-    await user.press(screen.getByRole("button", { name: "Share link" }));
+    await user.press(getButton("Share link"));
 
     expect(services.system.getState().sharedTexts).toEqual([expect.stringContaining(INVITE.url)]);
   });
@@ -126,7 +127,7 @@ describe("inviting from contacts", () => {
     });
     expect(screen.queryByText("Marcus Bell")).not.toBeOnTheScreen();
 
-    await user.press(screen.getByRole("button", { name: "Choose more" }));
+    await user.press(getButton("Choose more"));
 
     expect(screen.getByText("Marcus Bell")).toBeOnTheScreen();
   });

@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
+import { getButton } from "../../support/interactions";
 import { ANA, CIRCLE, CIRCLE_SNAPSHOT, DAN, ROSA } from "../../support/people";
 import { advanceTime, renderApp } from "../../support/renderApp";
 
@@ -18,7 +19,7 @@ describe("creating a circle", () => {
   async function submitCircleName(name) {
     const app = await renderApp({ route: ["CircleCreation"] });
     await app.user.paste(screen.getByLabelText("Circle name"), name);
-    await app.user.press(screen.getByRole("button", { name: "Create circle" }));
+    await app.user.press(getButton("Create circle"));
     return app;
   }
 
@@ -50,8 +51,8 @@ describe("creating a circle", () => {
 describe("the members tab", () => {
   async function removeRosa(options) {
     const app = await renderCircleRoute("Circle", options);
-    await app.user.press(screen.getByRole("button", { name: "Remove Rosa García" }));
-    await app.user.press(screen.getByRole("button", { name: "Remove" }));
+    await app.user.press(getButton("Remove Rosa García"));
+    await app.user.press(getButton("Remove"));
     return app;
   }
 
@@ -93,9 +94,9 @@ describe("circle settings", () => {
   test("renames the circle", async () => {
     const { user, getQueuedMutations } = await renderCircleRoute("CircleSettings");
 
-    await user.press(screen.getByRole("button", { name: /Rename circle/ }));
+    await user.press(getButton(/Rename circle/));
     await user.paste(screen.getByLabelText("Circle name"), "Elm Street");
-    await user.press(screen.getByRole("button", { name: "Save" }));
+    await user.press(getButton("Save"));
 
     expect(getQueuedMutations()).toEqual([
       { type: "circles/rename", payload: { id: CIRCLE.id, name: "Elm Street" } },
@@ -105,7 +106,7 @@ describe("circle settings", () => {
   test("shows a leaving owner their successor", async () => {
     const { user } = await renderCircleRoute("CircleSettings");
 
-    await user.press(screen.getByRole("button", { name: "Leave circle" }));
+    await user.press(getButton("Leave circle"));
 
     expect(screen.getByText(/Rosa has been here longest/)).toBeOnTheScreen();
   });
@@ -118,8 +119,8 @@ describe("circle settings", () => {
       responses: { [`DELETE ${path}`]: { status: 204 } },
     });
 
-    await user.press(screen.getByRole("button", { name: rowName }));
-    await user.press(screen.getByRole("button", { name: confirmName }));
+    await user.press(getButton(rowName));
+    await user.press(getButton(confirmName));
     await advanceTime();
 
     expect(getRouteName()).toBe("Circles");
@@ -128,8 +129,8 @@ describe("circle settings", () => {
   test("transfers the circle to the chosen member", async () => {
     const { user, requests } = await renderCircleRoute("OwnerTransfer");
 
-    await user.press(screen.getByRole("button", { name: "Dan Kim" }));
-    await user.press(screen.getByRole("button", { name: "Make owner" }));
+    await user.press(getButton("Dan Kim"));
+    await user.press(getButton("Make owner"));
 
     expect(requests).toContainEqual({
       method: "PUT",

@@ -1,6 +1,7 @@
-import { act, screen } from "@testing-library/react-native";
+import { act } from "@testing-library/react-native";
 
 import { buildMessage, THREAD } from "../../support/chat";
+import { getButton } from "../../support/interactions";
 import { ANA, CIRCLE_SNAPSHOT, DAN } from "../../support/people";
 import { renderApp } from "../../support/renderApp";
 import { buildList, buildRun, renderRun } from "../../support/shopping";
@@ -35,7 +36,7 @@ test("announces a proposed replacement", async () => {
 test("announces a field's error", async () => {
   const { services, user } = await renderApp({ route: ["CircleCreation"] });
 
-  await user.press(screen.getByRole("button", { name: "Create circle" }));
+  await user.press(getButton("Create circle"));
 
   expect(services.system.announcements).toEqual(["Give your circle a name."]);
 });

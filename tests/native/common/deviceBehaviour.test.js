@@ -22,7 +22,7 @@ test("the offline banner is hidden while the keyboard is open", async () => {
     () => renderApp({ isOnline: false }),
   );
 
-  expect(screen.queryByText(/No signal/)).toBeNull();
+  expect(screen.queryByText(/No signal/)).not.toBeOnTheScreen();
 });
 
 test("a tab states its position only on iOS, which has no tab role", async () => {

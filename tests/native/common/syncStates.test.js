@@ -1,6 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 
 import { renameCircle } from "../../../state/circles/mutations";
+import { getButton } from "../../support/interactions";
 import { CIRCLE, CIRCLE_SNAPSHOT } from "../../support/people";
 import { advanceTime, renderApp } from "../../support/renderApp";
 
@@ -29,7 +30,7 @@ test("shows the reason for a rejected mutation", async () => {
 test("copies the typed text of a rejected mutation", async () => {
   const { user, services } = await renderAfterRename({ status: 404, data: { code: "notFound" } });
 
-  await user.press(screen.getByRole("button", { name: "Copy my text" }));
+  await user.press(getButton("Copy my text"));
 
   expect(services.system.getState().clipboardText).toBe("Book club");
 });
@@ -37,7 +38,7 @@ test("copies the typed text of a rejected mutation", async () => {
 test("shows a rejection only once", async () => {
   const { user } = await renderAfterRename({ status: 404, data: { code: "notFound" } });
 
-  await user.press(screen.getByRole("button", { name: "OK" }));
+  await user.press(getButton("OK"));
   await advanceTime();
 
   expect(screen.queryByText("That’s no longer available.")).not.toBeOnTheScreen();
@@ -48,5 +49,5 @@ test("offers Retry after five server errors", async () => {
 
   await advanceTime(10_000);
 
-  expect(screen.getByRole("button", { name: "Retry" })).toBeOnTheScreen();
+  expect(getButton("Retry")).toBeOnTheScreen();
 });

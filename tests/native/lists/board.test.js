@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { pressButton } from "../../support/interactions";
+import { getButton, pressButton } from "../../support/interactions";
 import { buildPin } from "../../support/lists";
 import { buildLiveRun } from "../../support/liveRun";
 import { ANA, CIRCLE, CIRCLE_SNAPSHOT, DAN, ROSA } from "../../support/people";
@@ -47,7 +47,7 @@ test("keeps the text and names the limit when the board is full", async () => {
 test("lets only the author edit a pin", async () => {
   await renderPins([buildPin("Stamps"), buildPin("Tape", { userId: ANA.id })]);
 
-  expect(screen.getByRole("button", { name: /^Edit / })).toHaveAccessibleName("Edit Tape");
+  expect(getButton(/^Edit /)).toHaveAccessibleName("Edit Tape");
 });
 
 test("restores a removed pin with Undo", async () => {
@@ -85,7 +85,7 @@ test("shows who has a claimed pin instead of the claim button", async () => {
   await renderPins([buildPin("Stamps", { claimedRunId: "run", claimedById: DAN.id })]);
 
   expect(screen.getByText("Dan has it")).toBeOnTheScreen();
-  expect(screen.queryByText("I’ll grab it")).toBeNull();
+  expect(screen.queryByText("I’ll grab it")).not.toBeOnTheScreen();
 });
 
 test("shows a runner only the pins that fit their store", async () => {

@@ -148,7 +148,7 @@ test("restores a deleted entry with Undo", async () => {
   await renderList([buildEntry("Milk")]);
   await pressButton("Edit Milk");
   await pressButton("Delete");
-  expect(queryCheckbox("Milk")).toBeNull();
+  expect(queryCheckbox("Milk")).not.toBeOnTheScreen();
 
   await pressButton("Undo");
 

@@ -1,7 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 
 import { TOWN_CENTER } from "../../../dev/fakes/location";
-import { pressButton } from "../../support/interactions";
+import { getButton, pressButton } from "../../support/interactions";
 import { advanceTime } from "../../support/renderApp";
 import { renderRun } from "../../support/shopping";
 import { ELM_STORE } from "../../support/stores";
@@ -58,13 +58,13 @@ test.each([
   await renderRunWithLocation({ permission });
 
   expect(screen.getByText(expectedReason)).toBeOnTheScreen();
-  expect(screen.getByRole("button", { name: "I’ve arrived" })).toBeEnabled();
+  expect(getButton("I’ve arrived")).toBeEnabled();
 });
 
 test("offers automatic arrival when only foreground location has been requested", async () => {
   await renderRunWithLocation({ permission: "foregroundOnly" });
 
-  expect(screen.getByRole("button", { name: "Turn on" })).toBeOnTheScreen();
+  expect(getButton("Turn on")).toBeOnTheScreen();
 });
 
 test("says why arrival is manual after background location is declined", async () => {
@@ -78,7 +78,7 @@ test("offers Settings instead of a second background prompt", async () => {
 
   await pressButton("Change");
 
-  expect(screen.getByRole("button", { name: "Open Settings" })).toBeOnTheScreen();
+  expect(getButton("Open Settings")).toBeOnTheScreen();
 });
 
 test("opens Settings when the system no longer asks", async () => {

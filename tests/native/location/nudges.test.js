@@ -1,5 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 
+import { getButton } from "../../support/interactions";
 import { COFFEE_SHOP, buildFavourite } from "../../support/locations";
 import { ANA, CIRCLE_SNAPSHOT, ROSA } from "../../support/people";
 import { advanceTime, renderApp } from "../../support/renderApp";
@@ -21,7 +22,7 @@ test.each([
   await act(() => services.location.moveDevice(COFFEE_SHOP));
   await advanceTime();
 
-  await user.press(screen.getByRole("button", { name: buttonName }));
+  await user.press(getButton(buttonName));
   await advanceTime();
 
   expect(getRouteName()).toBe(expectedRouteName);
@@ -40,7 +41,7 @@ test("the switch turns on once permission is granted", async () => {
   await user.press(getNudgeSwitch());
   await advanceTime();
 
-  await user.press(screen.getByRole("button", { name: "Continue" }));
+  await user.press(getButton("Continue"));
   await advanceTime();
 
   expect(getNudgeSwitch()).toBeChecked();

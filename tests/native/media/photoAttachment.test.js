@@ -8,7 +8,7 @@ import { ServicesContext } from "../../../contexts/ServicesContext";
 import { SheetQueueProvider } from "../../../contexts/SheetQueueContext";
 import { ThemeProvider } from "../../../contexts/ThemeContext";
 import FakeSafeAreaProvider from "../../../dev/fakes/FakeSafeAreaProvider";
-import { pressButton } from "../../support/interactions";
+import { getButton, pressButton } from "../../support/interactions";
 import { advanceTime } from "../../support/renderApp";
 import { startStubRuntime } from "../../support/stubRuntime";
 
@@ -44,7 +44,7 @@ test("a picked photo can be enlarged before it is uploaded", async () => {
 
   await pressButton("Photo: Oat milk");
 
-  expect(screen.getByRole("button", { name: "Close photo" })).toBeOnTheScreen();
+  expect(getButton("Close photo")).toBeOnTheScreen();
 });
 
 test("removing the photo offers the pickers again", async () => {
@@ -53,7 +53,7 @@ test("removing the photo offers the pickers again", async () => {
 
   await pressButton("Remove photo");
 
-  expect(screen.getByRole("button", { name: "Choose a photo" })).toBeOnTheScreen();
+  expect(getButton("Choose a photo")).toBeOnTheScreen();
 });
 
 test("a denied camera offers Settings", async () => {

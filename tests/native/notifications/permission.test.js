@@ -1,5 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 
+import { getButton } from "../../support/interactions";
 import { CIRCLE_SNAPSHOT } from "../../support/people";
 import { advanceTime, renderApp } from "../../support/renderApp";
 
@@ -15,24 +16,24 @@ function renderWithPermission(permission, snapshot) {
 test("a user without friends is not asked", async () => {
   const { services } = await renderWithPermission("undetermined");
 
-  expect(screen.queryByText(PROMPT_TITLE)).toBeNull();
+  expect(screen.queryByText(PROMPT_TITLE)).not.toBeOnTheScreen();
   expect(services.notifications.getState().permission).toBe("undetermined");
 });
 
 test("a user with friends gets an explanation before the system prompt", async () => {
   const { user, services } = await renderWithPermission("undetermined", CIRCLE_SNAPSHOT);
 
-  await user.press(screen.getByRole("button", { name: "Turn on notifications" }));
+  await user.press(getButton("Turn on notifications"));
 
   expect(services.notifications.getState().permission).toBe("granted");
 });
 
 test("after Not now, the Home banner can still ask", async () => {
   const { user, services } = await renderWithPermission("undetermined", CIRCLE_SNAPSHOT);
-  await user.press(screen.getByRole("button", { name: "Not now" }));
+  await user.press(getButton("Not now"));
   await advanceTime();
 
-  await user.press(screen.getByRole("button", { name: "Turn on" }));
+  await user.press(getButton("Turn on"));
 
   expect(services.notifications.getState().permission).toBe("granted");
 });
@@ -40,7 +41,7 @@ test("after Not now, the Home banner can still ask", async () => {
 test("the Home banner opens Settings when notifications are denied", async () => {
   const { user, services } = await renderWithPermission("denied");
 
-  await user.press(screen.getByRole("button", { name: "Turn on" }));
+  await user.press(getButton("Turn on"));
 
   expect(services.linking.getState().openedUrls).toEqual(["app-settings:"]);
 });
@@ -54,5 +55,5 @@ test("the Home banner disappears on returning from Settings with permission", as
     services.system.setState({ isForeground: true });
   });
 
-  expect(screen.queryByText(/Notifications are off/)).toBeNull();
+  expect(screen.queryByText(/Notifications are off/)).not.toBeOnTheScreen();
 });

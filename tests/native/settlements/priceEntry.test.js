@@ -3,7 +3,7 @@ import { act, screen } from "@testing-library/react-native";
 
 import navigationRef from "../../../navigation/navigationRef";
 import { selectEntity } from "../../../state/sync/selectors";
-import { pressButton } from "../../support/interactions";
+import { getButton, pressButton } from "../../support/interactions";
 import { buildReceipt, buildReceiptSnapshot, REQUEST_ID, RUN_ID } from "../../support/receipts";
 import { renderApp } from "../../support/renderApp";
 
@@ -33,7 +33,7 @@ test.each(["Done", "Back"])("%s saves the price that is still being typed", asyn
   const { user, typeText, getTotalCents } = await renderPriceEntry();
   await typeText("Price of Eggs", "2.49", { skipBlur: true });
 
-  await user.press(screen.getByRole("button", { name }));
+  await user.press(getButton(name));
 
   expect(getTotalCents()).toBe(1049);
 });
@@ -63,7 +63,7 @@ test("Done stays on the form while a price is invalid", async () => {
   const { user, typeText, getRouteName } = await renderPriceEntry();
   await typeText("Price of Eggs", "-1");
 
-  await user.press(screen.getByRole("button", { name: "Done" }));
+  await user.press(getButton("Done"));
 
   expect(getRouteName()).toBe("PriceEntry");
 });
@@ -87,7 +87,7 @@ test("the missing-prices form lists only the items that had no price when it ope
   expect(screen.getByLabelText(/^Price of/)).toHaveDisplayValue("$2.00");
 });
 
-test("one total replaces a person's prices", async () => {
+test("one total replaces a requester's prices", async () => {
   const { typeText, getTotalCents } = await renderPriceEntry();
 
   await typeText("One total for Rosa", "12.50");

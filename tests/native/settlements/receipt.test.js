@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { pressButton } from "../../support/interactions";
+import { getButton, pressButton } from "../../support/interactions";
 import { ANA, DAN, ROSA } from "../../support/people";
 import { buildReceipt, buildReceiptSnapshot, REQUEST_ID } from "../../support/receipts";
 import { advanceTime, renderApp } from "../../support/renderApp";
@@ -74,11 +74,11 @@ test("a requester who is owed a refund can mark it paid", async () => {
 test("offers no method for which the payee has no handle", async () => {
   await renderReceipt({ runner: ROSA });
 
-  expect(screen.getByRole("button", { name: "Mark paid" })).toBeOnTheScreen();
+  expect(getButton("Mark paid")).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: /^Pay with/ })).not.toBeOnTheScreen();
 });
 
-test("shares the receipt as text that names both people", async () => {
+test("shares the receipt as text that names both parties", async () => {
   const { services } = await renderReceipt({ pricesByText: { Eggs: 449 } });
 
   await pressButton("Share receipt");

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import { getButton } from "../../support/interactions";
 import { ANA, DAN } from "../../support/people";
 import { buildReceipt, buildReceiptSnapshot } from "../../support/receipts";
 import { advanceTime, renderApp } from "../../support/renderApp";
@@ -42,7 +43,7 @@ test("settles a netted balance with one mutation", async () => {
     route: ["Balance", { userId: DAN.id }],
   });
 
-  await user.press(screen.getByRole("button", { name: "Mark paid" }));
+  await user.press(getButton("Mark paid"));
 
   expect(screen.getByText("All square")).toBeOnTheScreen();
   expect(getQueuedMutations()).toHaveLength(1);
@@ -64,5 +65,5 @@ test("follows the cursor past a page of receipts that are already cached", async
 test("offers Retry when an older page fails to load", async () => {
   await renderAndScrollToEnd({ status: 500, data: { code: "serverError" } });
 
-  expect(screen.getByRole("button", { name: "Retry" })).toBeOnTheScreen();
+  expect(getButton("Retry")).toBeOnTheScreen();
 });

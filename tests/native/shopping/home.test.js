@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { DAY_MS, HOUR_MS } from "../../../utils/dates";
-import { pressButton } from "../../support/interactions";
+import { getButton, pressButton } from "../../support/interactions";
 import { ANA, CIRCLE_SNAPSHOT, DAN } from "../../support/people";
 import { advanceTime, renderApp } from "../../support/renderApp";
 import { buildList, buildRun, renderRun } from "../../support/shopping";
@@ -18,13 +18,13 @@ test("shows the empty state and Start a circle to a new account", async () => {
   await renderApp();
 
   expect(screen.getByText("No runs yet — start a circle")).toBeOnTheScreen();
-  expect(screen.getByRole("button", { name: "Start a circle" })).toBeOnTheScreen();
+  expect(getButton("Start a circle")).toBeOnTheScreen();
 });
 
 test("offers Go live when the user's circles have no runs", async () => {
   await renderApp({ snapshot: CIRCLE_SNAPSHOT });
 
-  expect(screen.getByRole("button", { name: "Go live" })).toBeOnTheScreen();
+  expect(getButton("Go live")).toBeOnTheScreen();
 });
 
 test("shows a friend's live run with its circle and ETA", async () => {
@@ -52,7 +52,7 @@ test("does not offer Add my list once the runner stops taking lists", async () =
 test("shows a scheduled run with its day", async () => {
   await renderHome({ runnerId: DAN.id, status: "scheduled", scheduledFor: getTimestamp(DAY_MS) });
 
-  expect(screen.getByRole("button", { name: /Dan · Corner Market/ })).toHaveTextContent(/Tomorrow/);
+  expect(getButton(/Dan · Corner Market/)).toHaveTextContent(/Tomorrow/);
 });
 
 test("mounts only a window of 300 scheduled runs", async () => {

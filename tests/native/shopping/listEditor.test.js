@@ -1,7 +1,7 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { getRuntime } from "../../../state/runtime";
-import { pressButton } from "../../support/interactions";
+import { doubleTapButton, pressButton } from "../../support/interactions";
 import { ANA, CIRCLE, DAN } from "../../support/people";
 import { advanceTime } from "../../support/renderApp";
 import { buildList, buildRun, renderRun } from "../../support/shopping";
@@ -85,12 +85,8 @@ test("adds a suggested product", async () => {
 test("sends once on a double tap", async () => {
   const { pasteText, getQueuedMutations } = await renderEditor();
   await pasteText("rice");
-  const button = screen.getByRole("button", { name: "Send 1 item to Dan" });
 
-  await act(async () => {
-    fireEvent.press(button);
-    fireEvent.press(button);
-  });
+  await doubleTapButton("Send 1 item to Dan");
 
   expect(getQueuedMutations()).toHaveLength(1);
 });

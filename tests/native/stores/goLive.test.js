@@ -1,8 +1,8 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import navigationRef from "../../../navigation/navigationRef";
 import { LIVE_RUN, renderGoLive } from "../../support/goLive";
-import { pressButton, pressControl, fillField } from "../../support/interactions";
+import { doubleTapButton, fillField, pressButton, pressControl } from "../../support/interactions";
 import { CIRCLE } from "../../support/people";
 import { advanceTime } from "../../support/renderApp";
 import { ELM_STORE } from "../../support/stores";
@@ -36,12 +36,8 @@ test("replaces the form with the run", async () => {
 
 test("creates one run on a double tap", async () => {
   const { getPayloads } = await renderGoLive({ params: { storeName: "Costco" } });
-  const button = screen.getByRole("button", { name: "Tell Maple Street" });
 
-  await act(async () => {
-    fireEvent.press(button);
-    fireEvent.press(button);
-  });
+  await doubleTapButton("Tell Maple Street");
 
   expect(getPayloads("runs/create")).toHaveLength(1);
 });

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { LIVE_RUN, renderGoLive, SCHEDULED_RUN } from "../../support/goLive";
-import { pressButton, pressControl } from "../../support/interactions";
+import { getButton, pressButton, pressControl } from "../../support/interactions";
 import { ELM_STORE } from "../../support/stores";
 
 function renderRunEditor() {
@@ -51,5 +51,5 @@ test("names the limit instead of scheduling a 21st run", async () => {
   await pressControl("tab", "Schedule");
 
   expect(screen.getByText(/up to 20 runs scheduled/)).toBeOnTheScreen();
-  expect(screen.getByRole("button", { name: "Schedule run" })).toBeDisabled();
+  expect(getButton("Schedule run")).toBeDisabled();
 });

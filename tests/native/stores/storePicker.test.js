@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { renderGoLive } from "../../support/goLive";
-import { pressButton, pressControl, fillField } from "../../support/interactions";
+import { fillField, getButton, pressButton, pressControl } from "../../support/interactions";
 
 const SEARCH_LABEL = "Search for a store";
 
@@ -42,7 +42,7 @@ test("offers Settings when location is denied", async () => {
     configureServices: ({ location }) => location.setState({ permission: "denied" }),
   });
 
-  expect(screen.getByRole("button", { name: "Open Settings" })).toBeOnTheScreen();
+  expect(getButton("Open Settings")).toBeOnTheScreen();
 });
 
 test("finds a chain by its alias offline", async () => {
