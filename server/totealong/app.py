@@ -18,7 +18,7 @@ from totealong.core.request_body import JsonRequest, read_json_body
 from totealong.core.request_logging import init_request_logging
 from totealong.core.settings import Settings
 from totealong.core.tasks import init_celery
-from totealong.core.transactions import finish_request_transaction
+from totealong.core.transactions import enable_autocommit_for_reads, finish_request_transaction
 from totealong.gateways import Gateways
 
 MAX_JSON_BODY_BYTES = 256 * 1024
@@ -27,6 +27,18 @@ MAX_JSON_BODY_BYTES = 256 * 1024
 def trust_proxies(app: Flask, proxy_count: int) -> None:
     """Read only the X-Forwarded-* values that the last `proxy_count` proxies appended."""
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
+
+
+def init_compression(app: Flask) -> None:
+    app.config.update(
+        # The default level, 6, takes 2.6 times as long and makes a snapshot 10% smaller.
+        COMPRESS_LEVEL=3,
+        # A smaller body fits in one packet with its headers.
+        COMPRESS_MIN_SIZE=1000,
+        # The views that set an ETag evaluate it themselves, before any compression.
+        COMPRESS_EVALUATE_CONDITIONAL_REQUEST=False,
+    )
+    Compress(app)
 
 
 def create_app(settings: Settings, gateways: Gateways) -> APIFlask:
@@ -48,7 +60,7 @@ def create_app(settings: Settings, gateways: Gateways) -> APIFlask:
     trust_proxies(app, settings.trusted_proxy_count)
     init_request_logging(app)
     Babel(app)
-    Compress(app)
+    init_compression(app)
     init_database(app, settings)
     init_socketio(app, settings)
     init_celery(app, settings)
@@ -56,6 +68,7 @@ def create_app(settings: Settings, gateways: Gateways) -> APIFlask:
     init_openapi(app)
 
     app.before_request(read_json_body)
+    app.before_request(enable_autocommit_for_reads)
     app.before_request(authenticate_request)
     app.before_request(claim_request_key)
     # Flask runs `after_request` hooks in reverse order.

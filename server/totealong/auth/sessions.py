@@ -1,7 +1,7 @@
 """Session tokens: a JWT that names a revocable session row."""
 
 from datetime import timedelta
-from functools import cache
+from functools import cache, lru_cache
 from uuid import UUID
 
 import jwt
@@ -19,6 +19,7 @@ from totealong.users.models import User
 SESSION_IDLE_TIMEOUT = timedelta(days=180)
 LAST_USED_UPDATE_INTERVAL = timedelta(days=1)
 TOKEN_ALGORITHM = "HS256"
+MAX_VERIFIED_TOKENS = 10_000
 
 SELECT_SESSION_USER = (
     select(User, UserSession.last_used_at)
@@ -37,21 +38,25 @@ def _load_signing_key(secret_key: str) -> jwt.Key:
     return jwt.Key.load(secret_key, TOKEN_ALGORITHM)
 
 
-def _get_signing_key() -> jwt.Key:
-    return _load_signing_key(get_settings().secret_key)
-
-
 def create_session_token(user: User) -> str:
     session = UserSession(user_id=user.id)
     db.session.add(session)
     db.session.flush()
     claims = {"sub": str(user.id), "sid": str(session.id)}
-    return jwt.encode(claims, _get_signing_key(), TOKEN_ALGORITHM)
+    return jwt.encode(claims, _load_signing_key(get_settings().secret_key), TOKEN_ALGORITHM)
 
 
 def decode_session_id(token: str) -> UUID:
+    return _verify_token(token, get_settings().secret_key)
+
+
+@lru_cache(MAX_VERIFIED_TOKENS)
+def _verify_token(token: str, secret_key: str) -> UUID:
+    """The result never changes: expiry and revocation are in the session's row, not the token."""
     try:
-        claims = jwt.decode(token, _get_signing_key(), [TOKEN_ALGORITHM], {"require": ["sid"]})
+        claims = jwt.decode(
+            token, _load_signing_key(secret_key), [TOKEN_ALGORITHM], {"require": ["sid"]}
+        )
     except (jwt.InvalidTokenError, UnicodeError) as error:
         raise UnauthorizedError from error
     return UUID(claims["sid"])

@@ -19,6 +19,8 @@ MIGRATIONS_DIRECTORY = Path(__file__).parents[2] / "migrations"
 MAX_PREPARED_STATEMENTS = 500
 CONNECTION_PARAMETERS = {
     "connect_timeout": 5,
+    # Planning costs up to five times as much as executing, so prepare on the second execution.
+    "prepare_threshold": 1,
     # Without these, a statement waits for hours on a database host that is unreachable.
     "keepalives_idle": 10,
     "keepalives_interval": 5,

@@ -29,15 +29,20 @@ class BackgroundDispatcher(Generic[Message]):
     ) -> None:
         self._executor = ThreadPoolExecutor(max_workers=1)
         self._queue: deque[tuple[Message, float]] = deque()
+        self._is_drain_pending = False
         self._send_batch = send_batch
         self._on_drop = on_drop
         self._min_interval_seconds = min_interval_seconds
 
     def submit_message(self, message: Message) -> None:
         self._queue.append((message, time.monotonic() + MAX_WAIT_SECONDS))
-        self._executor.submit(self._drain_queue)
+        if not self._is_drain_pending:
+            self._is_drain_pending = True
+            self._executor.submit(self._drain_queue)
 
     def _drain_queue(self) -> None:
+        # Cleared before the queue is read, so that a later message schedules another drain.
+        self._is_drain_pending = False
         entries = [self._queue.popleft() for _ in range(len(self._queue))]
         batch = [message for message, deadline in entries if time.monotonic() <= deadline]
         if len(batch) < len(entries):

@@ -1,5 +1,7 @@
 """Health check for load balancers."""
 
+from functools import cache
+
 from redis import Redis, RedisError
 from sqlalchemy import select
 
@@ -17,10 +19,14 @@ class HealthResponse(ResponseSchema):
     redis: bool
 
 
+@cache
+def _get_redis_client(redis_url: str) -> Redis:
+    return Redis.from_url(redis_url, socket_connect_timeout=1, socket_timeout=1)
+
+
 def is_redis_reachable(redis_url: str) -> bool:
     try:
-        with Redis.from_url(redis_url, socket_connect_timeout=1, socket_timeout=1) as client:
-            return bool(client.ping())
+        return bool(_get_redis_client(redis_url).ping())
     except RedisError:
         return False
 

@@ -1,25 +1,29 @@
 """Text that the server writes for users: mail, SMS, notifications and web pages."""
 
-from typing import Literal
-
-from flask_babel import Domain, force_locale
+import gettext
+from pathlib import Path
+from typing import Literal, get_args
 
 Language = Literal["en", "es"]
 
+TRANSLATIONS_DIRECTORY = Path(__file__).parents[1] / "translations"
+
 
 class MessageCatalog:
-    """The messages in `translations/<language>/LC_MESSAGES/<domain_name>.po`."""
+    """The messages in `translations/<language>/LC_MESSAGES/<domain>.po`."""
 
-    def __init__(self, domain_name: str) -> None:
-        self._domain = Domain(domain=domain_name)
+    def __init__(self, domain: str) -> None:
+        self._translations_by_language = {
+            language: gettext.translation(domain, TRANSLATIONS_DIRECTORY, [language], fallback=True)
+            for language in get_args(Language)
+        }
 
     def translate_text(self, language: str, text: str, /, **values: object) -> str:
-        with force_locale(language):
-            return str(self._domain.gettext(text, **values))
+        return self._translations_by_language[language].gettext(text) % values
 
     def translate_plural(
         self, language: str, singular: str, plural: str, count: int, /, **values: object
     ) -> str:
         """Translate a message in which `%(num)d` stands for `count`."""
-        with force_locale(language):
-            return str(self._domain.ngettext(singular, plural, count, **values))
+        template = self._translations_by_language[language].ngettext(singular, plural, count)
+        return template % {"num": count, **values}

@@ -1,13 +1,22 @@
-"""One transaction per request, socket event or task, with side effects deferred until commit."""
+"""One transaction per write, socket event or task, with side effects deferred until commit."""
 
 import logging
 from collections.abc import Callable
 
-from flask import Response, current_app
+from flask import Response, current_app, request
 
 from totealong.core.database import db
 
 logger = logging.getLogger(__name__)
+
+
+def enable_autocommit_for_reads() -> None:
+    """Run an API read without BEGIN and COMMIT, each of which is a round trip.
+
+    Under READ COMMITTED, every statement has its own snapshot even inside a transaction.
+    """
+    if request.method == "GET" and request.authorization:
+        db.session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
 
 
 def call_after_commit(callback: Callable[[], object]) -> None:
@@ -26,6 +35,7 @@ def commit_transaction() -> None:
 
 
 def roll_back_transaction() -> None:
+    """Only for failures: psycopg discards the connection's prepared statements on ROLLBACK."""
     db.session.info.pop("commit_callbacks", None)
     db.session.rollback()
 

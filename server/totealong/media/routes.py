@@ -6,8 +6,9 @@ from werkzeug.exceptions import RequestEntityTooLarge
 
 from totealong.core.blueprint import Blueprint
 from totealong.core.errors import ApiError
+from totealong.core.idempotency import release_request_key
 from totealong.core.rate_limits import limiter
-from totealong.core.transactions import roll_back_transaction
+from totealong.core.transactions import commit_transaction
 from totealong.media import service, transfers
 from totealong.media.models import CONTENT_TYPE_BY_KIND, MediaKind
 from totealong.media.schemas import BuddyUpdate
@@ -25,9 +26,9 @@ blueprint = Blueprint("media", __name__)
 def read_uploaded_file(kind: MediaKind) -> bytes:
     max_megabytes = MAX_MEGABYTES_BY_KIND[kind]
     request.max_content_length = max_megabytes * 1024 * 1024 + MULTIPART_OVERHEAD_BYTES
-    # Frees the database connection while a slow client sends the body. A commit would store the
-    # Idempotency-Key, and the retry of a failed upload would then be acknowledged as a replay.
-    roll_back_transaction()
+    release_request_key()
+    # Frees the database connection while a slow client sends the body.
+    commit_transaction()
     try:
         return request.files["file"].stream.read()
     except RequestEntityTooLarge as error:
