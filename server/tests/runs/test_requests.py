@@ -32,7 +32,17 @@ def test_list_is_emitted_to_runner_in_order(owner_client, member_client, run):
 def test_second_list_joins_existing_request(member_client, run, item):
     request = post_items(member_client, run, "Bread").json
 
-    assert (request["id"], list_texts(request)) == (item["requestId"], ["Eggs", "Bread"])
+    assert list_texts(member_client.get(f"/requests/{request['id']}").json) == ["Eggs", "Bread"]
+
+
+def test_response_has_only_the_added_items(member_client, run, item):
+    assert list_texts(post_items(member_client, run, "Bread", "Jam").json) == ["Bread", "Jam"]
+
+
+def test_deleted_item_does_not_count_towards_the_limit(member_client, run, item):
+    member_client.delete(f"/items/{item['id']}")
+
+    assert post_items(member_client, run, *["Eggs"] * 300).status_code == 201
 
 
 def test_each_list_notifies_runner_once(member_client, owner, run):

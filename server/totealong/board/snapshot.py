@@ -3,12 +3,11 @@
 from totealong.board.access import pin_visibility
 from totealong.board.schemas import BoardPinResponse
 from totealong.core.schemas import ResponseSchema
-from totealong.users.models import User
+from totealong.core.statements import aggregate_rows
 
 
 class Snapshot(ResponseSchema):
     board_pins: list[BoardPinResponse]
 
 
-def load_snapshot(user: User) -> dict[str, object]:
-    return {"board_pins": pin_visibility.list_visible(user.id)}
+COLUMNS = [aggregate_rows(pin_visibility.select_all, BoardPinResponse).label("board_pins")]

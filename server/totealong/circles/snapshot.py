@@ -10,8 +10,8 @@ from totealong.circles.schemas import (
     MembershipResponse,
     PendingInviteResponse,
 )
-from totealong.core.database import db
 from totealong.core.schemas import ResponseSchema
+from totealong.core.statements import aggregate_rows
 from totealong.users.models import User
 
 SELECT_MEMBERSHIPS = (
@@ -40,10 +40,12 @@ class Snapshot(ResponseSchema):
     blocks: list[BlockResponse]
 
 
+COLUMNS = [
+    aggregate_rows(access.circle_visibility.select_all, CircleResponse).label("circles"),
+    aggregate_rows(SELECT_MEMBERSHIPS, MembershipResponse).label("memberships"),
+    aggregate_rows(access.block_visibility.select_all, BlockResponse).label("blocks"),
+]
+
+
 def load_snapshot(user: User) -> dict[str, object]:
-    return {
-        "circles": access.circle_visibility.list_visible(user.id),
-        "memberships": db.session.execute(SELECT_MEMBERSHIPS, {"viewer_id": user.id}).all(),
-        "pending_invites": recipients.list_pending_invites(user),
-        "blocks": access.block_visibility.list_visible(user.id),
-    }
+    return {"pending_invites": recipients.list_pending_invites(user)}

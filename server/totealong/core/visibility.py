@@ -23,13 +23,13 @@ class VisibilityRule(Generic[EntityType]):
         is_visible = select(self._entity_id).where(
             is_requested_entity, self._viewer_id == bindparam("viewer_id")
         )
-        self._select_all = self.select_visible(bindparam("viewer_id")).order_by(
+        self.select_all = self.select_visible(bindparam("viewer_id")).order_by(
             model.created_at, model.id
         )
-        self._select_one = select(model).where(
+        self.select_one = select(model).where(
             model.id == bindparam("entity_id"), is_visible.exists()
         )
-        self._lock_one = self._select_one.with_for_update(
+        self._lock_one = self.select_one.with_for_update(
             of=model, key_share=True
         ).execution_options(populate_existing=True)
         self._select_viewers = select(self._viewer_id).where(is_requested_entity).distinct()
@@ -42,11 +42,11 @@ class VisibilityRule(Generic[EntityType]):
 
     def list_visible(self, viewer_id: UUID) -> Sequence[EntityType]:
         """Return every entity that `viewer_id` may see, oldest first."""
-        return db.session.scalars(self._select_all, {"viewer_id": viewer_id}).all()
+        return db.session.scalars(self.select_all, {"viewer_id": viewer_id}).all()
 
     def get_visible(self, viewer_id: UUID, entity_id: UUID, *, lock: bool = False) -> EntityType:
         """Return the entity, or raise NotFoundError. Pass `lock=True` before changing it."""
-        statement = self._lock_one if lock else self._select_one
+        statement = self._lock_one if lock else self.select_one
         entity = db.session.scalar(statement, {"viewer_id": viewer_id, "entity_id": entity_id})
         if entity is None:
             raise NotFoundError(self._model.__name__)

@@ -2,12 +2,11 @@
 
 from sqlalchemy import select
 
-from totealong.core.database import db
 from totealong.core.schemas import ResponseSchema
+from totealong.core.statements import aggregate_rows
 from totealong.notifications.access import IS_VISIBLE_TO_VIEWER
 from totealong.notifications.models import Notification
 from totealong.notifications.schemas import NotificationResponse
-from totealong.users.models import User
 
 MAX_LISTED_NOTIFICATIONS = 30
 
@@ -23,6 +22,4 @@ class Snapshot(ResponseSchema):
     notifications: list[NotificationResponse]
 
 
-def load_snapshot(user: User) -> dict[str, object]:
-    notifications = db.session.scalars(SELECT_LATEST_NOTIFICATIONS, {"viewer_id": user.id})
-    return {"notifications": notifications.all()}
+COLUMNS = [aggregate_rows(SELECT_LATEST_NOTIFICATIONS, NotificationResponse).label("notifications")]

@@ -4,6 +4,7 @@ from sqlalchemy import select
 
 from totealong.core.database import db
 from totealong.core.schemas import ResponseSchema
+from totealong.core.statements import aggregate_rows
 from totealong.runs.items.queries import load_item_rows
 from totealong.runs.items.schemas import ItemResponse
 from totealong.runs.requests.models import Request
@@ -32,6 +33,9 @@ class Snapshot(ResponseSchema):
     on_me_relations: list[OnMeResponse]
 
 
+COLUMNS = [aggregate_rows(on_me_visibility.select_all, OnMeResponse).label("on_me_relations")]
+
+
 def load_snapshot(user: User) -> dict[str, object]:
     parameters = {"viewer_id": user.id}
     requests = db.session.scalars(SELECT_REQUESTS, parameters).all()
@@ -42,5 +46,4 @@ def load_snapshot(user: User) -> dict[str, object]:
         "requests": [serialize_request(request, user.id) for request in requests],
         "items": load_item_rows(request_ids),
         "settlements": load_serialized_settlements(request_ids, user.id),
-        "on_me_relations": on_me_visibility.list_visible(user.id),
     }

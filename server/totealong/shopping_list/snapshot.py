@@ -1,9 +1,9 @@
 """This package's part of `GET /sync`."""
 
 from totealong.core.schemas import ResponseSchema
+from totealong.core.statements import aggregate_rows
 from totealong.shopping_list import access
 from totealong.shopping_list.schemas import HouseholdResponse, ListEntryResponse
-from totealong.users.models import User
 
 
 class Snapshot(ResponseSchema):
@@ -11,8 +11,7 @@ class Snapshot(ResponseSchema):
     households: list[HouseholdResponse]
 
 
-def load_snapshot(user: User) -> dict[str, object]:
-    return {
-        "list_entries": access.entry_visibility.list_visible(user.id),
-        "households": access.household_visibility.list_visible(user.id),
-    }
+COLUMNS = [
+    aggregate_rows(access.entry_visibility.select_all, ListEntryResponse).label("list_entries"),
+    aggregate_rows(access.household_visibility.select_all, HouseholdResponse).label("households"),
+]

@@ -1,9 +1,11 @@
 from flask import Response, request
+from sqlalchemy import select
 
 from totealong.board import snapshot as board
 from totealong.chat import snapshot as chat
 from totealong.circles import snapshot as circles
-from totealong.core.blueprint import Blueprint
+from totealong.core.blueprint import Blueprint, build_json_response
+from totealong.core.database import db
 from totealong.favourites import snapshot as favourites
 from totealong.notifications import snapshot as notifications
 from totealong.runs import snapshot as runs
@@ -14,17 +16,16 @@ from totealong.users.current_user import get_current_user
 
 blueprint = Blueprint("sync", __name__)
 
-SNAPSHOT_MODULES = [
-    users,
-    circles,
-    runs,
-    stores,
-    shopping_list,
-    board,
-    favourites,
-    chat,
-    notifications,
-]
+# The collections whose fields are all columns of a query.
+SELECT_COLLECTIONS = select(
+    *users.COLUMNS,
+    *circles.COLUMNS,
+    *runs.COLUMNS,
+    *stores.COLUMNS,
+    *shopping_list.COLUMNS,
+    *board.COLUMNS,
+    *notifications.COLUMNS,
+)
 
 
 class SyncResponse(
@@ -47,11 +48,11 @@ class SyncResponse(
 def get_snapshot() -> Response:
     """Return everything that the caller's app shows offline."""
     user = get_current_user()
-    fields: dict[str, object] = {}
-    for module in SNAPSHOT_MODULES:
+    fields = db.session.execute(SELECT_COLLECTIONS, {"viewer_id": user.id}).one()._asdict()
+    for module in (users, circles, runs, favourites, chat):
         fields |= module.load_snapshot(user)
-    body = SyncResponse.model_validate(fields).model_dump_json()
-    response = Response(body, mimetype="application/json", headers={"Cache-Control": "no-store"})
+    response = build_json_response(SyncResponse.model_validate(fields))
+    response.cache_control.no_store = True
     # A weak ETag stays valid whichever compression is applied to the body.
     response.add_etag(weak=True)
     response.make_conditional(request)

@@ -2,14 +2,13 @@
 
 from sqlalchemy import bindparam, select, union
 
-from totealong.core.database import db
 from totealong.core.schemas import ResponseSchema
+from totealong.core.statements import aggregate_rows
 from totealong.runs.models import Run
 from totealong.runs.working_set import SELECT_WORKING_SET_RUN_IDS
 from totealong.stores.access import user_store_visibility
 from totealong.stores.models import Store
 from totealong.stores.schemas import StoreResponse
-from totealong.users.models import User
 
 _imported_run_store_ids = (
     select(Store.id)
@@ -29,5 +28,4 @@ class Snapshot(ResponseSchema):
     stores: list[StoreResponse]
 
 
-def load_snapshot(user: User) -> dict[str, object]:
-    return {"stores": db.session.scalars(SELECT_STORES, {"viewer_id": user.id}).all()}
+COLUMNS = [aggregate_rows(SELECT_STORES, StoreResponse).label("stores")]

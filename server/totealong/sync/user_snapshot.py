@@ -1,8 +1,8 @@
 """The people in `GET /sync`."""
 
 from totealong.circles.schemas import KnownUserResponse
-from totealong.core.database import db
 from totealong.core.schemas import ResponseSchema
+from totealong.core.statements import aggregate_rows
 from totealong.users.models import User
 from totealong.users.schemas import ProfileResponse
 from totealong.workflows.known_users import SELECT_KNOWN_USERS
@@ -13,6 +13,8 @@ class Snapshot(ResponseSchema):
     users: list[KnownUserResponse]
 
 
+COLUMNS = [aggregate_rows(SELECT_KNOWN_USERS, KnownUserResponse).label("users")]
+
+
 def load_snapshot(user: User) -> dict[str, object]:
-    known_users = db.session.execute(SELECT_KNOWN_USERS, {"viewer_id": user.id}).all()
-    return {"me": user, "users": known_users}
+    return {"me": user}

@@ -1,7 +1,8 @@
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import bindparam, select, union_all
+from sqlalchemy import bindparam, select, true, union_all
+from sqlalchemy.orm import aliased
 
 from totealong.core.database import db
 from totealong.core.errors import NotFoundError
@@ -24,13 +25,18 @@ register_media_viewers(
     )
 )
 
-LOCK_RUN_OF_ITEM = LOCK_RUN_OF_VISIBLE_REQUEST.join(Item).where(Item.id == bindparam("item_id"))
+_is_requested_item = Item.id == bindparam("item_id")
+_locked_run = aliased(
+    Run, LOCK_RUN_OF_VISIBLE_REQUEST.join(Item).where(_is_requested_item).subquery()
+)
 
+# The subquery locks the run before the join yields the row whose request and item are then locked.
 LOCK_ITEM = (
-    select(Request, Item)
-    .join(Item)
-    .where(Item.id == bindparam("item_id"), IS_VISIBLE_TO_VIEWER)
-    .with_for_update(key_share=True)
+    select(_locked_run, Request, Item)
+    .join_from(Request, Item)
+    .outerjoin(_locked_run, true())
+    .where(_is_requested_item, IS_VISIBLE_TO_VIEWER)
+    .with_for_update(of=[Request, Item], key_share=True)
 )
 
 
@@ -43,14 +49,11 @@ class EditableItem(NamedTuple):
 
 def get_editable_item(user_id: UUID, item_id: UUID) -> EditableItem:
     """Lock the item's run, its request and the item, in that order, if it can still change."""
-    parameters = {"viewer_id": user_id, "item_id": item_id}
-    run = db.session.scalar(LOCK_RUN_OF_ITEM, parameters)
-    row = db.session.execute(LOCK_ITEM, parameters).first()
+    row = db.session.execute(LOCK_ITEM, {"viewer_id": user_id, "item_id": item_id}).first()
     if row is None:
         raise NotFoundError("Item")
-    request, item = row
-    if request.surprise:
-        run = None
+    locked_run, request, item = row
+    run = None if request.surprise else locked_run
     if run:
         check_unfinished(run)
     check_open(request)

@@ -1,20 +1,21 @@
-from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import bindparam
+from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 
 from totealong.core.database import db
-from totealong.core.errors import ForbiddenError
+from totealong.core.errors import ForbiddenError, NotFoundError
+from totealong.core.statements import aggregate_rows, count_rows
 from totealong.notifications.contents import ListAdded
 from totealong.notifications.service import create_notifications
 from totealong.runs.access import get_run_accepting_items
 from totealong.runs.items.claims import claim_sources
-from totealong.runs.items.queries import insert_items, load_item_rows
-from totealong.runs.items.schemas import ItemCreate
+from totealong.runs.items.models import Item
+from totealong.runs.items.queries import insert_items
+from totealong.runs.items.schemas import ItemResponse
 from totealong.runs.models import Run
 from totealong.runs.requests import access, transitions
-from totealong.runs.requests.models import Request, get_request_id
+from totealong.runs.requests.models import MAX_REQUEST_ITEMS, Request, get_request_id
 from totealong.runs.requests.schemas import (
     RequestCreate,
     RequestCreateResponse,
@@ -31,7 +32,13 @@ from totealong.runs.requests.serialization import (
 from totealong.runs.signals import run_items_changed
 from totealong.users.models import User
 
-UPSERT_REQUEST = (
+_select_items = select(Item).filter_by(request_id=bindparam("entity_id")).order_by(Item.position)
+SELECT_REQUEST_WITH_ITEMS = access.request_visibility.select_one.add_columns(
+    aggregate_rows(_select_items, ItemResponse)
+)
+
+# `from_statement` skips the ORM's bulk insert, which copies the statement on each execution.
+UPSERT_REQUEST = select(Request).from_statement(
     insert(Request)
     .values(added_item_count=bindparam("item_count"))
     .on_conflict_do_update(
@@ -43,14 +50,16 @@ UPSERT_REQUEST = (
         },
     )
     .returning(Request)
-    # Skips the ORM's bulk insert, which has no use for one row.
-    .execution_options(dml_strategy="orm")
 )
 
 
 def get_request(user: User, request_id: UUID) -> RequestDetailResponse:
-    request = access.request_visibility.get_visible(user.id, request_id)
-    return serialize_request_detail(request, load_item_rows([request.id]), user.id)
+    parameters = {"viewer_id": user.id, "entity_id": request_id}
+    row = db.session.execute(SELECT_REQUEST_WITH_ITEMS, parameters).first()
+    if row is None:
+        raise NotFoundError("Request")
+    request, items = row
+    return serialize_request_detail(request, items, user.id)
 
 
 def add_items(user: User, run_id: UUID, fields: RequestCreate) -> RequestCreateResponse:
@@ -58,16 +67,21 @@ def add_items(user: User, run_id: UUID, fields: RequestCreate) -> RequestCreateR
     requester_id = fields.requester_id or user.id
     run = get_run_accepting_items(user, run_id, requester_id)
     new_items = claim_sources(fields.items, run, user_id=user.id, requester_id=requester_id)
-    request = _append_items(run, requester_id, new_items)
-    detail = serialize_request_detail(request, load_item_rows([request.id]), user.id)
-    access.check_item_count(len(detail.items))
+    request = _upsert_request(run, requester_id, len(new_items))
+    rows = insert_items(
+        request.id, new_items, first_position=request.added_item_count - len(new_items)
+    )
+    # `added_item_count` includes deleted items, so it is an upper bound.
+    if request.added_item_count > MAX_REQUEST_ITEMS:
+        access.check_item_count(count_rows(Item.request_id == request.id))
 
-    new_item_ids = {item.id for item in new_items}
-    emit_new_items(request, [item for item in detail.items if item.id in new_item_ids])
+    detail = serialize_request_detail(request, rows, user.id)
+    emit_new_items(request, detail.items)
     if new_items:
         content = ListAdded(run_id=run.id, chain_name=run.chain_name, item_count=len(new_items))
         create_notifications(user, {run.runner_id: content})
         run_items_changed.send(run, actor_id=user.id)
+    new_item_ids = {item.id for item in new_items}
     skipped_item_ids = [item.id for item in fields.items if item.id not in new_item_ids]
     return RequestCreateResponse(**dict(detail), skipped_item_ids=skipped_item_ids)
 
@@ -96,15 +110,14 @@ def _change_status(runner: User, request: Request, run: Run | None, status: str)
         transitions.deliver_request(runner, request, run)
 
 
-def _append_items(run: Run, requester_id: UUID, items: Sequence[ItemCreate]) -> Request:
-    """Insert `items` at the end of the person's request, which is created or reopened first."""
+def _upsert_request(run: Run, requester_id: UUID, item_count: int) -> Request:
+    """Create or reopen the person's request, and add `item_count` to its `added_item_count`."""
     parameters = {
         "id": get_request_id(run.id, requester_id),
         "run_id": run.id,
         "runner_id": run.runner_id,
         "requester_id": requester_id,
-        "item_count": len(items),
+        "item_count": item_count,
     }
-    request = db.session.scalars(UPSERT_REQUEST, parameters).one()
-    insert_items(request.id, items, first_position=request.added_item_count - len(items))
+    request: Request = db.session.scalars(UPSERT_REQUEST, parameters).one()
     return request

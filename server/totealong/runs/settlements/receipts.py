@@ -1,13 +1,14 @@
 """Completed requests with their runs, items and settlements, beyond those in `GET /sync`."""
 
 from collections.abc import Sequence
-from datetime import datetime
+from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import select, union_all
+from sqlalchemy import bindparam, select, union_all
 
 from totealong.core.database import db
 from totealong.core.errors import NotFoundError
+from totealong.core.statements import match_any_id
 from totealong.runs.items.queries import load_item_rows
 from totealong.runs.requests.access import IS_VISIBLE_TO_REQUESTER, request_visibility
 from totealong.runs.requests.models import Request
@@ -17,20 +18,26 @@ from totealong.runs.settlements.serialization import load_serialized_settlements
 from totealong.users.models import User
 
 PAGE_SIZE = 40
+MAX_TIME = datetime.max.replace(tzinfo=UTC)
+
+# The requests of one run share `completed_at`, and WITH TIES keeps them on one page.
+_page = (
+    select(Request)
+    .order_by(Request.completed_at.desc())
+    .fetch(bindparam("page_size"), with_ties=True)
+)
+_page_ids = _page.with_only_columns(Request.id).where(Request.completed_at < bindparam("before"))
+_candidate_ids = union_all(
+    _page_ids.where(Request.runner_id == bindparam("viewer_id")),
+    _page_ids.where(Request.requester_id == bindparam("viewer_id"), IS_VISIBLE_TO_REQUESTER),
+)
+SELECT_PAGE = _page.where(Request.id.in_(_candidate_ids))
+SELECT_PARTIES = select(User.id, User.display_name).where(match_any_id(User.id, "user_ids"))
 
 
 def load_receipt_page(viewer_id: UUID, before: datetime | None) -> dict[str, object]:
-    """The requests of one run share `completed_at`, and WITH TIES keeps them on one page."""
-    is_in_range = Request.completed_at < before if before else Request.completed_at.is_not(None)
-    roles = [
-        Request.runner_id == viewer_id,
-        (Request.requester_id == viewer_id) & IS_VISIBLE_TO_REQUESTER,
-    ]
-    page = select(Request).order_by(Request.completed_at.desc()).fetch(PAGE_SIZE, with_ties=True)
-    candidate_ids = union_all(
-        *(page.with_only_columns(Request.id).where(has_role, is_in_range) for has_role in roles)
-    )
-    requests = db.session.scalars(page.where(Request.id.in_(candidate_ids))).all()
+    parameters = {"viewer_id": viewer_id, "before": before or MAX_TIME, "page_size": PAGE_SIZE}
+    requests = db.session.scalars(SELECT_PAGE, parameters).all()
     next_before = requests[-1].completed_at if len(requests) >= PAGE_SIZE else None
     return _load_entities(viewer_id, requests) | {"next_before": next_before}
 
@@ -48,7 +55,7 @@ def _load_entities(viewer_id: UUID, requests: Sequence[Request]) -> dict[str, ob
     user_ids = {request.runner_id for request in requests}
     user_ids |= {request.requester_id for request in requests}
     return {
-        "users": db.session.scalars(select(User).where(User.id.in_(user_ids))).all(),
+        "users": db.session.execute(SELECT_PARTIES, {"user_ids": list(user_ids)}).all(),
         "runs": load_serialized_runs(run_ids, viewer_id),
         "requests": [serialize_request(request, viewer_id) for request in requests],
         "items": load_item_rows(request_ids),
