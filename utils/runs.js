@@ -46,6 +46,9 @@ export function getRequestId(runId, requesterId) {
   return createNamespacedId(requesterId, runId);
 }
 
+/** Whether the runner has seen every item of `request`, as they always have of their own. */
 export function isRequestSeen(request) {
-  return request.seenItemCount >= request.addedItemCount;
+  return (
+    request.requesterId === request.runnerId || request.seenItemCount >= request.addedItemCount
+  );
 }

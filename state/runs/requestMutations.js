@@ -32,7 +32,7 @@ const updateSeenItemCount = defineRequestMutation({
 export function markRequestSeen({ id }) {
   return (dispatch, getState) => {
     const request = selectRequestById(getState(), id);
-    if (request && request.requesterId !== request.runnerId && !isRequestSeen(request)) {
+    if (request && !isRequestSeen(request)) {
       dispatch(updateSeenItemCount({ id, seenItemCount: request.addedItemCount }));
     }
   };

@@ -75,6 +75,14 @@ def test_runners_own_change_is_not_pushed(run, owner_client, pushes):
     assert pushes == []
 
 
+def test_runners_own_items_are_not_reported_as_new(run, owner_client, member_client, pushes):
+    post_items(owner_client, run, "Coffee")
+
+    post_items(member_client, run, "Eggs")
+
+    assert pushes[0].props["newItemsText"] == "New: Rosa added 1 item"
+
+
 def test_surprise_is_excluded_from_the_activity(run, member, owner_client, member_client, pushes):
     post_surprise(owner_client, member, runId=run.id)
 

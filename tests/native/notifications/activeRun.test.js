@@ -1,8 +1,8 @@
 import { act, screen } from "@testing-library/react-native";
 
 import { ACTIVE_RUN_URL } from "../../../config/liveActivity";
-import { ROSA } from "../../support/people";
-import { renderRun, RUN_ID } from "../../support/shopping";
+import { ANA, ROSA } from "../../support/people";
+import { buildList, renderRun, RUN_ID } from "../../support/shopping";
 
 test("a tap on the Live Activity opens the run from a cold start", async () => {
   const { getRouteName } = await renderRun({
@@ -19,6 +19,17 @@ test("a tap on the ongoing notification opens the run", async () => {
   await act(async () => services.notifications.tapNotification({ url: ACTIVE_RUN_URL }));
 
   expect(getRouteName()).toBe("Run");
+});
+
+test("the Lock Screen does not report the runner's own items as new", async () => {
+  const lists = [buildList(ANA, ["Coffee"], { seenItemCount: 0 })];
+
+  const { services } = await renderRun({ lists });
+
+  expect(services.liveActivity.getState().props).toMatchObject({
+    headline: "Coffee",
+    newItemsText: "",
+  });
 });
 
 test("the run's own screen shows no banner about that run", async () => {

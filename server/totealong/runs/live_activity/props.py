@@ -105,7 +105,10 @@ def _build_cart_text(language: str, checked_items: Sequence[Item]) -> str:
 
 def _build_new_items_text(language: str, requests: Sequence[Request]) -> str:
     unseen_requests = [
-        request for request in requests if request.added_item_count > request.seen_item_count
+        request
+        for request in requests
+        if request.requester_id != request.runner_id
+        and request.added_item_count > request.seen_item_count
     ]
     count = sum(request.added_item_count - request.seen_item_count for request in unseen_requests)
     if not unseen_requests:
