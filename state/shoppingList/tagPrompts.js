@@ -1,5 +1,6 @@
 import { createSlice } from "@reduxjs/toolkit";
 
+import { selectPartnerId } from "./households";
 import { selectRequestableEntries, selectRunOffers } from "./offers";
 import { isRunActive } from "../../utils/runs";
 import { selectUnfinishedRuns } from "../runs/selectors";
@@ -48,6 +49,8 @@ export function recordLiveRuns(_action, { dispatch, getState, getOriginalState }
     .map((run) => ({
       runId: run.id,
       isDue:
+        // The shared entries join a household partner's run without being requested.
+        run.runnerId !== selectPartnerId(state) &&
         selectRunOffers(state, run.id).taggedEntries.length > 0 &&
         (!isFirstSync || run.status === "live"),
     }));

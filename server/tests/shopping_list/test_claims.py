@@ -84,14 +84,20 @@ def test_text_returned_to_both_partners_is_listed_once(owner, member, member_cli
 def test_tagged_count_includes_shared_entries(owner, member):
     ListEntryFactory(owner_id=member.id, shared_with_id=owner.id, store_tag="Trader Joe's")
 
-    counts = claims.count_tagged_entries([owner.id, member.id], "Trader Joe's")
+    counts = claims.count_tagged_entries([owner.id, member.id], "Trader Joe's", uuid4())
 
     assert counts == {owner.id: 2, member.id: 1}
 
 
+def test_tagged_count_skips_entries_shared_with_the_runner(owner, member):
+    ListEntryFactory(owner_id=member.id, shared_with_id=owner.id, store_tag="Costco")
+
+    assert claims.count_tagged_entries([member.id], "Costco", owner.id) == {}
+
+
 @pytest.mark.usefixtures("entry")
 def test_tagged_count_compares_normalized_names(owner):
-    assert claims.count_tagged_entries([owner.id], "TRADER  JOES")[owner.id] == 1
+    assert claims.count_tagged_entries([owner.id], "TRADER  JOES", uuid4())[owner.id] == 1
 
 
 @pytest.mark.parametrize(
@@ -100,4 +106,4 @@ def test_tagged_count_compares_normalized_names(owner):
 def test_tagged_count_skips_entries_that_cannot_join_the_run(owner, fields):
     ListEntryFactory(**{"owner_id": owner.id, "store_tag": "Costco", **fields})
 
-    assert claims.count_tagged_entries([owner.id], "Costco")[owner.id] == 0
+    assert claims.count_tagged_entries([owner.id], "Costco", uuid4())[owner.id] == 0

@@ -52,7 +52,7 @@ def announce_started_runs() -> None:
 
 def _announce_live_run(runner: User, run: Run) -> None:
     recipient_ids = _get_recipient_ids(run)
-    tagged_entry_counts = count_tagged_entries(recipient_ids, run.chain_name)
+    tagged_entry_counts = count_tagged_entries(recipient_ids, run.chain_name, runner.id)
     contents = {
         recipient_id: RunLive(
             run_id=run.id,

@@ -71,14 +71,20 @@ def return_texts(unbought_items: Sequence[tuple[UUID, str]]) -> list[UUID]:
     return [entry.id for entry in entries]
 
 
-def count_tagged_entries(user_ids: Collection[UUID], chain_name: str) -> Counter[UUID]:
-    """Count, per user, the open and unclaimed entries that are tagged with `chain_name`."""
+def count_tagged_entries(
+    user_ids: Collection[UUID], chain_name: str, runner_id: UUID
+) -> Counter[UUID]:
+    """Count, per user, the open and unclaimed entries that are tagged with `chain_name`.
+
+    Entries on the list of `runner_id` are excluded: they join the run without being requested.
+    """
     rows = db.session.execute(SELECT_TAGGED_ENTRIES, {"user_ids": list(user_ids)}).all()
     chain_key = normalize_name(chain_name)
     tags = {tag for tag in {row.store_tag for row in rows} if normalize_name(tag) == chain_key}
     return Counter(
         viewer_id
         for store_tag, owner_id, shared_with_id in rows
+        if runner_id not in (owner_id, shared_with_id)
         for viewer_id in (owner_id, shared_with_id)
         if viewer_id and store_tag in tags
     )

@@ -3,16 +3,16 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { pressButton } from "../../support/interactions";
 import { buildEntry } from "../../support/lists";
 import { buildLiveRun } from "../../support/liveRun";
-import { CIRCLE_SNAPSHOT, DAN } from "../../support/people";
+import { ANA, CIRCLE_SNAPSHOT, DAN } from "../../support/people";
 import { advanceTime, renderApp } from "../../support/renderApp";
 
 const MILK = buildEntry("milk", { storeTag: "Corner Market" });
 
 const queryPrompt = () => screen.queryByText(/Ask Dan to pick/);
 
-async function renderList(listEntries = [MILK]) {
+async function renderList(listEntries = [MILK], households = []) {
   const app = await renderApp({
-    snapshot: { ...CIRCLE_SNAPSHOT, listEntries },
+    snapshot: { ...CIRCLE_SNAPSHOT, listEntries, households },
     route: ["MainTabs", { screen: "MyList" }],
   });
   return {
@@ -46,6 +46,15 @@ test.each([
   const { receiveRun } = await renderList();
 
   await receiveRun(buildLiveRun(DAN, fields));
+
+  expect(queryPrompt()).toBeNull();
+});
+
+test("does not ask about the run of a household partner", async () => {
+  const household = { id: "household", inviterId: DAN.id, inviteeId: ANA.id, status: "active" };
+  const { receiveRun } = await renderList([MILK], [household]);
+
+  await receiveRun(buildLiveRun(DAN));
 
   expect(queryPrompt()).toBeNull();
 });
