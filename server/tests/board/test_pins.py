@@ -6,6 +6,7 @@ from tests.support.clients import connect_socket
 from tests.support.factories import BlockFactory, create_circle
 from tests.support.lists import BoardPinFactory, get_pins, post_pin
 from tests.support.responses import get_synced
+from tests.support.stores import StoreFactory
 from totealong.board import claims, service
 from totealong.core.database import db
 from totealong.core.transactions import commit_transaction
@@ -32,6 +33,14 @@ def test_new_pin_is_emitted_to_members(owner_client, member_client, circle):
     assert socket.pop_payloads("boardPin:batch") == [
         {"entities": [response.json], "deletedIds": []}
     ]
+
+
+def test_tag_takes_the_spelling_of_an_imported_store(member_client, circle):
+    StoreFactory(chain_name="Hill Hardware")
+
+    response = post_pin(member_client, circle, storeTag="hill hardware")
+
+    assert response.json["storeTag"] == "Hill Hardware"
 
 
 def test_pin_is_hidden_from_a_blocked_member(owner, owner_client, member, member_client, circle):

@@ -4,6 +4,7 @@ from tests.support.clients import connect_socket
 from tests.support.lists import ListEntryFactory, get_entries, get_entry_texts, post_entries
 from tests.support.responses import get_synced
 from tests.support.statements import record_statements
+from tests.support.stores import StoreFactory
 from totealong.shopping_list.service import MAX_DONE_ENTRIES, MAX_OPEN_ENTRIES
 
 
@@ -29,6 +30,33 @@ def test_statement_count_does_not_grow_with_created_entries(owner_client):
         post_entries(owner_client, *build_texts(50))
 
     assert len(bulk_statements) == len(single_statements) <= 9
+
+
+@pytest.mark.parametrize(
+    ("store_tag", "expected"), [("oak pharmacy", "Oak Pharmacy"), ("la esquina", "la esquina")]
+)
+def test_new_tag_takes_the_spelling_of_an_imported_store(owner_client, store_tag, expected):
+    StoreFactory(chain_name="Oak Pharmacy")
+
+    post_entries(owner_client, "Aspirin", storeTag=store_tag)
+
+    assert get_entries(owner_client)[0]["storeTag"] == expected
+
+
+def test_edited_tag_takes_the_spelling_of_an_imported_store(owner_client, entry):
+    StoreFactory(chain_name="Oak Pharmacy")
+
+    response = owner_client.patch(f"/list/{entry.id}", json={"storeTag": "oak pharmacy"})
+
+    assert response.json["storeTag"] == "Oak Pharmacy"
+
+
+def test_tag_does_not_reveal_another_users_store(owner, stranger_client):
+    StoreFactory(chain_name="La Esquina", creator_id=owner.id)
+
+    post_entries(stranger_client, "Bread", storeTag="la esquina")
+
+    assert get_entries(stranger_client)[0]["storeTag"] == "la esquina"
 
 
 @pytest.mark.parametrize("text", ["", "   ", "x" * 121, "a\x00b"])

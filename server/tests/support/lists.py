@@ -43,8 +43,9 @@ def get_pins(client):
     return client.get("/board").json["pins"]
 
 
-def post_pin(client, circle, text="Stamps"):
-    return client.post("/board", json={"id": uuid4(), "circleId": circle.id, "text": text})
+def post_pin(client, circle, text="Stamps", **fields):
+    pin = {"id": uuid4(), "circleId": circle.id, "text": text, **fields}
+    return client.post("/board", json=pin)
 
 
 def post_invitation(client, invitee):

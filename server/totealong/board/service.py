@@ -13,6 +13,7 @@ from totealong.circles.models import Membership
 from totealong.core.database import db
 from totealong.core.errors import check_limit
 from totealong.core.statements import count_rows
+from totealong.stores.tags import resolve_store_tags
 from totealong.users.models import User
 
 MAX_OPEN_PINS = 500
@@ -31,6 +32,7 @@ def create_pin(user: User, fields: BoardPinCreate) -> BoardPin:
     open_count = count_rows(BoardPin.circle_id == circle.id)
     check_limit("tooManyBoardPins", "open pin count", open_count + 1, MAX_OPEN_PINS)
     pin = BoardPin(user_id=user.id, **fields.model_dump())
+    resolve_store_tags([pin])
     db.session.add(pin)
     db.session.flush()
     emit_updated_pins([pin])
@@ -40,6 +42,8 @@ def create_pin(user: User, fields: BoardPinCreate) -> BoardPin:
 def update_pin(user: User, pin_id: UUID, changes: Mapping[str, Any]) -> BoardPin:
     pin = access.get_owned_pin(user, pin_id)
     pin.apply_changes(changes)
+    if "store_tag" in changes:
+        resolve_store_tags([pin])
     db.session.flush()
     emit_updated_pins([pin])
     return pin

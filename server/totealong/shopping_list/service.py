@@ -13,6 +13,7 @@ from totealong.shopping_list import access
 from totealong.shopping_list.events import emit_deleted_entries, emit_updated_entries
 from totealong.shopping_list.models import ListEntry
 from totealong.shopping_list.schemas import ListEntryCreate
+from totealong.stores.tags import resolve_store_tags
 from totealong.users.models import User
 from totealong.users.service import lock_user
 
@@ -26,6 +27,7 @@ def create_entries(user: User, new_entries: Sequence[ListEntryCreate]) -> list[L
     partner_ids = access.lock_partner_ids([user.id])
     _prune_done_entries(user.id)
     entries = [ListEntry(owner_id=user.id, **fields.model_dump()) for fields in new_entries]
+    resolve_store_tags(entries)
     insert_entries(entries, partner_ids)
     check_open_entry_limit(user.id)
     return entries
@@ -47,6 +49,8 @@ def update_entry(user: User, entry_id: UUID, changes: Mapping[str, Any]) -> List
     entry = access.entry_visibility.get_visible(user.id, entry_id, lock=True)
     was_done = entry.done
     entry.apply_changes(changes)
+    if "store_tag" in changes:
+        resolve_store_tags([entry])
     db.session.flush()
     if was_done and not entry.done:
         check_open_entry_limit(user.id)
