@@ -47,6 +47,7 @@ export default function useStoreSearch(query, position) {
     // While the next response loads, the previous one's stores that still match stay listed.
     const serverStores = isLoading ? filterByName(result.stores, query) : result.stores;
     return rankChoices({
+      query,
       recentChoices: filterByName(recentChoices, query),
       stores: [...serverStores, ...filterByName(cachedStores, query)],
       chains: [...searchChains(query), ...(isLoading ? [] : result.chains)],

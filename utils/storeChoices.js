@@ -47,18 +47,22 @@ export function filterByName(choicesOrStores, query) {
   return choicesOrStores.filter(({ chainName }) => buildNameKey(chainName).includes(queryKey));
 }
 
-/** Orders choices: recent, nearby branches by true distance, chains, then the other branches. */
-export function rankChoices({ recentChoices, stores, chains, position }) {
+/** Orders choices: recent, nearby by true distance, named exactly `query`, chains, other branches. */
+export function rankChoices({ query, recentChoices, stores, chains, position }) {
   const sortedStores = position ? sortByDistance(stores, position) : stores;
   const nearbyStores = sortedStores.filter(
     (store) => position && getDistanceMeters(position, store) <= MAX_NEARBY_DISTANCE_METERS,
   );
+  const otherChoices = [
+    ...chains.map((chain) => buildNameChoice(chain.name)),
+    ...sortedStores.map(buildBranchChoice),
+  ];
   return removeDuplicateChoices([
     ...recentChoices.slice(0, LEADING_RECENT_COUNT),
     ...nearbyStores.slice(0, 1).map(buildBranchChoice),
     ...recentChoices,
     ...nearbyStores.map(buildBranchChoice),
-    ...chains.map((chain) => buildNameChoice(chain.name)),
-    ...sortedStores.map(buildBranchChoice),
+    ...otherChoices.filter(({ chainName }) => buildNameKey(chainName) === buildNameKey(query)),
+    ...otherChoices,
   ]);
 }

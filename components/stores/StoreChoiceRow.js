@@ -3,7 +3,6 @@ import { useSelector } from "react-redux";
 import StoreIcon from "./StoreIcon";
 import useTranslation from "../../hooks/useTranslation";
 import { selectRecentStoreChoices } from "../../state/stores/selectors";
-import { findChain } from "../../utils/chainCatalogue";
 import { formatStoreDetails, getChoiceKey } from "../../utils/storeChoices";
 import CheckMark from "../common/CheckMark";
 import ListRow from "../common/ListRow";
@@ -15,7 +14,7 @@ export default function StoreChoiceRow({ choice, position, isSelected = false, o
   const isRecent = recentChoices.map(getChoiceKey).includes(getChoiceKey(choice));
   const details = store
     ? formatStoreDetails(store, position) || t("goLive.search.onMap")
-    : t(findChain(chainName) ? "goLive.search.anyBranch" : "goLive.search.nameOnly");
+    : t("goLive.search.anyBranch");
   const subtitle = isRecent ? `${details} · ${t("goLive.search.recent")}` : details;
 
   return (
