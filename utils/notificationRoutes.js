@@ -7,6 +7,7 @@ export function getNotificationRoute({ topic, target }) {
     case "soldOutQuestion":
       return { name: "Run", params: target };
     case "delivered":
+    case "surpriseDelivered":
       return { name: "Receipt", params: target };
     case "chatMessage":
       return { name: "MessageThread", params: target };
@@ -15,7 +16,7 @@ export function getNotificationRoute({ topic, target }) {
     case "nothingBought":
       return { name: "MainTabs", params: { screen: "MyList" } };
     default:
-      // Home reveals a delivered surprise.
+      // A topic that a newer server added.
       return { name: "MainTabs", params: { screen: "Home" } };
   }
 }

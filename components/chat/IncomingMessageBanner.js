@@ -1,6 +1,6 @@
 import { addListener } from "@reduxjs/toolkit";
 import { useEffect, useState } from "react";
-import { useDispatch } from "react-redux";
+import { useDispatch, useSelector } from "react-redux";
 
 import MessageAlert from "./MessageAlert";
 import { getDeliveredMessage } from "../../state/chat/actions";
@@ -13,6 +13,13 @@ const READ_GRACE_MS = 250;
 export default function IncomingMessageBanner() {
   const dispatch = useDispatch();
   const [message, setMessage] = useState(null);
+  const isRedundant = useSelector(
+    (state) => message !== null && !selectShouldAnnounceMessage(state, message),
+  );
+
+  if (isRedundant) {
+    setMessage(null);
+  }
 
   useEffect(() => {
     async function announceMessage(action, { delay, getState }) {

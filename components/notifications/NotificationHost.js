@@ -6,6 +6,7 @@ import IncomingNotificationBanner from "./IncomingNotificationBanner";
 import PermissionPrompt from "./PermissionPrompt";
 import { ACTIVE_RUN_URL } from "../../config/liveActivity";
 import { useServices } from "../../contexts/ServicesContext";
+import useMarkShownNotificationsRead from "../../hooks/useMarkShownNotificationsRead";
 import useOpenNotification from "../../hooks/useOpenNotification";
 import { requestSync } from "../../state/apiRequests";
 import { selectOwnActiveRun, selectRunById } from "../../state/runs/selectors";
@@ -16,6 +17,7 @@ export default function NotificationHost() {
   const store = useStore();
   const { linking, notifications } = useServices();
   const openNotification = useOpenNotification();
+  useMarkShownNotificationsRead();
 
   const handleUrl = useEffectEvent(async (url) => {
     if (url !== ACTIVE_RUN_URL) {

@@ -70,6 +70,14 @@ test("shows no banner for the thread that is on screen", async () => {
   expect(screen.queryByText(BANNER_TITLE)).not.toBeOnTheScreen();
 });
 
+test("closes the banner when its thread is opened another way", async () => {
+  const { user } = await renderAfterMessage({ route: ["ThreadList"] });
+
+  await user.press(screen.getByRole("button", { name: /Maple Street, 1 unread message/ }));
+
+  expect(screen.queryByText(BANNER_TITLE)).not.toBeOnTheScreen();
+});
+
 test("shows no banner for a muted circle", async () => {
   const memberships = CIRCLE_SNAPSHOT.memberships.map((membership) => ({
     ...membership,

@@ -53,6 +53,17 @@ describe("list", () => {
   });
 });
 
+test("opening the screen that a notification is about marks it read", async () => {
+  const otherNotification = { ...NOTIFICATION, id: "notification-2", target: { runId: "run-2" } };
+  const snapshot = { ...SNAPSHOT, notifications: [NOTIFICATION, otherNotification] };
+
+  const app = await renderApp({ snapshot, route: ["Run", NOTIFICATION.target] });
+
+  expect(app.getQueuedMutations()).toEqual([
+    { type: "notifications/markRead", payload: { ids: [NOTIFICATION.id] } },
+  ]);
+});
+
 describe("foreground banner", () => {
   test("opens the screen that it is about", async () => {
     const app = await renderApp({ snapshot: CIRCLE_SNAPSHOT });
@@ -95,6 +106,7 @@ describe("taps", () => {
   test.each([
     ["runLive", { runId: "run-1" }, "Run"],
     ["delivered", { requestId: "request-1" }, "Receipt"],
+    ["surpriseDelivered", { requestId: "request-1" }, "Receipt"],
     ["chatMessage", { threadType: "direct", threadId: DAN.id }, "MessageThread"],
   ])("a %s push opens its screen from a cold start", async (topic, target, name) => {
     await renderApp({
