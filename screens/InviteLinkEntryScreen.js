@@ -15,15 +15,16 @@ export default function InviteLinkEntryScreen({ navigation }) {
   const { system } = useServices();
   const { t } = useTranslation();
   const [text, setText] = useState("");
-  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const [shouldValidate, setShouldValidate] = useState(false);
   const token = parseInviteToken(text);
 
   async function handlePaste() {
     setText(await system.readClipboardText());
+    setShouldValidate(true);
   }
 
   function handleSubmit() {
-    setHasSubmitted(true);
+    setShouldValidate(true);
     if (token) {
       navigation.popTo("MainTabs");
       dispatch(inviteLinkOpened(token));
@@ -40,7 +41,7 @@ export default function InviteLinkEntryScreen({ navigation }) {
         label={t("invites.entry.label")}
         placeholder={t("invites.entry.placeholder")}
         hint={t("invites.entry.hint")}
-        error={hasSubmitted && !token && t("invites.entry.invalid")}
+        error={shouldValidate && !token && t("invites.entry.invalid")}
         inputMode="url"
         autoCapitalize="none"
         autoCorrect={false}

@@ -86,6 +86,14 @@ describe("the link entry screen", () => {
     expect(screen.getByText("Join Maple Street?")).toBeOnTheScreen();
   });
 
+  test("says when the clipboard is empty", async () => {
+    const { user } = await renderApp({ route: ["InviteLinkEntry"] });
+
+    await user.press(screen.getByRole("button", { name: "Paste" }));
+
+    expect(screen.getByRole("alert")).toHaveTextContent(/couldn’t find an invite link/);
+  });
+
   test("says when the text has no link", async () => {
     await submitClipboardText("see you at 5");
 
