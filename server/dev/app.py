@@ -10,7 +10,8 @@ from totealong import app as production_app
 
 
 def create_app(settings: DevelopmentSettings | None = None) -> APIFlask:
-    app = production_app.create_app(settings or DevelopmentSettings(), create_fake_gateways())
+    settings = settings or DevelopmentSettings()
+    app = production_app.create_app(settings, create_fake_gateways(settings.upload_directory))
     app.register_blueprint(routes.blueprint)
     CORS(
         app,

@@ -4,6 +4,7 @@ import signal
 import socket
 import tempfile
 from contextlib import nullcontext
+from pathlib import Path
 
 import click
 import flask_migrate
@@ -52,7 +53,7 @@ def run_server(settings: DevelopmentSettings) -> None:
 
 
 def load_persistent_settings() -> DevelopmentSettings:
-    settings = DevelopmentSettings()
+    settings = DevelopmentSettings(upload_directory=Path(__file__).parent / ".uploads")
     # Development servers that share one Redis must not consume each other's tasks.
     settings.redis_key_prefix += f":development:{settings.port}"
     return settings

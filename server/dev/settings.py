@@ -13,6 +13,8 @@ class DevelopmentSettings(Settings):
 
     host: str = "127.0.0.1"
     port: int = 8000
+    # Without it, uploads are kept in memory.
+    upload_directory: Path | None = None
 
     database_url: str = "postgresql:///totealong_development"
     redis_url: str = "redis://127.0.0.1:6379/0"
