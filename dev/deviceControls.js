@@ -1,3 +1,4 @@
+import { restartApp, simulateSettingsVisit } from "./appLifecycle";
 import previewFontScale from "./fontScale";
 import { signInWithoutCode } from "./testLogin";
 import navigationRef from "../navigation/navigationRef";
@@ -25,6 +26,8 @@ export default function createDeviceControls(services) {
       store.dispatch(socketEventReceived({ event: "profile:update", changes: { updated } }));
     },
     previewFontScale,
+    restartApp: () => restartApp(services),
+    simulateSettingsVisit: () => simulateSettingsVisit(services),
     listEntities: (collectionName) => selectEntities(store.getState(), collectionName),
   };
 }

@@ -3,6 +3,7 @@ import "./preview.css";
 import { registerRootComponent } from "expo";
 
 import App from "../App";
+import { restoreDeviceState } from "./appLifecycle";
 import createDeviceControls from "./deviceControls";
 import createFakeServices from "./fakes";
 import deviceTransport from "../services/transport";
@@ -27,6 +28,7 @@ function startDevice() {
     network: query.get("network") ?? "online",
   });
   services.linking.setState({ initialUrl: query.get("link") });
+  restoreDeviceState(services);
   registerBackgroundTasks(services);
   window.totealong = createDeviceControls(services);
   registerRootComponent(() => <App services={services} />);

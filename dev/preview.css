@@ -43,6 +43,7 @@ div:has(> input[role="switch"]) > div:nth-child(2) {
 .preview aside {
   width: 400px;
   overflow: auto;
+  overflow-wrap: anywhere;
 }
 
 .preview section {

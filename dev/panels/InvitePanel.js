@@ -16,6 +16,7 @@ export default function InvitePanel({ device }) {
         label="Contacts"
         service={contacts}
         name="permission"
+        onChange={device.simulateSettingsVisit}
         options={["undetermined", "granted", "limited", "denied"]}
       />
       <StateSelect

@@ -4,33 +4,26 @@ import { useSelector } from "react-redux";
 import StateSelect from "./StateSelect";
 import useServiceState from "./useServiceState";
 import { getStores } from "../../api/stores";
-import { refreshLocationPermission } from "../../state/location/permission";
 import { selectIsSignedIn } from "../../state/session";
 import { TOWN_CENTER } from "../fakes/location";
 
 const PROMPT_ANSWERS = ["granted", "foregroundOnly", "approximate", "denied"];
 
 export default function LocationPanel({ device }) {
-  const { store, services } = device;
-  const { location, system } = services;
-  const { permission, regions } = useServiceState(location);
-  const { isForeground } = useServiceState(system);
+  const { location, system } = device.services;
+  const { regions } = useServiceState(location);
+  const { isForeground, network } = useServiceState(system);
   const isSignedIn = useSelector(selectIsSignedIn);
   const [branches, setBranches] = useState([]);
 
   useEffect(() => {
-    if (isSignedIn) {
+    if (isSignedIn && network === "online") {
       device
         .sendRequest(getStores({ position: TOWN_CENTER }))
         .then(({ stores }) => setBranches(stores))
         .catch(() => setBranches([]));
     }
-  }, [device, isSignedIn]);
-
-  // On a phone, a changed permission is read when the user returns from Settings.
-  useEffect(() => {
-    store.dispatch(refreshLocationPermission());
-  }, [store, permission]);
+  }, [device, isSignedIn, network]);
 
   function handleMove(event) {
     const { lat, lon } = branches.find(({ id }) => id === event.target.value) ?? TOWN_CENTER;
@@ -44,6 +37,7 @@ export default function LocationPanel({ device }) {
         label="Permission"
         service={location}
         name="permission"
+        onChange={device.simulateSettingsVisit}
         options={["undetermined", ...PROMPT_ANSWERS, "servicesOff"]}
       />
       <StateSelect

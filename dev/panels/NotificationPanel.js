@@ -20,6 +20,7 @@ export default function NotificationPanel({ device }) {
         label="Permission"
         service={notifications}
         name="permission"
+        onChange={device.simulateSettingsVisit}
         options={["granted", "undetermined", "denied"]}
       />
       {[...pushes.slice(-3), ...presentedNotifications.slice(-3)].map((notification) => (
