@@ -1,8 +1,10 @@
 import { useSelector } from "react-redux";
 
 import useAnnouncement from "../../../hooks/useAnnouncement";
+import useCurrentTime from "../../../hooks/useCurrentTime";
 import useTranslation from "../../../hooks/useTranslation";
 import { selectIsOffline } from "../../../state/sync/connection";
+import { isRunStale } from "../../../utils/runs";
 import EmptyView from "../../common/EmptyView";
 
 const ILLUSTRATION_PROPS = {
@@ -14,7 +16,9 @@ const ILLUSTRATION_PROPS = {
 export default function EmptyChecklist({ run }) {
   const { t } = useTranslation();
   const isOffline = useSelector(selectIsOffline);
-  const isOpen = run.status === "live" && run.acceptsRequests;
+  const isStale = isRunStale(run, useCurrentTime());
+  const acceptsRequests = run.acceptsRequests && !isStale;
+  const isOpen = run.status === "live" && acceptsRequests;
   const isAnnounced = isOpen && !run.pendingSync;
 
   useAnnouncement(isAnnounced && t("shopping.checklist.liveTitle"));
@@ -35,7 +39,7 @@ export default function EmptyChecklist({ run }) {
       emoji={isAnnounced ? ":megaphone:" : ":memo:"}
       hasRipple={isAnnounced}
       title={t(isAnnounced ? "shopping.checklist.liveTitle" : "shopping.checklist.emptyTitle")}
-      message={t(`shopping.checklist.${run.acceptsRequests ? "emptyOpen" : "emptyClosed"}`)}
+      message={t(`shopping.checklist.${acceptsRequests ? "emptyOpen" : "emptyClosed"}`)}
     />
   );
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useDispatch, useSelector } from "react-redux";
 
+import { useShowSnackbar } from "../../../contexts/SnackbarContext";
 import useConfirmation from "../../../hooks/useConfirmation";
 import useTranslation from "../../../hooks/useTranslation";
 import useUserName from "../../../hooks/useUserName";
@@ -15,11 +16,14 @@ import Tile from "../../common/Tile";
 export default function RequestOptionsSheet({ requestId, isVisible, onDeclined, onClose }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
+  const showSnackbar = useShowSnackbar();
   const { t } = useTranslation();
   const request = useSelector((state) => selectRequestById(state, requestId));
   const { firstName: name } = useUserName(request?.requesterId);
   const { requestConfirmation, sheetProps } = useConfirmation(() => {
     dispatch(declineRequest({ id: requestId }));
+    // The snackbar may still offer to show the declined items.
+    showSnackbar(null);
     onDeclined();
   });
 

@@ -45,6 +45,18 @@ test("removes a declined list from the checklist", async () => {
   expect(getCheckboxNames()).toEqual(["Bread"]);
 });
 
+test("stops offering to show a list once it is declined", async () => {
+  const { receiveList } = await renderRun({ lists: [buildList(DAN, ["Bread"])] });
+  await receiveList(buildList(ROSA, ["Oat milk"], { seenItemCount: 0 }));
+  expect(screen.getByText("Rosa added 1 item")).toBeOnTheScreen();
+
+  await pressButton("Rosa’s list");
+  await pressButton("Decline this list");
+  await pressButton("Decline list");
+
+  expect(screen.queryByText("Rosa added 1 item")).toBeNull();
+});
+
 test("adds items on behalf of a member", async () => {
   const { user, getLastRequest } = await renderRun();
 
