@@ -8,7 +8,7 @@ test("a friend opens a message from its banner and replies", async ({ openDevice
 
   await nina.navigateTo("ThreadList");
   await nina.pressButton("New chat");
-  await nina.pressButton("Omar Haddad");
+  await nina.pressButton("Omar Haddad Maple Street");
   await nina.fillField("Message", "Do you need anything?");
   await nina.pressButton("Send");
   await omar.pressButton("Nina Patel. Do you need anything?");
