@@ -4,7 +4,6 @@ from collections.abc import Sequence
 from typing import Protocol
 
 from sqlalchemy import ARRAY, Text, bindparam, func, select
-from sqlalchemy.orm import Mapped
 
 from totealong.core.database import db
 from totealong.core.text import normalize_name
@@ -21,7 +20,7 @@ SELECT_CHAIN_NAMES = select(
 
 
 class TaggedRow(Protocol):
-    store_tag: Mapped[str | None]
+    store_tag: str | None
 
 
 def resolve_store_tags(rows: Sequence[TaggedRow]) -> None:
