@@ -69,7 +69,7 @@ export default function WelcomeScreen({ navigation }) {
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   body: { ...SCREEN_CONTENT_PADDING, gap: SPACING.md },
-  pitch: { gap: SPACING.xs, padding: SPACING.md, paddingTop: SPACING.sm },
+  pitch: { gap: SPACING.xs, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
   language: { alignSelf: "center", width: 220 },
   consent: { marginBottom: -SPACING.sm },
 });

@@ -22,7 +22,7 @@ export default function ShareLinkButton({ circleId }) {
       <ErrorBanner message={errorMessage} />
       <PillButton
         icon="share-outline"
-        label={t("invites.link.share")}
+        label={t("invites.contacts.shareLink")}
         isLoading={isRunning}
         onPress={runAction}
       />

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 
 import FavouriteIcon from "./FavouriteIcon";
-import { SPACING } from "../../config/theme";
+import { MAX_FONT_SCALES, SPACING } from "../../config/theme";
 import useTranslation from "../../hooks/useTranslation";
 import useUserName from "../../hooks/useUserName";
 import {
@@ -64,7 +64,11 @@ export default function CircleFavourites({ circleId }) {
               style={styles.slot}
             >
               <FavouriteIcon slot={slot} item={item} size={44} />
-              <ThemedText variant="caption" color="secondaryText">
+              <ThemedText
+                variant="caption"
+                color="secondaryText"
+                maxFontSizeMultiplier={MAX_FONT_SCALES.chrome}
+              >
                 {t(`favourites.slots.${slot}.name`)}
               </ThemedText>
             </Touchable>

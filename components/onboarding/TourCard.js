@@ -25,5 +25,5 @@ export default function TourCard({ name, section, emoji, satellites }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, paddingHorizontal: SPACING.xs, borderRadius: RADIUS.sheet },
+  card: { flexGrow: 1, paddingHorizontal: SPACING.sm, borderRadius: RADIUS.sheet },
 });

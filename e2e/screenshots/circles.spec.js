@@ -74,6 +74,7 @@ test("starting a circle and inviting people", async ({ openDevice }) => {
   await device.pressButton("Text 2 people");
   await expect(device.getByText("In this circle")).toBeVisible();
   await captureScreen(device, "invite-sent");
+  await expect(device.getByText(/as they join/)).toBeHidden();
 
   await device.pressButton("Invite people");
   await device.pressButton("Turn off: Link and QR code");

@@ -44,7 +44,10 @@ module.exports = async function captureScreen(
   const targetHandle = await scrollTarget?.elementHandle();
   for (const variant of VARIANTS) {
     await applyVariant(page, variant);
-    await targetHandle?.scrollIntoViewIfNeeded();
+    if (targetHandle) {
+      await targetHandle.scrollIntoViewIfNeeded();
+      await page.waitForTimeout(LAYOUT_DURATION_MS);
+    }
     await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${variant}/${name}.png` });
   }
   await applyVariant(page, STANDARD_VARIANTS[0]);
