@@ -1,13 +1,16 @@
 import { StyleSheet, View } from "react-native";
+import Animated, { ZoomIn } from "react-native-reanimated";
 
 import ItemIcon from "./ItemIcon";
 import ItemPhotoLine from "./ItemPhotoLine";
 import ItemText from "./ItemText";
 import { MAX_FONT_SCALES, SPACING } from "../../config/theme";
+import useHasBecomeTrue from "../../hooks/useHasBecomeTrue";
 import useIsLargeText from "../../hooks/useIsLargeText";
 import useItemDescription from "../../hooks/useItemDescription";
 import useTranslation from "../../hooks/useTranslation";
 import { formatCents } from "../../utils/money";
+import Highlight from "../common/Highlight";
 import Icon from "../common/Icon";
 import PendingSyncIcon from "../common/PendingSyncIcon";
 import ThemedText from "../common/ThemedText";
@@ -20,10 +23,12 @@ export default function ItemRow({ item, requesterId, showsRequester = false, onP
   const { t } = useTranslation();
   const description = useItemDescription(item, { requesterId, showsRequester });
   const isLargeText = useIsLargeText();
+  const isNewlyChecked = useHasBecomeTrue(item.checked);
   const Container = onPress ? Touchable : View;
 
   return (
     <>
+      {isNewlyChecked && <Highlight tone="green" />}
       <Container accessible onPress={onPress} style={styles.row}>
         {!isLargeText && <ItemIcon text={description.title} />}
         <ItemText {...description} isStruck={item.isRemoved} />
@@ -34,9 +39,14 @@ export default function ItemRow({ item, requesterId, showsRequester = false, onP
           </ThemedText>
         )}
         {item.checked && (
-          <View role="img" aria-label={t("items.status.checked")}>
+          <Animated.View
+            accessible
+            role="img"
+            aria-label={t("items.status.checked")}
+            entering={isNewlyChecked ? ZoomIn : undefined}
+          >
             <Icon name="checkmark-circle" size={26} color="success" />
-          </View>
+          </Animated.View>
         )}
         {!item.checked && onPress && <Icon name="chevron-forward" color="secondaryText" />}
       </Container>
