@@ -3,7 +3,6 @@
 from typing import Any
 
 from flask import current_app
-from sqlalchemy import select
 
 from totealong.auth.sessions import create_session_token
 from totealong.core.anonymous_access import allow_anonymous
@@ -12,6 +11,7 @@ from totealong.core.database import db
 from totealong.core.schemas import InputSchema
 from totealong.users.models import User
 from totealong.users.schemas import ProfileResponse
+from totealong.users.service import find_user_by_email
 
 blueprint = Blueprint("dev", __name__, url_prefix="/dev", enable_openapi=False)
 
@@ -26,7 +26,7 @@ class DevelopmentLogin(InputSchema):
 @allow_anonymous
 def create_test_session(json_data: DevelopmentLogin) -> dict[str, Any]:
     """Sign in as `email` without a code, creating the account if it is missing."""
-    user = db.session.scalar(select(User).filter_by(email=json_data.email))
+    user = find_user_by_email(json_data.email)
     if user is None:
         user = User(email=json_data.email, display_name=json_data.display_name, tour_done=True)
         db.session.add(user)

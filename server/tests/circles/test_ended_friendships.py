@@ -2,11 +2,12 @@
 
 import pytest
 
+from tests.support.chat import ChatClient
 from tests.support.circles import find_synced_user, remove_member
 from tests.support.clients import connect_socket
 from tests.support.factories import UserFactory
 from tests.support.lists import post_entries, post_invitation, post_pin
-from tests.support.responses import get_synced
+from tests.support.responses import get_synced, pick_fields
 from tests.support.run_api import patch_item, patch_run, post_items
 from tests.support.runs import create_run
 
@@ -35,6 +36,13 @@ def unpaid_request(owner, owner_client, member_client, circle):
     patch_item(owner_client, request["items"][0], checked=True, priceCents=450)
     patch_run(owner_client, run, status="done")
     return request
+
+
+@pytest.fixture
+def direct_chat(owner, member, circle):
+    """The member's side of a chat in which the owner has written."""
+    ChatClient(owner, "direct", member.id).send_message("Before")
+    return ChatClient(member, "direct", owner.id)
 
 
 def test_debt_stays_visible_to_both(owner_client, member_client, unpaid_request, end_friendship):
@@ -110,3 +118,22 @@ def test_pins_are_hidden(owner_client, member_client, circle, end_friendship):
     end_friendship()
 
     assert get_synced(owner_client, "boardPins") == []
+
+
+def test_direct_chat_keeps_name_but_not_address(owner, member_client, direct_chat, end_friendship):
+    end_friendship()
+
+    sender = find_synced_user(member_client, owner)
+    assert pick_fields(sender, "displayName", "address") == ("Ana", None)
+
+
+def test_sender_of_direct_message_can_be_blocked(owner, member_client, direct_chat, end_friendship):
+    end_friendship()
+
+    assert member_client.put(f"/blocks/{owner.id}").status_code == 200
+
+
+def test_direct_chat_rejects_new_messages(direct_chat, end_friendship):
+    end_friendship()
+
+    assert direct_chat.send_message()["body"]["code"] == "threadReadOnly"

@@ -65,10 +65,17 @@ def test_upload_to_an_id_that_another_user_attached_is_rejected(item, owner_clie
     assert put_media(owner_client, photo_id, "photo", build_photo()).status_code == 404
 
 
+def test_attached_photo_returns_404_until_its_upload(item, owner_client, member_client):
+    photo_id = uuid4()
+
+    patch_item(member_client, item, photoId=photo_id)
+
+    assert get_download_status(owner_client, photo_id) == 404
+
+
 def test_photo_attached_before_its_upload_appears_afterwards(item, owner_client, member_client):
     photo_id = uuid4()
     patch_item(member_client, item, photoId=photo_id)
-    assert get_download_status(owner_client, photo_id) == 404
 
     put_media(member_client, photo_id, "photo", build_photo())
 

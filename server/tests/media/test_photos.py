@@ -40,6 +40,15 @@ def test_transparent_pixels_become_white(owner_client):
     assert download_photo(owner_client, photo_id).getpixel((0, 0)) == (255, 255, 255)
 
 
+@pytest.mark.parametrize("size", [(60, 40), (6400, 40)])
+def test_16_bit_grey_photo_keeps_its_brightness(owner_client, size):
+    content = build_photo(size, "PNG", mode="I;16", color=0x8000)
+
+    photo_id = upload_media(owner_client, content=content)
+
+    assert download_photo(owner_client, photo_id).getpixel((0, 0)) == (128, 128, 128)
+
+
 @pytest.mark.parametrize(
     "build_content",
     [

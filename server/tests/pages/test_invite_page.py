@@ -14,6 +14,15 @@ def test_page_names_circle_and_inviter(anonymous_client, invite):
     assert "Ana invited you" in html
 
 
+@pytest.mark.parametrize("suffix", ["/", ".", ")."])
+def test_page_ignores_trailing_punctuation(anonymous_client, invite, suffix):
+    assert anonymous_client.get(invite["url"] + suffix).status_code == 200
+
+
+def test_page_ignores_letter_case_of_token(anonymous_client, invite):
+    assert anonymous_client.get(f"/invite/{invite['token'].upper()}").status_code == 200
+
+
 def test_page_names_no_other_member(anonymous_client, invite):
     assert "Rosa" not in anonymous_client.get(invite["url"]).text
 

@@ -74,6 +74,9 @@ def _check_pixel_count(width: int, height: int) -> None:
 
 
 def _encode_jpeg(image: Image.Image) -> bytes:
+    if image.mode == "I;16":
+        # Pillow's conversion clips 16-bit grey values instead of scaling them.
+        image = image.point(lambda value: value / 256)
     # Pasting onto a new image flattens transparency and removes all metadata.
     canvas = Image.new("RGB", image.size, "white")
     pixels = image.convert("RGBA")

@@ -1,3 +1,4 @@
+import string
 from datetime import timedelta
 from pathlib import Path
 
@@ -15,10 +16,11 @@ ASSET_MAX_AGE_SECONDS = int(timedelta(days=1).total_seconds())
 blueprint = Blueprint("pages", __name__, enable_openapi=False)
 
 
-@blueprint.get("/invite/<token>")
+@blueprint.get("/invite/<path:token>")
 @allow_anonymous
 def show_invite(token: str) -> Response:
-    invite = find_invite(token)
+    # A link that was copied from a sentence can end in its punctuation.
+    invite = find_invite(token.rstrip(string.punctuation).lower())
     # An exhausted contacts invite keeps its page: it still admits a verified recipient.
     if invite is None or invite.status == "expired":
         return render_page("invite-expired.html", "pages", 410 if invite else 404)

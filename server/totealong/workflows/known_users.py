@@ -16,6 +16,7 @@ from sqlalchemy import (
     union_all,
 )
 
+from totealong.chat.models import InboxEntry
 from totealong.circles.access import circle_visibility, friend_visibility
 from totealong.circles.models import Block, Membership
 from totealong.core.database import db
@@ -44,11 +45,15 @@ _viewer_id = bindparam("viewer_id", type_=Uuid)
 _co_member_ids = select(Membership.user_id).where(
     Membership.circle_id.in_(circle_visibility.select_visible_ids(_viewer_id))
 )
+_direct_chat_user_ids = select(InboxEntry.thread_id).filter_by(
+    user_id=_viewer_id, thread_type="direct"
+)
 _grants = union_all(
     _grant_access(friend_visibility.select_visible_ids(_viewer_id), ProfileAccess.FULL),
     _grant_access(select_payee_ids(_viewer_id), ProfileAccess.PAYMENT_HANDLES),
     _grant_access(SELECT_COUNTERPARTY_IDS, ProfileAccess.NAME),
     _grant_access(_co_member_ids, ProfileAccess.NAME),
+    _grant_access(_direct_chat_user_ids, ProfileAccess.NAME),
     _grant_access(select(Block.blocked_id).filter_by(blocker_id=_viewer_id), ProfileAccess.NAME),
 ).subquery()
 _access = (
