@@ -18,3 +18,12 @@ export function getNearestBranches({ chainName, position }) {
 export function postStore(data) {
   return { method: "POST", url: "/stores", data };
 }
+
+/** @param {Schemas["StoreUpdate"]} data */
+export function patchStore(storeId, data) {
+  return { method: "PATCH", url: `/stores/${storeId}`, data };
+}
+
+export function deleteStore(storeId) {
+  return { method: "DELETE", url: `/stores/${storeId}` };
+}

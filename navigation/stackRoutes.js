@@ -17,6 +17,7 @@ import MessageThreadScreen from "../screens/MessageThreadScreen";
 import NotificationListScreen from "../screens/NotificationListScreen";
 import NotificationSettingsScreen from "../screens/NotificationSettingsScreen";
 import OwnerTransferScreen from "../screens/OwnerTransferScreen";
+import OwnStoreListScreen from "../screens/OwnStoreListScreen";
 import PaymentHandlesScreen from "../screens/PaymentHandlesScreen";
 import PhoneVerificationScreen from "../screens/PhoneVerificationScreen";
 import PriceEntryScreen from "../screens/PriceEntryScreen";
@@ -25,6 +26,7 @@ import ReceiptScreen from "../screens/ReceiptScreen";
 import RunBuddyScreen from "../screens/RunBuddyScreen";
 import RunScreen from "../screens/RunScreen";
 import SettleScreen from "../screens/SettleScreen";
+import StoreEditorScreen from "../screens/StoreEditorScreen";
 import SurpriseScreen from "../screens/SurpriseScreen";
 import ThreadListScreen from "../screens/ThreadListScreen";
 import ThreadPickerScreen from "../screens/ThreadPickerScreen";
@@ -64,6 +66,9 @@ export default {
 
   NotificationList: { component: NotificationListScreen },
   NotificationSettings: { component: NotificationSettingsScreen },
+
+  OwnStoreList: { component: OwnStoreListScreen },
+  StoreEditor: { component: StoreEditorScreen },
 
   RunBuddy: { component: RunBuddyScreen },
 

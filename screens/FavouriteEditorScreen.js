@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 
+import Banner from "../components/common/Banner";
 import DiscardGuard from "../components/common/DiscardGuard";
 import ErrorBanner from "../components/common/ErrorBanner";
 import IconButton from "../components/common/IconButton";
@@ -26,15 +27,16 @@ export default function FavouriteEditorScreen({ navigation, route }) {
     selectUserFavourites(state, selectUserId(state)).find((candidate) => candidate.slot === slot),
   );
   const [text, setText] = useState(favourite?.item ?? "");
-  const [store, setStore] = useState(favourite?.store ?? null);
+  const savedChoice = favourite ? { chainName: favourite.chainName, store: favourite.store } : null;
+  const [storeChoice, setStoreChoice] = useState(savedChoice);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const item = text.trim();
   const lengthError = validateItemLength(text, t);
 
   function handleSave() {
     setIsSubmitted(true);
-    if (item && !lengthError && store && navigation.isFocused()) {
-      dispatch(setFavourite({ slot, item, store }));
+    if (item && !lengthError && storeChoice && navigation.isFocused()) {
+      dispatch(setFavourite({ slot, item, ...storeChoice }));
       navigation.popTo("Favourites");
     }
   }
@@ -45,8 +47,7 @@ export default function FavouriteEditorScreen({ navigation, route }) {
       messageKey: "favourites.editor.removed",
       values: { item: favourite.item },
       actionKey: "common.undo",
-      onAction: () =>
-        dispatch(setFavourite({ slot, item: favourite.item, store: favourite.store })),
+      onAction: () => dispatch(setFavourite({ slot, item: favourite.item, ...savedChoice })),
     });
     navigation.popTo("Favourites");
   }
@@ -68,7 +69,9 @@ export default function FavouriteEditorScreen({ navigation, route }) {
       }
       footer={
         <>
-          <ErrorBanner message={isSubmitted && !store && t("favourites.editor.storeRequired")} />
+          <ErrorBanner
+            message={isSubmitted && !storeChoice && t("favourites.editor.storeRequired")}
+          />
           <PillButton label={t("common.save")} onPress={handleSave} />
         </>
       }
@@ -85,11 +88,14 @@ export default function FavouriteEditorScreen({ navigation, route }) {
         onChangeText={setText}
       />
       <SectionHeading title={t("favourites.editor.storeLabel")} />
-      <StorePicker
-        requiresPosition
-        value={store && { chainName: store.chainName, store }}
-        onChange={(choice) => setStore(choice?.store ?? null)}
-      />
+      <StorePicker value={storeChoice} onChange={(choice) => setStoreChoice(choice)} />
+      {storeChoice?.store === null && (
+        <Banner
+          tone="neutral"
+          icon="location-outline"
+          message={t("favourites.editor.nameOnlyHint")}
+        />
+      )}
       <DiscardGuard hasUnsavedText={item !== (favourite?.item ?? "")} />
     </Screen>
   );

@@ -38,6 +38,13 @@ export default function OwnProfileScreen() {
           subtitle={t("account.rows.householdDetail")}
         />
         <RouteRow
+          routeName="OwnStoreList"
+          icon="storefront-outline"
+          tone="teal"
+          title={t("stores.title")}
+          subtitle={t("stores.subtitle")}
+        />
+        <RouteRow
           routeName="NotificationSettings"
           icon="notifications-outline"
           tone="purple"

@@ -4,17 +4,13 @@ import { createMigrate, persistReducer } from "redux-persist";
 import FEATURES from "./features";
 import preferencesReducer from "./preferences";
 import sessionReducer, { isAccountRemoved } from "./session";
+import { STORAGE_MIGRATIONS, STORAGE_VERSION } from "./storageMigrations";
 import { COLLECTIONS } from "../config/collections";
 import cacheSizeLimit from "./sync/cacheSizeLimit";
 import clockReducer from "./sync/clock";
 import { cacheStatusReducer, createCollectionReducer } from "./sync/confirmedEntities";
 import connectionReducer from "./sync/connection";
 import queueReducer from "./sync/queue";
-
-const STORAGE_VERSION = 1;
-
-/** redux-persist migrations, keyed by storage key and then by the STORAGE_VERSION they produce. */
-const STORAGE_MIGRATIONS = {};
 
 function scopeToAccount(reducer) {
   return (state, action) => reducer(isAccountRemoved(action) ? undefined : state, action);

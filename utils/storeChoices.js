@@ -1,4 +1,4 @@
-import { buildNameKey } from "./chainCatalogue";
+import { buildNameKey, findChain } from "./chainCatalogue";
 import { formatDistance, getDistanceMeters, sortByDistance } from "./coordinates";
 import { countCharacters } from "./text";
 import { MAX_STORE_NAME_LENGTH } from "../config/limits";
@@ -14,6 +14,15 @@ import { MAX_STORE_NAME_LENGTH } from "../config/limits";
 const MAX_NEARBY_DISTANCE_METERS = 80_000;
 // Leaves a row of the collapsed list for the nearest store.
 const LEADING_RECENT_COUNT = 2;
+
+/** Returns the catalogue's spelling of a typed store name, or else the trimmed name. */
+export function resolveChainName(name) {
+  return findChain(name)?.name ?? name.trim();
+}
+
+export function isUserStore(store) {
+  return store?.sourceId === null;
+}
 
 export function buildBranchChoice(store) {
   return { chainName: store.chainName, store };

@@ -3,7 +3,7 @@ import useTranslation from "../../hooks/useTranslation";
 import ListRow from "../common/ListRow";
 
 /** One filled slot. Other props go to the ListRow. */
-export default function FavouriteRow({ favourite: { slot, item, store }, ...rowProps }) {
+export default function FavouriteRow({ favourite: { slot, item, chainName }, ...rowProps }) {
   const { t } = useTranslation();
 
   return (
@@ -11,7 +11,7 @@ export default function FavouriteRow({ favourite: { slot, item, store }, ...rowP
       {...rowProps}
       leading={<FavouriteIcon slot={slot} item={item} size={48} />}
       title={item}
-      subtitle={`${t(`favourites.slots.${slot}.name`)} · ${store.chainName}`}
+      subtitle={`${t(`favourites.slots.${slot}.name`)} · ${chainName}`}
     />
   );
 }

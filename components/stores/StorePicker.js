@@ -23,9 +23,8 @@ import TextField from "../common/TextField";
  * @param {object} props
  * @param {import("../../utils/storeChoices").StoreChoice | null} props.value
  * @param {Function} props.onChange Receives the choice, or null, and the device's position.
- * @param {boolean} [props.requiresPosition] Offers only choices that have a `store`.
  */
-export default function StorePicker({ value, onChange, initialQuery = "", requiresPosition }) {
+export default function StorePicker({ value, onChange, initialQuery = "" }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState(initialQuery);
   const [isAddingStore, setIsAddingStore] = useState(false);
@@ -61,7 +60,6 @@ export default function StorePicker({ value, onChange, initialQuery = "", requir
       <UnlistedStoreForm
         name={query}
         position={position}
-        requiresPosition={requiresPosition}
         onNameChange={setQuery}
         onSubmit={handleSelect}
         onCancel={() => setIsAddingStore(false)}
@@ -94,7 +92,7 @@ export default function StorePicker({ value, onChange, initialQuery = "", requir
       />
       <StoreChoiceList
         query={query.trim()}
-        choices={requiresPosition ? choices.filter((choice) => choice.store) : choices}
+        choices={choices}
         position={position}
         isLoading={isLoading || (!query && status === "loading")}
         hasFailed={hasFailed}

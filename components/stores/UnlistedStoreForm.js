@@ -8,38 +8,30 @@ import { useServices } from "../../contexts/ServicesContext";
 import useHardwareBack from "../../hooks/useHardwareBack";
 import useTranslation from "../../hooks/useTranslation";
 import { buildUserStore, createStore } from "../../state/stores/mutations";
-import { findChain } from "../../utils/chainCatalogue";
-import { buildBranchChoice, buildNameChoice } from "../../utils/storeChoices";
+import { buildBranchChoice, buildNameChoice, resolveChainName } from "../../utils/storeChoices";
 import { validateLength } from "../../utils/text";
 import Card from "../common/Card";
 import PillButton from "../common/PillButton";
 import TextField from "../common/TextField";
 
 /** Takes a store by name. Placing it on the map also saves it for the user and their friends. */
-export default function UnlistedStoreForm({
-  name,
-  position,
-  requiresPosition = false,
-  onNameChange,
-  onSubmit,
-  onCancel,
-}) {
+export default function UnlistedStoreForm({ name, position, onNameChange, onSubmit, onCancel }) {
   const dispatch = useDispatch();
   const { StoreMap, system } = useServices();
   const { t } = useTranslation();
-  const [isMapOpen, setIsMapOpen] = useState(requiresPosition);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [storePosition, setStorePosition] = useState(null);
   const lengthError = validateLength(name, MAX_STORE_NAME_LENGTH, t);
 
   useHardwareBack(true, onCancel);
 
-  function handleOpenMap() {
+  function handleOpenPicker() {
     Keyboard.dismiss();
-    setIsMapOpen(true);
+    setIsPickerOpen(true);
   }
 
   function handleSubmit() {
-    const chainName = findChain(name)?.name ?? name.trim();
+    const chainName = resolveChainName(name);
     if (storePosition) {
       const fields = { id: system.createId(), chainName, ...storePosition };
       dispatch(createStore(fields));
@@ -61,28 +53,26 @@ export default function UnlistedStoreForm({
         enterKeyHint="done"
         error={lengthError}
       />
-      {isMapOpen && (
+      {isPickerOpen && (
         <PositionPicker
           devicePosition={position}
           value={storePosition}
           onChange={setStorePosition}
         />
       )}
-      {!isMapOpen && StoreMap && (
+      {!isPickerOpen && (
         <PillButton
           isCompact
           variant="secondary"
-          icon="map-outline"
-          label={t("goLive.unlisted.openMap")}
-          onPress={handleOpenMap}
+          icon={StoreMap ? "map-outline" : "location-outline"}
+          label={t(StoreMap ? "goLive.unlisted.openMap" : "goLive.unlisted.addPosition")}
+          onPress={handleOpenPicker}
         />
       )}
       <PillButton
         isCompact
-        label={t(
-          storePosition || requiresPosition ? "goLive.unlisted.save" : "goLive.unlisted.useName",
-        )}
-        disabled={!name.trim() || Boolean(lengthError) || (requiresPosition && !storePosition)}
+        label={t(storePosition ? "goLive.unlisted.save" : "goLive.unlisted.useName")}
+        disabled={!name.trim() || Boolean(lengthError)}
         onPress={handleSubmit}
       />
       <PillButton isCompact variant="plain" label={t("goLive.unlisted.back")} onPress={onCancel} />

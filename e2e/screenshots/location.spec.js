@@ -60,9 +60,14 @@ test("nudges", async ({ openDevice }) => {
   const bakery = await findStore(device, "Sweet Pea Bakery");
   await friend.sendRequest("PUT", "/favourites/drink", {
     item: "Oat latte",
+    chainName: coffeeShop.chainName,
     storeId: coffeeShop.id,
   });
-  await device.sendRequest("PUT", "/favourites/treat", { item: "Lemon bar", storeId: bakery.id });
+  await device.sendRequest("PUT", "/favourites/treat", {
+    item: "Lemon bar",
+    chainName: bakery.chainName,
+    storeId: bakery.id,
+  });
   await device.requestSync();
   await setPermission(device, "granted");
 

@@ -21,6 +21,7 @@ import receipts from "./receipts.json";
 import runs from "./runs.json";
 import settlements from "./settlements.json";
 import shopping from "./shopping.json";
+import stores from "./stores.json";
 import surprises from "./surprises.json";
 
 export default {
@@ -47,5 +48,6 @@ export default {
   runs,
   settlements,
   shopping,
+  stores,
   surprises,
 };

@@ -7,12 +7,13 @@ function findFavourite(overlay, userId, slot) {
     .find((favourite) => favourite.userId === userId && favourite.slot === slot);
 }
 
-/** Payload: `{slot, item, store}`. */
+/** Payload: `{slot, item, chainName, store}`. `store` is null for a store used by name. */
 export const setFavourite = defineMutation({
   type: "favourites/set",
-  buildRequest: ({ slot, item, store }) => putFavourite(slot, { item, storeId: store.id }),
-  applyOptimistically(overlay, { slot, item, store }, { id, userId }) {
-    const fields = { item, store, storeId: store.id };
+  buildRequest: ({ slot, item, chainName, store }) =>
+    putFavourite(slot, { item, chainName, storeId: store?.id }),
+  applyOptimistically(overlay, { slot, item, chainName, store }, { id, userId }) {
+    const fields = { item, chainName, store, storeId: store?.id ?? null };
     const favourite = findFavourite(overlay, userId, slot);
     if (favourite) {
       overlay.updateEntity("favourites", favourite.id, fields);
@@ -21,7 +22,7 @@ export const setFavourite = defineMutation({
     }
   },
   getResponseEntities: (favourite) => ({ favourites: [favourite] }),
-  getScopeIds: ({ slot, store }) => [slot, store.id],
+  getScopeIds: ({ slot, store }) => [slot, store?.id],
   getTypedText: ({ item }) => item,
 });
 

@@ -33,12 +33,12 @@ function startRegionRegistration({ store, services: { location }, startListening
       return;
     }
     const regions = selectRankedRegions(state).slice(0, location.maxRegionCount);
-    const regionIds = regions.map(({ id }) => id).sort();
+    const regionKeys = regions.map(({ id, lat, lon }) => [id, lat, lon].join()).sort();
     // Includes the run: registering again makes the system report that it starts inside a region.
-    const key = [selectOwnActiveRun(state)?.id, ...regionIds].join();
+    const key = [selectOwnActiveRun(state)?.id, ...regionKeys].join();
     if (key !== registeredKey) {
       registeredKey = key;
-      store.dispatch(monitoredRegionsChanged(regionIds));
+      store.dispatch(monitoredRegionsChanged(regions.map(({ id }) => id)));
       lastRegistration = lastRegistration.then(() => registerRegions(regions));
     }
   }

@@ -44,11 +44,11 @@ function findSurpriseNudge(state, storeFavourites, currentTime) {
   }
   // Rotates daily, so that a store that several friends like does not always suggest the same one.
   const dayIndex = Math.floor(currentTime / NUDGE_INTERVAL_MS);
-  const { userId, item, store } = favourites[dayIndex % favourites.length];
+  const { userId, item, chainName } = favourites[dayIndex % favourites.length];
   const name = getFirstName(selectUserById(state, userId).displayName);
   return {
     kind: "surprise",
-    values: { name, item, store: store.chainName },
+    values: { name, item, store: chainName },
     route: { name: "Surprise", params: { userId, text: item } },
   };
 }
@@ -60,8 +60,8 @@ function findFavouriteStoreNudge(state, storeFavourites) {
   }
   return {
     kind: "favouriteStore",
-    values: { item: favourite.item, store: favourite.store.chainName },
-    route: { name: "GoLive", params: { storeName: favourite.store.chainName } },
+    values: { item: favourite.item, store: favourite.chainName },
+    route: { name: "GoLive", params: { storeName: favourite.chainName } },
   };
 }
 

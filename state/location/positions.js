@@ -2,6 +2,7 @@ import { branchesReceived, originChanged, storePositionSaved } from "./geofences
 import { refreshLocationPermission } from "./permission";
 import { getNearestBranches } from "../../api/stores";
 import { roundPosition } from "../../utils/coordinates";
+import { isUserStore } from "../../utils/storeChoices";
 import { sendApiRequest } from "../apiRequests";
 
 const PRECISE_STATUSES = ["foregroundOnly", "granted"];
@@ -20,19 +21,28 @@ export function loadNearestBranches(chainName, branchKey) {
   return async (dispatch) => {
     const position = await dispatch(refreshOrigin());
     const { stores } = await dispatch(sendApiRequest(getNearestBranches({ chainName, position })));
-    dispatch(branchesReceived({ chainName, stores, branchKey }));
+    // User-created stores are synced, and a cached copy would outlive a move or a deletion.
+    const importedStores = stores.filter((store) => !isUserStore(store));
+    dispatch(branchesReceived({ chainName, stores: importedStores, branchKey }));
+  };
+}
+
+/** Asks for permission if needed. Rejects without precise location or a position fix. */
+export function requestPrecisePosition() {
+  return async (dispatch, _getState, { services }) => {
+    await services.location.requestForegroundPermission();
+    const status = await dispatch(refreshLocationPermission());
+    if (!PRECISE_STATUSES.includes(status)) {
+      throw new Error(`position needs precise location, got status "${status}"`);
+    }
+    return services.location.getPosition();
   };
 }
 
 /** Saves the device's position as a branch of `chainName`, on this device only. */
 export function saveStorePosition(chainName) {
   return async (dispatch, _getState, { services }) => {
-    await services.location.requestForegroundPermission();
-    const status = await dispatch(refreshLocationPermission());
-    if (!PRECISE_STATUSES.includes(status)) {
-      throw new Error(`saving a position needs precise location, got status "${status}"`);
-    }
-    const position = await services.location.getPosition();
+    const position = await dispatch(requestPrecisePosition());
     dispatch(storePositionSaved({ id: services.system.createId(), chainName, position }));
   };
 }

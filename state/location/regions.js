@@ -5,10 +5,10 @@ import { selectCanUseGeofences } from "./permission";
 import { sortByDistance } from "../../utils/coordinates";
 import { isRunActive } from "../../utils/runs";
 import { normalizeForMatching } from "../../utils/text";
+import { selectAllFavourites } from "../favourites/selectors";
 import { selectUnfinishedRuns } from "../runs/selectors";
 import { selectUserId } from "../session";
 import { selectCachedStores } from "../stores/selectors";
-import { selectEntities } from "../sync/selectors";
 
 const REGION_RADIUS_METERS = 150;
 const MAX_SCHEDULED_RUN_REGIONS = 5;
@@ -59,9 +59,9 @@ export const selectRunRegions = createSelector(
 );
 
 const selectFavouriteStores = createSelector(
-  [(state) => selectEntities(state, "favourites"), selectAreNudgesEnabled, selectOrigin],
+  [selectAllFavourites, selectAreNudgesEnabled, selectOrigin],
   (favourites, areNudgesEnabled, origin) => {
-    const stores = areNudgesEnabled ? favourites.map((favourite) => favourite.store) : [];
+    const stores = areNudgesEnabled ? favourites.flatMap(({ store }) => store ?? []) : [];
     return sortNearestFirst(stores, origin);
   },
 );

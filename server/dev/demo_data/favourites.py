@@ -22,4 +22,8 @@ FAVOURITES = [
 def seed_rows(people: DemoPeople) -> None:
     for first_name, slot, item, chain_name in FAVOURITES:
         user, store = people.users[first_name], get_demo_store(chain_name)
-        db.session.add(Favourite(user_id=user.id, slot=slot, item=item, store_id=store.id))
+        db.session.add(
+            Favourite(
+                user_id=user.id, slot=slot, item=item, chain_name=chain_name, store_id=store.id
+            )
+        )

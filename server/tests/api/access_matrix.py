@@ -103,10 +103,12 @@ LIST_ROWS = [
     Row("GET /stores?q=farm&lat=40&lon=-90", SIGNED_IN),
     Row("GET /stores/branches?chainName=farm+stand&lat=40&lon=-90", SIGNED_IN),
     Row("POST /stores", SIGNED_IN, STORE),
+    Row("PATCH /stores/{store}", rules.STORE_CREATOR, {"lat": 41}),
+    Row("DELETE /stores/{store}", rules.STORE_CREATOR),
     Row(
         "PUT /favourites/drink",
-        rules.STORE_VIEWER,
-        {"item": "Tea", "storeId": "{store}"},
+        SIGNED_IN,
+        {"item": "Tea", "chainName": "Kiosk", "storeId": "{store}"},
         published_text="Farm Stand",
     ),
     Row("DELETE /favourites/drink", SIGNED_IN),
@@ -114,11 +116,11 @@ LIST_ROWS = [
 
 RUN_ROWS = [
     Row("POST /runs", rules.CIRCLE_MEMBER | HAS_ACTIVE_RUN, {**RUN, "circleIds": ["{circle}"]}),
-    Row("POST /runs", rules.STORE_VIEWER | HAS_ACTIVE_RUN, {**RUN, "storeId": "{store}"}),
+    Row("POST /runs", SIGNED_IN | HAS_ACTIVE_RUN, {**RUN, "storeId": "{store}"}),
     Row("PATCH /runs/{run}", rules.RUNNER_OF_RUN, {"status": "done"}),
     Row("PATCH /runs/{run}", rules.RUNNER_OF_RUN, {"status": "cancelled"}),
     Row("PATCH /runs/{own_run}", rules.CIRCLE_MEMBER, {"circleIds": ["{circle}"]}),
-    Row("PATCH /runs/{own_run}", rules.STORE_VIEWER, {"storeId": "{store}"}),
+    Row("PATCH /runs/{own_run}", SIGNED_IN, {"storeId": "{store}"}),
     Row("POST /runs/{run}/requests", rules.RUN_VIEWER, {"items": [ITEM]}),
     Row(
         "POST /runs/{run}/requests",

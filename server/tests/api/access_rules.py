@@ -56,7 +56,7 @@ RUNNER_ONLY = allow_roles({"runner"})
 REQUESTER_ONLY = allow_roles({"requester"})
 FRIEND_OF_REQUESTER = allow_roles(PARTIES_AND_FRIENDS - {"requester"})
 KNOWS_REQUESTER = FRIEND_OF_REQUESTER | {"blocked": ALLOWED}
-STORE_VIEWER = allow_roles(PARTIES_AND_FRIENDS)
+STORE_CREATOR = allow_roles({"runner"}, viewers=PARTIES_AND_FRIENDS)
 INVITE_HOLDER = SIGNED_IN | {"removed": 410}
 
 # No response or event may hold one of these texts unless it goes to one of these roles.

@@ -3,6 +3,7 @@ from alembic.autogenerate import compare_metadata
 from alembic.migration import MigrationContext
 from sqlalchemy import MetaData, inspect, select
 
+from tests.support.responses import get_synced
 from totealong.core.database import db
 
 FIRST_RELEASED_REVISION = "0002"
@@ -61,3 +62,11 @@ def test_upgraded_idempotency_key_still_counts_as_applied(owner_client):
     flask_migrate.upgrade()
 
     assert patch_profile(owner_client).headers["Idempotent-Replayed"] == "true"
+
+
+def test_upgraded_favourite_has_the_name_of_its_store(scenario):
+    flask_migrate.downgrade(revision=FIRST_RELEASED_REVISION)
+
+    flask_migrate.upgrade()
+
+    assert get_synced(scenario.clients["runner"], "favourites")[0]["chainName"] == "Farm Stand"

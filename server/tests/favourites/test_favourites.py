@@ -1,12 +1,13 @@
 import pytest
 
 from tests.support.clients import connect_socket
-from tests.support.responses import get_error, get_synced
+from tests.support.factories import create_circle
+from tests.support.responses import get_error, get_synced, pick_fields
 from tests.support.stores import StoreFactory
 
 
 def put_favourite(client, slot="drink", item="Oat latte", **store_fields):
-    body = {"item": item, "storeId": StoreFactory(**store_fields).id}
+    body = {"item": item, "chainName": "Typed Name", "storeId": StoreFactory(**store_fields).id}
     return client.put(f"/favourites/{slot}", json=body)
 
 
@@ -32,7 +33,7 @@ def test_friend_receives_event_with_new_store(owner_client, member_client):
     put_favourite(owner_client, chain_name="Bluebird Coffee")
 
     (payload,) = socket.pop_payloads("favourite:update")
-    assert (payload["store"]["chainName"], payload["version"]) == ("Bluebird Coffee", 2)
+    assert (payload["chainName"], payload["version"]) == ("Bluebird Coffee", 2)
 
 
 @pytest.mark.usefixtures("circle")
@@ -61,5 +62,25 @@ def test_unknown_slot_is_rejected(owner_client):
     assert get_error(put_favourite(owner_client, "dessert")) == (422, "validationFailed")
 
 
-def test_store_created_by_stranger_returns_404(owner_client, stranger):
-    assert put_favourite(owner_client, creator_id=stranger.id).status_code == 404
+def test_favourite_can_use_a_store_by_name(owner_client):
+    owner_client.put("/favourites/food", json={"item": "Tacos", "chainName": "La Esquina"})
+
+    (favourite,) = get_synced(owner_client, "favourites")
+    assert pick_fields(favourite, "chainName", "store") == ("La Esquina", None)
+
+
+def test_hidden_store_is_replaced_by_the_typed_name(owner_client, stranger):
+    favourite = put_favourite(owner_client, creator_id=stranger.id).json
+
+    assert pick_fields(favourite, "chainName", "storeId") == ("Typed Name", None)
+
+
+@pytest.mark.usefixtures("circle")
+def test_favourite_does_not_reveal_a_store_position_beyond_its_creators_friends(
+    owner, member, member_client, stranger, stranger_client
+):
+    create_circle(member, stranger)
+
+    put_favourite(member_client, creator_id=owner.id, lat=39.123456)
+
+    assert "39.123456" not in stranger_client.get("/sync").text

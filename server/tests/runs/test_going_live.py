@@ -86,8 +86,8 @@ def test_circle_of_another_user_returns_404(owner_client, circle, stranger):
     assert post_run(owner_client, circle, create_circle(stranger)).status_code == 404
 
 
-def test_unknown_store_returns_404(owner_client, circle):
-    assert post_run(owner_client, circle, storeId=uuid4()).status_code == 404
+def test_run_to_a_missing_store_is_created_without_it(owner_client, circle):
+    assert post_run(owner_client, circle, storeId=uuid4()).json["storeId"] is None
 
 
 @pytest.mark.parametrize(

@@ -109,8 +109,10 @@ class Scenario:
         self._create_entity("pin", "requester", "/board", circleId=circle_id, text="text of pin")
         self._create_entity("household", "runner", "/households", inviteeId=self.ids["requester"])
         self._create_entity("store", "runner", "/stores", chainName="Farm Stand", lat=40, lon=-90)
-        favourite = {"item": "text of favourite", "storeId": self.ids["store"]}
-        self._send_request("runner", "PUT", "/favourites/drink", **favourite)
+        favourite = {"item": "text of favourite", "chainName": "Farm Stand"}
+        self._send_request(
+            "runner", "PUT", "/favourites/drink", storeId=self.ids["store"], **favourite
+        )
 
     def _create_messages(self):
         for thread_type, id_name in {"circle": "circle", "run": "run", "direct": "runner"}.items():

@@ -18,7 +18,6 @@ from tests.support.run_api import (
     post_surprise,
 )
 from tests.support.runs import create_run
-from tests.support.stores import StoreFactory
 
 # Each role is relative to "owner". "other_member" is only in the owner's other circle.
 CIRCLE_ROLES = {"owner", "requester", "member"}
@@ -103,7 +102,7 @@ def test_email_is_visible_to_its_user(users, clients, assert_audience):
 
 
 def test_favourite_is_visible_to_friends(clients, assert_audience):
-    clients["owner"].put("/favourites/drink", json={"item": MARKER, "storeId": StoreFactory().id})
+    clients["owner"].put("/favourites/drink", json={"item": MARKER, "chainName": "Kiosk"})
 
     assert_audience(MARKER, FRIEND_ROLES)
 

@@ -1,7 +1,7 @@
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Text, UniqueConstraint
+from sqlalchemy import ForeignKey, Text, UniqueConstraint, and_
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from totealong.core.last_write_wins import EditableEntity
@@ -17,5 +17,12 @@ class Favourite(EditableEntity):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     slot: Mapped[FavouriteSlot] = mapped_column(Text)
     item: Mapped[str]
-    store_id: Mapped[UUID] = mapped_column(ForeignKey("stores.id"), index=True)
-    store: Mapped[Store] = relationship(lazy="joined", innerjoin=True)
+    chain_name: Mapped[str]
+    # None for a store that is used by name.
+    store_id: Mapped[UUID | None] = mapped_column(ForeignKey("stores.id"), index=True)
+    # Never a user-created store: a viewer of the favourite may not be its creator's friend.
+    store: Mapped[Store | None] = relationship(
+        primaryjoin=lambda: and_(Store.id == Favourite.store_id, Store.creator_id.is_(None)),
+        lazy="joined",
+        viewonly=True,
+    )

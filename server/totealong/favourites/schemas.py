@@ -1,6 +1,8 @@
 from uuid import UUID
 
-from totealong.core.schemas import EntityReference, EntityResponse, InputSchema, ItemText
+from pydantic import Field
+
+from totealong.core.schemas import EntityReference, EntityResponse, InputSchema, ItemText, StoreName
 from totealong.favourites.models import FavouriteSlot
 from totealong.stores.models import StoreCategory
 
@@ -11,7 +13,8 @@ class FavouritePath(InputSchema):
 
 class FavouriteUpdate(InputSchema):
     item: ItemText
-    store_id: UUID
+    chain_name: StoreName
+    store_id: UUID | None = None
 
 
 class FavouriteStore(EntityReference):
@@ -26,5 +29,8 @@ class FavouriteResponse(EntityResponse):
     user_id: UUID
     slot: FavouriteSlot
     item: str
-    store_id: UUID
-    store: FavouriteStore
+    chain_name: str
+    store_id: UUID | None
+    store: FavouriteStore | None = Field(
+        description="An imported store. A user-created one is in `stores` for those who may see it."
+    )

@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import delete, select
@@ -8,7 +9,9 @@ from totealong.core.schemas import EntityReference
 from totealong.favourites.access import favourite_visibility
 from totealong.favourites.models import Favourite, FavouriteSlot
 from totealong.favourites.schemas import FavouriteResponse, FavouriteUpdate
-from totealong.stores.access import store_visibility
+from totealong.stores.access import find_visible_store
+from totealong.stores.models import Store
+from totealong.stores.signals import store_deleting, store_renamed
 from totealong.users.models import User
 from totealong.users.service import lock_user
 
@@ -18,15 +21,16 @@ def set_favourite(user: User, slot: FavouriteSlot, fields: FavouriteUpdate) -> F
     favourite = _find_favourite(user, slot) or Favourite(
         user_id=user.id, slot=slot, field_timestamps={}
     )
-    # The current store stays valid even if a former friend created it.
-    if fields.store_id != favourite.store_id:
-        store_visibility.get_visible(user.id, fields.store_id)
-    favourite.apply_changes(fields.get_changes())
+    store = find_visible_store(user.id, fields.store_id)
+    favourite.apply_changes(
+        {
+            "item": fields.item,
+            "chain_name": store.chain_name if store else fields.chain_name,
+            "store_id": store.id if store else None,
+        }
+    )
     db.session.add(favourite)
-    db.session.flush()
-    db.session.expire(favourite, ["store"])
-    viewer_ids = favourite_visibility.get_viewer_ids(favourite.id)
-    emit_after_commit("favourite:update", FavouriteResponse.model_validate(favourite), viewer_ids)
+    _emit_favourite_update(favourite)
     return favourite
 
 
@@ -42,6 +46,32 @@ def delete_favourite(user: User, slot: FavouriteSlot) -> None:
 def erase_user_favourites(user_id: UUID) -> None:
     """For account deletion. Emits nothing: the user's friends sync when the user leaves."""
     db.session.execute(delete(Favourite).filter_by(user_id=user_id))
+
+
+@store_renamed.connect
+def copy_store_name(store: Store) -> None:
+    for favourite in _lock_store_favourites(store):
+        favourite.chain_name = store.chain_name
+        _emit_favourite_update(favourite)
+
+
+@store_deleting.connect
+def detach_store_from_favourites(store: Store) -> None:
+    for favourite in _lock_store_favourites(store):
+        favourite.store_id = None
+        _emit_favourite_update(favourite)
+
+
+def _lock_store_favourites(store: Store) -> Sequence[Favourite]:
+    statement = select(Favourite).filter_by(store_id=store.id).with_for_update(of=Favourite)
+    return db.session.scalars(statement).all()
+
+
+def _emit_favourite_update(favourite: Favourite) -> None:
+    db.session.flush()
+    db.session.expire(favourite, ["store"])
+    viewer_ids = favourite_visibility.get_viewer_ids(favourite.id)
+    emit_after_commit("favourite:update", FavouriteResponse.model_validate(favourite), viewer_ids)
 
 
 def _find_favourite(user: User, slot: FavouriteSlot) -> Favourite | None:

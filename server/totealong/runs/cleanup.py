@@ -1,9 +1,9 @@
-"""Cleanup of runs and requests when a friendship ends or an account is deleted."""
+"""Cleanup of runs and requests when a friendship ends, or an account or a store is deleted."""
 
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, or_, select
+from sqlalchemy import ColumnElement, delete, or_, select, update
 
 from totealong.circles.access import exclude_friends
 from totealong.core.clock import get_current_time
@@ -17,6 +17,9 @@ from totealong.runs.requests.models import Request
 from totealong.runs.requests.transitions import mark_delivered
 from totealong.runs.serialization import emit_run_update
 from totealong.runs.settlements.run_lifecycle import waive_unpriced_settlements
+from totealong.stores.access import store_visibility
+from totealong.stores.models import Store
+from totealong.stores.signals import store_deleting
 from totealong.users.models import User
 
 
@@ -44,6 +47,12 @@ def erase_user_runs(user: User) -> None:
     # Nobody else could close these, and they would hold their claims forever.
     mark_delivered(get_current_time(), Request.runner_id == user.id)
     waive_unpriced_settlements(user.id)
+
+
+@store_deleting.connect
+def detach_store_from_runs(store: Store) -> None:
+    db.session.execute(update(Run).filter_by(store_id=store.id).values(store_id=None))
+    emit_sync_required(store_visibility.get_viewer_ids(store.id))
 
 
 def _delete_incomplete_requests(

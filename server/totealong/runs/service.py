@@ -19,7 +19,7 @@ from totealong.runs.models import Run, RunCircle
 from totealong.runs.schemas import RunCreate, RunResponse
 from totealong.runs.serialization import emit_run_update
 from totealong.runs.signals import run_tax_changed
-from totealong.stores.access import store_visibility
+from totealong.stores.access import find_visible_store
 from totealong.users.models import User
 from totealong.users.service import lock_user
 
@@ -33,13 +33,12 @@ SCHEDULED_ONLY_FIELDS = {"chain_name", "store_id", "circle_ids", "scheduled_for"
 def create_run(user: User, fields: RunCreate) -> RunResponse:
     if fields.scheduled_for:
         _check_scheduled_run_limit(user)
-    if fields.store_id:
-        store_visibility.get_visible(user.id, fields.store_id)
+    store = find_visible_store(user.id, fields.store_id)
     run = Run(
         id=fields.id,
         runner_id=user.id,
         chain_name=fields.chain_name,
-        store_id=fields.store_id,
+        store_id=store.id if store else None,
         eta_minutes=fields.eta_minutes,
         scheduled_for=fields.scheduled_for and _validate_scheduled_time(fields.scheduled_for),
         status="scheduled" if fields.scheduled_for else "live",
@@ -72,8 +71,8 @@ def _apply_run_changes(run: Run, changes: dict[str, Any]) -> None:
         message = f"store, circles and time need status 'scheduled', got {run.status!r}"
         raise ApiError(409, "runAlreadyStarted", message)
 
-    if changes.get("store_id") not in (None, run.store_id):
-        store_visibility.get_visible(run.runner_id, changes["store_id"])
+    if "store_id" in changes and not find_visible_store(run.runner_id, changes["store_id"]):
+        changes["store_id"] = None
     if "scheduled_for" in changes:
         changes["scheduled_for"] = _validate_scheduled_time(changes["scheduled_for"])
     if "departed" in changes:

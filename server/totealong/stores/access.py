@@ -1,6 +1,9 @@
+from uuid import UUID
+
 from sqlalchemy import select, true, union_all
 
 from totealong.circles.access import select_friend_pairs
+from totealong.core.errors import ForbiddenError, NotFoundError
 from totealong.core.visibility import VisibilityRule
 from totealong.stores.models import Store
 from totealong.users.models import User
@@ -15,3 +18,19 @@ _imported_pairs = select(Store.id, User.id).join(User, true()).where(Store.creat
 # A user-created store is visible to its creator and their friends, an imported one to everyone.
 user_store_visibility = VisibilityRule(Store, union_all(*_user_created_pairs))
 store_visibility = VisibilityRule(Store, union_all(*_user_created_pairs, _imported_pairs))
+
+
+def find_visible_store(viewer_id: UUID, store_id: UUID | None) -> Store | None:
+    """A queued write can name a store that was deleted or hidden since. It then uses the name."""
+    try:
+        return store_visibility.get_visible(viewer_id, store_id) if store_id else None
+    except NotFoundError:
+        return None
+
+
+def get_owned_store(user: User, store_id: UUID) -> Store:
+    """Return the store under a row lock, if `user` created it."""
+    store = store_visibility.get_visible(user.id, store_id, lock=True)
+    if store.creator_id != user.id:
+        raise ForbiddenError("only the store's creator can change it")
+    return store

@@ -4,7 +4,8 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index, Text, text
 from sqlalchemy.orm import Mapped, mapped_column, validates
 
-from totealong.core.database import Base, Entity
+from totealong.core.database import Base
+from totealong.core.last_write_wins import EditableEntity
 from totealong.core.text import normalize_name
 from totealong.stores.search_text import build_search_text
 
@@ -33,7 +34,7 @@ class Chain(Base):
     search_text: Mapped[str]
 
 
-class Store(Entity):
+class Store(EditableEntity):
     """One branch. An imported store has a `source_id`; a user-created one has a `creator_id`."""
 
     __tablename__ = "stores"

@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from totealong.core.blueprint import Blueprint
 from totealong.stores import commands, search, service
 from totealong.stores.models import Store
@@ -8,6 +10,7 @@ from totealong.stores.schemas import (
     StoreQuery,
     StoreResponse,
     StoreSearchResponse,
+    StoreUpdate,
 )
 from totealong.users.current_user import get_current_user
 
@@ -40,3 +43,18 @@ def list_nearest_branches(query_data: BranchQuery) -> dict[str, object]:
 def create_store(json_data: StoreCreate) -> Store:
     """Add an unlisted store, which the caller and their friends can then find."""
     return service.create_store(get_current_user(), json_data)
+
+
+@blueprint.patch("/stores/<uuid:store_id>")
+@blueprint.input(StoreUpdate)
+@blueprint.output(StoreResponse)
+def update_store(store_id: UUID, json_data: StoreUpdate) -> Store:
+    """Rename or move a store that the caller added."""
+    return service.update_store(get_current_user(), store_id, json_data.get_changes())
+
+
+@blueprint.delete("/stores/<uuid:store_id>")
+@blueprint.output({}, status_code=204)
+def delete_store(store_id: UUID) -> None:
+    """Delete a store that the caller added. Its runs and favourites keep only its name."""
+    service.delete_store(get_current_user(), store_id)

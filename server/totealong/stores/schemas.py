@@ -9,6 +9,7 @@ from totealong.core.schemas import (
     InputSchema,
     ResponseSchema,
     StoreName,
+    declare_optional_field,
 )
 from totealong.stores.models import StoreCategory
 
@@ -31,6 +32,12 @@ class BranchQuery(InputSchema):
 
 class StoreCreate(BranchQuery):
     id: UUID
+
+
+class StoreUpdate(InputSchema):
+    chain_name: StoreName = declare_optional_field()
+    lat: Latitude = declare_optional_field()
+    lon: Longitude = declare_optional_field()
 
 
 class ChainResponse(ResponseSchema):

@@ -16,6 +16,7 @@ from totealong.media.service import erase_user_media
 from totealong.notifications.service import erase_user_notifications
 from totealong.runs.cleanup import erase_user_runs
 from totealong.shopping_list.households import erase_user_list
+from totealong.stores.service import erase_user_stores
 from totealong.users.models import User
 from totealong.users.service import find_user_by_email, lock_user
 from totealong.workflows.membership import erase_user_memberships
@@ -30,6 +31,7 @@ def delete_account(user: User) -> None:
     erase_user_memberships(user)
     erase_user_list(user.id)
     erase_user_favourites(user.id)
+    erase_user_stores(user.id)
     erase_user_media(user.id)
     emit_sync_required(erase_user_messages(user.id))
     erase_user_notifications(user.id)

@@ -51,7 +51,7 @@ def export_account(user: User) -> AccountExport:
             select(BoardPin).filter_by(user_id=user.id), "circle_id text store_tag created_at"
         ),
         "favourites": _load_records(
-            select(Favourite).filter_by(user_id=user.id), "slot item store_id"
+            select(Favourite).filter_by(user_id=user.id), "slot item chain_name store_id"
         ),
         "stores": _load_records(
             select(Store).filter_by(creator_id=user.id), "id chain_name branch_name lat lon"

@@ -15,7 +15,8 @@ import {
   deleteListEntries,
   updateListEntry,
 } from "../../../state/shoppingList/mutations";
-import { createStore } from "../../../state/stores/mutations";
+import { createStore, removeStore, updateStore } from "../../../state/stores/mutations";
+import { buildBranchChoice } from "../../../utils/storeChoices";
 
 const OWN_PIN = { collection: "boardPins", isEligible: (pin, { userId }) => pin.userId === userId };
 
@@ -119,12 +120,25 @@ export default {
     buildAction: () =>
       createStore({ id: randomUUID(), chainName: "Farm stand", lat: 37.7, lon: -122.4 }),
   },
+  editStore: {
+    collection: "stores",
+    isEligible: (store, { userId }) => store.creatorId === userId,
+    buildAction: ({ random }, { id }) =>
+      random.drawElement([
+        updateStore({ id, chainName: "Farm shop", lat: 37.8 }),
+        removeStore({ id }),
+      ]),
+  },
   editFavourite: {
     weight: 2,
     collection: "stores",
     buildAction: (context, store) =>
       context.random.drawElement([
-        setFavourite({ slot: "drink", item: createFriendText(context), store }),
+        setFavourite({
+          slot: "drink",
+          item: createFriendText(context),
+          ...buildBranchChoice(store),
+        }),
         removeFavourite({ slot: "drink" }),
       ]),
   },

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { pressButton } from "../../support/interactions";
+import { fillField, pressButton } from "../../support/interactions";
 import { ANA, CIRCLE_SNAPSHOT, ROSA } from "../../support/people";
 import { renderApp } from "../../support/renderApp";
 
@@ -14,7 +14,9 @@ const STORE = {
 
 function renderWithFavourite(owner, route) {
   const favourite = { id: "favourite-1", userId: owner.id, slot: "drink", item: "Latte" };
-  const favourites = [{ ...favourite, storeId: STORE.id, store: STORE }];
+  const favourites = [
+    { ...favourite, chainName: STORE.chainName, storeId: STORE.id, store: STORE },
+  ];
   return renderApp({ snapshot: { ...CIRCLE_SNAPSHOT, favourites }, route, isOnline: false });
 }
 
@@ -35,6 +37,21 @@ test("asks for a store before saving", async () => {
   await pressButton("Save");
 
   expect(screen.getByText("Pick the place it comes from.")).toBeOnTheScreen();
+});
+
+test("saves an unlisted store by name in a build without a map", async () => {
+  await renderApp({
+    route: ["FavouriteEditor", { slot: "food" }],
+    configureServices: (services) => (services.StoreMap = null),
+  });
+  await fillField("What’s your usual?", "Tacos");
+  await fillField("Search for a store", "La Esquina");
+
+  await pressButton("Add a store that isn’t listed");
+  await pressButton("Use this name");
+  await pressButton("Save");
+
+  expect(screen.getByText("Food · La Esquina")).toBeOnTheScreen();
 });
 
 test("Undo restores a removed favourite", async () => {

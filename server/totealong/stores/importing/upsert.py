@@ -59,8 +59,8 @@ UNSTAGE_STORES_OF_OTHER_SOURCES = text(r"""
     )
 """).bindparams(same_address_meters=5000, large_store_meters=500, small_store_meters=150)
 INSERT_NEW_STORES = text(f"""
-    INSERT INTO stores (id, created_at, version, closed, {COLUMNS})
-    SELECT gen_random_uuid(), :created_at, 1, false, {COLUMNS} FROM staged
+    INSERT INTO stores (id, created_at, version, field_timestamps, closed, {COLUMNS})
+    SELECT gen_random_uuid(), :created_at, 1, jsonb_build_object(), false, {COLUMNS} FROM staged
     WHERE starts_with(source_id, :source_prefix)
     ORDER BY normalized_name
 """)
