@@ -17,10 +17,6 @@ export function postSession(data) {
   return { method: "POST", url: "/auth/session", data };
 }
 
-export function deleteSession() {
-  return { method: "DELETE", url: "/auth/session" };
-}
-
 /** @param {Schemas["SessionRevocation"]} data */
 export function postRevocation(data) {
   return { method: "POST", url: "/auth/revocations", data };

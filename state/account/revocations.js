@@ -1,4 +1,4 @@
-/** Sessions that were signed out without a connection. Only their ids are kept, never a token. */
+/** Signed-out sessions that await revocation. Only their ids are kept, never a token. */
 import { createSlice } from "@reduxjs/toolkit";
 
 import { postRevocation } from "../../api/account";

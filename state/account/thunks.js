@@ -3,7 +3,6 @@ import { deferRevocation } from "./revocations";
 import {
   deleteOwnAccount,
   deletePhoneNumber,
-  deleteSession,
   getAccountExport,
   postPhoneCode,
   postSession,
@@ -30,11 +29,10 @@ export function signInWithCode(email, code) {
   };
 }
 
-/** Always signs the device out. If the server is unreachable, the revocation is retried. */
+/** Signs the device out at once. The revocation is sent, and retried, in the background. */
 export function signOut() {
   return async (dispatch, _getState, { tokenCache }) => {
-    const token = await tokenCache.getToken();
-    await dispatch(sendApiRequest(deleteSession())).catch(() => dispatch(deferRevocation(token)));
+    dispatch(deferRevocation(await tokenCache.getToken()));
     await dispatch(endSession());
   };
 }

@@ -7,11 +7,16 @@ async function getProfileStatus(token) {
   return (await fetch(`${process.env.TEST_API_URL}/me`, { headers })).status;
 }
 
+function waitForRevocation(device) {
+  return waitUntil(() => device.getState().revocations.sessionIds.length === 0);
+}
+
 test("signing out revokes the token", async () => {
   const device = await startDevice("Ana");
   const token = await device.runtime.tokenCache.getToken();
 
   await device.dispatch(signOut());
+  await waitForRevocation(device);
 
   expect(await getProfileStatus(token)).toBe(401);
 });
@@ -32,7 +37,7 @@ test("an offline sign-out revokes the token after a restart with a connection", 
   await device.dispatch(signOut());
 
   await device.restartApp({ network: "online" });
-  await waitUntil(() => device.getState().revocations.sessionIds.length === 0);
+  await waitForRevocation(device);
 
   expect(await getProfileStatus(token)).toBe(401);
 });
