@@ -33,7 +33,7 @@ export default function CurvedHeader({ title, subtitle, leading, trailing, child
             {title}
           </ThemedText>
           {Boolean(subtitle) && (
-            <ThemedText {...HEADER_TEXT_PROPS} variant="label" numberOfLines={isLongTitle ? 1 : 2}>
+            <ThemedText {...HEADER_TEXT_PROPS} variant="label">
               {subtitle}
             </ThemedText>
           )}

@@ -11,6 +11,7 @@ import {
   selectExternalPayment,
 } from "../../state/settlements/externalPayment";
 import { createPayment } from "../../state/settlements/mutations";
+import { formatZelleHandle } from "../../utils/accountFields";
 import Card from "../common/Card";
 import ConfirmSheet from "../common/ConfirmSheet";
 import ThemedText from "../common/ThemedText";
@@ -29,6 +30,7 @@ export default function PaymentPrompt() {
     return null;
   }
   const { payment, handle, amountCents } = externalPayment;
+  const handleText = payment.method === "zelle" ? formatZelleHandle(handle) : handle;
 
   function handleConfirm() {
     dispatch(createPayment(payment));
@@ -56,7 +58,7 @@ export default function PaymentPrompt() {
         <Card>
           <LargeAmount cents={amountCents} />
           <ThemedText color="secondaryText" align="center">
-            {t(`settlements.prompt.${payment.method}`, { name: firstName, handle })}
+            {t(`settlements.prompt.${payment.method}`, { name: firstName, handle: handleText })}
           </ThemedText>
         </Card>
       </ConfirmSheet>
