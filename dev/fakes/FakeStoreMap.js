@@ -1,5 +1,8 @@
+import { useEffect } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import { Path, Rect, Svg } from "react-native-svg";
+
+import { useServices } from "../../contexts/ServicesContext";
 
 const LIGHT_COLORS = { land: "#EFEBE2", park: "#CFE8C8", water: "#BFDFF0", street: "#FFFFFF" };
 const DARK_COLORS = { land: "#252C28", park: "#24402E", water: "#1F3844", street: "#3D4741" };
@@ -7,9 +10,27 @@ const STREETS =
   "M0 48H400M0 186H400M52 0V240M128 0V240M282 0V240M352 0V186M128 88H282M205 124V240M0 86H52";
 const AVENUES = "M0 132L400 116M232 0L226 122";
 
-/** A static drawing, without tiles. A press reports `center`, where the marker is always drawn. */
-export default function FakeStoreMap({ label, center, isDark, markerPosition, marker, onPress }) {
+/**
+ * A static drawing that, like tiles, fails to load offline. A press reports `center`, where the
+ * marker is always drawn.
+ */
+export default function FakeStoreMap({
+  label,
+  center,
+  isDark,
+  markerPosition,
+  marker,
+  onPress,
+  onLoadError,
+}) {
+  const { system } = useServices();
   const colors = isDark ? DARK_COLORS : LIGHT_COLORS;
+
+  useEffect(() => {
+    if (system.getState().network === "offline") {
+      onLoadError();
+    }
+  }, [system, onLoadError]);
 
   return (
     <Pressable

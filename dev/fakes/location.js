@@ -11,6 +11,7 @@ export default function createFakeLocation() {
     permission: "undetermined",
     // The status that the user ends up with after answering the system's prompts.
     promptResult: "granted",
+    hasRequestedBackgroundPermission: false,
     position: TOWN_CENTER,
     regions: [],
   });
@@ -32,8 +33,9 @@ export default function createFakeLocation() {
     ...state,
     maxRegionCount: 20,
     async getPermission() {
-      const status = getState().permission;
-      return { status, canAskAgain: ["undetermined", "foregroundOnly"].includes(status) };
+      const { permission: status, hasRequestedBackgroundPermission } = getState();
+      const canUpgrade = status === "foregroundOnly" && !hasRequestedBackgroundPermission;
+      return { status, canAskAgain: status === "undetermined" || canUpgrade };
     },
     async requestForegroundPermission() {
       const { permission, promptResult } = getState();
@@ -42,6 +44,7 @@ export default function createFakeLocation() {
       }
     },
     async requestBackgroundPermission() {
+      setState({ hasRequestedBackgroundPermission: true });
       if (getState().promptResult === "granted") {
         setState({ permission: "granted" });
       }

@@ -63,3 +63,34 @@ test("an ETA out of range", async ({ openDevice }) => {
   await device.pressButton("Tell your circle");
   await captureScreen(device, "limit-eta");
 });
+
+test("the 2,001st list entry", async ({ openDevice }) => {
+  const device = await openDevice({ displayName: "Ana Torres" });
+  const entries = listItemTexts(2000).map((text) => ({ id: randomUUID(), text }));
+  for (let index = 0; index < entries.length; index += 200) {
+    await device.sendRequest("POST", "/list", { entries: entries.slice(index, index + 200) });
+  }
+  await device.requestSync();
+  await device.navigateToTab("MyList");
+
+  await device.fillField("Add to My List", "Birthday candles");
+  await device.page.keyboard.press("Enter");
+  await expect(device.getByText(/unticked items/)).toBeVisible();
+  await captureScreen(device, "limit-list-entries");
+});
+
+test("the 501st pin", async ({ openDevice }) => {
+  const device = await openDevice({ displayName: "Ana Torres" });
+  const circle = await createSharedCircle([device]);
+  for (const text of listItemTexts(500)) {
+    await device.sendRequest("POST", "/board", { id: randomUUID(), circleId: circle.id, text });
+  }
+  await device.requestSync();
+  await device.navigateTo("Circle", { circleId: circle.id, tab: "board" });
+
+  await device.pressButton("Pin something you need");
+  await device.fillField("What do you need?", "Stamps");
+  await device.pressButton("Pin it");
+  await expect(device.getByText(/This board is full/)).toBeVisible();
+  await captureScreen(device, "limit-board-pins");
+});

@@ -1,6 +1,7 @@
 const { randomUUID } = require("node:crypto");
 
 const captureScreen = require("../support/captureScreen");
+const createDoneRun = require("../support/createDoneRun");
 const createSharedCircle = require("../support/createSharedCircle");
 const { test, expect } = require("../support/fixtures");
 const { postRun } = require("../support/shoppingRuns");
@@ -64,4 +65,34 @@ test("a slow store search", async ({ openDevice }) => {
 
   await device.fillField("Search for a store", "La Esquina");
   await captureScreen(device, "go-live-searching");
+});
+
+test("maps that fail to load", async ({ openDevice }) => {
+  const device = await openDevice({ email: "ana@example.com" });
+  await device.setNetwork("offline");
+
+  await device.getByText("Dan is at Corner Market").click();
+  await captureScreen(device, "member-map-failed", { scrollTarget: device.getByText(/12 Elm St/) });
+});
+
+test("a page of older receipts that fails to load", async ({ openDevice }) => {
+  const runner = await openDevice({ displayName: "Dan Kim" });
+  const member = await openDevice({ displayName: "Rosa García" });
+  const circle = await createSharedCircle([runner, member]);
+  await runner.sendRequest("PUT", `/on-me/${member.user.id}`);
+  for (let index = 0; index < 21; index += 1) {
+    const { requestIds } = await createDoneRun(runner, circle, [[member, { Eggs: 449 }]]);
+    await runner.sendRequest("PATCH", `/requests/${requestIds[0]}`, { status: "delivered" });
+  }
+  await failRequests(runner, "/receipts*");
+
+  await runner.navigateToTab("Receipts");
+  await runner.page.mouse.move(200, 400);
+  const retryButton = runner.getByRole("button", "Retry");
+  // The list is virtualized, so its end takes several scrolls to reach.
+  await expect(async () => {
+    await runner.page.mouse.wheel(0, 2000);
+    await expect(retryButton).toBeVisible({ timeout: 500 });
+  }).toPass({ timeout: 30_000 });
+  await captureScreen(runner, "receipts-page-failed", { scrollTarget: retryButton });
 });
