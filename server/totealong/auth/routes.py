@@ -2,6 +2,7 @@ from flask import g
 
 from totealong.auth import service
 from totealong.auth.codes import limit_code_attempts, limit_code_requests
+from totealong.auth.revocation import revoke_session
 from totealong.auth.schemas import (
     CodeSentResponse,
     SessionCreate,
@@ -42,7 +43,7 @@ def create_session(json_data: SessionCreate) -> dict[str, object]:
 @blueprint.output({}, status_code=204)
 def delete_session() -> None:
     """Revoke the caller's token and close its sockets."""
-    service.revoke_session(g.session_id)
+    revoke_session(g.session_id)
 
 
 @blueprint.post("/auth/revocations")
@@ -51,4 +52,4 @@ def delete_session() -> None:
 @allow_anonymous
 def create_revocation(json_data: SessionRevocation) -> None:
     """Revoke the session of a device that signed out offline and has discarded its token."""
-    service.revoke_session(json_data.session_id)
+    revoke_session(json_data.session_id)

@@ -1,4 +1,4 @@
-from totealong.chat import service
+from totealong.chat import history
 from totealong.chat.schemas import MessagePage, MessageQuery, ReadPositionUpdate, ThreadResponse
 from totealong.chat.socket_events import register_socket_events
 from totealong.core.blueprint import Blueprint
@@ -14,7 +14,7 @@ register_socket_events()
 @blueprint.output(MessagePage)
 def list_messages(query_data: MessageQuery) -> MessagePage:
     """Return the newest page of a thread's messages between two sequence numbers."""
-    return service.list_messages(get_current_user(), query_data)
+    return history.list_messages(get_current_user(), query_data)
 
 
 @blueprint.put("/read-positions")
@@ -22,4 +22,4 @@ def list_messages(query_data: MessageQuery) -> MessagePage:
 @blueprint.output(ThreadResponse)
 def update_read_position(json_data: ReadPositionUpdate) -> ThreadResponse:
     """Mark a thread as read up to a sequence number."""
-    return service.mark_thread_read(get_current_user(), json_data)
+    return history.mark_thread_read(get_current_user(), json_data)

@@ -4,7 +4,7 @@ from sqlalchemy import delete
 
 from totealong.auth.code_delivery import enqueue_code_mail
 from totealong.auth.codes import consume_code, issue_code
-from totealong.auth.service import revoke_user_sessions
+from totealong.auth.revocation import revoke_user_sessions
 from totealong.chat.service import erase_user_messages
 from totealong.core.clock import get_current_time
 from totealong.core.database import db
