@@ -1,7 +1,7 @@
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, Text, text
+from sqlalchemy import ColumnElement, ForeignKey, Grouping, Index, Text, func, literal_column, text
 from sqlalchemy.orm import Mapped, mapped_column, validates
 
 from totealong.core.database import Base
@@ -65,3 +65,18 @@ class Store(EditableEntity):
         self.normalized_name = normalize_name(chain_name)
         self.search_text = build_search_text(chain_name)
         return chain_name
+
+
+def build_full_text(store: type[Store]) -> ColumnElement[str]:
+    """Return the name's keys, then the address, grouped as PostgreSQL reports it to Alembic."""
+    name_keys = Grouping(store.search_text + literal_column("' '"))
+    # `lower` is several times faster under the "C" collation.
+    return name_keys.op("||", return_type=Text)(func.lower(store.branch_name.collate("C")))
+
+
+Index(
+    "ix_stores_full_text",
+    build_full_text(Store).label("full_text"),
+    postgresql_using="gin",
+    postgresql_ops={"full_text": "gin_trgm_ops"},
+)

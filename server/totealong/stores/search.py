@@ -16,6 +16,7 @@ from sqlalchemy import (
     any_,
     bindparam,
     func,
+    literal_column,
     select,
 )
 from sqlalchemy.orm import aliased
@@ -23,7 +24,7 @@ from sqlalchemy.orm import aliased
 from totealong.core.database import db
 from totealong.core.text import normalize_name
 from totealong.stores.access import user_store_visibility
-from totealong.stores.models import Chain, Store
+from totealong.stores.models import Chain, Store, build_full_text
 from totealong.stores.schemas import BranchQuery, StoreQuery
 from totealong.stores.search_text import (
     build_name_key,
@@ -58,7 +59,8 @@ _nearby_store = aliased(
     select(Store)
     .where(_is_searchable)
     .order_by(func.point(Store.lon, Store.lat).op("<->")(func.point(_lon, _lat)))
-    .limit(NEARBY_SCAN_ROW_COUNT)
+    # With a bound limit, PostgreSQL would plan the prepared statement again on each execution.
+    .limit(literal_column(str(NEARBY_SCAN_ROW_COUNT)))
     .subquery(),
 )
 
@@ -77,10 +79,11 @@ def _match_name(store: type[Store]) -> ColumnElement[bool]:
 
 def _match_words(store: type[Store]) -> ColumnElement[bool]:
     """Match the first word in the name and the rest in the name or address: "costco burbank"."""
-    # `lower` is several times faster under the "C" collation.
-    full_text = store.search_text + " " + func.lower(store.branch_name.collate("C"))
+    full_text = build_full_text(store)
     has_all_words = full_text.like(all_(bindparam("word_patterns", type_=ARRAY(Text))))
-    return store.search_text.like(bindparam("first_word_pattern")) & has_all_words
+    # Implied by `has_all_words`, but an index cannot serve LIKE ALL.
+    has_last_word = full_text.like(bindparam("last_word_pattern"))
+    return store.search_text.like(bindparam("first_word_pattern")) & has_last_word & has_all_words
 
 
 SELECT_SUGGESTIONS = _select_nearest(
@@ -142,6 +145,7 @@ def search_stores(viewer_id: UUID, query: StoreQuery, chains: Sequence[Chain]) -
     parameters |= {
         "key_pattern": f"% {key}%",
         "first_word_pattern": f"% {words[0]}%",
+        "last_word_pattern": f"% {words[-1]}%",
         "word_patterns": [f"% {word}%" for word in words],
         "typo_patterns": build_typo_patterns(key),
         "chain_names": [normalize_name(chain.name) for chain in chains],
