@@ -60,6 +60,7 @@ export default function InviteLinkCard({ invite }) {
           label={t("invites.link.share")}
           onPress={shareAction.runAction}
           fillsRow
+          style={styles.action}
         />
         <PillButton
           isCompact
@@ -68,6 +69,7 @@ export default function InviteLinkCard({ invite }) {
           label={t("invites.link.copy")}
           onPress={handleCopy}
           fillsRow
+          style={styles.action}
         />
       </ButtonRow>
     </Card>
@@ -76,4 +78,5 @@ export default function InviteLinkCard({ invite }) {
 
 const styles = StyleSheet.create({
   code: { alignSelf: "center", borderWidth: 1, borderRadius: RADIUS.card, overflow: "hidden" },
+  action: { paddingHorizontal: SPACING.sm },
 });
