@@ -3,14 +3,14 @@ import { useSelector } from "react-redux";
 import LocationPermissionSheet from "./LocationPermissionSheet";
 import useGeofencePermission from "../../hooks/useGeofencePermission";
 import useTranslation from "../../hooks/useTranslation";
-import { selectRunRegions } from "../../state/location/regions";
+import { selectHasKnownBranch } from "../../state/location/regions";
 import Banner from "../common/Banner";
 
 /** Offers automatic arrival, confirms that it is on, or says why arrival is manual. */
 export default function ArrivalModeBanner({ chainName }) {
   const { t } = useTranslation();
   const { status, canRequest, startRequest, sheetProps } = useGeofencePermission();
-  const hasKnownBranch = useSelector((state) => selectRunRegions(state).length > 0);
+  const hasKnownBranch = useSelector(selectHasKnownBranch);
 
   function getBannerProps() {
     if (status === "granted" && hasKnownBranch) {

@@ -6,9 +6,10 @@ import useTranslation from "../../hooks/useTranslation";
 import { savedPositionDeleted, selectSavedPosition } from "../../state/location/geofences";
 import { selectLocationPermission } from "../../state/location/permission";
 import { saveStorePosition } from "../../state/location/positions";
-import { selectRunRegions } from "../../state/location/regions";
+import { selectHasKnownBranch } from "../../state/location/regions";
 import { MINUTE_MS } from "../../utils/dates";
 import Banner from "../common/Banner";
+import ErrorBanner from "../common/ErrorBanner";
 
 // Later than this after arriving, the runner is unlikely to still be at the store.
 const OFFER_DURATION_MS = 30 * MINUTE_MS;
@@ -21,7 +22,7 @@ export default function SavePositionBanner({ run }) {
   const currentTime = useCurrentTime();
   const { status } = useSelector(selectLocationPermission);
   const savedPosition = useSelector((state) => selectSavedPosition(state, run.chainName));
-  const hasKnownBranch = useSelector((state) => selectRunRegions(state).length > 0);
+  const hasKnownBranch = useSelector(selectHasKnownBranch);
   const saving = useAsyncAction(() => dispatch(saveStorePosition(run.chainName)));
   const hasJustArrived = currentTime - Date.parse(run.arrivedAt) < OFFER_DURATION_MS;
   const canSave = STATUSES_WITH_OFFER.includes(status);
@@ -42,9 +43,7 @@ export default function SavePositionBanner({ run }) {
   }
   if (saving.error) {
     return (
-      <Banner
-        icon="alert-circle-outline"
-        tone="red"
+      <ErrorBanner
         message={t(`location.savedPosition.${canSave ? "noPositionFix" : "noPermission"}`)}
         actionLabel={t("common.retry")}
         onAction={canSave ? saving.runAction : undefined}

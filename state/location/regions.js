@@ -58,6 +58,8 @@ export const selectRunRegions = createSelector(
   },
 );
 
+export const selectHasKnownBranch = (state) => selectRunRegions(state).length > 0;
+
 const selectFavouriteStores = createSelector(
   [selectAllFavourites, selectAreNudgesEnabled, selectOrigin],
   (favourites, areNudgesEnabled, origin) => {
