@@ -3,6 +3,7 @@ import { useSelector } from "react-redux";
 import useShortUserName from "./useShortUserName";
 import useTranslation from "./useTranslation";
 import { selectUserId } from "../state/session";
+import { getItemTitle } from "../utils/itemTitle";
 
 function getItemStatus(item, viewerRole) {
   if (item.isRemoved) {
@@ -34,7 +35,7 @@ export default function useItemDescription(item, { requesterId, showsRequester }
   const owner = showsRequester ? [name, item.surprise && t("items.status.surprise")] : [];
 
   return {
-    title: item.substituteText ?? item.text,
+    title: getItemTitle(item),
     details: [...owner, item.note].filter(Boolean).join(" · "),
     status: status && { text: t(`items.status.${status.key}`, values), tone: status.tone },
   };

@@ -1,3 +1,4 @@
+import { getItemTitle } from "./itemTitle";
 import { getExpectedArrivalTime, isRequestSeen } from "./runs";
 import { getFirstName } from "./text";
 import { getTranslator } from "../locales";
@@ -44,7 +45,7 @@ function buildCartText({ t }, checkedItems) {
   const texts = checkedItems
     .slice(-MAX_CART_ITEM_COUNT)
     .reverse()
-    .map((item) => truncateText(item.substituteText ?? item.text));
+    .map((item) => truncateText(getItemTitle(item)));
   return texts.length > 0 ? t("liveActivity.cart", { items: texts.join(", ") }) : "";
 }
 

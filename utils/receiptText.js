@@ -1,5 +1,6 @@
 /** The wording of a receipt, shared by its screens and its plain-text form. */
 import { formatCalendarDay } from "./dates";
+import { getItemTitle } from "./itemTitle";
 import { formatCents, sumCents } from "./money";
 import { isAwaitingPrices } from "./settlements";
 
@@ -18,7 +19,7 @@ export function describeReceiptItem(item, t) {
     return { title: item.text, subtitle };
   }
   return {
-    title: item.substituteText ?? item.text,
+    title: getItemTitle(item),
     subtitle: item.substituteText && t("items.status.substituted", { text: item.text }),
     amountText: item.priceCents === null ? undefined : formatCents(item.priceCents),
   };

@@ -5,6 +5,7 @@ import { RADIUS, SPACING } from "../../config/theme";
 import { useTheme } from "../../contexts/ThemeContext";
 import useIsCompactLayout from "../../hooks/useIsCompactLayout";
 import { selectRunItems } from "../../state/runs/selectors";
+import { getItemTitle } from "../../utils/itemTitle";
 import Icon from "../common/Icon";
 import ThemedText from "../common/ThemedText";
 import ItemIcon from "../items/ItemIcon";
@@ -26,7 +27,7 @@ export default function RunItemsPreview({ run }) {
     <View aria-hidden style={styles.row}>
       {items.slice(0, maxIconCount).map((item) => (
         <View key={item.id}>
-          <ItemIcon text={item.substituteText ?? item.text} />
+          <ItemIcon text={getItemTitle(item)} />
           {item.checked && (
             <View style={[styles.checkMark, { backgroundColor: colors.surface }]}>
               <Icon name="checkmark-circle" size={20} color="success" />

@@ -5,6 +5,7 @@ import PriceField from "./PriceField";
 import useTranslation from "../../hooks/useTranslation";
 import { setItemPrice } from "../../state/settlements/mutations";
 import { selectReceiptEntity } from "../../state/settlements/selectors";
+import { getItemTitle } from "../../utils/itemTitle";
 import CardSegment from "../common/CardSegment";
 import ListRow from "../common/ListRow";
 import ItemIcon from "../items/ItemIcon";
@@ -13,7 +14,7 @@ function PriceEntryItemRow({ itemId, isLast, autoFocus, registerInput, onNext })
   const dispatch = useDispatch();
   const { t } = useTranslation();
   const item = useSelector((state) => selectReceiptEntity(state, "items", itemId));
-  const text = item.substituteText ?? item.text;
+  const text = getItemTitle(item);
 
   return (
     <CardSegment isLast={isLast}>

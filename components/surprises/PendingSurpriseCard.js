@@ -9,6 +9,7 @@ import useTranslation from "../../hooks/useTranslation";
 import useUserName from "../../hooks/useUserName";
 import { cancelSurprise, createSurprise, deliverRequest } from "../../state/runs/mutations";
 import { selectItemById, selectOwnActiveRun } from "../../state/runs/selectors";
+import { getItemTitle } from "../../utils/itemTitle";
 import ButtonRow from "../common/ButtonRow";
 import Card from "../common/Card";
 import ConfirmSheet from "../common/ConfirmSheet";
@@ -28,7 +29,7 @@ export default function PendingSurpriseCard({ request: { id, runId, requesterId,
   const isOnActiveRun = useSelector((state) => selectOwnActiveRun(state)?.id === runId);
   // Delivery reveals the surprise and cannot be undone.
   const { requestConfirmation, sheetProps } = useConfirmation(handleDeliver);
-  const text = item?.substituteText ?? item?.text;
+  const text = item && getItemTitle(item);
 
   function handleDeliver() {
     dispatch(deliverRequest({ id }));

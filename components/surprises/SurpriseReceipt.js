@@ -12,6 +12,7 @@ import {
   selectUnrevealedSurprises,
   surpriseRevealed,
 } from "../../state/settlements/revealedSurprises";
+import { getItemTitle } from "../../utils/itemTitle";
 import { findProduct } from "../../utils/productSearch";
 import DoubleTapGuard from "../common/DoubleTapGuard";
 import PillButton from "../common/PillButton";
@@ -27,7 +28,7 @@ export default function SurpriseReceipt({ request }) {
   const { items, isRunner, counterpartyId, counterpartyName: name, dayLabel } = useReceipt(request);
   const isFriend = useSelector((state) => selectIsFriend(state, counterpartyId));
   const isUnrevealed = useSelector(selectUnrevealedSurprises).some(({ id }) => id === request.id);
-  const text = items[0]?.substituteText ?? items[0]?.text ?? "";
+  const text = items.length > 0 ? getItemTitle(items[0]) : "";
 
   function handleReveal() {
     dispatch(surpriseRevealed(request.id));

@@ -3,6 +3,7 @@ import { isAnyOf } from "@reduxjs/toolkit";
 import { addItems } from "./itemMutations";
 import { checkedItemsRemoved } from "./removalNotices";
 import { selectItemById, selectOwnActiveRun, selectRequestById, selectRunItems } from "./selectors";
+import { getItemTitle } from "../../utils/itemTitle";
 import {
   mutationConfirmed,
   mutationRejected,
@@ -30,7 +31,7 @@ function recordRemovedItems(action, { dispatch, getState, getOriginalState }) {
     .filter((item) => isRemovedByOtherDevice(item, action, getState()))
     .map((item) => ({
       id: item.id,
-      text: item.substituteText ?? item.text,
+      text: getItemTitle(item),
       requesterId: selectRequestById(previousState, item.requestId).requesterId,
     }));
   if (notices.length > 0) {
