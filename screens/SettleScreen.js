@@ -21,6 +21,7 @@ import {
   selectUnsettledRuns,
 } from "../state/settlements/selectors";
 import { describeDoneRun } from "../utils/receiptText";
+import { isRunnerRequest } from "../utils/runs";
 
 export default function SettleScreen({ navigation, route }) {
   const { runId } = route.params;
@@ -38,7 +39,7 @@ export default function SettleScreen({ navigation, route }) {
     return <UnavailableScreen entityName="receipt" />;
   }
 
-  const ownRequest = requests.find(({ requesterId }) => requesterId === run.runnerId);
+  const ownRequest = requests.find(isRunnerRequest);
   const memberRequests = requests.filter((request) => request !== ownRequest);
   const openReceipt = ({ id }) => navigation.navigate("Receipt", { requestId: id });
 

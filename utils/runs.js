@@ -47,8 +47,11 @@ export function getRequestId(runId, requesterId) {
 }
 
 /** Whether the runner has seen every item of `request`, as they always have of their own. */
+/** Returns whether `request` holds the runner's own items. */
+export function isRunnerRequest(request) {
+  return request.requesterId === request.runnerId;
+}
+
 export function isRequestSeen(request) {
-  return (
-    request.requesterId === request.runnerId || request.seenItemCount >= request.addedItemCount
-  );
+  return isRunnerRequest(request) || request.seenItemCount >= request.addedItemCount;
 }

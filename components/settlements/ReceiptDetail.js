@@ -6,6 +6,7 @@ import useReceipt from "../../hooks/useReceipt";
 import useTranslation from "../../hooks/useTranslation";
 import useUserName from "../../hooks/useUserName";
 import { formatReceiptText } from "../../utils/receiptText";
+import { isRunnerRequest } from "../../utils/runs";
 import { isPayable } from "../../utils/settlements";
 import IconButton from "../common/IconButton";
 import Screen from "../common/Screen";
@@ -18,7 +19,7 @@ export default function ReceiptDetail({ request }) {
   const { firstName: runnerName } = useUserName(request.runnerId);
   const { firstName: requesterName } = useUserName(request.requesterId);
   const { run, items, settlement, isRunner, counterpartyId, dayLabel } = receipt;
-  const isRequester = !isRunner || request.requesterId === request.runnerId;
+  const isRequester = !isRunner || isRunnerRequest(request);
   // A runner who is owed money has these actions on the settlement's card.
   const hasPaymentActions =
     Boolean(settlement) &&

@@ -8,6 +8,7 @@ import useTranslation from "../../hooks/useTranslation";
 import { selectUserId } from "../../state/session";
 import { selectReceiptEntity } from "../../state/settlements/selectors";
 import { sumCents } from "../../utils/money";
+import { isRunnerRequest } from "../../utils/runs";
 import { getCheckedPrices, summarizeSettlements } from "../../utils/settlements";
 import ListRow from "../common/ListRow";
 import Tile from "../common/Tile";
@@ -28,7 +29,7 @@ function ReceiptGroupRow({ requests }) {
   const navigation = useNavigation();
   const { t } = useTranslation();
   const userId = useSelector(selectUserId);
-  const recipientRequests = requests.filter((request) => request.requesterId !== request.runnerId);
+  const recipientRequests = requests.filter((request) => !isRunnerRequest(request));
   const receipt = useReceipt(recipientRequests[0] ?? requests[0]);
   const { request, run, items, isRunner, dayLabel } = receipt;
   const settlements = useSelector(

@@ -1,4 +1,4 @@
-import { getRequestId } from "../../utils/runs";
+import { getRequestId, isRunnerRequest } from "../../utils/runs";
 import { applyOnMe } from "../settlements/optimistic";
 
 const NO_CLAIM = { claimedRunId: null, claimedById: null };
@@ -137,7 +137,7 @@ export function applyDelivery(overlay, { id }, mutation) {
 /** Applies Done to one open list. The runner's own list needs no delivery. */
 export function applyCompletion(overlay, request, editedAt) {
   const items = listItems(overlay, request.id);
-  const isOwnRequest = request.requesterId === request.runnerId;
+  const isOwnRequest = isRunnerRequest(request);
   const hasReceipt = isOwnRequest ? items.length > 0 : items.some(({ checked }) => checked);
   if (!hasReceipt) {
     applyCancellation(overlay, request);

@@ -8,6 +8,7 @@ import {
   postSettlement,
   putOnMe,
 } from "../../api/settlements";
+import { isRunnerRequest } from "../../utils/runs";
 import { defineMutation } from "../sync/defineMutation";
 import { selectEntity } from "../sync/selectors";
 
@@ -66,7 +67,7 @@ export function setItemPrice({ id, requestId }, priceCents) {
   return (dispatch, getState) => {
     const request = selectReceiptEntity(getState(), "requests", requestId);
     const itemPrices = [{ id, priceCents }];
-    if (request && request.requesterId === request.runnerId) {
+    if (request && isRunnerRequest(request)) {
       dispatch(updateOwnPrices({ runId: request.runId, itemPrices }));
     } else {
       dispatch(updateSettlement({ requestId, itemPrices }));

@@ -11,6 +11,7 @@ import useTranslation from "../../../hooks/useTranslation";
 import { selectItemById, selectRequestById } from "../../../state/runs/selectors";
 import { getItemTotals } from "../../../utils/itemTotals";
 import { formatCents } from "../../../utils/money";
+import { isRunnerRequest } from "../../../utils/runs";
 import Badge from "../../common/Badge";
 import CardSegment from "../../common/CardSegment";
 import Emoji from "../../common/Emoji";
@@ -31,8 +32,7 @@ function ChecklistSectionHeader({ section, isFirstSection, onOptionsPress }) {
   const name = useShortUserName(requesterId);
   const request = useSelector((state) => (category ? null : selectRequestById(state, requestId)));
   const totals = useSelector((state) => selectSectionTotals(state, entries), shallowEqual);
-  const isMemberList =
-    request?.status === "open" && !request.surprise && requesterId !== request.runnerId;
+  const isMemberList = request?.status === "open" && !request.surprise && !isRunnerRequest(request);
 
   function renderStatus() {
     if (request?.surprise) {

@@ -7,6 +7,7 @@ import { updateItem } from "../../../state/runs/mutations";
 import { selectItemById, selectRequestById } from "../../../state/runs/selectors";
 import { getItemEmoji } from "../../../utils/itemCategory";
 import { validateItemText } from "../../../utils/itemValidation";
+import { isRunnerRequest } from "../../../utils/runs";
 import Banner from "../../common/Banner";
 import ButtonRow from "../../common/ButtonRow";
 import Card from "../../common/Card";
@@ -32,7 +33,7 @@ export default function ItemOptionsSheet({ itemId, isVisible, onEdit, onClose })
   if (!request) {
     return null;
   }
-  const canAskRequester = request.requesterId !== request.runnerId && !request.surprise;
+  const canAskRequester = !isRunnerRequest(request) && !request.surprise;
   const shouldAsk =
     canAskRequester && item.soldOutPreference === "ask" && item.proposalStatus !== "accepted";
   const validationMessage = validateItemText(replacementText, t);
