@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { buildInboxThread, buildMessage, THREAD } from "../../support/chat";
+import { getButton } from "../../support/interactions";
 import { ANA, CIRCLE_SNAPSHOT, DAN } from "../../support/people";
 import { advanceTime, renderApp } from "../../support/renderApp";
 
@@ -24,7 +25,7 @@ test("adds a live message to the server's unread count", async () => {
 
   await receiveEvent("message:new", buildMessage(6));
 
-  expect(screen.getByRole("button", { name: /Maple Street, 3 unread messages/ })).toBeOnTheScreen();
+  expect(getButton(/Maple Street, 3 unread messages/)).toBeOnTheScreen();
 });
 
 test("does not count a message again when its event follows the sync", async () => {
@@ -32,7 +33,7 @@ test("does not count a message again when its event follows the sync", async () 
 
   await receiveEvent("message:new", buildMessage(5));
 
-  expect(screen.getByRole("button", { name: /Maple Street, 1 unread message/ })).toBeOnTheScreen();
+  expect(getButton(/Maple Street, 1 unread message/)).toBeOnTheScreen();
 });
 
 test("lists the thread with the latest message first", async () => {
@@ -50,8 +51,8 @@ test("lists the thread with the latest message first", async () => {
 test("starts a direct thread from the empty inbox", async () => {
   const { user, requests } = await renderInbox([]);
 
-  await user.press(screen.getByRole("button", { name: "New chat" }));
-  await user.press(screen.getByRole("button", { name: /Dan Kim/ }));
+  await user.press(getButton("New chat"));
+  await user.press(getButton(/Dan Kim/));
 
   expect(requests.at(-1).params).toMatchObject({ threadType: "direct", threadId: DAN.id });
 });
@@ -73,7 +74,7 @@ test("shows no banner for the thread that is on screen", async () => {
 test("closes the banner when its thread is opened another way", async () => {
   const { user } = await renderAfterMessage({ route: ["ThreadList"] });
 
-  await user.press(screen.getByRole("button", { name: /Maple Street, 1 unread message/ }));
+  await user.press(getButton(/Maple Street, 1 unread message/));
 
   expect(screen.queryByText(BANNER_TITLE)).not.toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 
+import { getButton } from "../../support/interactions";
 import { INVITE } from "../../support/invites";
 import { CIRCLE } from "../../support/people";
 import { advanceTime, renderApp } from "../../support/renderApp";
@@ -34,7 +35,7 @@ describe("an invite link", () => {
   test("confirms the join", async () => {
     const { user } = await openInviteLink();
 
-    await user.press(screen.getByRole("button", { name: "Join" }));
+    await user.press(getButton("Join"));
     await advanceTime();
 
     expect(screen.getByText("You’re in Maple Street")).toBeOnTheScreen();
@@ -54,7 +55,7 @@ describe("an invite link", () => {
       responses: { [`POST ${INVITE_PATH}/accept`]: rejection },
     });
 
-    await user.press(screen.getByRole("button", { name: "Join" }));
+    await user.press(getButton("Join"));
 
     expect(screen.getByText("This circle is full: it holds 200 people.")).toBeOnTheScreen();
   });
@@ -63,7 +64,7 @@ describe("an invite link", () => {
     const { user, services } = await openInviteLink({ isOnline: false });
     await act(async () => services.system.setState({ network: "online" }));
 
-    await user.press(screen.getByRole("button", { name: "Retry" }));
+    await user.press(getButton("Retry"));
 
     expect(screen.getByText("Join Maple Street?")).toBeOnTheScreen();
   });
@@ -76,8 +77,8 @@ describe("the link entry screen", () => {
       responses: RESPONSES,
     });
     await act(async () => services.system.setState({ clipboardText }));
-    await user.press(screen.getByRole("button", { name: "Paste" }));
-    await user.press(screen.getByRole("button", { name: "Continue" }));
+    await user.press(getButton("Paste"));
+    await user.press(getButton("Continue"));
   }
 
   test("opens the link inside a pasted message", async () => {
@@ -89,7 +90,7 @@ describe("the link entry screen", () => {
   test("says when the clipboard is empty", async () => {
     const { user } = await renderApp({ route: ["InviteLinkEntry"] });
 
-    await user.press(screen.getByRole("button", { name: "Paste" }));
+    await user.press(getButton("Paste"));
 
     expect(screen.getByRole("alert")).toHaveTextContent(/couldn’t find an invite link/);
   });
@@ -109,7 +110,7 @@ describe("a pending invite on Home", () => {
     const pendingInvites = [{ id: INVITE.id, version: 1, token: INVITE.token, ...PREVIEW }];
     const { user, requests } = await renderApp({ snapshot: { pendingInvites } });
 
-    await user.press(screen.getByRole("button", { name: buttonName }));
+    await user.press(getButton(buttonName));
 
     expect(requests).toContainEqual({ method: "POST", url: `${INVITE_PATH}/${action}` });
   });

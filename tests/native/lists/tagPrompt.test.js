@@ -35,7 +35,7 @@ test("asks once when a friend goes live to the store of a tagged entry", async (
 
   await pressButton("Not now");
   await receiveRun({ ...run, version: 2, status: "arrived", arrivedAt: run.startedAt });
-  expect(queryPrompt()).toBeNull();
+  expect(queryPrompt()).not.toBeOnTheScreen();
 });
 
 test.each([
@@ -47,7 +47,7 @@ test.each([
 
   await receiveRun(buildLiveRun(DAN, fields));
 
-  expect(queryPrompt()).toBeNull();
+  expect(queryPrompt()).not.toBeOnTheScreen();
 });
 
 test("does not ask about the run of a household partner", async () => {
@@ -56,7 +56,7 @@ test("does not ask about the run of a household partner", async () => {
 
   await receiveRun(buildLiveRun(DAN));
 
-  expect(queryPrompt()).toBeNull();
+  expect(queryPrompt()).not.toBeOnTheScreen();
 });
 
 test("requests only the selected entries", async () => {

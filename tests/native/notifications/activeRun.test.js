@@ -43,5 +43,5 @@ test("the run's own screen shows no banner about that run", async () => {
     target: { runId: RUN_ID },
   });
 
-  expect(screen.queryByText("Rosa sent you a list")).toBeNull();
+  expect(screen.queryByText("Rosa sent you a list")).not.toBeOnTheScreen();
 });

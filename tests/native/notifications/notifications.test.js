@@ -1,6 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 
 import navigationRef from "../../../navigation/navigationRef";
+import { getButton } from "../../support/interactions";
 import { ANA, CIRCLE_SNAPSHOT, DAN } from "../../support/people";
 import { advanceTime, renderApp } from "../../support/renderApp";
 
@@ -45,7 +46,7 @@ describe("list", () => {
   test("marks its rows read when it closes", async () => {
     const app = await renderApp({ snapshot: SNAPSHOT, route: ["NotificationList"] });
 
-    await app.user.press(screen.getByRole("button", { name: "Back" }));
+    await app.user.press(getButton("Back"));
 
     expect(app.getQueuedMutations()).toEqual([
       { type: "notifications/markRead", payload: { ids: [NOTIFICATION.id] } },
@@ -80,7 +81,7 @@ describe("foreground banner", () => {
 
     await app.receiveEvent("notification:new", { ...NOTIFICATION, topic: "delivered", target });
 
-    expect(screen.queryByRole("button", NOTIFICATION_BUTTON)).toBeNull();
+    expect(screen.queryByRole("button", NOTIFICATION_BUTTON)).not.toBeOnTheScreen();
   });
 
   test("closes when the user opens that screen another way", async () => {
@@ -89,7 +90,7 @@ describe("foreground banner", () => {
 
     await act(async () => navigationRef.navigate("Run", NOTIFICATION.target));
 
-    expect(screen.queryByRole("button", NOTIFICATION_BUTTON)).toBeNull();
+    expect(screen.queryByRole("button", NOTIFICATION_BUTTON)).not.toBeOnTheScreen();
   });
 
   test("dismisses itself", async () => {
@@ -98,7 +99,7 @@ describe("foreground banner", () => {
 
     await advanceTime(6000);
 
-    expect(screen.queryByRole("button", NOTIFICATION_BUTTON)).toBeNull();
+    expect(screen.queryByRole("button", NOTIFICATION_BUTTON)).not.toBeOnTheScreen();
   });
 });
 

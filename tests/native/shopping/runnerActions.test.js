@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { DAY_MS } from "../../../utils/dates";
-import { pressButton } from "../../support/interactions";
+import { getButton, pressButton } from "../../support/interactions";
 import { DAN, ROSA } from "../../support/people";
 import { buildList, buildRun, getCheckboxNames, renderRun } from "../../support/shopping";
 
@@ -54,7 +54,7 @@ test("stops offering to show a list once it is declined", async () => {
   await pressButton("Decline this list");
   await pressButton("Decline list");
 
-  expect(screen.queryByText("Rosa added 1 item")).toBeNull();
+  expect(screen.queryByText("Rosa added 1 item")).not.toBeOnTheScreen();
 });
 
 test("adds items on behalf of a member", async () => {
@@ -172,7 +172,7 @@ describe("a scheduled run", () => {
   test("cannot start during another active run", async () => {
     await renderRun({ snapshot: { runs: [buildRun(run), buildRun({ id: "active-run" })] } });
 
-    expect(screen.getByRole("button", { name: "Start now" })).toBeDisabled();
+    expect(getButton("Start now")).toBeDisabled();
   });
 
   test("opens Go live for editing", async () => {

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { fillField, pressButton } from "../../support/interactions";
+import { fillField, getButton, pressButton } from "../../support/interactions";
 import { OWN_STORE } from "../../support/locations";
 import { renderApp } from "../../support/renderApp";
 
@@ -22,7 +22,7 @@ test("lists a renamed store while offline", async () => {
   await fillField("Store name", " Farm Shop ");
   await pressButton("Save");
 
-  expect(screen.getByRole("button", { name: /Farm Shop/ })).toBeOnTheScreen();
+  expect(getButton(/Farm Shop/)).toBeOnTheScreen();
 });
 
 test("moves the store to the device's position", async () => {
