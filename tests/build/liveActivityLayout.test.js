@@ -7,7 +7,7 @@ import vm from "node:vm";
 import layoutSource from "../../services/liveActivity/RunActivity";
 import { buildLiveActivityProps } from "../../utils/liveActivityProps";
 import { OFFLINE_EXPO_ENVIRONMENT } from "../support/expoEnvironment";
-import { ANA, DAN, ROSA } from "../support/people";
+import { ANA, DAN, ROSA } from "../support/users";
 
 // The widget runtime supplies these as globals; the modules themselves need native code.
 jest.mock("@expo/ui/swift-ui", () => ({}));

@@ -1,4 +1,4 @@
-import { CIRCLE, ROSA } from "./people";
+import { CIRCLE, ROSA } from "./users";
 import { getThreadKey } from "../../utils/messages";
 
 export const THREAD = { threadType: "circle", threadId: CIRCLE.id };

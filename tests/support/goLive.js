@@ -1,6 +1,6 @@
-import { ANA, CIRCLE, CIRCLE_SNAPSHOT } from "./people";
 import { advanceTime, renderApp } from "./renderApp";
 import { ELM_STORE, grantLocationPermission, STORE_SEARCH_RESPONSES } from "./stores";
+import { ANA, CIRCLE, CIRCLE_SNAPSHOT } from "./users";
 
 const CURRENT_TIME = new Date(2027, 0, 9, 9, 30);
 

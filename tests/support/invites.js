@@ -1,4 +1,4 @@
-import { CIRCLE } from "./people";
+import { CIRCLE } from "./users";
 
 const TOKEN = "0123456789abcdef0123456789abcdef";
 

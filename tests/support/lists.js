@@ -1,7 +1,7 @@
 /** List entries, pins and runs for component tests. */
 import { randomUUID } from "node:crypto";
 
-import { ANA, CIRCLE, ROSA } from "./people";
+import { ANA, CIRCLE, ROSA } from "./users";
 
 const UNCLAIMED_FIELDS = { version: 1, storeTag: null, claimedRunId: null, claimedById: null };
 

@@ -1,6 +1,6 @@
-import { ANA, CIRCLE_SNAPSHOT } from "./people";
 import { ELM_STORE, LAKE_STORE } from "./stores";
 import { createStubRuntime } from "./stubRuntime";
+import { ANA, CIRCLE_SNAPSHOT } from "./users";
 import { handleGeofenceEvent } from "../../state/location/geofenceEvents";
 import { selectIsSignedIn, startSession } from "../../state/session";
 

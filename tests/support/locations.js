@@ -1,7 +1,7 @@
 /** Stores, favourites and runs for the tests of arrival and nudges. */
-import { buildLiveRun } from "./liveRun";
-import { ANA } from "./people";
+import { buildLiveRun } from "./runs";
 import { buildStore, ELM_STORE } from "./stores";
+import { ANA } from "./users";
 
 export const COFFEE_SHOP = buildStore("coffee", "Bluebird Coffee", "3 Oak St", [39.7838, -89.6556]);
 export const BAKERY = buildStore("bakery", "Sweet Pea Bakery", "9 Ash St", [39.766, -89.644]);

@@ -1,5 +1,5 @@
 /** Snapshot parts for runs that are done. */
-import { ANA, CIRCLE, CIRCLE_SNAPSHOT, ROSA } from "./people";
+import { ANA, CIRCLE, CIRCLE_SNAPSHOT, ROSA } from "./users";
 import { recalculateAmounts } from "../../utils/settlements";
 
 const DONE_AT = "2027-01-05T18:00:00Z";

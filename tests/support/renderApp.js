@@ -1,7 +1,7 @@
 import { act, render, userEvent } from "@testing-library/react-native";
 
-import { ANA } from "./people";
 import createStubTransport from "./stubTransport";
+import { ANA } from "./users";
 import App from "../../App";
 import createFakeServices from "../../dev/fakes";
 import fakeViews from "../../dev/fakes/views";

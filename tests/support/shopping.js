@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
-import { buildLiveRun } from "./liveRun";
-import { ANA, CIRCLE_SNAPSHOT } from "./people";
 import { renderApp } from "./renderApp";
+import { buildLiveRun } from "./runs";
+import { ANA, CIRCLE_SNAPSHOT } from "./users";
 import { getRequestId } from "../../utils/runs";
 
 export const RUN_ID = "00000000-0000-4000-8000-000000000020";

@@ -1,6 +1,6 @@
 /** A real runtime on a stub transport, for tests that control time and each response. */
-import { ANA, CIRCLE_SNAPSHOT } from "./people";
 import createStubTransport from "./stubTransport";
+import { ANA, CIRCLE_SNAPSHOT } from "./users";
 import createFakeServices from "../../dev/fakes";
 import { createRuntime } from "../../state/runtime";
 import { startSession } from "../../state/session";

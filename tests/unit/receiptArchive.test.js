@@ -1,9 +1,9 @@
 import { requestSync } from "../../state/apiRequests";
 import { updateSettlement } from "../../state/settlements/mutations";
 import { selectReceiptEntity, selectReceiptItems } from "../../state/settlements/selectors";
-import { ANA } from "../support/people";
 import { buildReceipt, buildReceiptSnapshot, REQUEST_ID } from "../support/receipts";
 import { startStubRuntime } from "../support/stubRuntime";
+import { ANA } from "../support/users";
 
 /** Returns a runtime whose only receipt has just left `GET /sync`. */
 async function startWithDroppedReceipt(settlement) {

@@ -3,7 +3,7 @@ import {
   startExternalPayment,
 } from "../../../state/settlements/externalPayment";
 import { startDevice } from "../../support/devices";
-import { DAN } from "../../support/people";
+import { DAN } from "../../support/users";
 
 test("an unanswered payment prompt survives the app being killed while Venmo is open", async () => {
   const device = await startDevice("Ana");

@@ -2,8 +2,8 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { sessionExpired } from "../../../state/session";
 import { getButton } from "../../support/interactions";
-import { ANA, CIRCLE_SNAPSHOT } from "../../support/people";
 import { advanceTime, renderApp } from "../../support/renderApp";
+import { ANA, CIRCLE_SNAPSHOT } from "../../support/users";
 
 const NEW_USER = { ...ANA, displayName: "", tourDone: false };
 const CODE_SENT = { status: 202, data: {} };

@@ -2,8 +2,8 @@ import { screen } from "@testing-library/react-native";
 
 import { THEMES } from "../../../config/theme";
 import { getButton } from "../../support/interactions";
-import { ANA } from "../../support/people";
 import { advanceTime, renderApp } from "../../support/renderApp";
+import { ANA } from "../../support/users";
 
 function renderProfile(options) {
   return renderApp({ route: ["MainTabs", { screen: "OwnProfile" }], ...options });

@@ -2,8 +2,8 @@ import { screen } from "@testing-library/react-native";
 
 import { buildInboxThread, buildMessage, THREAD } from "../../support/chat";
 import { getButton } from "../../support/interactions";
-import { ANA, CIRCLE_SNAPSHOT, DAN } from "../../support/people";
 import { advanceTime, renderApp } from "../../support/renderApp";
+import { ANA, CIRCLE_SNAPSHOT, DAN } from "../../support/users";
 
 const BANNER_TITLE = "Rosa · Maple Street";
 

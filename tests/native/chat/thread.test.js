@@ -4,8 +4,8 @@ import navigationRef from "../../../navigation/navigationRef";
 import { DAY_MS } from "../../../utils/dates";
 import { buildInboxThread, buildMessage, THREAD } from "../../support/chat";
 import { doubleTapButton, getButton, pressButton } from "../../support/interactions";
-import { CIRCLE_SNAPSHOT, ROSA } from "../../support/people";
 import { advanceTime, renderApp } from "../../support/renderApp";
+import { CIRCLE_SNAPSHOT, ROSA } from "../../support/users";
 
 function renderThread({ messages = [], response, ...options } = {}) {
   return renderApp({

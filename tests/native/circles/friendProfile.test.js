@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
 import { getButton } from "../../support/interactions";
-import { CIRCLE_SNAPSHOT, DAN, ROSA } from "../../support/people";
 import { renderApp } from "../../support/renderApp";
+import { CIRCLE_SNAPSHOT, DAN, ROSA } from "../../support/users";
 
 const BLOCKED_SNAPSHOT = {
   ...CIRCLE_SNAPSHOT,

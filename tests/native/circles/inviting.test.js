@@ -2,8 +2,8 @@ import { act, screen } from "@testing-library/react-native";
 
 import { getButton } from "../../support/interactions";
 import { INVITE } from "../../support/invites";
-import { CIRCLE, CIRCLE_SNAPSHOT } from "../../support/people";
 import { advanceTime, renderApp } from "../../support/renderApp";
+import { CIRCLE, CIRCLE_SNAPSHOT } from "../../support/users";
 
 function renderInviteRoute(routeName, { contactsState, smsState, isOnline } = {}) {
   return renderApp({

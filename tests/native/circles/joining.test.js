@@ -2,8 +2,8 @@ import { act, screen } from "@testing-library/react-native";
 
 import { getButton } from "../../support/interactions";
 import { INVITE } from "../../support/invites";
-import { CIRCLE } from "../../support/people";
 import { advanceTime, renderApp } from "../../support/renderApp";
+import { CIRCLE } from "../../support/users";
 
 const INVITE_PATH = `/invites/${INVITE.token}`;
 const PREVIEW = {

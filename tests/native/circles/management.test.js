@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
 import { getButton } from "../../support/interactions";
-import { ANA, CIRCLE, CIRCLE_SNAPSHOT, DAN, ROSA } from "../../support/people";
 import { advanceTime, renderApp } from "../../support/renderApp";
+import { ANA, CIRCLE, CIRCLE_SNAPSHOT, DAN, ROSA } from "../../support/users";
 
 const CIRCLE_PATH = `/circles/${CIRCLE.id}`;
 const MEMBER_SNAPSHOT = { ...CIRCLE_SNAPSHOT, circles: [{ ...CIRCLE, ownerId: DAN.id }] };

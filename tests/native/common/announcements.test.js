@@ -2,9 +2,9 @@ import { act } from "@testing-library/react-native";
 
 import { buildMessage, THREAD } from "../../support/chat";
 import { getButton } from "../../support/interactions";
-import { ANA, CIRCLE_SNAPSHOT, DAN } from "../../support/people";
 import { renderApp } from "../../support/renderApp";
 import { buildList, buildRun, renderRun } from "../../support/shopping";
+import { ANA, CIRCLE_SNAPSHOT, DAN } from "../../support/users";
 
 const FRIEND_RUN = { runnerId: DAN.id, status: "live" };
 

@@ -4,12 +4,12 @@ import createFakeStorage from "../../../dev/fakes/storage";
 import { DAY_MS } from "../../../utils/dates";
 import { buildInboxThread, buildMessage } from "../../support/chat";
 import { buildEntry, buildPin } from "../../support/lists";
-import { buildLiveRun } from "../../support/liveRun";
 import { buildFavourite, buildOwnRun, COFFEE_SHOP } from "../../support/locations";
-import { ANA, DAN, ROSA } from "../../support/people";
 import { buildReceipt, buildReceiptSnapshot } from "../../support/receipts";
 import { advanceTime, renderApp } from "../../support/renderApp";
+import { buildLiveRun } from "../../support/runs";
 import { ELM_STORE } from "../../support/stores";
+import { ANA, DAN, ROSA } from "../../support/users";
 
 const RECEIPT = buildReceipt({ runner: DAN, requester: ANA });
 const SNAPSHOT = {

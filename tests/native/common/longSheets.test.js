@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
 import { buildEntry } from "../../support/lists";
-import { buildLiveRun } from "../../support/liveRun";
-import { CIRCLE_SNAPSHOT, DAN } from "../../support/people";
 import { advanceTime, renderApp } from "../../support/renderApp";
+import { buildLiveRun } from "../../support/runs";
+import { CIRCLE_SNAPSHOT, DAN } from "../../support/users";
 
 test("a sheet mounts only a window of 300 rows", async () => {
   const listEntries = Array.from({ length: 300 }, (_, index) =>

@@ -2,8 +2,8 @@ import { act, screen } from "@testing-library/react-native";
 
 import { renameCircle } from "../../../state/circles/mutations";
 import { getButton } from "../../support/interactions";
-import { CIRCLE, CIRCLE_SNAPSHOT } from "../../support/people";
 import { advanceTime, renderApp } from "../../support/renderApp";
+import { CIRCLE, CIRCLE_SNAPSHOT } from "../../support/users";
 
 async function renderAfterRename(response) {
   const app = await renderApp({

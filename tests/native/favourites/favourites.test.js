@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
 import { fillField, pressButton } from "../../support/interactions";
-import { ANA, CIRCLE_SNAPSHOT, ROSA } from "../../support/people";
 import { renderApp } from "../../support/renderApp";
+import { ANA, CIRCLE_SNAPSHOT, ROSA } from "../../support/users";
 
 const STORE = {
   id: "store-1",

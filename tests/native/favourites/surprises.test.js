@@ -1,10 +1,10 @@
 import { screen } from "@testing-library/react-native";
 
 import { getButton, pressButton } from "../../support/interactions";
-import { buildLiveRun } from "../../support/liveRun";
-import { ANA, CIRCLE_SNAPSHOT, DAN, ROSA } from "../../support/people";
 import { buildReceipt, buildReceiptSnapshot } from "../../support/receipts";
 import { advanceTime, renderApp } from "../../support/renderApp";
+import { buildLiveRun } from "../../support/runs";
+import { ANA, CIRCLE_SNAPSHOT, DAN, ROSA } from "../../support/users";
 
 async function renderSurpriseForm(text) {
   const app = await renderApp({

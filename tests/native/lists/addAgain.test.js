@@ -1,9 +1,9 @@
 import { selectListEntries } from "../../../state/shoppingList/selectors";
 import { pressButton } from "../../support/interactions";
 import { buildEntry } from "../../support/lists";
-import { ANA, DAN } from "../../support/people";
 import { buildReceipt, buildReceiptSnapshot, REQUEST_ID } from "../../support/receipts";
 import { renderApp } from "../../support/renderApp";
+import { ANA, DAN } from "../../support/users";
 
 function renderReceipt(listEntries) {
   const pricesByText = { "apples ": 300, Bread: 500 };

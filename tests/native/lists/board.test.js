@@ -2,9 +2,9 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { getButton, pressButton } from "../../support/interactions";
 import { buildPin } from "../../support/lists";
-import { buildLiveRun } from "../../support/liveRun";
-import { ANA, CIRCLE, CIRCLE_SNAPSHOT, DAN, ROSA } from "../../support/people";
 import { renderApp } from "../../support/renderApp";
+import { buildLiveRun } from "../../support/runs";
+import { ANA, CIRCLE, CIRCLE_SNAPSHOT, DAN, ROSA } from "../../support/users";
 
 const BOARD_ROUTE = ["Circle", { circleId: CIRCLE.id, tab: "board" }];
 

@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
 import { getButton } from "../../support/interactions";
-import { ANA, CIRCLE_SNAPSHOT, ROSA } from "../../support/people";
 import { advanceTime, renderApp } from "../../support/renderApp";
+import { ANA, CIRCLE_SNAPSHOT, ROSA } from "../../support/users";
 
 const INVITATION = { id: "household", inviterId: ROSA.id, inviteeId: ANA.id, status: "pending" };
 

@@ -4,9 +4,9 @@ import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-han
 
 import { getButton, pressButton } from "../../support/interactions";
 import { buildEntry } from "../../support/lists";
-import { buildLiveRun } from "../../support/liveRun";
-import { CIRCLE_SNAPSHOT, DAN, ROSA } from "../../support/people";
 import { advanceTime, renderApp } from "../../support/renderApp";
+import { buildLiveRun } from "../../support/runs";
+import { CIRCLE_SNAPSHOT, DAN, ROSA } from "../../support/users";
 
 function renderList(listEntries = [], runs = []) {
   return renderApp({

@@ -2,9 +2,9 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { pressButton } from "../../support/interactions";
 import { buildEntry } from "../../support/lists";
-import { buildLiveRun } from "../../support/liveRun";
-import { ANA, CIRCLE_SNAPSHOT, DAN } from "../../support/people";
 import { advanceTime, renderApp } from "../../support/renderApp";
+import { buildLiveRun } from "../../support/runs";
+import { ANA, CIRCLE_SNAPSHOT, DAN } from "../../support/users";
 
 const MILK = buildEntry("milk", { storeTag: "Corner Market" });
 

@@ -2,8 +2,8 @@ import { act, screen } from "@testing-library/react-native";
 
 import { getButton } from "../../support/interactions";
 import { COFFEE_SHOP, buildFavourite } from "../../support/locations";
-import { ANA, CIRCLE_SNAPSHOT, ROSA } from "../../support/people";
 import { advanceTime, renderApp } from "../../support/renderApp";
+import { ANA, CIRCLE_SNAPSHOT, ROSA } from "../../support/users";
 
 const PROFILE_ROUTE = ["MainTabs", { screen: "OwnProfile" }];
 

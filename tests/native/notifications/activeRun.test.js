@@ -1,8 +1,8 @@
 import { act, screen } from "@testing-library/react-native";
 
 import { ACTIVE_RUN_URL } from "../../../config/liveActivity";
-import { ANA, ROSA } from "../../support/people";
 import { buildList, renderRun, RUN_ID } from "../../support/shopping";
+import { ANA, ROSA } from "../../support/users";
 
 test("a tap on the Live Activity opens the run from a cold start", async () => {
   const { getRouteName } = await renderRun({

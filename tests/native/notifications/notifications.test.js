@@ -2,8 +2,8 @@ import { act, screen } from "@testing-library/react-native";
 
 import navigationRef from "../../../navigation/navigationRef";
 import { getButton } from "../../support/interactions";
-import { ANA, CIRCLE_SNAPSHOT, DAN } from "../../support/people";
 import { advanceTime, renderApp } from "../../support/renderApp";
+import { ANA, CIRCLE_SNAPSHOT, DAN } from "../../support/users";
 
 const NOTIFICATION = {
   id: "notification-1",

@@ -1,8 +1,8 @@
 import { act, screen } from "@testing-library/react-native";
 
 import { getButton } from "../../support/interactions";
-import { CIRCLE_SNAPSHOT } from "../../support/people";
 import { advanceTime, renderApp } from "../../support/renderApp";
+import { CIRCLE_SNAPSHOT } from "../../support/users";
 
 const PROMPT_TITLE = "Hear about runs in time";
 

@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
 import { getButton, pressButton } from "../../support/interactions";
-import { ANA, DAN, ROSA } from "../../support/people";
 import { buildReceipt, buildReceiptSnapshot, REQUEST_ID } from "../../support/receipts";
 import { advanceTime, renderApp } from "../../support/renderApp";
+import { ANA, DAN, ROSA } from "../../support/users";
 
 const buildDebt = (options) => buildReceipt({ runner: DAN, requester: ANA, ...options });
 

@@ -1,9 +1,9 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { getButton } from "../../support/interactions";
-import { ANA, DAN } from "../../support/people";
 import { buildReceipt, buildReceiptSnapshot } from "../../support/receipts";
 import { advanceTime, renderApp } from "../../support/renderApp";
+import { ANA, DAN } from "../../support/users";
 
 const RECEIPTS_ROUTE = ["MainTabs", { screen: "Receipts" }];
 const MUTUAL_DEBT_SNAPSHOT = buildReceiptSnapshot(

@@ -2,9 +2,9 @@ import { act, screen } from "@testing-library/react-native";
 
 import { enableOnMe, setRunTax } from "../../../state/settlements/mutations";
 import { pressButton } from "../../support/interactions";
-import { ANA, DAN, ROSA } from "../../support/people";
 import { buildReceipt, buildReceiptSnapshot, RUN_ID } from "../../support/receipts";
 import { renderApp } from "../../support/renderApp";
+import { ANA, DAN, ROSA } from "../../support/users";
 
 const UNPRICED_LIST = { index: 2, runId: RUN_ID, pricesByText: { Wine: null } };
 

@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { pressButton } from "../../support/interactions";
-import { DAN, ROSA } from "../../support/people";
 import { advanceTime } from "../../support/renderApp";
 import { buildList, getCheckboxNames, renderRun } from "../../support/shopping";
+import { DAN, ROSA } from "../../support/users";
 
 const ROSA_LIST = buildList(ROSA, ["Eggs", "Apples"]);
 const DAN_LIST = buildList(DAN, ["Bread"]);

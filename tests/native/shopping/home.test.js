@@ -2,9 +2,9 @@ import { screen } from "@testing-library/react-native";
 
 import { DAY_MS, HOUR_MS } from "../../../utils/dates";
 import { getButton, pressButton } from "../../support/interactions";
-import { ANA, CIRCLE_SNAPSHOT, DAN } from "../../support/people";
 import { advanceTime, renderApp } from "../../support/renderApp";
 import { buildList, buildRun, renderRun } from "../../support/shopping";
+import { ANA, CIRCLE_SNAPSHOT, DAN } from "../../support/users";
 
 function renderHome(run, lists) {
   return renderRun({ routeName: "Home", run, lists });

@@ -2,9 +2,9 @@ import { screen } from "@testing-library/react-native";
 
 import { getRuntime } from "../../../state/runtime";
 import { doubleTapButton, pressButton } from "../../support/interactions";
-import { ANA, CIRCLE, DAN } from "../../support/people";
 import { advanceTime } from "../../support/renderApp";
 import { buildList, buildRun, renderRun } from "../../support/shopping";
+import { ANA, CIRCLE, DAN } from "../../support/users";
 
 async function renderEditor(options) {
   const app = await renderRun({ routeName: "AddItems", run: { runnerId: DAN.id }, ...options });

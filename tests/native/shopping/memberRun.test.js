@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
 import { pressButton } from "../../support/interactions";
-import { ANA, DAN } from "../../support/people";
 import { buildList, renderRun } from "../../support/shopping";
+import { ANA, DAN } from "../../support/users";
 
 const EGGS_LIST = buildList(ANA, ["Eggs"]);
 

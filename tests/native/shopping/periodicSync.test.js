@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
-import { ANA, CIRCLE_SNAPSHOT, DAN } from "../../support/people";
 import { advanceTime } from "../../support/renderApp";
 import { buildRun, renderRun } from "../../support/shopping";
+import { ANA, CIRCLE_SNAPSHOT, DAN } from "../../support/users";
 
 test.each(["Home", "Run"])("%s recovers an event lost on a healthy socket", async (routeName) => {
   let run = buildRun({ runnerId: DAN.id, status: "live" });

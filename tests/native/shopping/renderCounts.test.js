@@ -3,9 +3,9 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import useChecklistLayout from "../../../hooks/useChecklistLayout";
 import useItemDescription from "../../../hooks/useItemDescription";
 import usePriceDraft from "../../../hooks/usePriceDraft";
-import { ROSA } from "../../support/people";
 import { advanceTime } from "../../support/renderApp";
 import { buildList, renderRun } from "../../support/shopping";
+import { ROSA } from "../../support/users";
 
 // Each hook runs once per render of the list, a row and a price field respectively.
 jest.mock("../../../hooks/useChecklistLayout", () => mockSpyOnHook("useChecklistLayout"));

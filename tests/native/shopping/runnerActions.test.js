@@ -2,8 +2,8 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { DAY_MS } from "../../../utils/dates";
 import { getButton, pressButton } from "../../support/interactions";
-import { DAN, ROSA } from "../../support/people";
 import { buildList, buildRun, getCheckboxNames, renderRun } from "../../support/shopping";
+import { DAN, ROSA } from "../../support/users";
 
 const UNCHECKED_LIST = buildList(ROSA, ["Oat milk"]);
 const CHECKED_LIST = buildList(ROSA, [{ text: "Oat milk", checked: true }]);

@@ -3,9 +3,9 @@ import { act, screen } from "@testing-library/react-native";
 import navigationRef from "../../../navigation/navigationRef";
 import { LIVE_RUN, renderGoLive } from "../../support/goLive";
 import { doubleTapButton, fillField, pressButton, pressControl } from "../../support/interactions";
-import { CIRCLE } from "../../support/people";
 import { advanceTime } from "../../support/renderApp";
 import { ELM_STORE } from "../../support/stores";
+import { CIRCLE } from "../../support/users";
 
 const FAMILY = { ...CIRCLE, id: "family", name: "Family" };
 

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { LIVE_RUN, renderGoLive } from "../../support/goLive";
-import { DAN } from "../../support/people";
 import { ELM_STORE, grantLocationPermission } from "../../support/stores";
+import { DAN } from "../../support/users";
 
 const MAP_LABEL = "Map of Corner Market";
 const FRIEND_RUN = { ...LIVE_RUN, runnerId: DAN.id };

@@ -3,7 +3,7 @@ import historiesReducer from "../../../state/chat/histories";
 import recentMessagesReducer from "../../../state/chat/recentMessages";
 import { snapshotReceived, socketEventReceived } from "../../../state/sync/actions";
 import { buildMessage, THREAD_KEY } from "../../support/chat";
-import { CIRCLE } from "../../support/people";
+import { CIRCLE } from "../../support/users";
 
 const ANDROID_ROW_LIMIT_BYTES = 2_000_000;
 

@@ -5,8 +5,8 @@ import { selectOwnActiveRun } from "../../../state/runs/selectors";
 import { HOUR_MS } from "../../../utils/dates";
 import { startLocationRuntime } from "../../support/locationRuntime";
 import { BAKERY, buildFavourite, buildOwnRun } from "../../support/locations";
-import { ANA, CIRCLE } from "../../support/people";
 import { ELM_STORE } from "../../support/stores";
+import { ANA, CIRCLE } from "../../support/users";
 
 const getTimeAfter = (durationMs) => new Date(Date.now() + durationMs).toISOString();
 

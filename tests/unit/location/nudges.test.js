@@ -5,8 +5,8 @@ import { createSurprise, finishRun } from "../../../state/runs/mutations";
 import { HOUR_MS } from "../../../utils/dates";
 import { startLocationRuntime } from "../../support/locationRuntime";
 import { BAKERY, COFFEE_SHOP, buildFavourite, buildOwnRun } from "../../support/locations";
-import { ANA, ROSA } from "../../support/people";
 import { ELM_STORE } from "../../support/stores";
+import { ANA, ROSA } from "../../support/users";
 
 const OWN_FAVOURITES = [
   buildFavourite(ANA, "Oat latte", COFFEE_SHOP),

@@ -9,8 +9,8 @@ import {
   buildFavourite,
   buildOwnRun,
 } from "../../support/locations";
-import { ANA, DAN } from "../../support/people";
 import { ELM_STORE, LAKE_STORE } from "../../support/stores";
+import { ANA, DAN } from "../../support/users";
 
 const FAVOURITES = [buildFavourite(ANA, "Oat latte", COFFEE_SHOP)];
 

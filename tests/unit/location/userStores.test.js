@@ -5,7 +5,7 @@ import { selectRecentStoreChoices } from "../../../state/stores/selectors";
 import { buildBranchChoice } from "../../../utils/storeChoices";
 import { startLocationRuntime } from "../../support/locationRuntime";
 import { buildFavourite, OWN_STORE } from "../../support/locations";
-import { ROSA } from "../../support/people";
+import { ROSA } from "../../support/users";
 
 const STORE_CHOICE = buildBranchChoice(OWN_STORE);
 const FRIEND_FAVOURITE = { ...buildFavourite(ROSA, "Peaches", OWN_STORE), store: null };

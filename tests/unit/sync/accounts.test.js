@@ -3,8 +3,8 @@ import { renameCircle } from "../../../state/circles/mutations";
 import { selectMediaFiles } from "../../../state/media/files";
 import { pickMedia } from "../../../state/media/picking";
 import { endSession, sessionExpired, startSession } from "../../../state/session";
-import { ANA, CIRCLE } from "../../support/people";
 import { deferResponse, startStubRuntime } from "../../support/stubRuntime";
+import { ANA, CIRCLE } from "../../support/users";
 
 const SAM = { ...ANA, id: "sam", displayName: "Sam", email: "sam@example.com" };
 const THREAD_KEY = `circle:${CIRCLE.id}`;

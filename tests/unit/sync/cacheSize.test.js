@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
 
 import openApi from "../../../server/openapi.json";
-import { ANA } from "../../support/people";
 import { startStubRuntime } from "../../support/stubRuntime";
+import { ANA } from "../../support/users";
 
 const MAX_ROW_BYTES = 2_000_000;
 const MAX_TOTAL_BYTES = 6_000_000;

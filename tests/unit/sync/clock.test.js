@@ -1,8 +1,8 @@
 import { renameCircle } from "../../../state/circles/mutations";
 import { calibrateClock } from "../../../state/sync/clock";
 import { DAY_MS } from "../../../utils/dates";
-import { CIRCLE } from "../../support/people";
 import { startStubRuntime } from "../../support/stubRuntime";
+import { CIRCLE } from "../../support/users";
 
 const SERVER_TIME = Date.parse("2027-03-01T12:00:00Z");
 const DATE_HEADER = new Date(SERVER_TIME).toUTCString();

@@ -1,6 +1,6 @@
 import { renameCircle } from "../../../state/circles/mutations";
-import { ANA, CIRCLE, CIRCLE_SNAPSHOT } from "../../support/people";
 import { deferResponse, startStubRuntime } from "../../support/stubRuntime";
+import { ANA, CIRCLE, CIRCLE_SNAPSHOT } from "../../support/users";
 
 const OLD_SNAPSHOT_RESPONSE = { data: { me: ANA, ...CIRCLE_SNAPSHOT } };
 const RENAMED_CIRCLE = { ...CIRCLE, name: "Book club", version: 2 };

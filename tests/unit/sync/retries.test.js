@@ -2,8 +2,8 @@ import { renameCircle } from "../../../state/circles/mutations";
 import { selectIsSignedIn } from "../../../state/session";
 import { failedMutationsRetried } from "../../../state/sync/queue";
 import { selectFailedMutationCount } from "../../../state/sync/selectors";
-import { CIRCLE } from "../../support/people";
 import { startStubRuntime } from "../../support/stubRuntime";
+import { CIRCLE } from "../../support/users";
 
 const RENAME_ROUTE = `PATCH /circles/${CIRCLE.id}`;
 const RENAMED_RESPONSE = { data: { ...CIRCLE, name: "Book club", version: 2 } };

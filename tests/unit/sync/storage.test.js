@@ -2,9 +2,9 @@ import createFakeServices from "../../../dev/fakes";
 import createFakeStorage from "../../../dev/fakes/storage";
 import { renameCircle } from "../../../state/circles/mutations";
 import { dispatchInBackground, getRuntime } from "../../../state/runtime";
-import { CIRCLE } from "../../support/people";
 import { createStubRuntime, startStubRuntime } from "../../support/stubRuntime";
 import createStubTransport from "../../support/stubTransport";
+import { CIRCLE } from "../../support/users";
 
 const SLOW_READ_MS = 60_000;
 

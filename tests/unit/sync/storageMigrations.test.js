@@ -1,7 +1,7 @@
 import createFakeStorage from "../../../dev/fakes/storage";
 import { COFFEE_SHOP } from "../../support/locations";
-import { ANA } from "../../support/people";
 import { createStubRuntime } from "../../support/stubRuntime";
+import { ANA } from "../../support/users";
 
 const VERSION_1_FAVOURITE = { slot: "drink", item: "Latte", store: COFFEE_SHOP };
 

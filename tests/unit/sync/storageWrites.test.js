@@ -1,7 +1,7 @@
 import { updateItem } from "../../../state/runs/mutations";
-import { ANA } from "../../support/people";
 import { buildReceipt, buildReceiptSnapshot } from "../../support/receipts";
 import { startStubRuntime } from "../../support/stubRuntime";
+import { ANA } from "../../support/users";
 
 const LIST = buildReceipt({ request: { completedAt: null } });
 const ITEM = { ...LIST.items[0], checked: false, version: 1 };

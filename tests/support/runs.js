@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { CIRCLE } from "./people";
+import { CIRCLE } from "./users";
 
 export function buildLiveRun(runner, fields) {
   return {
