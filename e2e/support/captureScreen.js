@@ -20,6 +20,8 @@ const VARIANTS = process.env.SCREENSHOT_VARIANTS?.split(",") ?? [
 async function applyVariant(page, variant) {
   const [colorScheme, language, width, textPercent = 100] = variant.split("-");
   await page.emulateMedia({ colorScheme });
+  // The media query fires on the next frame. A render before that can leave the previous theme.
+  await page.evaluate(() => new Promise(requestAnimationFrame));
   await page.setViewportSize({ width: Number(width), height: HEIGHT_BY_WIDTH[width] });
   await page.evaluate((code) => window.totealong.previewLanguage(code), language);
   await page.evaluate((scale) => window.totealong.previewFontScale(scale), textPercent / 100);
