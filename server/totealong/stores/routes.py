@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from totealong.core.blueprint import Blueprint
-from totealong.stores import commands, search, service
+from totealong.stores import chain_search, commands, search, service
 from totealong.stores.models import Store
 from totealong.stores.schemas import (
     BranchQuery,
@@ -24,7 +24,7 @@ blueprint.cli.add_command(commands.import_stores)
 @blueprint.output(StoreSearchResponse)
 def search_stores(query_data: StoreQuery) -> dict[str, object]:
     """Search chains and branches by name, nearest first. Without `q`, list nearby stores."""
-    chains = search.search_chains(query_data.q)
+    chains = chain_search.search_chains(query_data.q)
     stores = search.search_stores(get_current_user().id, query_data, chains)
     return {"chains": chains, "stores": stores}
 

@@ -1,11 +1,10 @@
-"""Finds chains and branches by name and distance."""
+"""Finds branches by name and distance."""
 
 import math
 from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from rapidfuzz.distance import JaroWinkler
 from sqlalchemy import (
     ARRAY,
     ColumnElement,
@@ -27,13 +26,12 @@ from totealong.stores.access import user_store_visibility
 from totealong.stores.models import Chain, Store, build_full_text
 from totealong.stores.schemas import BranchQuery, StoreQuery
 from totealong.stores.search_text import (
-    build_name_key,
+    MIN_TYPO_KEY_LENGTH,
     build_typo_patterns,
     is_typo_match,
     split_words,
 )
 
-MAX_CHAINS = 8
 MAX_MATCHES = 20
 # The position is rounded, so the app needs more rows than it shows to find the true nearest.
 MAX_SUGGESTIONS = 60
@@ -44,7 +42,6 @@ NEARBY_SCAN_ROW_COUNT = 1000
 # With fewer matches than this among the nearby rows, the whole table is searched.
 MIN_MATCHES = 5
 MIN_TRIGRAM_KEY_LENGTH = 3
-MIN_TYPO_KEY_LENGTH = 4
 # Orders the results of a caller who has no position: the centre of the contiguous United States.
 DEFAULT_POSITION = (39.82, -98.58)
 
@@ -98,39 +95,6 @@ SELECT_TYPO_CANDIDATES = _select_nearest(
 SELECT_NAME_MATCHES = _select_nearest(_any_store, _match_name(_any_store))
 SELECT_WORD_MATCHES = _select_nearest(_any_store, _match_words(_any_store))
 SELECT_BRANCHES = _select_nearest(_any_store, _any_store.normalized_name == bindparam("name"))
-SELECT_CHAINS = select(Chain).where(
-    Chain.search_text.like(any_(bindparam("patterns", type_=ARRAY(Text))))
-)
-
-
-def search_chains(text: str) -> list[Chain]:
-    """Return the chains with a word or alias that starts with `text`, or else with a typo of it."""
-    key = build_name_key(text)
-    if not key:
-        return []
-    chains = db.session.scalars(SELECT_CHAINS, {"patterns": [f"% {key}%"]}).all()
-    if not chains and len(key) >= MIN_TYPO_KEY_LENGTH:
-        chains = _search_misspelled_chains(key)
-
-    def get_rank(chain: Chain) -> tuple[bool, bool, int, str]:
-        keys = chain.search_text.split()
-        return key not in keys, not keys[0].startswith(key[:3]), len(chain.name), chain.name
-
-    return sorted(chains, key=get_rank)[:MAX_CHAINS]
-
-
-def _search_misspelled_chains(key: str) -> list[Chain]:
-    """Return only the closest spellings, or a near Jewel-Osco would outrank Costco for "cosco"."""
-    candidates = db.session.scalars(SELECT_CHAINS, {"patterns": build_typo_patterns(key)})
-    scores = {
-        chain: max(
-            JaroWinkler.similarity(key, chain_key[: len(key) + 1])
-            for chain_key in chain.search_text.split()
-        )
-        for chain in candidates
-        if is_typo_match(key, chain.search_text)
-    }
-    return [chain for chain, score in scores.items() if score == max(scores.values())]
 
 
 def search_stores(viewer_id: UUID, query: StoreQuery, chains: Sequence[Chain]) -> list[Store]:

@@ -7,6 +7,7 @@ from rapidfuzz.distance import OSA
 
 from totealong.core.text import normalize_name
 
+MIN_TYPO_KEY_LENGTH = 4
 WORD_PATTERN = re.compile(r"[^\W_]+")
 # "Stop & Shop", "Stop and Shop" and "Stop 'n' Shop" are one name.
 CONJUNCTION_PATTERN = re.compile(r"(?<=[ -])(?:and|n)(?=[ -])")
