@@ -1,6 +1,7 @@
 /** Unsent lists. A draft is identified by `{runId, requesterId?}`, the parameters of AddItems. */
 import { createSlice } from "@reduxjs/toolkit";
 
+import { MAX_ITEM_TEXT_LENGTH } from "../../config/limits";
 import { parsePastedList } from "../../utils/pastedList";
 import { isRunFinished } from "../../utils/runs";
 import { selectRunById } from "../runs/selectors";
@@ -8,6 +9,11 @@ import { addToList } from "../shoppingList/thunks";
 import { syncCompleted } from "../sync/actions";
 
 const EMPTY_DRAFT = { text: "", items: [], selectionById: {} };
+// The longest part of a text that fits one entry. It ends at a space, if there is one.
+const ENTRY_TEXT_PATTERN = new RegExp(
+  `\\S.{0,${MAX_ITEM_TEXT_LENGTH - 1}}(?=\\s|$)|\\S{${MAX_ITEM_TEXT_LENGTH}}`,
+  "gu",
+);
 
 const getDraftKey = ({ runId, requesterId = "self" }) => `${runId}:${requesterId}`;
 
@@ -43,7 +49,8 @@ function recoverOrphanedDrafts(_action, { dispatch, getState, unsubscribe }) {
     const run = selectRunById(getState(), draft.runId);
     if (!run || isRunFinished(run)) {
       const items = [...draft.items, ...parseAllItems(draft.text)];
-      const { error } = dispatch(addToList(items.map(({ text }) => ({ text }))));
+      const texts = items.flatMap(({ text }) => text.match(ENTRY_TEXT_PATTERN));
+      const { error } = dispatch(addToList(texts.map((text) => ({ text }))));
       if (!error) {
         dispatch(listDraftCleared(draft));
       }

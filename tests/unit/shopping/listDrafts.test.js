@@ -28,3 +28,9 @@ test("a recovered draft keeps the lines past the paste limit", async () => {
 
   expect(await listRecoveredTexts({ text: lines.join("\n") })).toEqual(lines);
 });
+
+test("a recovered draft splits a line that is too long for one entry", async () => {
+  const words = ["a".repeat(100), "b".repeat(100)];
+
+  expect(await listRecoveredTexts({ text: words.join(" ") })).toEqual(words);
+});
