@@ -154,6 +154,9 @@ test("joining, blocking and removal, with long names", async ({ openDevice }) =>
   await device.sendRequest("PUT", `/blocks/${owner.user.id}`);
   await device.requestSync();
   await captureScreen(device, "friend-blocked-list");
+  await device.pressButton(/^Unblock /);
+  await captureScreen(device, "friend-unblock");
+  await device.pressButton("Cancel");
   await device.navigateTo("FriendProfile", { userId: owner.user.id });
   await captureScreen(device, "friend-blocked");
 
@@ -177,3 +180,17 @@ test("a pending invite on Home", async ({ openDevice }) => {
   await expect(device.getByText("Ana Torres invited you")).toBeVisible();
   await captureScreen(device, "invite-pending");
 });
+
+for (const [name, serviceName, serviceState] of [
+  ["invite-contacts-empty", "contacts", { contacts: [] }],
+  ["invite-sms-unavailable", "sms", { composerResult: "unavailable" }],
+]) {
+  test(name, async ({ openDevice }) => {
+    const device = await openDevice({ displayName: "Ana Torres" });
+    const circle = await createSharedCircle([device]);
+    await device.setServiceState(serviceName, serviceState);
+
+    await device.navigateTo("ContactInvite", { circleId: circle.id });
+    await captureScreen(device, name);
+  });
+}

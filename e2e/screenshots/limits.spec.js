@@ -94,3 +94,31 @@ test("the 501st pin", async ({ openDevice }) => {
   await expect(device.getByText(/This board is full/)).toBeVisible();
   await captureScreen(device, "limit-board-pins");
 });
+
+test("the 51st circle", async ({ openDevice }) => {
+  const device = await openDevice({ displayName: "Ana Torres" });
+  for (let index = 1; index <= 50; index += 1) {
+    await device.sendRequest("POST", "/circles", { id: randomUUID(), name: `Block ${index}` });
+  }
+
+  await device.navigateTo("CircleCreation");
+  await expect(device.getByText(/50 circles at most/)).toBeVisible();
+  await captureScreen(device, "limit-circles");
+});
+
+test("the 21st contact", async ({ openDevice }) => {
+  const device = await openDevice({ displayName: "Ana Torres" });
+  const circle = await createSharedCircle([device]);
+  const contacts = Array.from({ length: 21 }, (_, index) => ({
+    id: String(index),
+    name: `Apartment ${index + 10}`,
+    phones: [{ label: "mobile", number: `41555501${index + 10}` }],
+  }));
+  await device.setServiceState("contacts", { contacts });
+
+  await device.navigateTo("ContactInvite", { circleId: circle.id });
+  for (const { name } of contacts) {
+    await device.getByText(name).click();
+  }
+  await captureScreen(device, "limit-contacts");
+});

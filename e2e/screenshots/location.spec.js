@@ -39,6 +39,7 @@ test("automatic arrival", async ({ openDevice }) => {
 test("manual arrival", async ({ openDevice }) => {
   const device = await openDevice({ displayName: "Dan Kim" });
   await openLiveRun([device], "La Esquina");
+  await device.setServiceState("location", { hasRequestedBackgroundPermission: true });
   for (const permission of ["denied", "servicesOff", "approximate", "foregroundOnly", "granted"]) {
     await setPermission(device, permission);
     await captureScreen(device, `location-manual-${permission}`);

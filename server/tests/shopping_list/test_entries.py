@@ -70,12 +70,17 @@ def test_create_entries_does_not_overwrite_an_existing_id(stranger_client, entry
     assert response.status_code == 409
 
 
+def test_create_entries_names_the_open_limit(owner_client):
+    error = post_entries(owner_client, *build_texts(MAX_OPEN_ENTRIES + 1)).json
+
+    assert (error["code"], error["details"]) == ("tooManyListEntries", {"limit": 2000})
+
+
 def test_create_entries_adds_nothing_past_the_open_limit(owner_client):
     post_entries(owner_client, *build_texts(MAX_OPEN_ENTRIES - 1))
 
-    error = post_entries(owner_client, "Milk", "Eggs").json
+    post_entries(owner_client, "Milk", "Eggs")
 
-    assert (error["code"], error["details"]) == ("tooManyListEntries", {"limit": 2000})
     assert len(get_entries(owner_client)) == MAX_OPEN_ENTRIES - 1
 
 
