@@ -69,6 +69,24 @@ def test_favourite_can_use_a_store_by_name(owner_client):
     assert pick_fields(favourite, "chainName", "store") == ("La Esquina", None)
 
 
+def test_favourite_without_a_name_takes_that_of_its_store(owner_client):
+    body = {"item": "Tacos", "storeId": StoreFactory(chain_name="La Esquina").id}
+
+    assert owner_client.put("/favourites/food", json=body).json["chainName"] == "La Esquina"
+
+
+def test_hidden_store_without_a_name_returns_404(owner_client, stranger):
+    body = {"item": "Tacos", "storeId": StoreFactory(creator_id=stranger.id).id}
+
+    assert get_error(owner_client.put("/favourites/food", json=body)) == (404, "notFound")
+
+
+def test_favourite_without_a_store_or_a_name_is_rejected(owner_client):
+    response = owner_client.put("/favourites/food", json={"item": "Tacos"})
+
+    assert get_error(response) == (422, "validationFailed")
+
+
 def test_hidden_store_is_replaced_by_the_typed_name(owner_client, stranger):
     favourite = put_favourite(owner_client, creator_id=stranger.id).json
 

@@ -32,11 +32,20 @@ def test_list_is_emitted_to_runner_in_order(owner_client, member_client, run):
 def test_second_list_joins_existing_request(member_client, run, item):
     request = post_items(member_client, run, "Bread").json
 
-    assert list_texts(member_client.get(f"/requests/{request['id']}").json) == ["Eggs", "Bread"]
+    assert (request["id"], list_texts(request)) == (item["requestId"], ["Eggs", "Bread"])
 
 
-def test_response_has_only_the_added_items(member_client, run, item):
-    assert list_texts(post_items(member_client, run, "Bread", "Jam").json) == ["Bread", "Jam"]
+def test_second_list_returns_the_current_state_of_earlier_items(member_client, run, checked_item):
+    assert post_items(member_client, run, "Bread").json["items"][0] == checked_item
+
+
+def test_second_list_emits_only_its_own_items(owner_client, member_client, run, item):
+    socket = connect_socket(owner_client.token)
+
+    post_items(member_client, run, "Bread")
+
+    (request,) = socket.pop_payloads("request:new")
+    assert list_texts(request) == ["Bread"]
 
 
 def test_deleted_item_does_not_count_towards_the_limit(member_client, run, item):

@@ -57,6 +57,17 @@ def test_rename_reaches_the_favourites_at_that_store(owner_client, member_client
     assert get_synced(member_client, "favourites")[0]["chainName"] == "La Esquina"
 
 
+@pytest.mark.usefixtures("member_favourite")
+def test_rename_does_not_reach_a_former_friends_favourite(
+    owner, owner_client, member_client, store
+):
+    member_client.put(f"/blocks/{owner.id}")
+
+    rename_store(owner_client, store)
+
+    assert get_synced(member_client, "favourites")[0]["chainName"] == "La Esqina"
+
+
 def test_imported_store_cannot_be_renamed(owner_client):
     assert rename_store(owner_client, StoreFactory()).status_code == 403
 

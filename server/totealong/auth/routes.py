@@ -51,5 +51,5 @@ def delete_session() -> None:
 @blueprint.output({}, status_code=204)
 @allow_anonymous
 def create_revocation(json_data: SessionRevocation) -> None:
-    """Revoke the session of a device that signed out offline and has discarded its token."""
+    """Revoke the session of a device that has signed out and discarded its token."""
     revoke_session(json_data.session_id)

@@ -1,6 +1,7 @@
+from typing import Self
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, model_validator
 
 from totealong.core.schemas import EntityReference, EntityResponse, InputSchema, ItemText, StoreName
 from totealong.favourites.models import FavouriteSlot
@@ -13,8 +14,16 @@ class FavouritePath(InputSchema):
 
 class FavouriteUpdate(InputSchema):
     item: ItemText
-    chain_name: StoreName
+    chain_name: StoreName | None = Field(
+        default=None, description="Used when `storeId` is absent, deleted or not visible."
+    )
     store_id: UUID | None = None
+
+    @model_validator(mode="after")
+    def check_store_given(self) -> Self:
+        if not self.chain_name and not self.store_id:
+            raise ValueError("chainName or storeId is required")
+        return self
 
 
 class FavouriteStore(EntityReference):

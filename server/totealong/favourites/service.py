@@ -4,12 +4,13 @@ from uuid import UUID
 from sqlalchemy import delete, select
 
 from totealong.core.database import db
+from totealong.core.errors import NotFoundError
 from totealong.core.events import emit_after_commit
 from totealong.core.schemas import EntityReference
 from totealong.favourites.access import favourite_visibility
 from totealong.favourites.models import Favourite, FavouriteSlot
 from totealong.favourites.schemas import FavouriteResponse, FavouriteUpdate
-from totealong.stores.access import find_visible_store
+from totealong.stores.access import find_visible_store, store_visibility
 from totealong.stores.models import Store
 from totealong.stores.signals import store_deleting, store_renamed
 from totealong.users.models import User
@@ -22,6 +23,8 @@ def set_favourite(user: User, slot: FavouriteSlot, fields: FavouriteUpdate) -> F
         user_id=user.id, slot=slot, field_timestamps={}
     )
     store = find_visible_store(user.id, fields.store_id)
+    if store is None and fields.chain_name is None:
+        raise NotFoundError("Store")
     favourite.apply_changes(
         {
             "item": fields.item,
@@ -50,9 +53,12 @@ def erase_user_favourites(user_id: UUID) -> None:
 
 @store_renamed.connect
 def copy_store_name(store: Store) -> None:
+    """A former friend's favourite still refers to the store, and keeps the name that they saw."""
+    viewer_ids = store_visibility.get_viewer_ids(store.id)
     for favourite in _lock_store_favourites(store):
-        favourite.chain_name = store.chain_name
-        _emit_favourite_update(favourite)
+        if favourite.user_id in viewer_ids:
+            favourite.chain_name = store.chain_name
+            _emit_favourite_update(favourite)
 
 
 @store_deleting.connect

@@ -48,7 +48,6 @@ class RequestDetailResponse(RequestResponse):
 
 
 class RequestCreateResponse(RequestDetailResponse):
-    items: list[ItemResponse] = Field(description="Only the items that this call added.")
     skipped_item_ids: list[UUID] = Field(
         description="Items left out because their list entry or pin is no longer available."
     )

@@ -5,7 +5,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from totealong.core.database import db
 from totealong.core.errors import ForbiddenError, NotFoundError
-from totealong.core.statements import aggregate_rows, count_rows
+from totealong.core.statements import aggregate_rows
 from totealong.notifications.contents import ListAdded
 from totealong.notifications.service import create_notifications
 from totealong.runs.access import get_run_accepting_items
@@ -15,7 +15,7 @@ from totealong.runs.items.queries import insert_items
 from totealong.runs.items.schemas import ItemResponse
 from totealong.runs.models import Run
 from totealong.runs.requests import access, transitions
-from totealong.runs.requests.models import MAX_REQUEST_ITEMS, Request, get_request_id
+from totealong.runs.requests.models import Request, get_request_id
 from totealong.runs.requests.schemas import (
     RequestCreate,
     RequestCreateResponse,
@@ -33,12 +33,11 @@ from totealong.runs.signals import run_items_changed
 from totealong.users.models import User
 
 _select_items = select(Item).filter_by(request_id=bindparam("entity_id")).order_by(Item.position)
-SELECT_REQUEST_WITH_ITEMS = access.request_visibility.select_one.add_columns(
-    aggregate_rows(_select_items, ItemResponse)
-)
+_items_column = aggregate_rows(_select_items, ItemResponse).label("items")
+SELECT_REQUEST_WITH_ITEMS = access.request_visibility.select_one.add_columns(_items_column)
 
 # `from_statement` skips the ORM's bulk insert, which copies the statement on each execution.
-UPSERT_REQUEST = select(Request).from_statement(
+UPSERT_REQUEST = select(Request, _items_column).from_statement(
     insert(Request)
     .values(added_item_count=bindparam("item_count"))
     .on_conflict_do_update(
@@ -49,7 +48,7 @@ UPSERT_REQUEST = select(Request).from_statement(
             "version": Request.version + 1,
         },
     )
-    .returning(Request)
+    .returning(Request, _items_column)
 )
 
 
@@ -67,16 +66,14 @@ def add_items(user: User, run_id: UUID, fields: RequestCreate) -> RequestCreateR
     requester_id = fields.requester_id or user.id
     run = get_run_accepting_items(user, run_id, requester_id)
     new_items = claim_sources(fields.items, run, user_id=user.id, requester_id=requester_id)
-    request = _upsert_request(run, requester_id, len(new_items))
+    request, existing_items = _upsert_request(run, requester_id, len(new_items))
+    access.check_item_count(len(existing_items) + len(new_items))
     rows = insert_items(
         request.id, new_items, first_position=request.added_item_count - len(new_items)
     )
-    # `added_item_count` includes deleted items, so it is an upper bound.
-    if request.added_item_count > MAX_REQUEST_ITEMS:
-        access.check_item_count(count_rows(Item.request_id == request.id))
 
-    detail = serialize_request_detail(request, rows, user.id)
-    emit_new_items(request, detail.items)
+    detail = serialize_request_detail(request, [*existing_items, *rows], user.id)
+    emit_new_items(request, detail.items[len(existing_items) :])
     if new_items:
         content = ListAdded(run_id=run.id, chain_name=run.chain_name, item_count=len(new_items))
         create_notifications(user, {run.runner_id: content})
@@ -110,14 +107,21 @@ def _change_status(runner: User, request: Request, run: Run | None, status: str)
         transitions.deliver_request(runner, request, run)
 
 
-def _upsert_request(run: Run, requester_id: UUID, item_count: int) -> Request:
-    """Create or reopen the person's request, and add `item_count` to its `added_item_count`."""
+def _upsert_request(
+    run: Run, requester_id: UUID, item_count: int
+) -> tuple[Request, list[ItemResponse]]:
+    """Create or reopen the request, and add `item_count` to its `added_item_count`.
+
+    Return it with the items that it already has.
+    """
+    request_id = get_request_id(run.id, requester_id)
     parameters = {
-        "id": get_request_id(run.id, requester_id),
+        "id": request_id,
+        "entity_id": request_id,
         "run_id": run.id,
         "runner_id": run.runner_id,
         "requester_id": requester_id,
         "item_count": item_count,
     }
-    request: Request = db.session.scalars(UPSERT_REQUEST, parameters).one()
-    return request
+    request, existing_items = db.session.execute(UPSERT_REQUEST, parameters).one()
+    return request, existing_items
