@@ -50,10 +50,11 @@ def test_requesters_new_text_reopens_sold_out_item(owner_client, member_client, 
     assert (response.json["soldOut"], response.json["proposalStatus"]) == (False, None)
 
 
-def test_requesters_note_leaves_item_sold_out(owner_client, member_client, item):
+@pytest.mark.parametrize("changes", [{"note": "Thanks for looking"}, {"text": "Eggs"}])
+def test_edit_without_new_text_leaves_item_sold_out(owner_client, member_client, item, changes):
     patch_item(owner_client, item, soldOut=True)
 
-    assert patch_item(member_client, item, note="Thanks for looking").json["soldOut"] is True
+    assert patch_item(member_client, item, **changes).json["soldOut"] is True
 
 
 @pytest.mark.parametrize("answer", ["accepted", "declined"])

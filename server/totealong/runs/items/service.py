@@ -26,8 +26,8 @@ def update_item(user: User, item_id: UUID, changes: dict[str, Any]) -> ItemRespo
     if changes.get("photo_id") not in (None, item.photo_id):
         reserve_media(user.id, changes["photo_id"], "photo")
 
-    if user.id != request.runner_id and "text" in changes:
-        # The requester now wants something else, which the runner has not looked for.
+    if user.id != request.runner_id and changes.get("text", item.text) != item.text:
+        # `sold_out` and `proposal_text` referred to the previous `text`.
         changes |= {"sold_out": False, "proposal_text": None}
 
     was_asking, previous_proposal_text = _is_asking_requester(item), item.proposal_text
