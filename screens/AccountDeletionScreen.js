@@ -12,7 +12,7 @@ import Tile from "../components/common/Tile";
 import { useShowSnackbar } from "../contexts/SnackbarContext";
 import useAsyncAction from "../hooks/useAsyncAction";
 import useTranslation from "../hooks/useTranslation";
-import { eraseAccount } from "../state/account/thunks";
+import { eraseAccount } from "../state/account/deletion";
 
 const CONSEQUENCES = [
   { name: "data", icon: "trash-outline", tone: "red" },

@@ -1,10 +1,11 @@
 import { configureStore, createListenerMiddleware } from "@reduxjs/toolkit";
 import { persistStore } from "redux-persist";
 
+import { handleUnauthorizedResponse } from "./account/deletion";
 import FEATURES from "./features";
 import { deviceLanguageDetected } from "./preferences";
 import { createRootReducer } from "./rootReducer";
-import { selectIsSignedIn, sessionExpired } from "./session";
+import { selectIsSignedIn } from "./session";
 import { createApiClient } from "../api/client";
 import { createSocketClient } from "../api/socket";
 import { calibrateClock } from "./sync/clock";
@@ -50,7 +51,7 @@ export function createRuntime(services) {
   function handleResponse(response, sentAt) {
     store.dispatch(calibrateClock(response.headers.date, sentAt));
     if (response.status === 401 && selectIsSignedIn(store.getState())) {
-      store.dispatch(sessionExpired());
+      store.dispatch(handleUnauthorizedResponse());
     }
   }
 

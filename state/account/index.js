@@ -1,3 +1,4 @@
+import deletionReducer from "./deletion";
 import * as mutations from "./mutations";
 import revocationsReducer, { startRevocationRetries } from "./revocations";
 import signUpReducer from "./signUp";
@@ -6,5 +7,6 @@ export default {
   mutations,
   accountReducers: { signUp: signUpReducer },
   deviceReducers: { revocations: revocationsReducer },
+  transientReducers: { accountDeletion: deletionReducer },
   startEffects: startRevocationRetries,
 };

@@ -1,7 +1,6 @@
 import { updateProfile } from "./mutations";
 import { deferRevocation } from "./revocations";
 import {
-  deleteOwnAccount,
   deletePhoneNumber,
   getAccountExport,
   postPhoneCode,
@@ -65,12 +64,5 @@ export function shareAccountExport() {
       EXPORT_FILE_NAME,
       JSON.stringify(accountExport, null, 2),
     );
-  };
-}
-
-export function eraseAccount() {
-  return async (dispatch) => {
-    await dispatch(sendApiRequest(deleteOwnAccount()));
-    await dispatch(endSession());
   };
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { eraseAccount } from "../../../state/account/thunks";
+import { eraseAccount } from "../../../state/account/deletion";
 import { createMessage } from "../../../state/chat/mutations";
 import { loadOlderMessages, loadLatestMessages } from "../../../state/chat/paging";
 import { selectThreadMessages } from "../../../state/chat/selectors";
