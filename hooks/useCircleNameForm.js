@@ -2,14 +2,14 @@ import { useState } from "react";
 
 import useTranslation from "./useTranslation";
 import { MAX_NAME_LENGTH } from "../config/limits";
-import { validateLength } from "../utils/text";
+import { trimText, validateLength } from "../utils/text";
 
 /** Returns a TextField's `fieldProps`, and `submitName`, which passes a valid name to `onSubmit`. */
 export default function useCircleNameForm(initialName, onSubmit) {
   const { t } = useTranslation();
   const [text, setText] = useState(initialName);
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const name = text.trim();
+  const name = trimText(text);
   const lengthError = validateLength(name, MAX_NAME_LENGTH, t);
 
   function submitName() {

@@ -6,7 +6,7 @@ import { MAX_ADDRESS_LENGTH, MAX_NAME_LENGTH } from "../config/limits";
 import { updateProfile } from "../state/account/mutations";
 import { selectProfile } from "../state/users";
 import { formatZelleHandle, parseVenmoHandle, parseZelleHandle } from "../utils/accountFields";
-import { countCharacters } from "../utils/text";
+import { countCharacters, trimText } from "../utils/text";
 
 function createTextRule(limit) {
   return {
@@ -61,7 +61,7 @@ export default function useProfileForm(fieldNames, onSaved) {
     const rule = FIELD_RULES[name];
     const savedText = profile?.[name] ? rule.formatValue(profile[name]) : "";
     const text = editedTexts[name] ?? savedText;
-    return { name, text, isChanged: text !== savedText, ...parseField(rule, text.trim(), t) };
+    return { name, text, isChanged: text !== savedText, ...parseField(rule, trimText(text), t) };
   }
 
   const fields = fieldNames.map(readField);

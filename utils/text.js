@@ -1,3 +1,10 @@
+const VISIBLE_CHARACTER = /[^\s\p{Cc}\p{Cf}\p{Mn}]/u;
+
+/** Trims `text`, and returns "" if it has only whitespace and zero-width characters. */
+export function trimText(text) {
+  return VISIBLE_CHARACTER.test(text) ? text.trim() : "";
+}
+
 /** Counts code points, as the server does for its length limits. */
 export function countCharacters(text) {
   return [...text].length;

@@ -8,6 +8,7 @@ from tests.support.responses import get_synced
     ("field_name", "text", "expected"),
     [
         ("displayName", "  Ana Torres ", "Ana Torres"),
+        ("displayName", "👩\u200d🍳", "👩\u200d🍳"),
         ("venmoHandle", "Ana-Torres_1", "Ana-Torres_1"),
         ("zelleHandle", "+1 (415) 555-0134", "4155550134"),
         ("zelleHandle", "Ana@Example.com", "ana@example.com"),
@@ -22,6 +23,7 @@ def test_field_is_normalized(owner_client, field_name, text, expected):
     "changes",
     [
         {"displayName": " "},
+        {"displayName": "\u200b \u2060\ufe0f"},
         {"displayName": None},
         {"displayName": "a" * 41},
         {"venmoHandle": "ana&amount=500"},

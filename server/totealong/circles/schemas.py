@@ -5,7 +5,13 @@ from uuid import UUID
 from pydantic import Field
 
 from totealong.circles.models import InviteStatus, MemberRole, ReportReason
-from totealong.core.schemas import EntityResponse, InputSchema, ResponseSchema, constrain_text
+from totealong.core.schemas import (
+    DisplayName,
+    EntityResponse,
+    InputSchema,
+    ResponseSchema,
+    constrain_text,
+)
 from totealong.users.schemas import UserResponse
 
 
@@ -14,7 +20,7 @@ class KnownUserResponse(UserResponse):
 
 
 class CircleUpdate(InputSchema):
-    name: Annotated[str, constrain_text(40)]
+    name: DisplayName
 
 
 class CircleCreate(CircleUpdate):

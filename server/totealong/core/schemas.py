@@ -1,14 +1,18 @@
 """Base classes and field types of request and response bodies."""
 
+import unicodedata
 from typing import Annotated, Any
 from uuid import UUID
 
-from pydantic import BaseModel, ConfigDict, Field, StringConstraints
+from pydantic import AfterValidator, BaseModel, ConfigDict, Field, StringConstraints
 from pydantic.alias_generators import to_camel
 
 MAX_AMOUNT_CENTS = 1_000_000
 MAX_ITEM_TEXT_LENGTH = 120
+MAX_NAME_LENGTH = 40
 MAX_STORE_NAME_LENGTH = 80
+# The Unicode categories of control, format, non-spacing and separator characters.
+INVISIBLE_CATEGORIES = {"Cc", "Cf", "Mn", "Zl", "Zp", "Zs"}
 
 
 def constrain_text(max_length: int) -> StringConstraints:
@@ -18,9 +22,16 @@ def constrain_text(max_length: int) -> StringConstraints:
     )
 
 
+def _require_visible_text(text: str) -> str:
+    if all(unicodedata.category(character) in INVISIBLE_CATEGORIES for character in text):
+        raise ValueError("must contain a visible character")
+    return text
+
+
 AmountCents = Annotated[int, Field(strict=True, ge=0, le=MAX_AMOUNT_CENTS)]
 ItemText = Annotated[str, constrain_text(MAX_ITEM_TEXT_LENGTH)]
 StoreName = Annotated[str, constrain_text(MAX_STORE_NAME_LENGTH)]
+DisplayName = Annotated[str, constrain_text(MAX_NAME_LENGTH), AfterValidator(_require_visible_text)]
 
 
 def declare_optional_field() -> Any:

@@ -6,6 +6,7 @@ from pydantic import AfterValidator, Field, StringConstraints
 
 from totealong.core.localization import Language
 from totealong.core.schemas import (
+    DisplayName,
     EntityResponse,
     InputSchema,
     constrain_text,
@@ -42,7 +43,7 @@ ZelleHandle = Annotated[str, constrain_text(254), AfterValidator(normalize_zelle
 
 
 class ProfileUpdate(InputSchema):
-    display_name: Annotated[str, constrain_text(40)] = declare_optional_field()
+    display_name: DisplayName = declare_optional_field()
     address: Annotated[str, constrain_text(200)] | None = None
     venmo_handle: VenmoHandle | None = None
     zelle_handle: ZelleHandle | None = None

@@ -39,6 +39,7 @@ describe("creating a circle", () => {
 
   test.each([
     ["  ", "Give your circle a name."],
+    ["\u200b \u2060", "Give your circle a name."],
     ["x".repeat(41), "Keep it to 40 characters or fewer."],
   ])("rejects the name %j", async (name, expectedError) => {
     const { getQueuedMutations } = await submitCircleName(name);
