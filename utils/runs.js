@@ -46,12 +46,12 @@ export function getRequestId(runId, requesterId) {
   return createNamespacedId(requesterId, runId);
 }
 
-/** Whether the runner has seen every item of `request`, as they always have of their own. */
 /** Returns whether `request` holds the runner's own items. */
 export function isRunnerRequest(request) {
   return request.requesterId === request.runnerId;
 }
 
+/** Returns whether the runner has seen every item of `request`. */
 export function isRequestSeen(request) {
   return isRunnerRequest(request) || request.seenItemCount >= request.addedItemCount;
 }

@@ -60,12 +60,12 @@ export default function UnlistedStoreForm({ name, position, onNameChange, onSubm
           onChange={setStorePosition}
         />
       )}
-      {!isPickerOpen && (
+      {!isPickerOpen && StoreMap && (
         <PillButton
           isCompact
           variant="secondary"
-          icon={StoreMap ? "map-outline" : "location-outline"}
-          label={t(StoreMap ? "goLive.unlisted.openMap" : "goLive.unlisted.addPosition")}
+          icon="map-outline"
+          label={t("goLive.unlisted.openMap")}
           onPress={handleOpenPicker}
         />
       )}

@@ -5,7 +5,6 @@ const { test } = require("../support/fixtures");
 
 test("the user's own stores", async ({ openDevice }) => {
   const device = await openDevice({ displayName: "Ana Torres" });
-  await device.setServiceState("location", { permission: "foregroundOnly" });
   await device.navigateTo("OwnStoreList");
   await captureScreen(device, "stores-empty");
 
@@ -18,9 +17,8 @@ test("the user's own stores", async ({ openDevice }) => {
   await device.getByText("La Esquina").click();
   await captureScreen(device, "stores-editor");
 
-  await device.setServiceState("location", { permission: "denied" });
-  await device.pressButton("I’m at the store now");
-  await captureScreen(device, "stores-editor-denied");
+  await device.pressButton("Map. Tap where the store is.");
+  await captureScreen(device, "stores-editor-moved");
 
   await device.pressButton("Remove store");
   await captureScreen(device, "stores-removal");

@@ -27,22 +27,15 @@ export function loadNearestBranches(chainName, branchKey) {
   };
 }
 
-/** Asks for permission if needed. Rejects without precise location or a position fix. */
-export function requestPrecisePosition() {
+/** Saves the device's position as a branch of `chainName`, on this device only. */
+export function saveStorePosition(chainName) {
   return async (dispatch, _getState, { services }) => {
     await services.location.requestForegroundPermission();
     const status = await dispatch(refreshLocationPermission());
     if (!PRECISE_STATUSES.includes(status)) {
-      throw new Error(`position needs precise location, got status "${status}"`);
+      throw new Error(`saving a position needs precise location, got status "${status}"`);
     }
-    return services.location.getPosition();
-  };
-}
-
-/** Saves the device's position as a branch of `chainName`, on this device only. */
-export function saveStorePosition(chainName) {
-  return async (dispatch, _getState, { services }) => {
-    const position = await dispatch(requestPrecisePosition());
+    const position = await services.location.getPosition();
     dispatch(storePositionSaved({ id: services.system.createId(), chainName, position }));
   };
 }

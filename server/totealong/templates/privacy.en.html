@@ -51,8 +51,7 @@
       favourite.</li>
     <li>Store searches send us your position rounded to about 2 km. We don’t store it.</li>
     <li>Your circle sees that you arrived and when, never where you are. If you put a missing store
-      on the map, by a tap or where you’re standing, we keep its position and your friends see it.
-      You can move or remove it in Profile.</li>
+      on the map, we keep its position and your friends see it. You can move or remove it in Profile.</li>
   </ul>
 </section>
 

@@ -56,7 +56,7 @@
     <li>Las búsquedas de tiendas nos envían tu ubicación redondeada a unos 2 km. No la
       guardamos.</li>
     <li>Tu círculo ve que llegaste y a qué hora, nunca dónde estás. Si pones en el mapa una tienda
-      que faltaba, con un toque o donde estás, guardamos su ubicación y tus amigos la ven. Puedes
+      que faltaba, guardamos su ubicación y tus amigos la ven. Puedes
       moverla o quitarla en Perfil.</li>
   </ul>
 </section>

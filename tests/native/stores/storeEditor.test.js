@@ -1,23 +1,23 @@
 import { screen } from "@testing-library/react-native";
+import { Pressable } from "react-native";
 
 import { fillField, getButton, pressButton } from "../../support/interactions";
 import { OWN_STORE } from "../../support/locations";
 import { renderApp } from "../../support/renderApp";
 
-function renderEditorWithoutMap(locationState = {}) {
+function renderEditor(StoreMap = null) {
   return renderApp({
     snapshot: { stores: [OWN_STORE] },
     route: ["StoreEditor", { store: OWN_STORE }],
     isOnline: false,
     configureServices(services) {
-      services.StoreMap = null;
-      services.location.setState(locationState);
+      services.StoreMap = StoreMap;
     },
   });
 }
 
 test("lists a renamed store while offline", async () => {
-  await renderEditorWithoutMap();
+  await renderEditor();
 
   await fillField("Store name", " Farm Shop ");
   await pressButton("Save");
@@ -25,11 +25,13 @@ test("lists a renamed store while offline", async () => {
   expect(getButton(/Farm Shop/)).toBeOnTheScreen();
 });
 
-test("moves the store to the device's position", async () => {
+test("moves the store to the position that is tapped on the map", async () => {
   const position = { lat: 39.78654, lon: -89.65432 };
-  const { getQueuedMutations } = await renderEditorWithoutMap({ position });
+  const { getQueuedMutations } = await renderEditor(({ label, onPress }) => (
+    <Pressable role="button" aria-label={label} onPress={() => onPress(position)} />
+  ));
 
-  await pressButton("I’m at the store now");
+  await pressButton("Map. Tap where the store is.");
   await pressButton("Save");
 
   expect(getQueuedMutations()).toEqual([
@@ -37,16 +39,8 @@ test("moves the store to the device's position", async () => {
   ]);
 });
 
-test("does not use an approximate position", async () => {
-  await renderEditorWithoutMap({ permission: "approximate" });
-
-  await pressButton("I’m at the store now");
-
-  expect(screen.getByText(/Check that precise location is on/)).toBeOnTheScreen();
-});
-
 test("removes the store after confirmation", async () => {
-  await renderEditorWithoutMap();
+  await renderEditor();
 
   await pressButton("Remove store");
   await pressButton("Remove");
