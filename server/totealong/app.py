@@ -2,7 +2,6 @@
 
 from apiflask import APIFlask
 from flask import Flask
-from flask_babel import Babel
 from flask_compress import Compress
 from werkzeug.middleware.proxy_fix import ProxyFix
 
@@ -59,7 +58,6 @@ def create_app(settings: Settings, gateways: Gateways) -> APIFlask:
 
     trust_proxies(app, settings.trusted_proxy_count)
     init_request_logging(app)
-    Babel(app)
     init_compression(app)
     init_database(app, settings)
     init_socketio(app, settings)
