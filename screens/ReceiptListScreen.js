@@ -7,9 +7,8 @@ import PillButton from "../components/common/PillButton";
 import Screen from "../components/common/Screen";
 import SectionedList from "../components/common/SectionedList";
 import SkeletonRows from "../components/common/SkeletonRows";
-import BalanceRow from "../components/settlements/BalanceRow";
+import buildOutstandingSection from "../components/settlements/buildOutstandingSection";
 import ReceiptGroupRow from "../components/settlements/ReceiptGroupRow";
-import UnsettledRunRow from "../components/settlements/UnsettledRunRow";
 import useAsyncAction from "../hooks/useAsyncAction";
 import useTranslation from "../hooks/useTranslation";
 import { loadNextReceiptPage } from "../state/settlements/archive";
@@ -31,13 +30,7 @@ export default function ReceiptListScreen({ navigation }) {
   const paging = useAsyncAction(() => dispatch(loadNextReceiptPage()));
 
   const sections = [
-    {
-      title: t("receipts.outstanding"),
-      rows: [
-        ...unsettledRuns.map((run) => <UnsettledRunRow key={run.runId} {...run} />),
-        ...balances.map((balance) => <BalanceRow key={balance.userId} balance={balance} />),
-      ],
-    },
+    buildOutstandingSection({ unsettledRuns, balances }, t),
     {
       title: t("receipts.history"),
       rows: groups.map((requests) => <ReceiptGroupRow key={requests[0].id} requests={requests} />),

@@ -14,8 +14,7 @@ import { DAY_MS, HOUR_MS } from "../../utils/dates";
 import { isRunActive } from "../../utils/runs";
 import DoubleTapGuard from "../common/DoubleTapGuard";
 import SectionedList from "../common/SectionedList";
-import BalanceRow from "../settlements/BalanceRow";
-import UnsettledRunRow from "../settlements/UnsettledRunRow";
+import buildOutstandingSection from "../settlements/buildOutstandingSection";
 import PendingSurpriseCard from "../surprises/PendingSurpriseCard";
 import ReceivedSurpriseCard from "../surprises/ReceivedSurpriseCard";
 
@@ -72,13 +71,7 @@ export default function RunFeed({ unfinishedRuns, incomingRequests, ...listProps
       title: t("home.sections.scheduled"),
       rows: scheduledRuns.map((run) => <ScheduledRunRow key={run.id} run={run} />),
     },
-    {
-      title: t("receipts.outstanding"),
-      rows: [
-        ...unsettledRuns.map((run) => <UnsettledRunRow key={run.runId} {...run} />),
-        ...balances.map((balance) => <BalanceRow key={balance.userId} balance={balance} />),
-      ],
-    },
+    buildOutstandingSection({ unsettledRuns, balances }, t),
   ];
 
   return <SectionedList {...listProps} sections={sections} />;
