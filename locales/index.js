@@ -3,7 +3,23 @@ import { I18n } from "i18n-js";
 import en from "./en";
 import es from "./es";
 
+const NUMBER_FORMATS = { en: new Intl.NumberFormat("en-US"), es: new Intl.NumberFormat("es-US") };
+
+function formatNumericValues(values) {
+  const numberFormat = NUMBER_FORMATS[values.locale];
+  return Object.fromEntries(
+    Object.entries(values).map(([name, value]) => [
+      name,
+      typeof value === "number" ? numberFormat.format(value) : value,
+    ]),
+  );
+}
+
 const i18n = new I18n({ en, es });
+const { interpolate } = i18n;
+// Interpolation follows plural selection, which needs `count` as a number.
+i18n.interpolate = (instance, message, values) =>
+  interpolate(instance, message, formatNumericValues(values));
 
 function createTranslator(locale) {
   return (key, values) => i18n.t(key, { ...values, locale });

@@ -1,3 +1,4 @@
+import { getTranslator } from "../../locales";
 import en from "../../locales/en";
 import es from "../../locales/es";
 
@@ -20,6 +21,15 @@ function getPlaceholdersByKey(messages) {
 
 test("English and Spanish have the same keys and placeholders", () => {
   expect(getPlaceholdersByKey(es)).toEqual(getPlaceholdersByKey(en));
+});
+
+test.each([
+  ["en", "A message holds 1,000 characters. Remove 12,500 to send it."],
+  ["es", "En un mensaje caben 1,000 caracteres. Quita 12,500 para enviarlo."],
+])("groups the digits of a number in %s", (language, expectedText) => {
+  const t = getTranslator(language);
+
+  expect(t("chat.composer.tooLong", { limit: 1000, count: 12500 })).toBe(expectedText);
 });
 
 test("each error code is translated by one subject", () => {

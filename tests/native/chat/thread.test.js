@@ -60,7 +60,7 @@ test("names the limit and disables Send for 1,001 characters", async () => {
   typeMessage("🥑".repeat(1001));
 
   expect(
-    screen.getByText("A message holds 1000 characters. Remove 1 to send it."),
+    screen.getByText("A message holds 1,000 characters. Remove 1 to send it."),
   ).toBeOnTheScreen();
   expect(getButton("Send")).toBeDisabled();
 });

@@ -87,7 +87,7 @@ test("keeps the text and names the limit when the list is full", async () => {
 
   submitText("Milk");
 
-  expect(screen.getByRole("alert")).toHaveTextContent(/up to 2000/);
+  expect(screen.getByRole("alert")).toHaveTextContent(/up to 2,000/);
   expect(getInput()).toHaveDisplayValue("Milk");
 });
 
