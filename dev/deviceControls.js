@@ -3,7 +3,7 @@ import previewFontScale from "./fontScale";
 import { signInWithoutCode } from "./testLogin";
 import navigationRef from "../navigation/navigationRef";
 import { sendApiRequest } from "../state/apiRequests";
-import { languageSelected } from "../state/preferences";
+import { appearanceSelected, languageSelected } from "../state/preferences";
 import { getRuntime } from "../state/runtime";
 import { socketEventReceived } from "../state/sync/actions";
 import { selectEntities } from "../state/sync/selectors";
@@ -25,6 +25,7 @@ export default function createDeviceControls(services) {
       store.dispatch(languageSelected(language));
       store.dispatch(socketEventReceived({ event: "profile:update", changes: { updated } }));
     },
+    previewAppearance: (appearance) => store.dispatch(appearanceSelected(appearance)),
     previewFontScale,
     restartApp: () => restartApp(services),
     simulateSettingsVisit: () => simulateSettingsVisit(services),

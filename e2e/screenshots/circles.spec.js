@@ -39,6 +39,7 @@ test("a circle, its settings and a friend", async ({ openDevice }) => {
   await captureSheet(device, "Leave circle", "circles-leave");
   await captureSheet(device, "Delete circle", "circles-delete");
   await device.pressButton("Choose a new owner");
+  await captureScreen(device, "circles-transfer-candidates");
   await captureSheet(device, "Dan Kim", "circles-transfer");
 
   await device.navigateTo("FriendProfile", { userId });

@@ -6,6 +6,9 @@ test("store search", async ({ openDevice }) => {
   await device.navigateTo("GoLive");
   await captureScreen(device, "go-live-1-first-use");
 
+  await device.pressButton("Tell your circle");
+  await captureScreen(device, "go-live-store-missing");
+
   await device.pressButton("Show nearby");
   await device.getByRole("radio", /12 Elm St/).click();
   await device.getByRole("checkbox", /Maple Street/).click();
@@ -14,8 +17,7 @@ test("store search", async ({ openDevice }) => {
   await device.pressButton("Choose another store");
   await device.fillField("Search for a store", "cosco");
   await expect(device.getByRole("radio", /Costco/)).toBeVisible();
-  await device.pressButton("Tell Maple Street");
-  await captureScreen(device, "go-live-3-store-missing");
+  await captureScreen(device, "go-live-3-chain");
 
   await device.setNetwork("offline");
   await device.fillField("Search for a store", "La Esquina");

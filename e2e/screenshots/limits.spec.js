@@ -61,7 +61,7 @@ test("an ETA out of range", async ({ openDevice }) => {
   await device.getByRole("radio", "Other").click();
   await device.fillField("Minutes", "240");
   await device.pressButton("Tell your circle");
-  await captureScreen(device, "limit-eta");
+  await captureScreen(device, "limit-eta", { scrollTarget: device.getByText("From 5 to 180") });
 });
 
 test("the 2,001st list entry", async ({ openDevice }) => {

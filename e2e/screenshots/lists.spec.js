@@ -109,6 +109,12 @@ test("pins that fit the runner's store", async ({ openDevice }) => {
   const run = await postRun(ana, circle);
   await ana.navigateTo("Run", { runId: run.id });
 
+  await captureScreen(ana, "board-matching-pins", {
+    scrollTarget: ana.getByRole("button", /I’ll grab it/).first(),
+  });
+
   await ana.pressButton("I’ll grab it: Stamps");
-  await captureScreen(ana, "board-matching-pins");
+  await captureScreen(ana, "board-pin-claimed", {
+    scrollTarget: ana.getByRole("checkbox", /Stamps/),
+  });
 });

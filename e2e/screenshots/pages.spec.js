@@ -39,8 +39,9 @@ for (const variant of ["light-en-390", "dark-es-320"]) {
       await capturePage(page, "sign-in-email");
     });
 
-    test("account deletion pages", async ({ page }) => {
-      const email = `nobody.${language}@example.com`;
+    test("account deletion pages", async ({ openDevice, page }) => {
+      const email = `nina.${language}@example.com`;
+      await openDevice({ email, displayName: "Nina Patel" });
       await openPage(page, "/account-deletion");
       await page.getByRole("textbox").fill(email);
       await capturePage(page, "deletion-email");

@@ -110,6 +110,25 @@ test("settling a run", async ({ openDevice }) => {
   await captureScreen(maya, "receipts-waived");
 });
 
+test("a payment that is owed back", async ({ openDevice }) => {
+  const ana = await openDevice({ displayName: "Ana Torres" });
+  const rosa = await openDevice({ displayName: "Rosa García" });
+  const circle = await createSharedCircle([ana, rosa]);
+  const { runId, requestIds } = await createDoneRun(ana, circle, [[rosa, { Oranges: 499 }]]);
+
+  await rosa.navigateTo("Receipt", { requestId: requestIds[0] });
+  await rosa.setNetwork("offline");
+  await rosa.pressButton("Mark paid");
+  await ana.navigateTo("Settle", { runId });
+  await ana.pressButton("Taking care of this one");
+  await expect(ana.getByRole("img", "Waiting to send")).toHaveCount(0);
+  await rosa.setNetwork("online");
+
+  await expect(rosa.getByText(/Ana owes you/).last()).toBeVisible();
+  await captureScreen(rosa, "receipts-refund");
+  await captureScreen(ana, "settle-refund");
+});
+
 test("three drop-offs, one of them On me", async ({ openDevice }) => {
   const ana = await openDevice({ displayName: "Ana Torres" });
   const members = [];

@@ -18,10 +18,9 @@ const VARIANTS = process.env.SCREENSHOT_VARIANTS?.split(",") ?? [
 
 /** `variant` is `<theme>-<language>-<width>`, optionally followed by `-<text size percent>`. */
 async function applyVariant(page, variant) {
-  const [colorScheme, language, width, textPercent = 100] = variant.split("-");
-  await page.emulateMedia({ colorScheme });
-  // The media query fires on the next frame. A render before that can leave the previous theme.
-  await page.evaluate(() => new Promise(requestAnimationFrame));
+  const [appearance, language, width, textPercent = 100] = variant.split("-");
+  // Not emulateMedia: react-native-web resubscribes on each render, and can miss the media query.
+  await page.evaluate((name) => window.totealong.previewAppearance(name), appearance);
   await page.setViewportSize({ width: Number(width), height: HEIGHT_BY_WIDTH[width] });
   await page.evaluate((code) => window.totealong.previewLanguage(code), language);
   await page.evaluate((scale) => window.totealong.previewFontScale(scale), textPercent / 100);
