@@ -24,7 +24,13 @@ export default function BalanceScreen({ navigation, route }) {
       title={t("receipts.balance.title")}
       subtitle={displayName}
       isScrollable={!balance}
-      footer={balance && <PaymentActions settlements={balance.settlements} />}
+      footer={
+        balance ? (
+          <PaymentActions settlements={balance.settlements} />
+        ) : (
+          <PillButton label={t("common.done")} onPress={() => navigation.goBack()} />
+        )
+      }
     >
       {balance ? (
         <CardList
@@ -39,9 +45,7 @@ export default function BalanceScreen({ navigation, route }) {
             satellites={[":sparkles:", ":party-popper:", ":sparkling-heart:"]}
             title={t("receipts.balance.settledTitle")}
             message={t("receipts.balance.settledMessage", { name: firstName })}
-          >
-            <PillButton label={t("common.done")} onPress={() => navigation.goBack()} />
-          </EmptyView>
+          />
         </FirstSyncGate>
       )}
     </Screen>

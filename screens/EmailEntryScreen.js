@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 
+import ErrorBanner from "../components/common/ErrorBanner";
 import PillButton from "../components/common/PillButton";
 import Screen from "../components/common/Screen";
 import TextField from "../components/common/TextField";
@@ -54,7 +55,7 @@ export default function EmailEntryScreen({ navigation }) {
         label={t("onboarding.email.label")}
         placeholder={t("onboarding.email.placeholder")}
         hint={t("onboarding.email.hint")}
-        error={isInvalid ? t("onboarding.email.invalid") : codeRequest.errorMessage}
+        error={isInvalid && t("onboarding.email.invalid")}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"
@@ -64,6 +65,7 @@ export default function EmailEntryScreen({ navigation }) {
         onChangeText={handleChangeText}
         onSubmitEditing={codeRequest.runAction}
       />
+      <ErrorBanner message={!isInvalid && codeRequest.errorMessage} />
     </Screen>
   );
 }

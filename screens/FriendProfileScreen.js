@@ -103,5 +103,5 @@ export default function FriendProfileScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  avatar: { alignSelf: "center", marginTop: SPACING.sm, borderWidth: 3 },
+  avatar: { alignSelf: "center", marginTop: SPACING.sm, marginBottom: SPACING.xs, borderWidth: 3 },
 });

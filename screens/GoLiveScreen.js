@@ -46,6 +46,7 @@ export default function GoLiveScreen({ navigation, route }) {
             message={t("goLive.noCircles.message")}
           >
             <PillButton
+              icon="people"
               label={t("goLive.noCircles.action")}
               onPress={() => navigation.replace("CircleCreation")}
             />

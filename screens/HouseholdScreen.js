@@ -39,6 +39,8 @@ export default function HouseholdScreen() {
       {receivedInvitations.map((invitation) => (
         <ReceivedInvitationCard key={invitation.id} invitation={invitation} />
       ))}
+      {household && <ActiveHouseholdCard household={household} />}
+      {sentInvitation && <SentInvitationCard invitation={sentInvitation} />}
       <EmptyView
         emoji=":house-with-garden:"
         satellites={SATELLITES}
@@ -46,8 +48,6 @@ export default function HouseholdScreen() {
         title={t("list.household.heading")}
         message={t("list.household.explanation")}
       />
-      {household && <ActiveHouseholdCard household={household} />}
-      {sentInvitation && <SentInvitationCard invitation={sentInvitation} />}
       {candidates.length > 0 && <SectionHeading title={t("list.household.choose")} />}
       {friends.length === 0 && (
         <FirstSyncGate>

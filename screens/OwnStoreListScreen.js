@@ -6,7 +6,7 @@ import FirstSyncGate from "../components/common/FirstSyncGate";
 import ListRow from "../components/common/ListRow";
 import PendingSyncIcon from "../components/common/PendingSyncIcon";
 import Screen from "../components/common/Screen";
-import ThemedText from "../components/common/ThemedText";
+import StepIntro from "../components/onboarding/StepIntro";
 import StoreIcon from "../components/stores/StoreIcon";
 import useCurrentPosition from "../hooks/useCurrentPosition";
 import useTranslation from "../hooks/useTranslation";
@@ -36,7 +36,7 @@ export default function OwnStoreListScreen({ navigation }) {
         </FirstSyncGate>
       ) : (
         <>
-          <ThemedText color="secondaryText">{t("stores.hint")}</ThemedText>
+          <StepIntro emoji=":convenience-store:" message={t("stores.hint")} />
           <Card hasRows>
             {stores.map((store) => (
               <ListRow

@@ -17,7 +17,7 @@ export default function NewPinButton({ onPress }) {
       onPress={onPress}
       style={[styles.button, { borderColor: colors.outline, backgroundColor: colors.surface }]}
     >
-      <Icon name="pin" color="accent" />
+      <Icon name="add-circle" color="accent" />
       <ThemedText color="secondaryText" style={styles.label}>
         {t("board.create")}
       </ThemedText>

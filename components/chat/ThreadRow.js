@@ -58,7 +58,7 @@ function ThreadRow({ threadKey, currentTime }) {
     >
       {!isLargeText && icon}
       <View style={styles.fill}>
-        <View style={styles.line}>
+        <View style={[styles.line, styles.titleLine]}>
           <ThemedText variant="bodyBold" numberOfLines={2} style={styles.fill}>
             {title}
           </ThemedText>
@@ -92,5 +92,6 @@ export default memo(ThreadRow);
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: SPACING.md, padding: SPACING.md },
   line: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+  titleLine: { alignItems: "baseline" },
   fill: { flex: 1 },
 });

@@ -5,6 +5,7 @@ import { useSelector } from "react-redux";
 import MessageActions from "./MessageActions";
 import MessageComposer from "./MessageComposer";
 import MessageList from "./MessageList";
+import SkeletonMessages from "./SkeletonMessages";
 import { SCREEN_CONTENT_PADDING, SPACING } from "../../config/theme";
 import useIsThreadReadOnly from "../../hooks/useIsThreadReadOnly";
 import useMarkThreadRead from "../../hooks/useMarkThreadRead";
@@ -18,7 +19,6 @@ import Banner from "../common/Banner";
 import EmptyView from "../common/EmptyView";
 import ErrorBanner from "../common/ErrorBanner";
 import ErrorView from "../common/ErrorView";
-import SkeletonRows from "../common/SkeletonRows";
 
 /** A thread's messages and composer, as the child of a `<Screen isScrollable={false}>`. */
 export default function ThreadView({ threadType, threadId }) {
@@ -51,7 +51,7 @@ export default function ThreadView({ threadType, threadId }) {
         <MessageList ref={listRef} threadKey={threadKey} onSelect={setSelection} />
       ) : (
         <ScrollView contentContainerStyle={styles.placeholder}>
-          {isLoading && <SkeletonRows rowCount={3} />}
+          {isLoading && <SkeletonMessages />}
           {error && <ErrorView message={translateError(error)} onRetry={retryLoading} />}
           {!isLoading && !error && (
             <EmptyView

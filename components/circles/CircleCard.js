@@ -34,7 +34,7 @@ function CircleCard({ circle }) {
       label: t("circles.list.unread", { count: unreadCount }),
     },
     pinCount > 0 && {
-      icon: "pin",
+      icon: "clipboard",
       tone: "amber",
       label: t("circles.list.pins", { count: pinCount }),
     },

@@ -18,6 +18,11 @@ const PROFILE_FIELDS = [
   { name: "zelleHandle", icon: "card-outline", tone: "purple", formatValue: formatZelleHandle },
 ];
 
+/** Inserts a zero-width space, so that an email address wraps before its "@" and not in a word. */
+function insertEmailBreak(text) {
+  return text.replace(/\b@/, "\u200B@");
+}
+
 export default function FriendDetails({ userId }) {
   const navigation = useNavigation();
   const { system } = useServices();
@@ -38,7 +43,7 @@ export default function FriendDetails({ userId }) {
         hasWideTrailing
         key={name}
         leading={<Tile icon={icon} tone={tone} />}
-        title={formatValue(user[name])}
+        title={insertEmailBreak(formatValue(user[name]))}
         subtitle={label}
         trailing={
           <IconButton

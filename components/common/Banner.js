@@ -6,7 +6,10 @@ import ThemedText from "./ThemedText";
 import Touchable from "./Touchable";
 import { MAX_FONT_SCALES, MIN_TARGET_SIZE, RADIUS, SPACING } from "../../config/theme";
 import { useTheme } from "../../contexts/ThemeContext";
+import useIsCompactLayout from "../../hooks/useIsCompactLayout";
 import useIsLargeText from "../../hooks/useIsLargeText";
+
+const MAX_SHORT_MESSAGE_LENGTH = 80;
 
 export default function Banner({
   message,
@@ -19,6 +22,8 @@ export default function Banner({
 }) {
   const { tones } = useTheme();
   const isLargeText = useIsLargeText();
+  const isCompact = useIsCompactLayout();
+  const isActionBelow = isLargeText || (isCompact && message.length > MAX_SHORT_MESSAGE_LENGTH);
 
   return (
     <View style={[styles.banner, { backgroundColor: tones[tone].tint }, style]}>
@@ -34,7 +39,7 @@ export default function Banner({
       {onAction && (
         <Touchable
           onPress={onAction}
-          style={[styles.action, isLargeText ? styles.actionBelow : styles.actionBeside]}
+          style={[styles.action, isActionBelow ? styles.actionBelow : styles.actionBeside]}
         >
           <ThemedText
             variant="labelBold"

@@ -7,17 +7,14 @@ import ErrorBanner from "./ErrorBanner";
 import { SPACING } from "../../config/theme";
 import useAnnouncement from "../../hooks/useAnnouncement";
 import useTranslation from "../../hooks/useTranslation";
+import { selectUnsentChangeCount } from "../../state/account/selectors";
 import { selectIsSignedIn } from "../../state/session";
 import { selectIsOffline } from "../../state/sync/connection";
 import { failedMutationsRetried } from "../../state/sync/queue";
-import {
-  selectFailedMutationCount,
-  selectHasSnapshot,
-  selectQueuedMutations,
-} from "../../state/sync/selectors";
+import { selectFailedMutationCount, selectHasSnapshot } from "../../state/sync/selectors";
 
 const selectHasOfflineChanges = (state) =>
-  selectIsOffline(state) && selectQueuedMutations(state).length > 0;
+  selectIsOffline(state) && selectUnsentChangeCount(state) > 0;
 
 /** Rendered below the content, so that losing the connection causes no layout shift. */
 export default function SyncStatusBanner() {

@@ -13,6 +13,7 @@ export default function TextField({
   label,
   isLabelHidden = false,
   icon,
+  leading,
   trailing,
   hint,
   error,
@@ -35,6 +36,7 @@ export default function TextField({
         {icon && !isLargeText && (
           <Icon name={icon} color={isFocused ? "accent" : "secondaryText"} />
         )}
+        {leading}
         <TextInput
           aria-label={label}
           accessibilityHint={error || hint || undefined}

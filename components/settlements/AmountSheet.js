@@ -6,6 +6,9 @@ import useTranslation from "../../hooks/useTranslation";
 import { formatDecimalAmount, validatePriceText } from "../../utils/money";
 import ConfirmSheet from "../common/ConfirmSheet";
 import TextField from "../common/TextField";
+import ThemedText from "../common/ThemedText";
+
+const CURRENCY_SYMBOL = "$";
 
 /** Asks for one amount, such as a tip, a gift or the tax. An empty field saves zero. */
 export default function AmountSheet({ label, valueCents, onSave, onClose, ...sheetProps }) {
@@ -38,7 +41,11 @@ export default function AmountSheet({ label, valueCents, onSave, onClose, ...she
       <TextField
         ref={inputRef}
         label={label}
-        icon="logo-usd"
+        leading={
+          <ThemedText aria-hidden variant="heading" color="accent">
+            {CURRENCY_SYMBOL}
+          </ThemedText>
+        }
         placeholder={formatDecimalAmount(0)}
         keyboardType="decimal-pad"
         selectTextOnFocus={valueCents > 0}

@@ -60,5 +60,5 @@ export default function PaymentActions({ settlements }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: SPACING.sm },
-  button: { flex: 1, paddingHorizontal: SPACING.sm },
+  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.sm },
 });

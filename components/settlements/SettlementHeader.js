@@ -19,7 +19,7 @@ function DeliveryBadge({ receipt: { request, settlement, isRunner } }) {
     return <Badge tone="green" icon={icon} label={t("settlements.delivery.delivered")} />;
   }
   if (!isRunner) {
-    return <Badge tone="amber" label={t("settlements.delivery.inTransit")} />;
+    return <Badge tone="blue" icon="car-outline" label={t("settlements.delivery.inTransit")} />;
   }
   const isOnMe = request.onMe && settlement.state === "waived";
   return isOnMe && <Badge tone="purple" icon="heart" label={t("settlements.onMe.title")} />;

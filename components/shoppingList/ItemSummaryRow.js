@@ -7,6 +7,7 @@ import ThemedText from "../common/ThemedText";
 import Touchable from "../common/Touchable";
 import ItemIcon from "../items/ItemIcon";
 
+const LEADING_WIDTH = 52;
 const MIN_SUMMARY_WIDTH = 140;
 const MAX_SHORT_TEXT_LENGTH = 32;
 
@@ -24,7 +25,8 @@ export default function ItemSummaryRow({
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
   const hasLongText = [text, caption].some((line) => line?.length > MAX_SHORT_TEXT_LENGTH);
-  const minSummaryWidth = isLargeText || hasLongText ? "70%" : MIN_SUMMARY_WIDTH;
+  const leadingWidth = leading ? LEADING_WIDTH : 0;
+  const minContentWidth = isLargeText || hasLongText ? "70%" : leadingWidth + MIN_SUMMARY_WIDTH;
   const Summary = isEditable ? Touchable : View;
   const editProps = isEditable && {
     "aria-label": t("list.editLabel", { text }),
@@ -34,9 +36,9 @@ export default function ItemSummaryRow({
 
   return (
     <View style={[styles.row, !leading && styles.rowWithoutLeading]}>
-      {leading}
-      <View style={styles.content}>
-        <Summary {...editProps} style={[styles.summary, { flexBasis: minSummaryWidth }]}>
+      <View style={[styles.content, { flexBasis: minContentWidth }]}>
+        {leading}
+        <Summary {...editProps} style={styles.summary}>
           {!isLargeText && <ItemIcon text={text} />}
           <View style={styles.texts}>
             <ThemedText
@@ -53,26 +55,25 @@ export default function ItemSummaryRow({
           </View>
           {accessory}
         </Summary>
-        <View style={styles.trailing}>{children}</View>
       </View>
+      <View style={styles.trailing}>{children}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", paddingRight: SPACING.md },
-  rowWithoutLeading: { paddingLeft: SPACING.md },
-  content: {
-    flex: 1,
+  row: {
     flexDirection: "row",
     flexWrap: "wrap",
     justifyContent: "flex-end",
     columnGap: SPACING.sm,
-    paddingVertical: 6,
+    paddingRight: SPACING.md,
   },
+  rowWithoutLeading: { paddingLeft: SPACING.md },
+  content: { flexGrow: 1, flexShrink: 1, flexDirection: "row" },
   summary: {
-    flexGrow: 1,
-    flexShrink: 1,
+    flex: 1,
+    marginVertical: 6,
     minHeight: MIN_TARGET_SIZE,
     flexDirection: "row",
     alignItems: "center",
@@ -80,5 +81,11 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1 },
   checkedText: { textDecorationLine: "line-through" },
-  trailing: { maxWidth: "100%", flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+  trailing: {
+    maxWidth: "100%",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.sm,
+    marginVertical: 6,
+  },
 });

@@ -18,7 +18,7 @@ export default function LocationHint({ status, onRequestPosition }) {
   }
   return (
     <Banner
-      tone={status === "undetermined" ? "accent" : "neutral"}
+      tone={status === "undetermined" ? "green" : "neutral"}
       icon="navigate-outline"
       message={t(`goLive.location.${status}`)}
       actionLabel={t(ACTION_KEY_BY_STATUS[status])}

@@ -10,7 +10,7 @@ import Animated, {
 } from "react-native-reanimated";
 
 import WrappedGift from "./WrappedGift";
-import { useTheme } from "../../contexts/ThemeContext";
+import { THEMES } from "../../config/theme";
 import Emoji from "../common/Emoji";
 
 const SIZE = 280;
@@ -47,7 +47,6 @@ function ConfettiPiece({ x, y, degrees, shape, progress }) {
 
 /** A gift box that bursts into confetti and `emoji` when `isRevealed` becomes true. */
 export default function SurpriseIllustration({ emoji, isRevealed }) {
-  const { tones } = useTheme();
   const progress = useSharedValue(0);
   const boxStyle = useAnimatedStyle(() => ({
     opacity: clamp(1 - 2 * progress.get(), 0, 1),
@@ -69,7 +68,7 @@ export default function SurpriseIllustration({ emoji, isRevealed }) {
       {CONFETTI_PIECES.map((piece) => (
         <ConfettiPiece key={piece.degrees} {...piece} progress={progress} />
       ))}
-      <View style={[styles.layer, styles.disc, { backgroundColor: tones.amber.tint }]} />
+      <View style={[styles.layer, styles.disc]} />
       <Animated.View style={[styles.layer, boxStyle]}>
         <WrappedGift size={EMOJI_SIZE} />
       </Animated.View>
@@ -83,6 +82,11 @@ export default function SurpriseIllustration({ emoji, isRevealed }) {
 const styles = StyleSheet.create({
   illustration: { height: SIZE, alignItems: "center", justifyContent: "center" },
   layer: { position: "absolute" },
-  disc: { width: DISC_SIZE, height: DISC_SIZE, borderRadius: DISC_SIZE / 2 },
+  disc: {
+    width: DISC_SIZE,
+    height: DISC_SIZE,
+    borderRadius: DISC_SIZE / 2,
+    backgroundColor: THEMES.light.tones.amber.tint,
+  },
   confetti: { width: 8, borderRadius: 4 },
 });
