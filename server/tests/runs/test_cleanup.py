@@ -68,6 +68,14 @@ def test_deleting_giver_never_reveals_surprise(owner_client, member_client, memb
     assert get_synced(member_client, "requests") == []
 
 
+def test_deleting_requester_closes_their_delivery(owner, owner_client, member, member_client):
+    create_done_run(owner, {member: [449]})
+
+    member_client.delete("/me")
+
+    assert [request["status"] for request in get_synced(owner_client, "requests")] == ["delivered"]
+
+
 def test_deleting_requester_removes_their_list_from_run(owner_client, member_client, item):
     member_client.delete("/me")
 

@@ -44,8 +44,10 @@ def erase_user_runs(user: User) -> None:
         advance_run(user, run, "cancelled")
         emit_run_update(run)
     _delete_incomplete_requests([user.id])
-    # Nobody else could close these, and they would hold their claims forever.
-    mark_delivered(get_current_time(), Request.runner_id == user.id)
+    # With no runner or no address, these would stay open and hold their claims forever.
+    mark_delivered(
+        get_current_time(), or_(Request.runner_id == user.id, Request.requester_id == user.id)
+    )
     waive_unpriced_settlements(user.id)
 
 
