@@ -30,6 +30,8 @@ export default function FinishRunButton({ runId, ...buttonProps }) {
     // A second tap arrives after Settle has taken the focus.
     if (navigation.isFocused()) {
       system.playSuccessHaptic();
+      // A snackbar may still offer an Undo, which a finished run rejects.
+      showSnackbar(null);
       dispatch(finishRun({ id: runId }));
       navigation.replace("Settle", { runId });
     }

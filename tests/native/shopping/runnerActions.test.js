@@ -104,6 +104,19 @@ describe("Done shopping", () => {
     expect(getQueuedMutations().map(({ type }) => type)).toEqual(["items/update", "runs/finish"]);
   });
 
+  test("withdraws the Undo of a removal", async () => {
+    await renderRun({
+      lists: [buildList(ROSA, [{ text: "Jam", checked: true }, { text: "Eggs" }])],
+    });
+    await pressButton("Options for Eggs");
+    await pressButton("Edit or remove");
+    await pressButton("Remove");
+
+    await pressButton("Done shopping");
+
+    expect(screen.queryByText("Undo")).not.toBeOnTheScreen();
+  });
+
   test("explains why an invalid price keeps the run open", async () => {
     await renderRun({ lists: [CHECKED_LIST] });
 
