@@ -20,6 +20,8 @@ export default function useDeferredItemDetails(item) {
   return {
     visibleItem: { ...item, ...visibleDetails },
     hasDeferredChange: !item.isRemoved && !shallowEqual(details, visibleDetails),
+    isPhotoAddition:
+      Boolean(details.photoId) && shallowEqual({ ...details, photoId: null }, visibleDetails),
     showLatestDetails: () => setVisibleDetails(details),
   };
 }

@@ -33,7 +33,8 @@ export default function CheckableItemRow({ item, requesterId, showsRequester, on
   const { fontScale } = useWindowDimensions();
   const isLargeText = useIsLargeText();
   const isCompact = useIsCompactLayout();
-  const { visibleItem, hasDeferredChange, showLatestDetails } = useDeferredItemDetails(item);
+  const { visibleItem, hasDeferredChange, isPhotoAddition, showLatestDetails } =
+    useDeferredItemDetails(item);
   const description = useItemDescription(visibleItem, { requesterId, showsRequester });
   const { title, details, status } = description;
 
@@ -100,6 +101,7 @@ export default function CheckableItemRow({ item, requesterId, showsRequester, on
             <ItemChangeButton
               itemText={title}
               requesterId={requesterId}
+              isPhotoAddition={isPhotoAddition}
               onPress={showLatestDetails}
               onOpenOptions={onOptionsPress}
             />

@@ -6,17 +6,36 @@ import useTranslation from "../../../hooks/useTranslation";
 import useUserName from "../../../hooks/useUserName";
 import IconButton from "../../common/IconButton";
 
+const EDIT_NOTICE = {
+  icon: "chatbubble-ellipses",
+  messageKey: "items.changed",
+  labelKey: "items.showChange",
+};
+// A photo is uploaded after its item, so it arrives as a change even if both were sent together.
+const PHOTO_NOTICE = {
+  icon: "image",
+  messageKey: "items.photoReceived",
+  labelKey: "items.showPhoto",
+};
+
 /** Marks a row whose item has a deferred change, and announces it since it may be out of view. */
-export default function ItemChangeButton({ itemText, requesterId, onPress, onOpenOptions }) {
+export default function ItemChangeButton({
+  itemText,
+  requesterId,
+  isPhotoAddition,
+  onPress,
+  onOpenOptions,
+}) {
   const { system } = useServices();
   const showSnackbar = useShowSnackbar();
   const { t } = useTranslation();
   const { firstName } = useUserName(requesterId);
+  const { icon, messageKey, labelKey } = isPhotoAddition ? PHOTO_NOTICE : EDIT_NOTICE;
 
   const announceChange = useEffectEvent(() => {
     system.playSuccessHaptic();
     showSnackbar({
-      messageKey: "items.changed",
+      messageKey,
       values: { name: firstName, text: itemText },
       actionKey: "shopping.checklist.show",
       onAction: onOpenOptions,
@@ -29,9 +48,9 @@ export default function ItemChangeButton({ itemText, requesterId, onPress, onOpe
 
   return (
     <IconButton
-      icon="chatbubble-ellipses"
+      icon={icon}
       color="accent"
-      label={t("items.showChange", { text: itemText })}
+      label={t(labelKey, { text: itemText })}
       onPress={onPress}
     />
   );

@@ -146,6 +146,14 @@ describe("a requester's new note", () => {
   });
 });
 
+test("announces an item's first photo as a photo", async () => {
+  const { receiveEvent } = await renderChecklist();
+
+  await receiveEvent("item:update", { ...EGGS, photoId: "photo-1", version: 2 });
+
+  expect(screen.getByText("Rosa sent a photo of Eggs")).toBeOnTheScreen();
+});
+
 test("notifies the runner of a checked item that was removed", async () => {
   const lists = [buildList(ROSA, [{ text: "Eggs", checked: true }])];
   const { receiveEvent } = await renderRun({ lists });
