@@ -79,9 +79,7 @@ export default function Sheet({
       animationOutTiming={180}
       backdropOpacity={0.5}
       backdropTransitionOutTiming={1}
-      customBackdrop={
-        <Pressable aria-hidden accessible={false} onPress={onClose} style={styles.backdrop} />
-      }
+      customBackdrop={<View style={styles.backdrop} />}
       onBackButtonPress={onClose}
       onShow={markShown}
       onModalShow={() => initialFocusRef?.current?.focus()}
@@ -93,6 +91,13 @@ export default function Sheet({
         keyboardVerticalOffset={-insets.bottom}
         style={[styles.container, { paddingTop: insets.top + SPACING.lg }]}
       >
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
         <View
           onAccessibilityEscape={onClose}
           style={[styles.sheet, { backgroundColor: colors.background, borderColor: colors.border }]}
@@ -130,7 +135,7 @@ export default function Sheet({
 const styles = StyleSheet.create({
   backdrop: { flex: 1, backgroundColor: "black" },
   modal: { margin: 0 },
-  container: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
+  container: { flex: 1, justifyContent: "flex-end" },
   sheet: {
     flexShrink: 1,
     borderTopWidth: 1,
