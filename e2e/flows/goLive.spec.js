@@ -27,12 +27,12 @@ test("goes live at a nearby store in three taps", async ({ openDevice }) => {
 
 test("sends a run scheduled offline to a newly created store", async ({ openDevice }) => {
   const device = await openGoLive(openDevice);
-  await device.setNetwork("offline");
-
   await device.fillField("Search for a store", "La Esquina");
   await device.pressButton("Add a store that isn’t listed");
   await device.pressButton("Place it on the map");
   await device.pressButton("Map. Tap where the store is.");
+
+  await device.setNetwork("offline");
   await device.pressButton("Save this store");
   await device.pressTab("Schedule");
   await device.pressButton("Schedule run");

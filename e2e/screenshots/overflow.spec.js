@@ -58,9 +58,9 @@ test("200 entries and pins with long names", async ({ openDevice }) => {
   const { runner, member, circle } = await openCircle(openDevice);
   const entries = ITEM_TEXTS.map((text) => ({ id: randomUUID(), text, storeTag: LONG_STORE_NAME }));
   await runner.sendRequest("POST", "/list", { entries });
-  await Promise.all(
-    entries.map((entry) => member.sendRequest("POST", "/board", { ...entry, circleId: circle.id })),
-  );
+  for (const entry of entries) {
+    await member.sendRequest("POST", "/board", { ...entry, circleId: circle.id });
+  }
   await runner.requestSync();
 
   await runner.navigateTo("MainTabs", { screen: "MyList" });

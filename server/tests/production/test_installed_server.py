@@ -19,6 +19,7 @@ class Socket(Client):
     def __init__(self, server, account):
         # The default logger keeps a stream that pytest closes when the first test ends.
         logger = logging.getLogger(__name__)
+        logger.addHandler(logging.NullHandler())
         super().__init__(reconnection=False, handle_sigint=False, engineio_logger=logger)
         self.events = Queue()
         self.on("*", lambda name, payload: self.events.put((name, payload)))
