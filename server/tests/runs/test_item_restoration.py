@@ -45,12 +45,22 @@ def test_delivering_restored_item_completes_its_entry(owner_client, member, memb
     assert [entry["done"] for entry in get_entries(member_client)] == [True]
 
 
-def test_delivering_restored_item_completes_the_entry_that_its_removal_added(
-    owner_client, member_client, run, removed_item
+def test_restoring_deletes_the_entry_that_the_removal_added(
+    owner_client, member_client, removed_item
 ):
-    restore_and_deliver(owner_client, run, removed_item)
+    restore_item(owner_client, removed_item)
 
-    assert [entry["done"] for entry in get_entries(member_client)] == [True]
+    assert get_entries(member_client) == []
+
+
+@pytest.mark.parametrize("entry_text", ["Eggs", "Jam"])
+def test_restored_item_does_not_reveal_whether_the_private_list_has_its_text(
+    owner_client, member, item, entry_text
+):
+    ListEntryFactory(owner_id=member.id, text=entry_text)
+    delete_item(owner_client, item)
+
+    assert restore_item(owner_client, item).json["listEntryId"] is None
 
 
 def test_delivering_restored_item_removes_a_pin_that_the_runner_cannot_see(
@@ -72,7 +82,7 @@ def test_restored_item_keeps_its_content(owner_client, member_client, item):
 
     restored_item = restore_item(owner_client, item).json
 
-    assert restored_item == expected | {"id": ANY, "version": 1, "listEntryId": ANY}
+    assert restored_item == expected | {"id": ANY, "version": 1}
 
 
 def test_item_is_restored_after_its_entry_was_deleted(owner_client, member_client, removed_item):
@@ -118,6 +128,12 @@ def test_item_is_not_restored_to_a_full_request(owner_client, member_client, run
     post_items(member_client, run, *["Jam"] * MAX_REQUEST_ITEMS)
 
     assert get_error(restore_item(owner_client, removed_item)) == (422, "tooManyItems")
+
+
+def test_requesters_account_deletion_erases_a_removed_item(member_client, removed_item):
+    member_client.delete("/me")
+
+    assert count_rows(RemovedItem.id == removed_item["id"]) == 0
 
 
 @pytest.mark.parametrize(("status", "expected_count"), [("arrived", 1), ("done", 0)])

@@ -62,7 +62,7 @@ class RemovedItem(Base):
     request_id: Mapped[UUID] = mapped_column(
         ForeignKey("requests.id", ondelete="CASCADE"), index=True
     )
-    # The item's other fields, by column name.
+    # The item's other fields, by column name, and `had_source`: whether it had a claim.
     content: Mapped[dict[str, object]] = mapped_column(JSONB)
     photo_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("media.id", ondelete="SET NULL"), index=True

@@ -15,6 +15,8 @@ from totealong.runs.requests.access import check_item_count, get_request_viewer_
 from totealong.runs.requests.surprises import delete_surprise
 from totealong.runs.signals import run_items_changed
 from totealong.shopping_list.claims import return_texts
+from totealong.shopping_list.models import ListEntry
+from totealong.shopping_list.service import delete_matching_entries
 from totealong.users.models import User
 
 FOREIGN_KEY_NAMES = {"request_id", "photo_id", "list_entry_id", "board_pin_id"}
@@ -34,7 +36,7 @@ def delete_item(user: User, item_id: UUID) -> None:
         entry_ids = return_texts([(request.requester_id, item.text)])
         foreign_keys["list_entry_id"] = entry_ids[0] if entry_ids else None
     if user.id == request.runner_id:
-        content = _get_fields(item, CONTENT_FIELD_NAMES)
+        content = _get_fields(item, CONTENT_FIELD_NAMES) | {"had_source": claims.has_source(item)}
         db.session.add(RemovedItem(id=item.id, content=content, **foreign_keys))
     db.session.delete(item)
     db.session.flush()
@@ -43,17 +45,23 @@ def delete_item(user: User, item_id: UUID) -> None:
 
 
 def restore_item(runner: User, removed_item_id: UUID, new_item_id: UUID) -> ItemResponse:
-    """Insert a copy of a removed item, which claims the entry or pin that it was returned to."""
+    """Insert a copy of a removed item, and take it back from the list or board."""
     removed_item, request, run = access.get_restorable_item(runner.id, removed_item_id)
     check_item_count(count_rows(Item.request_id == request.id) + 1)
     foreign_keys = _get_fields(removed_item, FOREIGN_KEY_NAMES)
-    item = Item(id=new_item_id, **removed_item.content, **foreign_keys)
+    content = dict(removed_item.content)
+    had_source = content.pop("had_source")
+    item = Item(id=new_item_id, **content, **foreign_keys)
     # The claim is the requester's: the runner cannot see their list, or every board of theirs.
     requester_id = request.requester_id
     if not claims.claim_sources([item], run, user_id=requester_id, requester_id=requester_id):
         message = f"the list entry or pin of item {removed_item_id} is no longer available"
         raise ApiError(409, "itemsAlreadyClaimed", message)
     db.session.delete(removed_item)
+    if not had_source:
+        # An entry is added only if the list lacks the text, which its id would reveal.
+        delete_matching_entries(ListEntry.id == item.list_entry_id)
+        item.list_entry_id = None
     db.session.add(item)
     return emit_item_update(runner, item, request, run)
 
