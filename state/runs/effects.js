@@ -1,7 +1,11 @@
 import { isAnyOf } from "@reduxjs/toolkit";
 
 import { addItems } from "./itemMutations";
-import { checkedItemsRemoved } from "./removalNotices";
+import {
+  checkedItemsRemoved,
+  removalNoticeDismissed,
+  selectRemovalNotices,
+} from "./removalNotices";
 import { selectItemById, selectOwnActiveRun, selectRequestById, selectRunItems } from "./selectors";
 import { getItemTitle } from "../../utils/itemTitle";
 import {
@@ -39,6 +43,23 @@ function recordRemovedItems(action, { dispatch, getState, getOriginalState }) {
   }
 }
 
+/** A requester's Undo arrives as a new item with the same text, which outdates its notice. */
+function dismissOutdatedNotices(_action, { dispatch, getState, getOriginalState }) {
+  const state = getState();
+  const runId = selectOwnActiveRun(state)?.id;
+  for (const notice of selectRemovalNotices(state, runId)) {
+    const isRestored = selectRunItems(state, runId).some(
+      (item) =>
+        item.text === notice.text &&
+        selectRequestById(state, item.requestId).requesterId === notice.requesterId &&
+        !selectItemById(getOriginalState(), item.id),
+    );
+    if (isRestored) {
+      dispatch(removalNoticeDismissed(notice.id));
+    }
+  }
+}
+
 /** Reports the items whose list entry or pin someone else claimed first as a partial rejection. */
 function reportSkippedItems({ payload: { mutation, body } }, { dispatch }) {
   if (mutation.type !== addItems.mutationType || !body?.skippedItemIds.length) {
@@ -56,6 +77,10 @@ export function startRunEffects({ startListening }) {
   startListening({
     matcher: isAnyOf(socketEventReceived, snapshotReceived, mutationRejected),
     effect: recordRemovedItems,
+  });
+  startListening({
+    matcher: isAnyOf(socketEventReceived, snapshotReceived),
+    effect: dismissOutdatedNotices,
   });
   startListening({ actionCreator: mutationConfirmed, effect: reportSkippedItems });
 }

@@ -1,4 +1,4 @@
-import { removeItem, restoreItem, updateItem } from "../../../state/runs/mutations";
+import { addItems, removeItem, restoreItem, updateItem } from "../../../state/runs/mutations";
 import { selectRemovalNotices } from "../../../state/runs/removalNotices";
 import { waitUntil } from "../../support/devices";
 import { reconnectDevice, startRunDevices } from "../../support/runDevices";
@@ -51,6 +51,17 @@ test("the runner is notified when an item that they checked offline was removed"
   expect(listNoticeTexts()).toEqual(["Eggs"]);
 });
 
+test("the runner is notified even if the list has a second item with the same text", async () => {
+  member.dispatch(addItems({ runId, items: [{ id: crypto.randomUUID(), text: "Eggs" }] }));
+  await member.requestSync();
+  await checkItem();
+
+  await removeItemFrom(member);
+  await runner.requestSync();
+
+  expect(listNoticeTexts()).toEqual(["Eggs"]);
+});
+
 test("removing an unchecked item gives no notice", async () => {
   await removeItemFrom(member);
   await runner.requestSync();
@@ -99,4 +110,23 @@ test("the requester's Undo sends the item again, unchecked", async () => {
   await removeAndRestoreItem(member);
 
   expect(member.listEntities("items")).toMatchObject([{ text: "Eggs", checked: false }]);
+});
+
+test("the requester's Undo withdraws the runner's notice", async () => {
+  await checkItem();
+
+  await removeAndRestoreItem(member);
+  await runner.requestSync();
+
+  expect(listNoticeTexts()).toEqual([]);
+});
+
+test("a removal that was undone while the runner was offline gives no notice", async () => {
+  await checkItem();
+  runner.setNetwork("offline");
+  await removeAndRestoreItem(member);
+
+  await reconnectDevice(runner);
+
+  expect(listNoticeTexts()).toEqual([]);
 });
