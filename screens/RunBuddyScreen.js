@@ -1,4 +1,4 @@
-import { Platform, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 
 import BuddyAvatar from "../components/buddy/BuddyAvatar";
@@ -10,24 +10,26 @@ import PendingSyncIcon from "../components/common/PendingSyncIcon";
 import Screen from "../components/common/Screen";
 import SectionHeading from "../components/common/SectionHeading";
 import ThemedText from "../components/common/ThemedText";
+import { useServices } from "../contexts/ServicesContext";
 import useTranslation from "../hooks/useTranslation";
 import { selectProfile } from "../state/users";
 
 export default function RunBuddyScreen() {
+  const { liveActivity } = useServices();
   const { t } = useTranslation();
   const isPending = useSelector((state) => selectProfile(state)?.pendingSync);
 
   return (
     <Screen section="profile" title={t("buddy.title")} subtitle={t("buddy.subtitle")}>
-      {Platform.OS === "android" ? (
+      {liveActivity.canShowBuddy() ? (
+        <LockScreenPreview />
+      ) : (
         <Card style={styles.portrait}>
           <BuddyAvatar size={120} isPlaying />
           <ThemedText variant="label" color="secondaryText" align="center">
             {t("buddy.androidNote")}
           </ThemedText>
         </Card>
-      ) : (
-        <LockScreenPreview />
       )}
       <SectionHeading title={t("buddy.builtIn")} trailing={isPending && <PendingSyncIcon />} />
       <BuiltInBuddyPicker />

@@ -2,12 +2,13 @@ import createObservableState from "./observableState";
 
 export default function createFakeLiveActivity() {
   // `props` is null while there is no activity.
-  const state = createObservableState({ props: null, isEnabled: true });
+  const state = createObservableState({ props: null, isEnabled: true, supportsBuddy: true });
   const { getState, setState } = state;
   let tokenListener = null;
 
   return {
     ...state,
+    canShowBuddy: () => getState().supportsBuddy,
     saveBuddyImage: async (buddyId) => `file:///widgets/${buddyId}.png`,
     async showActivity(props, { canStart }) {
       if (!getState().isEnabled) {

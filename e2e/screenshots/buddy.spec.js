@@ -24,3 +24,12 @@ test("run buddy", async ({ openDevice }) => {
     scrollTarget: device.getByText(/That video is too long/),
   });
 });
+
+test("run buddy on Android", async ({ openDevice }) => {
+  const device = await openDevice({ displayName: "Ana Torres" });
+  await device.setServiceState("liveActivity", { supportsBuddy: false });
+
+  await device.navigateTo("RunBuddy");
+  await expect(device.getByText(/your buddy stays in the app/)).toBeVisible();
+  await captureScreen(device, "buddy-android");
+});

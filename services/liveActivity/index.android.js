@@ -4,6 +4,7 @@ import { ACTIVE_RUN_URL, ONGOING_NOTIFICATION_ID } from "../../config/liveActivi
 
 /** The active run as a silent ongoing notification, which has no image and no token of its own. */
 export default {
+  canShowBuddy: () => false,
   saveBuddyImage: async () => "",
   subscribeToTokens: () => () => {},
 

@@ -28,6 +28,7 @@ function endActivities(activities) {
 
 /** The active run on the Lock Screen and in the Dynamic Island. */
 export default {
+  canShowBuddy: () => true,
   saveBuddyImage,
 
   /** Updates the existing activity, which outlives the app, or starts one if `canStart`. */
