@@ -4,6 +4,7 @@ import { useSelector } from "react-redux";
 
 import ListSuggestions from "./ListSuggestions";
 import PastePreview from "./PastePreview";
+import useFitsSingleLine from "../../hooks/useFitsSingleLine";
 import useIsLargeText from "../../hooks/useIsLargeText";
 import useListActions from "../../hooks/useListActions";
 import useTranslation from "../../hooks/useTranslation";
@@ -13,7 +14,8 @@ import { parseStoreTag } from "../../utils/storeTag";
 import IconButton from "../common/IconButton";
 import TextField from "../common/TextField";
 
-const SINGLE_LINE_TEXT = /^.{0,22}$/;
+// The margins, the icon and both buttons.
+const RESERVED_WIDTH = 184;
 
 /** The input of My List. One line is added at once, and several lines open the paste preview. */
 export default function ListComposer({ inputRef }) {
@@ -24,6 +26,7 @@ export default function ListComposer({ inputRef }) {
   const [text, setText] = useState("");
   const [error, setError] = useState(null);
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
+  const fitsSingleLine = useFitsSingleLine(text, RESERVED_WIDTH);
   const { items } = parsePastedList(text);
 
   function submitDrafts(drafts, remainingText = "") {
@@ -90,7 +93,7 @@ export default function ListComposer({ inputRef }) {
         isLabelHidden
         // A single-line input would drop the line breaks of a paste.
         multiline
-        numberOfLines={SINGLE_LINE_TEXT.test(text) ? 1 : 2}
+        numberOfLines={fitsSingleLine ? 1 : 2}
         submitBehavior="submit"
         enterKeyHint="done"
         icon="add-circle"

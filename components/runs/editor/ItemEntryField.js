@@ -2,6 +2,7 @@ import { useState } from "react";
 import { Keyboard, StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 
+import useFitsSingleLine from "../../../hooks/useFitsSingleLine";
 import useIsLargeText from "../../../hooks/useIsLargeText";
 import useTranslation from "../../../hooks/useTranslation";
 import { selectHistoryTexts } from "../../../state/shoppingList/history";
@@ -11,7 +12,8 @@ import IconButton from "../../common/IconButton";
 import TextField from "../../common/TextField";
 import ProductSuggestions from "../../items/ProductSuggestions";
 
-const SHORT_TEXT_LENGTH = 26;
+// The margins and the button.
+const RESERVED_WIDTH = 106;
 
 /** The field is multiline because a single-line input drops the line breaks of a paste. */
 export default function ItemEntryField({
@@ -25,6 +27,7 @@ export default function ItemEntryField({
 }) {
   const { t, translateError } = useTranslation();
   const isLargeText = useIsLargeText();
+  const fitsSingleLine = useFitsSingleLine(text, RESERVED_WIDTH);
   const [rejectedText, setRejectedText] = useState(null);
   const addedKeys = new Set(addedItems.map((item) => normalizeForMatching(item.text)));
   const historyTexts = useSelector(selectHistoryTexts);
@@ -55,7 +58,7 @@ export default function ItemEntryField({
     <>
       <TextField
         multiline
-        numberOfLines={LINE_BREAK.test(text) || text.length > SHORT_TEXT_LENGTH ? 3 : 1}
+        numberOfLines={fitsSingleLine ? 1 : 3}
         isLabelHidden
         autoFocus={autoFocus}
         label={t("shopping.addItems.label")}
