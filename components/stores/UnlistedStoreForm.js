@@ -12,6 +12,7 @@ import { buildBranchChoice, buildNameChoice, resolveChainName } from "../../util
 import { validateLength } from "../../utils/text";
 import Card from "../common/Card";
 import PillButton from "../common/PillButton";
+import Sheet from "../common/Sheet";
 import TextField from "../common/TextField";
 
 /** Takes a store by name. Placing it on the map also saves it for the user and their friends. */
@@ -22,6 +23,7 @@ export default function UnlistedStoreForm({ name, position, onNameChange, onSubm
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [storePosition, setStorePosition] = useState(null);
   const lengthError = validateLength(name, MAX_STORE_NAME_LENGTH, t);
+  const isNameValid = Boolean(name.trim()) && !lengthError;
 
   useHardwareBack(true, onCancel);
 
@@ -30,15 +32,10 @@ export default function UnlistedStoreForm({ name, position, onNameChange, onSubm
     setIsPickerOpen(true);
   }
 
-  function handleSubmit() {
-    const chainName = resolveChainName(name);
-    if (storePosition) {
-      const fields = { id: system.createId(), chainName, ...storePosition };
-      dispatch(createStore(fields));
-      onSubmit(buildBranchChoice(buildUserStore(fields)));
-    } else {
-      onSubmit(buildNameChoice(chainName));
-    }
+  function handleSaveStore() {
+    const fields = { id: system.createId(), chainName: resolveChainName(name), ...storePosition };
+    dispatch(createStore(fields));
+    onSubmit(buildBranchChoice(buildUserStore(fields)));
   }
 
   return (
@@ -53,29 +50,41 @@ export default function UnlistedStoreForm({ name, position, onNameChange, onSubm
         enterKeyHint="done"
         error={lengthError}
       />
-      {isPickerOpen && (
-        <PositionPicker
-          devicePosition={position}
-          value={storePosition}
-          onChange={setStorePosition}
-        />
-      )}
-      {!isPickerOpen && StoreMap && (
+      {StoreMap && (
         <PillButton
           isCompact
           variant="secondary"
           icon="map-outline"
           label={t("goLive.unlisted.openMap")}
+          disabled={!isNameValid}
           onPress={handleOpenPicker}
         />
       )}
       <PillButton
         isCompact
-        label={t(storePosition ? "goLive.unlisted.save" : "goLive.unlisted.useName")}
-        disabled={!name.trim() || Boolean(lengthError)}
-        onPress={handleSubmit}
+        label={t("goLive.unlisted.useName")}
+        disabled={!isNameValid}
+        onPress={() => onSubmit(buildNameChoice(resolveChainName(name)))}
       />
       <PillButton isCompact variant="plain" label={t("goLive.unlisted.back")} onPress={onCancel} />
+      <Sheet
+        isVisible={isPickerOpen}
+        title={t("goLive.unlisted.openMap")}
+        onClose={() => setIsPickerOpen(false)}
+        footer={
+          <PillButton
+            label={t("goLive.unlisted.save")}
+            disabled={!storePosition}
+            onPress={handleSaveStore}
+          />
+        }
+      >
+        <PositionPicker
+          devicePosition={position}
+          value={storePosition}
+          onChange={setStorePosition}
+        />
+      </Sheet>
     </Card>
   );
 }
