@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useDispatch } from "react-redux";
 
@@ -5,6 +6,8 @@ import { MIN_TARGET_SIZE, SPACING } from "../../config/theme";
 import useTranslation from "../../hooks/useTranslation";
 import { updateSettlement } from "../../state/settlements/mutations";
 import { formatCalendarDay } from "../../utils/dates";
+import { formatCents } from "../../utils/money";
+import ConfirmSheet from "../common/ConfirmSheet";
 import ThemedText from "../common/ThemedText";
 import Touchable from "../common/Touchable";
 
@@ -12,14 +15,24 @@ import Touchable from "../common/Touchable";
 export default function SettlementHistory({ receipt }) {
   const dispatch = useDispatch();
   const { t, language } = useTranslation();
+  const [isConfirming, setIsConfirming] = useState(false);
   const { settlement, isRunner, counterpartyId, counterpartyName } = receipt;
-  const { id, state, stateChangedById, stateChangedAt } = settlement;
+  const { id, state, paidCents, stateChangedById, stateChangedAt } = settlement;
   const actor = stateChangedById === counterpartyId ? "counterparty" : "self";
   const description = t(`settlements.history.${state}.${actor}`, { name: counterpartyName });
   const canReopen = state === "paid" || (state === "waived" && isRunner);
 
-  function handleReopen() {
+  function reopenSettlement() {
+    setIsConfirming(false);
     dispatch(updateSettlement({ requestId: id, state: "open" }));
+  }
+
+  function handleReopen() {
+    if (paidCents > 0) {
+      setIsConfirming(true);
+    } else {
+      reopenSettlement();
+    }
   }
 
   if (!stateChangedById) {
@@ -36,6 +49,17 @@ export default function SettlementHistory({ receipt }) {
             {t("settlements.history.reopen")}
           </ThemedText>
         </Touchable>
+      )}
+      {paidCents > 0 && (
+        <ConfirmSheet
+          isVisible={isConfirming}
+          emoji=":receipt:"
+          title={t("settlements.history.reopenTitle")}
+          message={t("settlements.history.reopenMessage", { amount: formatCents(paidCents) })}
+          confirmLabel={t("settlements.history.reopenConfirm")}
+          onConfirm={reopenSettlement}
+          onClose={() => setIsConfirming(false)}
+        />
       )}
     </View>
   );

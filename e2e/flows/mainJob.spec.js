@@ -130,6 +130,7 @@ test("two users go from sign-up to a paid receipt", async ({ openDevice }) => {
     await dan.pressButton("Mark paid");
     await expect(rosa.getByText(/Dan marked it paid/)).toBeVisible();
     await dan.pressButton("Reopen");
+    await dan.pressButton("Mark unpaid");
   });
 
   await test.step("Rosa tips and pays the net amount with Venmo", async () => {

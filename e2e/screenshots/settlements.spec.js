@@ -41,6 +41,8 @@ test("receipts and balances", async ({ openDevice }) => {
 
   await ana.getByText("Hill Hardware").last().click();
   await captureScreen(ana, "receipts-paid");
+  await ana.pressButton("Reopen");
+  await captureScreen(ana, "receipts-reopen");
 });
 
 test("empty and unavailable receipts", async ({ openDevice }) => {

@@ -83,11 +83,21 @@ test("says who marked a settlement paid", async () => {
   expect(screen.getByText(/You marked it paid/)).toBeOnTheScreen();
 });
 
+test("Reopen names the payment before erasing it", async () => {
+  await renderSettle({ pricesByText: { Eggs: 449 } });
+  await pressButton("Mark paid");
+
+  await pressButton("Reopen");
+
+  expect(screen.getByText(/The \$4.49 payment will no longer count/)).toBeOnTheScreen();
+});
+
 test("Reopen makes a paid settlement owed again", async () => {
   await renderSettle();
   await pressButton("Mark paid");
 
   await pressButton("Reopen");
+  await pressButton("Mark unpaid");
 
   expect(screen.getByText("Rosa owes you")).toBeOnTheScreen();
 });
