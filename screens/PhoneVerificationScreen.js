@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useDispatch } from "react-redux";
 
 import VerifiedPhoneCard from "../components/account/VerifiedPhoneCard";
+import ErrorBanner from "../components/common/ErrorBanner";
 import PillButton from "../components/common/PillButton";
 import Screen from "../components/common/Screen";
 import TextField from "../components/common/TextField";
@@ -12,6 +13,12 @@ import useHardwareBack from "../hooks/useHardwareBack";
 import useTranslation from "../hooks/useTranslation";
 import { phoneStepFinished } from "../state/account/signUp";
 import { confirmPhoneNumber, requestPhoneCode } from "../state/account/thunks";
+
+const FIELD_ERROR_KEYS = {
+  validationFailed: "account.errors.phoneNumberIncomplete",
+  phoneNumberIncomplete: "account.errors.phoneNumberIncomplete",
+  phoneNumberOutsideUs: "account.errors.phoneNumberOutsideUs",
+};
 
 export default function PhoneVerificationScreen({ navigation, route }) {
   const isSignUp = Boolean(route.params?.isSignUp);
@@ -37,7 +44,7 @@ export default function PhoneVerificationScreen({ navigation, route }) {
   }
 
   const codeRequest = useAsyncAction(requestCode);
-  const isInvalid = codeRequest.error?.code === "validationFailed";
+  const fieldErrorKey = FIELD_ERROR_KEYS[codeRequest.error?.code];
   const screenProps = {
     section: isSignUp ? "home" : "profile",
     leadingButton: isSignUp ? "none" : "back",
@@ -91,13 +98,14 @@ export default function PhoneVerificationScreen({ navigation, route }) {
         label={t("account.phone.label")}
         placeholder={t("account.phone.placeholder")}
         hint={t("account.phone.hint")}
-        error={isInvalid ? t("account.errors.phoneNumberIncomplete") : codeRequest.errorMessage}
+        error={fieldErrorKey && t(fieldErrorKey)}
         inputMode="tel"
         autoComplete="tel"
         value={phoneNumber}
         onChangeText={setPhoneNumber}
         onSubmitEditing={codeRequest.runAction}
       />
+      <ErrorBanner message={!fieldErrorKey && codeRequest.errorMessage} />
     </Screen>
   );
 }
