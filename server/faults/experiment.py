@@ -15,6 +15,7 @@ from faults.deployment import Deployment
 from faults.devices import RequesterDevice, RunnerDevice
 
 RUN_COUNT = 4
+DISCONNECT_SECONDS = 2
 WARM_UP_SECONDS = 2
 
 
@@ -71,8 +72,10 @@ class Experiment:
             fault.start()
             start_time = time.monotonic()
             upload = submit(work.upload_photo)
+            # Redis hands tasks to a killed worker until it has seen that connection close.
+            time.sleep(DISCONNECT_SECONDS)
             code_request = submit(work.request_sign_in_code)
-            time.sleep(duration_seconds)
+            time.sleep(duration_seconds - DISCONNECT_SECONDS)
         finally:
             stop.set()
         end_time = time.monotonic()
