@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 
 from tests.support.clients import connect_socket
+from tests.support.concurrency import call_concurrently
 from tests.support.responses import get_synced, pick_fields
 from tests.support.run_api import post_run
 from tests.support.runs import create_run
@@ -118,3 +119,18 @@ def test_account_deletion_deletes_its_stores(owner_client, store):
     owner_client.delete("/me")
 
     assert count_rows(Store.id == store.id) == 0
+
+
+# Each attempt interleaves differently.
+@pytest.mark.parametrize("attempt", range(3))
+def test_deletion_and_concurrent_favourite_both_succeed(
+    owner_client, member_client, store, attempt
+):
+    body = {"item": "Tacos", "chainName": store.chain_name, "storeId": store.id}
+
+    responses = call_concurrently(
+        lambda: member_client.put("/favourites/food", json=body),
+        lambda: owner_client.delete(f"/stores/{body['storeId']}"),
+    )
+
+    assert [response.status_code for response in responses] == [200, 204]

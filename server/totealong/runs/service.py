@@ -71,7 +71,9 @@ def _apply_run_changes(run: Run, changes: dict[str, Any]) -> None:
         message = f"store, circles and time need status 'scheduled', got {run.status!r}"
         raise ApiError(409, "runAlreadyStarted", message)
 
-    if "store_id" in changes and not find_visible_store(run.runner_id, changes["store_id"]):
+    # Deleting a store locks it before its runs, so locking this run's own store could deadlock.
+    is_new_store = changes.get("store_id") not in (None, run.store_id)
+    if is_new_store and not find_visible_store(run.runner_id, changes["store_id"]):
         changes["store_id"] = None
     if "scheduled_for" in changes:
         changes["scheduled_for"] = _validate_scheduled_time(changes["scheduled_for"])

@@ -21,9 +21,12 @@ store_visibility = VisibilityRule(Store, union_all(*_user_created_pairs, _import
 
 
 def find_visible_store(viewer_id: UUID, store_id: UUID | None) -> Store | None:
-    """A queued write can name a store that was deleted or hidden since. It then uses the name."""
+    """Return the store under a row lock, so that it is not deleted before the caller refers to it.
+
+    A queued write can name a store that was deleted or hidden since. It then uses the name.
+    """
     try:
-        return store_visibility.get_visible(viewer_id, store_id) if store_id else None
+        return store_visibility.get_visible(viewer_id, store_id, lock=True) if store_id else None
     except NotFoundError:
         return None
 

@@ -41,7 +41,8 @@ def delete_store(user: User, store_id: UUID) -> None:
 
 
 def erase_user_stores(user_id: UUID) -> None:
-    for store in db.session.scalars(select(Store).filter_by(creator_id=user_id)).all():
+    lock_stores = select(Store).filter_by(creator_id=user_id).with_for_update(key_share=True)
+    for store in db.session.scalars(lock_stores).all():
         _delete_store_row(store)
 
 
